@@ -1,0 +1,72 @@
+export type StarterUnit = {
+  /** Also its id, which outlives renaming. */
+  name: string
+  plural?: string
+  base?: [unitId: string, factor: number]
+  /**
+   * metric: written in decimals. spoon: too small to be a product's default
+   * unit. whole: bought in whole numbers. measure: none of these.
+   */
+  kind: "metric" | "spoon" | "whole" | "measure"
+  /** One press of a stock stepper; 1 if left out. */
+  step?: number
+}
+
+const withPlural = (kind: StarterUnit["kind"], names: string): StarterUnit[] =>
+  names.split(" ").map((entry) => {
+    const [name = entry, plural = `${name}s`] = entry.split("/")
+    return { name, plural, kind }
+  })
+
+export const STARTER_UNITS: StarterUnit[] = [
+  { name: "g", kind: "metric", step: 50 },
+  { name: "mg", kind: "metric", base: ["g", 0.001], step: 50 },
+  { name: "kg", kind: "metric", base: ["g", 1000], step: 0.25 },
+  { name: "oz", kind: "measure", base: ["g", 28.349523125] },
+  { name: "lb", kind: "measure", base: ["g", 453.59237], step: 0.25 },
+  { name: "ml", kind: "metric", step: 50 },
+  { name: "cl", kind: "metric", base: ["ml", 10], step: 5 },
+  { name: "dl", kind: "metric", base: ["ml", 100], step: 0.5 },
+  { name: "l", kind: "metric", base: ["ml", 1000], step: 0.25 },
+  { name: "tsp", kind: "spoon", base: ["ml", 5], step: 0.5 },
+  { name: "tbsp", kind: "spoon", base: ["ml", 15] },
+  { name: "fl oz", kind: "measure", base: ["ml", 30] },
+  {
+    name: "cup",
+    plural: "cups",
+    kind: "measure",
+    base: ["ml", 240],
+    step: 0.25,
+  },
+  {
+    name: "pint",
+    plural: "pints",
+    kind: "measure",
+    base: ["ml", 480],
+    step: 0.5,
+  },
+  {
+    name: "quart",
+    plural: "quarts",
+    kind: "measure",
+    base: ["ml", 960],
+    step: 0.5,
+  },
+  {
+    name: "gallon",
+    plural: "gallons",
+    kind: "measure",
+    base: ["ml", 3840],
+    step: 0.25,
+  },
+  { name: "cm", kind: "metric" },
+  ...withPlural("spoon", "pinch/pinches dash/dashes drop splash/splashes"),
+  ...withPlural(
+    "whole",
+    "can package jar bottle bag box/boxes carton tub bunch/bunches head loaf/loaves piece"
+  ),
+  ...withPlural(
+    "measure",
+    "clove slice sprig stalk stick sheet handful knob inch/inches"
+  ),
+]

@@ -1,0 +1,4 @@
+import { configureGlobal } from "fast-check"
+
+// Property tests are repeatable.
+configureGlobal({ seed: 20270106 })

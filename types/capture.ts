@@ -1,0 +1,44 @@
+import type { Amount, Product } from "./catalog"
+
+/** One ingredient or good, as read from text. */
+export type ParsedRow = Amount & {
+  /** The line or lines that it came from. */
+  source: string
+  /** The product as written, less preparation words and asides. */
+  name: string
+  note: string
+  /** The other reading of a number such as 1,200, in the same unit. */
+  otherQuantity: number | null
+  /** A word after the number that may be a unit. It is still part of `name`. */
+  possibleUnit: string | null
+}
+
+export type SkippedLine = {
+  source: string
+  /** How many rows come before it. */
+  position: number
+}
+
+export type ParsedPaste = {
+  rows: ParsedRow[]
+  skipped: SkippedLine[]
+  /** From a line such as "Serves 4". */
+  servings: number | null
+}
+
+export type ProductMatch =
+  /** Its name or a synonym: maps by itself. */
+  | { kind: "exact"; product: Product }
+  /** A singular or plural, or a near spelling: preselected in plain sight. */
+  | { kind: "inflected" | "near"; product: Product; suggestions: Product[] }
+  /** `categoryId` is null where the shelf guide has no idea. */
+  | { kind: "unknown"; categoryId: string | null; suggestions: Product[] }
+
+/** What the browser hands to Import Review. */
+export type CapturedRecipe = {
+  name: string
+  servings: number | null
+  ingredientsText: string
+  instructionsText: string
+  sourceUrl: string | null
+}

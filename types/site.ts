@@ -1,0 +1,6 @@
+export type Site = {
+  id: string
+  host: string
+  parserKey: string
+  autoRecognise: boolean
+}

@@ -1,0 +1,6 @@
+export type Store = {
+  id: string
+  name: string
+  isPreferred: boolean
+  categoryOrder: string[]
+}

@@ -1,0 +1,70 @@
+import type { Amount, Lookup, Unit } from "@/types/catalog"
+import { traitsOf } from "./units"
+
+const FRACTIONS: [value: number, glyph: string][] = [
+  [0, ""],
+  [1 / 8, "⅛"],
+  [1 / 4, "¼"],
+  [1 / 3, "⅓"],
+  [3 / 8, "⅜"],
+  [1 / 2, "½"],
+  [5 / 8, "⅝"],
+  [2 / 3, "⅔"],
+  [3 / 4, "¾"],
+  [7 / 8, "⅞"],
+]
+const FRACTION_TOLERANCE = 0.011
+
+function asDecimal(quantity: number) {
+  // Three significant figures, but whole numbers are never rounded off.
+  const wholeDigits = Math.floor(Math.log10(quantity)) + 1
+  const decimals = Math.min(Math.max(3 - wholeDigits, 0), 8)
+  return quantity
+    .toFixed(decimals)
+    .replace(/(\.\d*?)0+$/, "$1")
+    .replace(/\.$/, "")
+}
+
+function asFraction(quantity: number) {
+  const whole = Math.floor(quantity + FRACTION_TOLERANCE)
+  const glyph = FRACTIONS.find(
+    ([value]) => Math.abs(quantity - whole - value) <= FRACTION_TOLERANCE
+  )?.[1]
+  if (glyph === undefined || (whole === 0 && glyph === "")) {
+    return asDecimal(quantity < 1 ? Number(quantity.toPrecision(2)) : quantity)
+  }
+  return `${whole || ""}${glyph}`
+}
+
+/** Metric as a short decimal, the rest as a common fraction where one fits. */
+export function formatQuantity(quantity: number, unitId: string | null) {
+  if (quantity <= 0) return "0"
+  return traitsOf(unitId)?.kind === "metric"
+    ? asDecimal(quantity)
+    : asFraction(quantity)
+}
+
+export function unitLabel(
+  { quantity, unitId }: Amount,
+  units: Lookup<Unit>
+): string {
+  const unit = unitId === null ? undefined : units.byId.get(unitId)
+  if (!unit) return ""
+  const starter = traitsOf(unitId)
+  const isPlural = quantity !== null && quantity > 1 + FRACTION_TOLERANCE
+  const plural = starter?.name === unit.name ? starter.plural : undefined
+  return isPlural && plural ? plural : unit.name
+}
+
+/** "400 g", "1½ cups", "2⅔", or "" for no amount. */
+export function formatAmount(amount: Amount, units: Lookup<Unit>) {
+  const number =
+    amount.quantity === null
+      ? ""
+      : formatQuantity(amount.quantity, amount.unitId)
+  return `${number} ${unitLabel(amount, units)}`.trim()
+}
+
+/** "400 g spaghetti". */
+export const formatItem = (amount: Amount, name: string, units: Lookup<Unit>) =>
+  `${formatAmount(amount, units)} ${name}`.trim()
