@@ -1,15 +1,16 @@
 export const FRUIT = `
-acai, ackee, apple, apricot, avocado, banana, berry, blackcurrant, braeburn,
-bramley, breadfruit, cantaloupe, cherimoya, cherry, citron, citrus, clementine,
-conference, cox, cranberry, damson, dragon fruit, durian, easy peeler, feijoa,
-fig, fresh coconut, fruit, fruit salad, gala, golden delicious, granny smith,
-grape, grapefruit, greengage, guava, honeycrisp, honeydew, jackfruit, jujube,
-kaki, kiwi, kiwi fruit, kumquat, lemon, lemon juice, lime, lime juice, longan,
-loquat, lychee, mandarin, mango, mangosteen, melon, mirabelle, nectarine,
-orange, papaya, passion fruit, pawpaw, peach, pear, persimmon, physalis,
-pineapple, pink lady, plantain, plum, pluot, pomegranate, pomegranate seed,
-pomelo, quince, rambutan, redcurrant, rhubarb, satsuma, sloe, soursop,
-star fruit, tamarillo, tangelo, tangerine, ugli, watermelon, whole coconut, yuzu`
+acai, ackee, apple, apricot, avacado, avocado, banana, berry, blackcurrant,
+braeburn, bramley, breadfruit, cantaloupe, cherimoya, cherry, citron, citrus,
+clementine, conference, cox, cranberry, damson, dragon fruit, durian,
+easy peeler, feijoa, fig, fresh coconut, fruit, fruit salad, gala,
+golden delicious, granny smith, grape, grapefruit, greengage, guava, honeycrisp,
+honeydew, jackfruit, juice and zest, jujube, kaki, kiwi, kiwi fruit, kumquat,
+lemon, lemon juice, lime, lime juice, longan, loquat, lychee, mandarin, mango,
+mangosteen, melon, mirabelle, nectarine, orange, papaya, passion fruit, pawpaw,
+peach, pear, persimmon, physalis, pineapple, pink lady, plantain, plum, pluot,
+pomegranate, pomegranate seed, pomelo, quince, rambutan, redcurrant, rhubarb,
+satsuma, sloe, soursop, star fruit, tamarillo, tangelo, tangerine, ugli,
+watermelon, whole coconut, yuzu, zest and juice`
 
 export const VEGETABLES = `
 agretti, alfalfa, anaheim, ancho, artichoke, arugula, asparagus, aubergine,

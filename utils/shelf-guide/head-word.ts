@@ -5,8 +5,9 @@ import { groupOfCompound, groupOfPhrase } from "./word-index"
 const LONGEST_PHRASE = 4
 
 // What follows these tells about the product: "tuna in oil", "oil for frying".
+// "Or" breaks before one word only, as "fish or beef stock" shares its noun.
 const CLAUSE_BREAK =
-  /[,;:([]|\s(?:[-–]|in|with|without|for|from|plus|such as|like|to)\s/i
+  /[,;:([]|\s(?:[-–]|in|with|without|for|from|plus|such as|like|to|or(?= \S+$))\s/i
 
 /** The groups of a clause's known phrases, last first, each as long as it can be. */
 function groupsIn(stems: string[]) {

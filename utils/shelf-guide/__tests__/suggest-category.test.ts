@@ -74,6 +74,13 @@ expectShelves(
 )
 
 expectShelves(
+  "of two choices the first decides, unless they share a noun",
+  `
+  butter or oil | dairy
+  fish or beef stock | tins`
+)
+
+expectShelves(
   "a kind may follow its noun",
   `
   milk, coconut | tins
