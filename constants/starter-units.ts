@@ -63,10 +63,10 @@ export const STARTER_UNITS: StarterUnit[] = [
   ...withPlural("spoon", "pinch/pinches dash/dashes drop splash/splashes"),
   ...withPlural(
     "whole",
-    "can package jar bottle bag box/boxes carton tub bunch/bunches head loaf/loaves piece"
+    "can package jar bottle bag box/boxes carton tub container envelope sachet tube pot punnet block bar ball roll bunch/bunches head bulb ear loaf/loaves piece"
   ),
   ...withPlural(
     "measure",
-    "clove slice sprig stalk stick sheet handful knob inch/inches"
+    "clove slice sprig stalk stick sheet strip rasher spear leaf/leaves cube square wedge scoop shot handful knob inch/inches"
   ),
 ]

@@ -10,7 +10,10 @@ export function answer({ text }: { text: string }) {
   if (!paste.ok) return { rows: [], error: paste.problem.message }
   return {
     rows: paste.value.rows.map(({ quantity, unitId, name, note }) => {
-      const choice = acceptMatch(name, matchProduct(name, catalog))
+      const choice = acceptMatch(
+        name,
+        matchProduct(name, catalog, { unitId, note })
+      )
       const categoryId = choice.kind === "new" ? choice.categoryId : null
       return {
         quantity,

@@ -5,25 +5,25 @@ export type Numeral = {
   asThousands: number | null
 }
 
-const VULGAR = /[¼-¾⅐-⅞]/g
-const RAISED = /[⁰¹²³⁴-⁹]+[⁄/][₀-₉]+/g
+const FRACTION_GLYPHS = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]{1,2}[⁄/][₀-₉]{1,2}/g
 const FULL_WIDTH = /[０-９．，／]/g
 
-/**
- * Writes ½, ¹⁄₂ and １／２ as 1/2. A fraction gets a space before it, or 1½
- * would turn into eleven halves.
- */
+/** Writes ½, ¹⁄₂ and １／２ as 1/2, and 1½ as 1 1/2 rather than eleven halves. */
 export const plainDigits = (text: string) =>
   text
-    .replace(VULGAR, (glyph) => ` ${glyph.normalize("NFKC")}`)
-    .replace(RAISED, (glyphs) => ` ${glyphs.normalize("NFKC")}`)
     .replace(FULL_WIDTH, (glyph) => glyph.normalize("NFKC"))
+    .replace(
+      FRACTION_GLYPHS,
+      (glyphs, at: number, all: string) =>
+        (/\d/.test(all.charAt(at - 1)) ? " " : "") + glyphs.normalize("NFKC")
+    )
     .replace(/[⁄∕]/g, "/")
 
 const FRACTION = /^(?:(\d+)(?: | ?[-‐‑–+&] ?| and ))?(\d+) ?\/ ?(\d+)/
 const GROUPED = /^[1-9]\d{0,2}([.,])\d{3}(?:(?:\1\d{3})+|(?!\1)[.,]\d+)(?!\d)/
 const DECIMAL = /^(?:\d+(?:[.,]\d+)?|[.,]\d+)/
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/
+export const MAX_DENOMINATOR = 32
 const THOUSANDS_UNITS = ["g", "mg", "ml"]
 
 function leadingValue(text: string): [written: string, value: number] | null {
@@ -31,8 +31,9 @@ function leadingValue(text: string): [written: string, value: number] | null {
   if (fraction) {
     const [written, whole, top, bottom] = fraction
     const part = Number(top) / Number(bottom)
-    // "2 400/410 g" is no mixed number.
-    if (whole === undefined || !(part >= 1 && part < Infinity)) {
+    // "2 400/410 g" is a count and a size, not a mixed number.
+    const isPart = part < 1 && Number(bottom) <= MAX_DENOMINATOR
+    if (whole === undefined || isPart || Number(bottom) === 0) {
       return [written, Number(whole ?? 0) + part]
     }
   }

@@ -1,23 +1,64 @@
+import { OPTIONAL_WORDS } from "@/constants/words/name-words"
 import type { ProductMatch } from "@/types/capture"
 import type { Catalog, ProductChoice } from "@/types/catalog"
-import { findByName, rowsOf } from "@/utils/catalog/lookup"
+import type { ShelfHints } from "@/utils/shelf-guide/sold-as"
 import { suggestCategory } from "@/utils/shelf-guide/suggest-category"
-import { stemKey } from "@/utils/text/words"
+import { nameKey } from "@/utils/text/names"
+import { findExact } from "./known-goods"
+import { wordList } from "./phrases"
+import {
+  areLookalikes,
+  findInflected,
+  plainWords,
+  withSameInitials,
+  withSameLetters,
+} from "./product-index"
+import { isRespelling } from "./respelling"
+import { similarProducts } from "./similar-products"
+import { textOf, tokenise } from "./tokens"
 
-export function matchProduct(name: string, catalog: Catalog): ProductMatch {
-  const synonym = findByName(catalog.productSynonyms, name)
-  const exact =
-    findByName(catalog.products, name) ??
-    catalog.products.byId.get(synonym?.productId ?? "")
+const optionalWords = wordList(OPTIONAL_WORDS)
+
+/** "Ripe bananas" are bananas. */
+function findWithoutOptionalWords(key: string, catalog: Catalog) {
+  const tokens = tokenise(key)
+  const start = optionalWords.skip(tokens, 0)
+  return start ? findInflected(textOf(tokens.slice(start)), catalog) : undefined
+}
+
+function findRespelled(key: string, catalog: Catalog) {
+  const words = plainWords(key)
+  const found = [
+    ...withSameLetters(words, catalog).filter(() => !/\d/.test(key)),
+    ...withSameInitials(words, catalog).filter((other) =>
+      isRespelling(words, other.words)
+    ),
+  ].find((other) => !areLookalikes(key, other.key))
+  return found && catalog.products.byId.get(found.productId)
+}
+
+/** The row's unit and note, as `hints`, sharpen the shelf of a new product. */
+export function matchProduct(
+  name: string,
+  catalog: Catalog,
+  hints?: ShelfHints
+): ProductMatch {
+  const exact = findExact(name, catalog)
   if (exact) return { kind: "exact", product: exact }
-  const key = stemKey(name)
-  const product = rowsOf(catalog.products).find((p) => stemKey(p.name) === key)
+
+  const key = nameKey(name)
+  const inflected = findInflected(key, catalog)
+  const product =
+    inflected ??
+    findRespelled(key, catalog) ??
+    findWithoutOptionalWords(key, catalog)
+  const suggestions = similarProducts(key, catalog, product)
   return product
-    ? { kind: "inflected", product, suggestions: [] }
+    ? { kind: inflected ? "inflected" : "near", product, suggestions }
     : {
         kind: "unknown",
-        categoryId: suggestCategory(name, catalog),
-        suggestions: [],
+        categoryId: suggestCategory(name, catalog, hints),
+        suggestions,
       }
 }
 

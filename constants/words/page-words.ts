@@ -1,0 +1,76 @@
+// What a recipe page puts around its ingredients. Lists are split at commas,
+// and match whatever the case, accents, hyphens and full stops.
+
+export const INGREDIENT_HEADINGS = `
+  ingredients, ingredient, ingredient list, what you need, what you'll need,
+  you will need, you'll need, Zutaten, ingredientes, ingredienti, ingrediënten,
+  ingredienser, składniki, hozzávalók, suroviny, ainekset, 材料`
+
+/** What follows one of these is not an ingredient. */
+export const CLOSING_HEADINGS = `
+  instructions, directions, method, preparation, steps, how to make it, notes,
+  recipe notes, tips, nutrition, nutrition facts, nutritional information,
+  nutrition information, equipment, special equipment, tools, utensils,
+  Zubereitung, Nährwerte, étapes, ustensiles, preparación, elaboración,
+  preparazione, procedimento, bereiding, bereidingswijze, gör så här,
+  fremgangsmåde, fremgangsmåte`
+
+/** Beside a number, they say how many the recipe feeds. */
+export const SERVING_WORDS = `
+  serves, servings, serving, portions, portion, people, persons, person, feeds,
+  Portionen, Personen, personnes, personne, pers, personas, raciones, porciones,
+  comensales, persone, porzioni, porties, persoon, portioner, porsjoner,
+  personer`
+
+/** A line of nothing but these words and numbers is a control or a figure. */
+export const CONTROL_WORDS = `
+  x, us, uk, customary, metric, imperial, original, standard, units, unit, usm,
+  m, cups, grams, ounces, weight, volume, scale, convert, conversion, converter,
+  measurements, measures, switch, toggle, adjust, change, increase, decrease,
+  reset, amount, quantity, qty, item, items, name, yield, yields, makes, size,
+  number, of, for, the, to, in, on, off, and, or, my, your, this, all, a, per,
+  print, pin, save, saved, share, email, rate, review, reviews, rating, ratings,
+  votes, stars, comments, jump, recipe, recipes, video, copy, copied, clipboard,
+  add, added, list, cart, basket, shop, shopping, grocery, groceries, buy, get,
+  order, online, now, select, deselect, check, uncheck, clear, show, hide, view,
+  see, read, more, less, edit, cook, cooking, mode, keep, screen, awake, prep,
+  total, active, rest, resting, time, ready, min, mins, minute, minutes, hr, hrs,
+  h, hour, hours, calories, kcal, cal, easy, difficulty, advertisement, ad, ads,
+  sponsored, skip, continue, close, substitutions, swaps, info, instacart,
+  walmart, amazon, für, Menge, Einkaufsliste, auf, die, Anzeige, Werbung,
+  drucken, Minuten, pour, ajouter, liste, courses, publicité, para, publicidad,
+  dosi, voor, aantal, advertentie`
+
+/** A line that opens so is the page talking. */
+export const CHATTER = `
+  cook mode, prevent your screen, keep your screen, keep the screen, keep screen,
+  original recipe, this recipe, oops, something went wrong, ingredient amounts,
+  ingredient substitution, add to, add all, add ingredients, get ingredients,
+  get recipe, get the, shop the, shop ingredients, buy now, order the,
+  order ingredients, save recipe, save this, print recipe, jump to, click,
+  tap to, sign up, subscribe, log in, powered by, we may earn, as an amazon,
+  affiliate, local offers, on sale, photo, image, recipe by, adapted from,
+  author, course :, cuisine :, category, keyword, prep time, cook time,
+  total time, preparation time, cooking time, ready in, yield, yields, makes,
+  serves, servings, note, notes, tip :, nb, email, want to save, enter your,
+  check off, continue reading, preheat, make sure, http, https, www, auf die,
+  in den, ajouter à, voeg toe, zet op`
+
+/** A line that opens so heads a group. */
+export const HEADING_OPENERS = `
+  for, to serve, to garnish, to finish, to decorate, to assemble, to make,
+  to top, you will also need, you'll also need, für, zum, außerdem, pour, para,
+  per, voor, verder, til, till`
+
+/** Alone, or as a line's last word, they name a part of the dish. */
+export const DISH_PARTS = `
+  topping, filling, garnish, marinade, glaze, frosting, icing, batter, dough,
+  crust, base, streusel, crumble, coating, breading, assembly, decoration, extra,
+  add-in, mix-in, layer, mixture, sauce, dressing, vinaigrette, salad, slaw,
+  cake, cupcake, muffin, brownie, cheesecake, pie, tart, soup, stew, curry, bowl,
+  buttercream, ganache, meringue, sponge, swirl, drizzle, brine, rub, slurry,
+  egg wash, meatball, patties, dry, wet, other, optional, main, side, serving,
+  serve with, accompaniment, aromatics, seasonings, spices, vegetables, veggies,
+  protein, pantry, produce, options, suggestions, Teig, Füllung, Belag, Soße,
+  Guss, garniture, relleno, impasto, ripieno, deeg, vulling, saus, garnering,
+  fyllning, tilbehør, servering`

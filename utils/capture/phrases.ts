@@ -1,0 +1,71 @@
+import { foldWords, type Token } from "./tokens"
+
+/** Phrases and their meanings. A phrase's opening words map to undefined. */
+export type PhraseTable<T> = Map<string, T | undefined>
+
+/** Of two equal phrases, the first wins. */
+export function phraseTable<T>(pairs: [string, T][]): PhraseTable<T> {
+  const table: PhraseTable<T> = new Map()
+  for (const [phrase, value] of pairs) {
+    let key = ""
+    for (const word of foldWords(phrase).split(" ")) {
+      key = key ? `${key} ${word}` : word
+      if (!table.has(key)) table.set(key, undefined)
+    }
+    if (table.get(key) === undefined) table.set(key, value)
+  }
+  return table
+}
+
+/** The longest phrase that starts at a token, and the index after it. */
+export function findPhrase<T>(
+  table: PhraseTable<T>,
+  tokens: Token[],
+  start: number
+) {
+  let found: { value: T; end: number } | null = null
+  let key = tokens[start]?.key
+  for (let end = start + 1; key !== undefined && table.has(key); end++) {
+    const value = table.get(key)
+    if (value !== undefined) found = { value, end }
+    key = tokens[end] && `${key} ${tokens[end]?.key}`
+  }
+  return found
+}
+
+export const splitList = (list: string) => list.trim().split(/,\s+/)
+
+export type WordList = {
+  /** The index after the longest phrase that starts at `start`, or 0. */
+  end: (tokens: Token[], start: number) => number
+  /** The index after all the phrases in a row from `start`. */
+  skip: (tokens: Token[], start: number) => number
+  /** Whether a folded word or phrase is listed. */
+  has: (key: string | null | undefined) => boolean
+}
+
+/** Lists from constants/words, indexed on first use to keep the launch short. */
+export function wordList(...lists: string[]): WordList {
+  let built: PhraseTable<true> | undefined
+  const table = () =>
+    (built ??= phraseTable(
+      lists.flatMap(splitList).map((phrase) => [phrase, true])
+    ))
+  const end = (tokens: Token[], start: number) =>
+    findPhrase(table(), tokens, start)?.end ?? 0
+  return {
+    end,
+    skip(tokens, start) {
+      let at = start
+      for (let next = end(tokens, at); next; next = end(tokens, at)) at = next
+      return at
+    },
+    has: (key) => table().get(key ?? "") === true,
+  }
+}
+
+/** A list's phrases, each with its regular plurals. */
+export const withPlurals = (list: string) =>
+  splitList(list)
+    .map((phrase) => `${phrase}, ${phrase}s, ${phrase}es`)
+    .join(", ")

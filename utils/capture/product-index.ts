@@ -1,0 +1,101 @@
+import { distance } from "fastest-levenshtein"
+import { LOOKALIKES } from "@/constants/words/name-words"
+import type { Catalog, Lookup, Product } from "@/types/catalog"
+import { nameKey, searchKey } from "@/utils/text/names"
+import { stemKey } from "@/utils/text/words"
+import { splitList } from "./phrases"
+
+/** A product's name or one of its synonyms. */
+export type IndexedName = { key: string; words: string[]; productId: string }
+
+// Stemming thousands of names is slow, so the index narrows the field by first
+// letters, and only what is left is stemmed.
+type NameIndex = {
+  byInitials: Map<string, IndexedName[]>
+  byWordStart: Map<string, IndexedName[]>
+  bySquashed: Map<string, IndexedName[]>
+}
+
+type NameRow = { id: string; productId?: string }
+const indexes = new WeakMap<Lookup<NameRow>, NameIndex>()
+const lookalikes = new Set(splitList(LOOKALIKES))
+const LONGEST_ENDING = 4
+
+/** The words of a `nameKey`, without accents or punctuation. */
+export const plainWords = (key: string) =>
+  /^[a-z]+(?: [a-z]+)*$/.test(key)
+    ? key.split(" ")
+    : (searchKey(key)
+        .replace(/['’]/g, "")
+        .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [])
+
+const initialsOf = (words: string[]) =>
+  words
+    .map((word) => word[0])
+    .sort()
+    .join("")
+const startOf = (word: string) => word.slice(0, 3)
+const squashed = (words: string[]) => words.join("").replace(/s$/, "")
+
+function file(map: Map<string, IndexedName[]>, key: string, name: IndexedName) {
+  const names = map.get(key)
+  if (names) names.push(name)
+  else map.set(key, [name])
+}
+
+function indexOf(lookup: Lookup<NameRow>) {
+  const cached = indexes.get(lookup)
+  if (cached) return cached
+  const index: NameIndex = {
+    byInitials: new Map(),
+    byWordStart: new Map(),
+    bySquashed: new Map(),
+  }
+  lookup.byKey.forEach((row, key) => {
+    const words = plainWords(key)
+    const name = { key, words, productId: row.productId ?? row.id }
+    file(index.byInitials, initialsOf(words), name)
+    file(index.bySquashed, squashed(words), name)
+    for (const word of words) file(index.byWordStart, startOf(word), name)
+  })
+  indexes.set(lookup, index)
+  return index
+}
+
+const filedUnder = (catalog: Catalog, map: keyof NameIndex, key: string) =>
+  [catalog.products, catalog.productSynonyms].flatMap(
+    (lookup) => indexOf(lookup)[map].get(key) ?? []
+  )
+
+/** Names of as many words with the same first letters, in any order. */
+export const withSameInitials = (words: string[], catalog: Catalog) =>
+  filedUnder(catalog, "byInitials", initialsOf(words))
+
+/** Names that differ only in spaces: "corn flour" and "cornflour". */
+export const withSameLetters = (words: string[], catalog: Catalog) =>
+  filedUnder(catalog, "bySquashed", squashed(words))
+
+/** Names with a word that starts as this one does. */
+export const withWordLike = (word: string, catalog: Catalog) =>
+  filedUnder(catalog, "byWordStart", startOf(word))
+
+export const areLookalikes = (a: string, b: string) =>
+  lookalikes.has(a) && lookalikes.has(b)
+
+/** The product whose name or synonym differs only in number or punctuation. */
+export function findInflected(
+  name: string,
+  catalog: Catalog
+): Product | undefined {
+  const key = nameKey(name)
+  const words = plainWords(key)
+  const letters = words.join(" ")
+  const found = withSameInitials(words, catalog).find(
+    (other) =>
+      other.words.every((word, at) => word[1] === words[at]?.[1]) &&
+      distance(letters, other.words.join(" ")) <= LONGEST_ENDING &&
+      stemKey(other.key) === stemKey(key) &&
+      !areLookalikes(key, other.key)
+  )
+  return found && catalog.products.byId.get(found.productId)
+}

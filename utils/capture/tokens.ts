@@ -1,0 +1,140 @@
+import { FACTOR_WORDS, NUMBER_WORDS } from "@/constants/words/amount-words"
+import { leadingNumeral, type Numeral } from "@/utils/amounts/read-number"
+import { searchKey } from "@/utils/text/names"
+
+export type Token = {
+  /** A bracket holds all that is inside it. */
+  kind: "word" | "number" | "bracket" | "mark"
+  text: string
+  /** What word lists are compared with. */
+  key: string
+  /** What stood between it and the token before. */
+  gap: "" | " " | "-"
+  /** Missing from a number that cannot be read, such as 1/0 or 1.2.3. */
+  numeral?: Numeral
+}
+
+const WORD =
+  /[dl]['’](?=[\p{L}\d])|\p{L}[\p{L}\p{M}®™]{0,60}(?:['’-][\p{L}\p{M}®™]{1,60}){0,6}['’.]?/iuy
+const NUMBER_START = /\d|(?<![\p{L}\d])[.,]\d/uy
+const NUMBER_RUN = /[.,]?\d+(?:[.,/e]+\d+)*/y
+const RUNS_ON = /^[.,/e]*\d/
+const LONGEST_NUMBER = 32
+const OPENING = "([{（【"
+const CLOSING = ")]}）】"
+
+/** A word or list in lower case, with no accents, hyphens or full stops. */
+export const foldWords = (text: string) =>
+  (/^[ -~]*$/.test(text) ? text.toLowerCase() : searchKey(text))
+    .replace(/’/g, "'")
+    .replace(/[-. ]+/g, " ")
+    .trim()
+
+// "two-pound" and "inch-thick" are read as two words, "sun-dried" as one.
+const endsAtHyphen = (key: string) =>
+  Object.hasOwn(NUMBER_WORDS, key) ||
+  Object.hasOwn(FACTOR_WORDS, key) ||
+  /^(?:inch|in|cm)$/.test(key)
+
+function matchAt(pattern: RegExp, text: string, at: number) {
+  pattern.lastIndex = at
+  return pattern.exec(text)?.[0]
+}
+
+type Piece = Pick<Token, "kind" | "text" | "numeral">
+
+function bracketAt(text: string, start: number): Piece | undefined {
+  if (!OPENING.includes(text.charAt(start))) return
+  let end = start + 1
+  for (let depth = 1; depth > 0 && end < text.length; end++) {
+    if (OPENING.includes(text.charAt(end))) depth++
+    if (CLOSING.includes(text.charAt(end))) depth--
+  }
+  return { kind: "bracket", text: text.slice(start, end) }
+}
+
+function numberAt(text: string, start: number): Piece | undefined {
+  if (!matchAt(NUMBER_START, text, start)) return
+  const window = text.slice(start, start + LONGEST_NUMBER)
+  const found = leadingNumeral(window)
+  const fillsWindow = !found?.rest && window.length === LONGEST_NUMBER
+  if (!found || fillsWindow || RUNS_ON.test(found.rest)) {
+    return { kind: "number", text: matchAt(NUMBER_RUN, text, start) ?? window }
+  }
+  const written = window.slice(0, window.length - found.rest.length)
+  return { kind: "number", text: written, numeral: found }
+}
+
+function wordAt(text: string, start: number): Piece | undefined {
+  const word = matchAt(WORD, text, start)
+  if (!word) return
+  const [first = word] = word.split("-")
+  return {
+    kind: "word",
+    text: endsAtHyphen(first.toLowerCase()) ? first : word,
+  }
+}
+
+const joinsAmount = (last: Token | undefined, next: string) =>
+  last !== undefined &&
+  (last.kind === "number" || endsAtHyphen(last.key)) &&
+  /\p{L}/u.test(next)
+
+/** Splits a `cleanLine` text, in one pass. */
+export function tokenise(text: string): Token[] {
+  const tokens: Token[] = []
+  let gap: Token["gap"] = ""
+  for (let at = 0; at < text.length;) {
+    const char = text.charAt(at)
+    if (
+      char === " " ||
+      (char === "-" && joinsAmount(tokens.at(-1), text.charAt(at + 1)))
+    ) {
+      gap = char
+      at++
+      continue
+    }
+    const piece = bracketAt(text, at) ??
+      numberAt(text, at) ??
+      wordAt(text, at) ?? { kind: "mark", text: char }
+    const key = piece.kind === "word" ? foldWords(piece.text) : piece.text
+    tokens.push({ ...piece, key, gap })
+    at += piece.text.length
+    gap = ""
+  }
+  return tokens
+}
+
+export const textOf = (tokens: Token[]) =>
+  tokens.map(({ gap, text }, at) => (at ? gap + text : text)).join("")
+
+/** What a bracket holds, however many times it is wrapped. */
+export function insideOf({ text }: Token) {
+  let start = 0
+  let end = text.length
+  while (start < end && OPENING.includes(text.charAt(start))) {
+    start++
+    if (CLOSING.includes(text.charAt(end - 1))) end--
+  }
+  return text.slice(start, end).trim()
+}
+
+export const isDash = (token?: Token) => /^[-–—−‒]$/.test(token?.key ?? "")
+
+/** A comma, a semicolon, a colon, or a dash that is not inside a word. */
+export const isBreak = (token?: Token) =>
+  /^[,;:、：=]$/.test(token?.key ?? "") ||
+  (isDash(token) && (token?.gap === " " || token?.key !== "-"))
+
+/** Tokens as a note: no outer brackets, and no punctuation at either end. */
+export function noteOf(tokens: Token[]): string {
+  const isText = (token: Token) => !isBreak(token) && !/^[.)/]$/.test(token.key)
+  const kept = tokens.slice(
+    Math.max(tokens.findIndex(isText), 0),
+    tokens.findLastIndex(isText) + 1
+  )
+  const [only] = kept
+  return only?.kind === "bracket" && kept.length === 1
+    ? insideOf(only).replace(/^[,;-] ?/, "")
+    : textOf(kept)
+}

@@ -1,0 +1,78 @@
+import { plural } from "pluralize"
+import type { Catalog } from "@/types/catalog"
+import { rowsOf } from "@/utils/catalog/lookup"
+import { findPhrase, phraseTable, type PhraseTable } from "./phrases"
+import { tokenise, type Token } from "./tokens"
+
+/** A value in the written word times `factor` is the value in the unit. */
+export type UnitWord = { unitId: string; factor: number; isPlural: boolean }
+
+type Built = { units: Catalog["units"]; table: PhraseTable<UnitWord> }
+const tables = new WeakMap<Catalog["unitSynonyms"], Built>()
+
+const SPOON_LETTERS = new Map([
+  ["T", "tbsp"],
+  ["t", "tsp"],
+])
+
+// A name such as "m2" is several tokens, so it is listed as they will come.
+const asPhrase = (text: string) =>
+  tokenise(text)
+    .map((token) => token.key)
+    .join(" ")
+
+// French puts the ending on the first word: "cuillères à soupe".
+const pluralsOf = (phrase: string) =>
+  phrase.length < 2
+    ? []
+    : [`${phrase}s`, phrase.replace(" ", "s "), plural(phrase)]
+
+function buildTable({ units, unitSynonyms }: Catalog) {
+  const words = [
+    ...rowsOf(units).map(({ id, name }) => ({
+      text: name,
+      unitId: id,
+      factor: 1,
+    })),
+    ...rowsOf(unitSynonyms).filter(({ unitId }) => units.byId.has(unitId)),
+  ].map((word) => ({ ...word, text: asPhrase(word.text) }))
+  return phraseTable<UnitWord>(
+    [false, true].flatMap((isPlural) =>
+      words.flatMap(({ text, unitId, factor }) =>
+        (isPlural ? pluralsOf(text) : [text]).map(
+          (form): [string, UnitWord] => [form, { unitId, factor, isPlural }]
+        )
+      )
+    )
+  )
+}
+
+function tableOf(catalog: Catalog) {
+  let built = tables.get(catalog.unitSynonyms)
+  if (built?.units !== catalog.units) {
+    built = { units: catalog.units, table: buildTable(catalog) }
+    tables.set(catalog.unitSynonyms, built)
+  }
+  return built.table
+}
+
+/** T and t mean whatever the catalog now makes of tbsp and tsp. */
+function spoonLetter(token: Token | undefined, catalog: Catalog) {
+  const name = SPOON_LETTERS.get(token?.text.replace(".", "") ?? "")
+  if (!name) return undefined
+  return catalog.units.byId.has(name)
+    ? { unitId: name, factor: 1, isPlural: false }
+    : tableOf(catalog).get(name)
+}
+
+/** The catalog's unit or unit synonym that starts at a token. */
+export function readUnit(
+  tokens: Token[],
+  start: number,
+  catalog: Catalog
+): (UnitWord & { end: number }) | null {
+  const found = findPhrase(tableOf(catalog), tokens, start)
+  if (found) return { ...found.value, end: found.end }
+  const spoon = spoonLetter(tokens[start], catalog)
+  return spoon ? { ...spoon, end: start + 1 } : null
+}
