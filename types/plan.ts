@@ -52,3 +52,12 @@ export type ListLine = {
   /** Empty once the plan no longer asks for the product. */
   needs: Need[]
 }
+
+export type PlannedItem = GoodEntry | (RecipeEntry & { recipeName: string })
+
+/** An ingredient or a good of a plan, before scaling. */
+export type NeedSource = Need & {
+  productId: string
+  plannedServings: number
+  recipeServings: number
+}

@@ -1,5 +1,5 @@
 import { STARTER_UNITS } from "@/constants/starter-units"
-import type { Lookup, Unit } from "@/types/catalog"
+import type { Amount, Lookup, Unit } from "@/types/catalog"
 
 /** Anything smaller is rounding noise. */
 export const EPSILON = 1e-6
@@ -43,3 +43,27 @@ export const isBoughtWhole = (unitId: string | null) =>
   unitId === null || traitsOf(unitId)?.kind === "whole"
 
 export const stepOf = (unitId: string | null) => traitsOf(unitId)?.step ?? 1
+
+const NEXT_SMALLER = new Map(
+  Object.entries({
+    kg: "g",
+    lb: "oz",
+    l: "ml",
+    gallon: "cup",
+    quart: "cup",
+    pint: "cup",
+    cup: "tbsp",
+    tbsp: "tsp",
+  })
+)
+
+/** For display: 0.02 cup reads better as 1 tsp, and 0.005 kg as 5 g. */
+export function inHandyUnit(amount: Amount, units: Lookup<Unit>): Amount {
+  const { quantity, unitId } = amount
+  const smaller = NEXT_SMALLER.get(unitId ?? "")
+  const smallest = traitsOf(unitId)?.kind === "metric" ? 0.1 : 0.25
+  if (!quantity || quantity > smallest - EPSILON || !smaller) return amount
+  const factor = conversionFactor(unitId, smaller, units)
+  if (!factor || !units.byId.has(smaller)) return amount
+  return inHandyUnit({ quantity: quantity * factor, unitId: smaller }, units)
+}

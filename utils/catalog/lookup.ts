@@ -1,4 +1,4 @@
-import type { Lookup } from "@/types/catalog"
+import type { Catalog, Lookup } from "@/types/catalog"
 import { nameKey } from "@/utils/text/names"
 
 export type Named = { id: string } & ({ name: string } | { text: string })
@@ -37,3 +37,14 @@ export const rowsOf = <T>(lookup: Lookup<T>) => [...lookup.byId.values()]
 
 export const findByName = <T>(lookup: Lookup<T>, name: string) =>
   lookup.byKey.get(nameKey(name))
+
+/** The product with this name, or the one that it is a synonym of. */
+export function findProduct(catalog: Catalog, name: string) {
+  const synonym = findByName(catalog.productSynonyms, name)
+  return synonym
+    ? catalog.products.byId.get(synonym.productId)
+    : findByName(catalog.products, name)
+}
+
+export const productName = (catalog: Catalog, productId: string) =>
+  catalog.products.byId.get(productId)?.name ?? ""

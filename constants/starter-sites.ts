@@ -1,0 +1,1 @@
+export const STARTER_SITES: { host: string; parserKey: string }[] = []

@@ -1,0 +1,88 @@
+import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite"
+
+export type SqlValue = string | number | null
+
+export type Reader = {
+  all<T>(sql: string, params?: SqlValue[]): Promise<T[]>
+}
+
+/** The rows written, by table and id. Null stands for a removed row. */
+export type Changes = Map<string, Map<string, object | null>>
+
+export type Transaction = Reader & {
+  run(sql: string, params: SqlValue[]): Promise<unknown>
+  exec(sql: string): Promise<void>
+  changes: Changes
+}
+
+const FILE_NAME = "planner.db"
+
+let handle: SQLiteDatabase | undefined
+let tail: Promise<unknown> = Promise.resolve()
+const listeners = new Set<(changes: Changes) => void>()
+
+// One connection serves everything, and a statement sent while a transaction
+// is open would become part of it. So all access waits its turn.
+function enqueue<T>(job: (db: SQLiteDatabase) => Promise<T>): Promise<T> {
+  const turn = tail.then(async () => {
+    // Android closes a shared connection when any wrapper of it is collected.
+    handle ??= await openDatabaseAsync(FILE_NAME, { useNewConnection: true })
+    return job(handle)
+  })
+  tail = turn.catch(() => undefined)
+  return turn
+}
+
+const readerOf = (db: SQLiteDatabase): Reader => ({
+  all: (sql, params = []) => db.getAllAsync(sql, params),
+})
+
+export const configureConnection = () =>
+  enqueue((db) =>
+    db.execAsync(
+      "PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL"
+    )
+  )
+
+export const read = <T>(work: (reader: Reader) => Promise<T>) =>
+  enqueue((db) => work(readerOf(db)))
+
+/** Commits all of `work` or none. `work` must not wait for the queue itself. */
+export const transact = <T>(work: (tx: Transaction) => Promise<T>) =>
+  enqueue(async (db) => {
+    const tx: Transaction = {
+      ...readerOf(db),
+      run: (sql, params) => db.runAsync(sql, params),
+      exec: (sql) => db.execAsync(sql),
+      changes: new Map(),
+    }
+    await db.execAsync("BEGIN IMMEDIATE")
+    let value: T
+    try {
+      value = await work(tx)
+      await db.execAsync("COMMIT")
+    } catch (error) {
+      // After some errors, a full disk among them, SQLite has rolled back already.
+      await db.execAsync("ROLLBACK").catch(() => undefined)
+      throw error
+    }
+    if (tx.changes.size > 0) announce(tx.changes)
+    return value
+  })
+
+function announce(changes: Changes) {
+  for (const listener of [...listeners]) {
+    try {
+      listener(changes)
+    } catch (error) {
+      // The write is saved, and must not be reported as failed.
+      console.error(error)
+    }
+  }
+}
+
+/** Calls back after each commit, before the next job starts. */
+export function onCommit(listener: (changes: Changes) => void) {
+  listeners.add(listener)
+  return () => void listeners.delete(listener)
+}

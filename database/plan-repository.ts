@@ -1,0 +1,72 @@
+import type { NeedSource, PlannedItem } from "@/types/plan"
+import type { Reader } from "./connection"
+import { planEntryTable, planTable, reminderTable } from "./tables"
+
+export async function findPlanInProgress(db: Reader) {
+  const [plan] = await planTable.select(db, "WHERE status <> 'done'")
+  return plan
+}
+
+export async function findLastFinishedPlan(db: Reader) {
+  const clause = "WHERE status = 'done' ORDER BY rowid DESC LIMIT 1"
+  const [plan] = await planTable.select(db, clause)
+  return plan
+}
+
+export const findEntries = (db: Reader, planId: string) =>
+  planEntryTable.select(db, "WHERE planId = ? ORDER BY position", [planId])
+
+/** A plan's entries, newest first, each with its recipe's name. */
+export const findPlannedItems = (db: Reader, planId: string) =>
+  db.all<PlannedItem>(
+    `SELECT e.*, r.name AS recipeName
+     FROM planEntries e LEFT JOIN recipes r ON r.id = e.recipeId
+     WHERE e.planId = ? ORDER BY e.position DESC`,
+    [planId]
+  )
+
+export async function nextPosition(db: Reader, planId: string) {
+  const [last] = await db.all<{ position: number | null }>(
+    "SELECT max(position) AS position FROM planEntries WHERE planId = ?",
+    [planId]
+  )
+  return (last?.position ?? -1) + 1
+}
+
+/** Every ingredient and good of a plan, or those of one product. */
+export const findNeedSources = (
+  db: Reader,
+  planId: string,
+  productId: string | null = null
+) =>
+  db.all<NeedSource>(
+    `SELECT e.id AS entryId, r.name AS recipeName,
+       coalesce(e.servings, 1) AS plannedServings,
+       coalesce(r.servings, 1) AS recipeServings,
+       coalesce(i.productId, e.productId) AS productId,
+       coalesce(i.quantity, e.quantity) AS quantity,
+       coalesce(i.unitId, e.unitId) AS unitId,
+       coalesce(i.note, e.note) AS note
+     FROM planEntries e
+       LEFT JOIN recipes r ON r.id = e.recipeId
+       LEFT JOIN ingredients i ON i.recipeId = e.recipeId
+     WHERE e.planId = ?
+       AND coalesce(i.productId, e.productId) = coalesce(?, i.productId, e.productId)
+     ORDER BY e.position, i.position`,
+    [planId, productId]
+  )
+
+/** On how many finished trips each product was bought. */
+export const countPurchases = (db: Reader) =>
+  db.all<{ productId: string; trips: number }>(
+    `SELECT productId, count(DISTINCT planId) AS trips
+     FROM listLines JOIN plans ON plans.id = planId
+     WHERE plans.status = 'done' AND boughtQty > 0
+     GROUP BY productId ORDER BY trips DESC`
+  )
+
+export const findLiveReminders = (db: Reader) =>
+  reminderTable.select(
+    db,
+    "WHERE status <> 'cancelled' OR awaitsAnswer = 'true'"
+  )

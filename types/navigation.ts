@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from "@react-navigation/native"
+import type { CapturedRecipe } from "./capture"
+
+export type TabParams = {
+  Plan: undefined
+  List: undefined
+  Cookbooks: undefined
+  Browser: undefined
+  More: undefined
+}
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined
+  RecipeSearch: undefined
+  ProductPicker: undefined
+  StockCheck: undefined
+  Cookbook: { cookbookId: string }
+  Recipe: { recipeId: string }
+  RecipeEdit: { cookbookId: string; recipeId?: string }
+  ImportReview: { capture: CapturedRecipe }
+  CookbookImport: { uri: string }
+  Stores: undefined
+  Shelves: { storeId: string }
+  Products: undefined
+  Categories: undefined
+  Units: undefined
+  Synonyms: undefined
+  Sites: undefined
+  TextSettings: undefined
+  Help: { topic?: ScreenName } | undefined
+}
+
+export type ScreenName = keyof TabParams | Exclude<keyof StackParams, "Tabs">
+
+export type ScreenProps<Name extends keyof StackParams> = {
+  route: { params: StackParams[Name] }
+}
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

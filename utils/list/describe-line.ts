@@ -1,0 +1,29 @@
+import type { Lookup, Unit } from "@/types/catalog"
+import type { ListLine } from "@/types/plan"
+import { formatAmount, formatQuantity } from "@/utils/amounts/format"
+import { inHandyUnit } from "@/utils/amounts/units"
+import { amountOf, hasAmount, toBuy, toPickUp } from "./line"
+
+/** A quantity of this line as a shopper would write it; "" for "some". */
+export const describeQuantity = (
+  line: ListLine,
+  quantity: number,
+  units: Lookup<Unit>
+) => formatAmount(inHandyUnit(amountOf(line, quantity), units), units)
+
+/** What is to buy, or on a ticked line what was just bought. */
+export const shownQuantity = (line: ListLine) =>
+  line.status === "ticked" ? line.lastTickQty : toBuy(line)
+
+/** "400 g", "2⅔ · buy 3" or "". The screen, widget, print and share all show this. */
+export function describeAmount(line: ListLine, units: Lookup<Unit>) {
+  const text = describeQuantity(line, shownQuantity(line), units)
+  const [exact, whole] = [toBuy(line), toPickUp(line)].map((quantity) =>
+    formatQuantity(quantity, line.unitId)
+  )
+  return hasAmount(line) && exact !== whole ? `${text} · buy ${whole}` : text
+}
+
+/** The notes of a line's needs, each once. */
+export const describeNotes = (line: ListLine) =>
+  [...new Set(line.needs.map((need) => need.note).filter(Boolean))].join("; ")
