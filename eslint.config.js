@@ -84,5 +84,14 @@ module.exports = [
     },
   },
   { files: TESTS, ...jest.configs["flat/recommended"] },
+  {
+    files: ["testing/**"],
+    rules: {
+      "@typescript-eslint/no-require-imports": "off",
+      "jest/no-export": "off",
+    },
+  },
+  // Tests import the extra exports of stand-ins, which the real libraries lack.
+  { files: TESTS, rules: { "import/named": "off", "import/namespace": "off" } },
   prettier,
 ]

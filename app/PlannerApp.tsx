@@ -1,0 +1,71 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
+import { StatusBar } from "expo-status-bar"
+import { useMemo, useState } from "react"
+import { StyleSheet, View } from "react-native"
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context"
+import { CrashGuard } from "@/components/CrashGuard"
+import { Failure } from "@/components/Failure"
+import { KeyboardProvider } from "@/components/keyboard"
+import { SheetHost } from "@/components/sheets/SheetHost"
+import { TapShield } from "@/components/TapShield"
+import { Toast } from "@/components/Toast"
+import { useLaunch } from "@/hooks/useLaunch"
+import { useIsDark, useTheme } from "@/hooks/useTheme"
+import { IncomingFiles } from "./exchange/IncomingFiles"
+import { navigationRef } from "./navigation/navigation-ref"
+import { Navigator } from "./navigation/Navigator"
+import { ReminderWatcher } from "./reminders/ReminderWatcher"
+
+function Launched() {
+  const { page } = useTheme()
+  const dark = useIsDark()
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: page },
+    }),
+    [dark, page]
+  )
+  const [canNavigate, setCanNavigate] = useState(false)
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setCanNavigate(true)}
+    >
+      <SheetHost>
+        <Navigator />
+      </SheetHost>
+      <Toast />
+      <TapShield />
+      {canNavigate && <ReminderWatcher />}
+      {canNavigate && <IncomingFiles />}
+    </NavigationContainer>
+  )
+}
+
+export function PlannerApp() {
+  const { result, retry } = useLaunch()
+  return (
+    <View style={[styles.app, { backgroundColor: useTheme().page }]}>
+      <StatusBar style="auto" />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <CrashGuard>
+            {result?.ok && <Launched />}
+            {result?.ok === false && (
+              <Failure message={result.problem.message} onRetry={retry} />
+            )}
+          </CrashGuard>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } })

@@ -1,0 +1,5 @@
+import { Screen } from "@/components/Screen"
+
+export function BrowserScreen() {
+  return <Screen title="Browser">{null}</Screen>
+}

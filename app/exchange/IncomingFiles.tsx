@@ -1,0 +1,3 @@
+export function IncomingFiles() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function DueReminders() {
+  return null
+}

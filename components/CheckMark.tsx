@@ -1,0 +1,30 @@
+import { StyleSheet, View } from "react-native"
+import { useTheme } from "@/hooks/useTheme"
+import { Icon } from "./Icon"
+
+/** The round box of a row that can be ticked. The row is the control. */
+export function CheckMark({ isChecked }: { isChecked: boolean }) {
+  const { accent } = useTheme()
+  return (
+    <View
+      style={[
+        styles.box,
+        { borderColor: accent },
+        isChecked && { backgroundColor: accent },
+      ]}
+    >
+      {isChecked && <Icon name="check" size={17} tone="onAccent" />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  box: {
+    width: 25,
+    height: 25,
+    borderRadius: 13,
+    borderWidth: 2,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+})

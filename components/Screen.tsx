@@ -1,0 +1,89 @@
+import { useNavigation, useRoute } from "@react-navigation/native"
+import { useState, type ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { SIZES } from "@/constants/theme"
+import { useTheme } from "@/hooks/useTheme"
+import type { ScreenName } from "@/types/navigation"
+import { AppText } from "./AppText"
+import { IconButton } from "./IconButton"
+import { Stack } from "./Stack"
+
+type Props = {
+  title: string
+  /** Buttons for the title bar, before Help. */
+  actions?: ReactNode
+  /** The main action, which stays at the foot. */
+  footer?: ReactNode
+  children: ReactNode
+}
+
+/** The frame of every screen: title bar, Back, Help and the safe areas. */
+export function Screen({ title, actions, footer, children }: Props) {
+  const theme = useTheme()
+  const insets = useSafeAreaInsets()
+  const navigation = useNavigation()
+  const topic = useRoute().name as ScreenName
+  const [isTab] = useState(() => navigation.getState()?.type !== "stack")
+  const bar = { backgroundColor: theme.sheet, borderColor: theme.divider }
+  return (
+    <View
+      style={[
+        styles.grow,
+        { backgroundColor: footer ? theme.sheet : theme.page },
+        !isTab && { paddingBottom: insets.bottom },
+      ]}
+    >
+      <View style={[bar, styles.top, { paddingTop: insets.top }]}>
+        <View style={[styles.titleBar, isTab && styles.withoutBack]}>
+          {!isTab && (
+            <IconButton
+              icon="arrow-back"
+              label="Back"
+              tone="text"
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          <AppText
+            role="heading"
+            aria-level={1}
+            size="title"
+            bold
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={styles.grow}
+          >
+            {title}
+          </AppText>
+          {actions}
+          <IconButton
+            icon="help-outline"
+            label="Help"
+            onPress={() => navigation.navigate("Help", { topic })}
+          />
+        </View>
+      </View>
+      <View style={[styles.grow, { backgroundColor: theme.page }]}>
+        {children}
+      </View>
+      {footer && (
+        <Stack padded style={[bar, styles.footer]}>
+          {footer}
+        </Stack>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  top: { borderBottomWidth: StyleSheet.hairlineWidth },
+  titleBar: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: 56,
+    paddingHorizontal: 6,
+  },
+  withoutBack: { paddingLeft: SIZES.gutter },
+  footer: { borderTopWidth: StyleSheet.hairlineWidth },
+})

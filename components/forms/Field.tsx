@@ -1,0 +1,50 @@
+import type { Ref } from "react"
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from "react-native"
+import { useTheme } from "@/hooks/useTheme"
+import { FieldFrame, useInputStyle, type FrameProps } from "./FieldFrame"
+
+export type FieldProps = TextInputProps & FrameProps & { ref?: Ref<TextInput> }
+
+/** Spread on a field for amounts. On iOS this keypad also has the slash of 1/2. */
+export const AMOUNT_KEYPAD = {
+  keyboardType:
+    Platform.OS === "ios" ? "numbers-and-punctuation" : "decimal-pad",
+  selectTextOnFocus: true,
+} as const
+
+export function Field({
+  label,
+  hideLabel,
+  error,
+  frameStyle,
+  style,
+  ...input
+}: FieldProps) {
+  const theme = useTheme()
+  return (
+    <FieldFrame {...{ label, hideLabel, error, frameStyle }}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={theme.muted}
+        style={[
+          useInputStyle(error),
+          styles.input,
+          input.multiline && styles.multiline,
+          { color: theme.text },
+          style,
+        ]}
+        {...input}
+      />
+    </FieldFrame>
+  )
+}
+
+const styles = StyleSheet.create({
+  input: { fontSize: 17 },
+  multiline: { minHeight: 120, textAlignVertical: "top" },
+})

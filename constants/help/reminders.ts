@@ -1,0 +1,3 @@
+import type { HelpTopic } from "@/types/help"
+
+export const REMINDERS_HELP = {} satisfies Record<string, HelpTopic>

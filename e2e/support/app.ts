@@ -1,0 +1,23 @@
+import type { Page } from "@playwright/test"
+
+// Screens under the current one stay in the page, hidden.
+export const control = (page: Page, name: string | RegExp, role = "button") =>
+  page
+    .getByRole(role as "button", { name, exact: true })
+    .filter({ visible: true })
+
+export const tap = (page: Page, name: string | RegExp, role?: string) =>
+  control(page, name, role).tap()
+
+export const openTab = (page: Page, name: string) => tap(page, name, "tab")
+
+export const field = (page: Page, label: string) =>
+  page
+    .getByLabel(label, { exact: true })
+    .and(page.locator("input, textarea"))
+    .filter({ visible: true })
+
+export async function enter(page: Page, label: string, text: string) {
+  await field(page, label).fill(text)
+  await field(page, label).press("Enter")
+}
