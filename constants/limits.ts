@@ -1,5 +1,6 @@
 export const LIMITS = {
   nameLength: 200,
+  addressLength: 2000,
   pasteLength: 100_000,
   pasteRows: 500,
   fileBytes: 100_000_000,
