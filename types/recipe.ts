@@ -42,3 +42,8 @@ export type Ingredient = Amount & {
 
 /** An ingredient or a good that is not saved yet. */
 export type ItemDraft = Amount & { product: ProductChoice; note: string }
+
+/** A recipe as lists show it. */
+export type RecipeSummary = Pick<Recipe, "id" | "name" | "servings"> & {
+  cookbookName: string
+}
