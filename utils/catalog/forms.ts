@@ -1,0 +1,59 @@
+// The rules of the catalog's inputs, for its sheets and its services alike.
+import { object, string } from "yup"
+import { leadingNumeral, plainDigits } from "@/utils/amounts/read-number"
+import { factorField, nameField } from "@/utils/validation/fields"
+
+const twoReadings = (text: string) => {
+  const numeral = leadingNumeral(plainDigits(text).trim())
+  return numeral?.asThousands ? numeral : null
+}
+
+// Factors such as 1,000 and 28.349 are both common, so neither reading is safe.
+const sizeField = factorField.test((_, { originalValue, createError }) => {
+  const typed = typeof originalValue === "string" ? originalValue.trim() : ""
+  const numeral = twoReadings(typed)
+  return (
+    !numeral ||
+    createError({
+      message: `This could be ${numeral.asThousands} or ${numeral.value}. Enter ${numeral.asThousands} for the first, or ${typed}0 for the second.`,
+    })
+  )
+})
+
+/** A stored factor as text that its field reads back as the same number. */
+export function factorText(factor: number) {
+  const text = Number(factor.toPrecision(12)).toLocaleString("en-US", {
+    useGrouping: false,
+    maximumFractionDigits: 20,
+  })
+  return twoReadings(text) ? `${text}0` : text
+}
+
+const optionalId = string().nullable().defined()
+
+export const productSchema = object({
+  name: nameField,
+  categoryId: string().required("Choose a category."),
+  defaultUnitId: optionalId,
+})
+
+export const unitSchema = object({
+  name: nameField,
+  baseUnitId: optionalId,
+  factorToBase: sizeField.when("baseUnitId", {
+    is: null,
+    then: () => factorField.transform(() => 1),
+  }),
+})
+
+export const productSynonymSchema = object({
+  text: nameField,
+  productId: string().required("Choose a product."),
+})
+
+export const conversionSchema = object({
+  unitId: string().required("Choose a unit."),
+  factor: sizeField,
+})
+
+export const unitSynonymSchema = conversionSchema.shape({ text: nameField })
