@@ -2,7 +2,14 @@
 // notifications follow the committed rows.
 import type { Transaction } from "@/database/connection"
 import { reminderTable } from "@/database/tables"
+import type { Reminder } from "@/types/reminder"
 import { getTrip } from "./trip-state"
+
+export const cancelled = (reminder: Reminder): Reminder => ({
+  ...reminder,
+  status: "cancelled",
+  awaitsAnswer: false,
+})
 
 const remindersFor = (productIds: Set<string>) =>
   [...getTrip().reminders.values()].filter(({ productId }) =>
@@ -20,20 +27,9 @@ export const overtakeReminders = (tx: Transaction, productIds: Set<string>) =>
           dueAt > Date.now() &&
           planId !== getTrip().plan.id
       )
-      .map((reminder) => ({
-        ...reminder,
-        status: "cancelled",
-        awaitsAnswer: true,
-      }))
+      .map((reminder) => ({ ...cancelled(reminder), awaitsAnswer: true }))
   )
 
 /** These products were bought or found after all. */
 export const dropReminders = (tx: Transaction, productIds: Set<string>) =>
-  reminderTable.save(
-    tx,
-    remindersFor(productIds).map((reminder) => ({
-      ...reminder,
-      status: "cancelled",
-      awaitsAnswer: false,
-    }))
-  )
+  reminderTable.save(tx, remindersFor(productIds).map(cancelled))

@@ -1,3 +1,63 @@
+import { getCatalog } from "@/api/catalog-state"
+import { cancelReminder, planReminder } from "@/api/reminder-service"
+import type { Trip } from "@/api/trip-state"
+import { Button } from "@/components/Button"
+import { Icon } from "@/components/Icon"
+import { Notice } from "@/components/Notice"
+import { Row } from "@/components/Row"
+import { useCatalog } from "@/hooks/useCatalog"
+import { shieldTaps } from "@/hooks/useTapShield"
+import { report } from "@/hooks/useToast"
+import { useTrip } from "@/hooks/useTrip"
+import type { Reminder } from "@/types/reminder"
+import {
+  describeWanted,
+  findReminder,
+  withStatus,
+} from "@/utils/reminders/match"
+import { countOf } from "@/utils/text/names"
+import { openUpcomingReminders } from "./upcoming-sheet"
+
+/** How many are upcoming; 0 while each shows on an Unavailable line anyway. */
+function countUpcoming({ reminders, lines }: Trip) {
+  const upcoming = withStatus(reminders, "scheduled")
+  if (upcoming.length === 0) return 0
+  const onLines = new Set(
+    [...lines.values()]
+      .filter((line) => line.status === "unavailable")
+      .map((line) => findReminder(reminders, line, getCatalog().units))
+  )
+  return upcoming.every((one) => onLines.has(one)) ? 0 : upcoming.length
+}
+
+function DueNotice({ reminder, more }: { reminder: Reminder; more: number }) {
+  const text = `Time to buy ${describeWanted(reminder, useCatalog())}`
+  // The next reminder takes this one's place, right under the finger.
+  const answer = (action: typeof cancelReminder) => () =>
+    report(action(reminder.id)).then(shieldTaps)
+  return (
+    <Notice text={more > 0 ? `${text} (${more} more due)` : text}>
+      <Button kind="plain" label="Add to plan" onPress={answer(planReminder)} />
+      <Button kind="plain" label="Dismiss" onPress={answer(cancelReminder)} />
+    </Notice>
+  )
+}
+
+/** The reminder that has been due longest, and the way to the upcoming ones. */
 export function DueReminders() {
-  return null
+  const [due, ...more] = useTrip((trip) => withStatus(trip.reminders, "fired"))
+  const upcoming = useTrip(countUpcoming)
+  return (
+    <>
+      {due && <DueNotice reminder={due} more={more.length} />}
+      {upcoming > 0 && (
+        <Row
+          title={countOf(upcoming, "upcoming reminder")}
+          leading={<Icon name="notifications-none" />}
+          trailing={<Icon name="chevron-right" />}
+          onPress={openUpcomingReminders}
+        />
+      )}
+    </>
+  )
 }

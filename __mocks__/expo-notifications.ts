@@ -1,0 +1,55 @@
+// Holds scheduled notifications as a phone would, and records what was asked of it.
+import type * as Real from "expo-notifications"
+
+type Request = Real.NotificationRequestInput & { identifier: string }
+
+const untouched = () => ({
+  /** Stands for the permission dialog. */
+  answer: (): boolean | Promise<boolean> => true,
+  isChannelBlocked: false,
+  pending: new Map<string, Request>(),
+  cancelledIds: [] as string[],
+  calls: [] as string[],
+})
+
+export const phone = {
+  ...untouched(),
+  handler: null as Real.NotificationHandler | null,
+  reset: () => void Object.assign(phone, untouched()),
+}
+
+export const AndroidImportance = { NONE: 2, HIGH: 6 }
+export const SchedulableTriggerInputTypes = { DATE: "date" }
+
+export function setNotificationHandler(handler: Real.NotificationHandler) {
+  phone.handler = handler
+}
+
+export async function setNotificationChannelAsync(
+  id: string,
+  { importance }: Real.NotificationChannelInput
+) {
+  phone.calls.push(`channel ${id}`)
+  return {
+    importance: phone.isChannelBlocked ? AndroidImportance.NONE : importance,
+  }
+}
+
+export async function requestPermissionsAsync() {
+  phone.calls.push("permission")
+  return { granted: await phone.answer() }
+}
+
+export async function scheduleNotificationAsync(request: Request) {
+  phone.pending.set(request.identifier, request)
+  return request.identifier
+}
+
+export async function cancelScheduledNotificationAsync(id: string) {
+  phone.cancelledIds.push(id)
+  phone.pending.delete(id)
+}
+
+export const getAllScheduledNotificationsAsync = async () => [
+  ...phone.pending.values(),
+]

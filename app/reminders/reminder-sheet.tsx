@@ -1,0 +1,71 @@
+import { getCatalog } from "@/api/catalog-state"
+import {
+  cancelReminder,
+  remindAgain,
+  remindOfLine,
+} from "@/api/reminder-service"
+import { getTrip } from "@/api/trip-state"
+import { AppText } from "@/components/AppText"
+import { openSheet } from "@/hooks/useSheets"
+import type { ListLine } from "@/types/plan"
+import type { Reminder } from "@/types/reminder"
+import { productName } from "@/utils/catalog/lookup"
+import { suggestDue } from "@/utils/reminders/due-time"
+import { formatDue } from "@/utils/reminders/format-due"
+import { describeWanted, findReminder, wantedOn } from "@/utils/reminders/match"
+
+const NEEDED_SOONER = "This item is needed sooner — set an earlier reminder?"
+
+/** Sets or changes a line's reminder. Closing the sheet changes nothing. */
+export async function openReminderSheet(line: ListLine) {
+  const { ReminderForm } = await import("./ReminderForm")
+  const catalog = getCatalog()
+  const old = findReminder(getTrip().reminders, line, catalog.units)
+  await openSheet("Reminder", (close) => (
+    <ReminderForm
+      initial={old?.status === "scheduled" ? old.dueAt : suggestDue(Date.now())}
+      submitLabel="Set reminder"
+      save={(dueAt) => remindOfLine(line.id, dueAt)}
+      choices={[
+        old
+          ? { label: "Remove reminder", run: () => cancelReminder(old.id) }
+          : { label: "No reminder" },
+      ]}
+      onDone={close}
+    >
+      <AppText>
+        Remind me to buy{" "}
+        <AppText bold>{describeWanted(wantedOn(line), catalog)}</AppText>
+      </AppText>
+    </ReminderForm>
+  ))
+}
+
+/** Asks what should become of a reminder that a new list has cancelled. */
+export async function askAboutOvertaken(old: Reminder) {
+  const { ReminderForm } = await import("./ReminderForm")
+  const catalog = getCatalog()
+  const keep = {
+    label: "Keep the old time",
+    run: () => remindAgain(old.id, old.dueAt),
+  }
+  await openSheet(productName(catalog, old.productId), (close) => (
+    <ReminderForm
+      initial={suggestDue(Date.now(), old.dueAt)}
+      before={old.dueAt}
+      submitLabel="Set earlier reminder"
+      save={(dueAt) => remindAgain(old.id, dueAt)}
+      choices={[
+        ...(old.dueAt > Date.now() ? [keep] : []),
+        { label: "No reminder", run: () => cancelReminder(old.id) },
+      ]}
+      onDone={close}
+    >
+      <AppText bold>{NEEDED_SOONER}</AppText>
+      <AppText>
+        It is on your new list, so the reminder to buy{" "}
+        {describeWanted(old, catalog)} on {formatDue(old.dueAt)} was cancelled.
+      </AppText>
+    </ReminderForm>
+  ))
+}
