@@ -80,16 +80,19 @@ export const VAGUE_AMOUNTS = `
   squeeze of, a glug, glug of, a dollop, dollop of, a dusting, a grating,
   a grinding, a grind, a few grinds, lots, plenty, a lot, enough, etwas, einige,
   ein paar, ein wenig, n. B., nach Belieben, un peu, quelques, un poco, q.b.,
-  een beetje, beetje, een paar`
+  as required, as needed, een beetje, beetje, een paar`
+
+/** They may stand between a name and its amount: "chicken, about 2 kg". */
+export const ABOUT_WORDS = `about, approx, approximately, around, roughly, ca`
 
 /** Between an amount and its product. */
 export const OF_WORDS = `of, de, d', di, von, van, af, av`
-export const ARTICLES = `a, an, the, le, la, el, il, l'`
+export const ARTICLES = `a, an, the, le, la, les, el, il, l', het, den, die, das`
 
 /** They size a spoon or a bunch: "1 heaped tbsp". */
 export const MEASURE_WORDS = `
   good, healthy, hefty, full, packed, tightly, loosely, firmly, lightly,
-  slightly, very, thin, thick, fat, plump, whole, fresh, nice, tiny, thumb,
+  slightly, very, thin, thick, fat, whole, fresh, nice, tiny, thumb,
   standard, regular, US, gehäufte, gehäufter, geh, gestrichene, gestrichener,
   gestr, bonne, belle, flinke`
 
@@ -151,11 +154,11 @@ export const NAMES_LIKE_AMOUNTS = `
   3 musketeer, 7 grain, 9 grain, 12 grain, seven grain, three bean,
   three cheese, four cheese, 3 in 1, 2 in 1, a 1 sauce, a 1 steak sauce,
   half and half, half & half, half n half, half fat, half cream,
-  quarter pounder, demi glace, demi sel, pound cake, cup cake, tin foil,
+  quarter pounder, demi glace, demi sel, pak choi, pak choy, tin foil,
   can opener, bottle opener, bottle gourd, pot roast, pot sticker, pot noodle,
   pot barley, rib eye, rib roast, rib steak, rib chop, rib lamb, rib pork,
   rib of beef, strip steak, strip loin, cube steak, sheet pan, leaf lettuce,
-  ear bud, ear plug, bag clip, el paso, t bone, tea bag`
+  leaf spinach, pot pie, shot glass,  ear bud, ear plug, bag clip, el paso, t bone`
 
 /** A number after one of these is part of the name: "nappies size 4". */
 export const NUMBER_LABELS = `

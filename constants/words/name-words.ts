@@ -14,7 +14,7 @@ export const PREPARATIONS = `
   segmented, unwrapped, hard-boiled, hard-cooked, soft-boiled, leftover,
   refrigerated, room temperature, room temp, lukewarm, tepid, ice-cold,
   freshly ground, fresh ground, finely ground, coarsely ground, freshly cracked,
-  fresh cracked, coarsely cracked, fresh squeezed, freshly milled,
+  fresh cracked, coarsely cracked, fresh squeezed, fresh grated, freshly milled,
   freshly brewed, freshly made,
   gehackt, gehackte, gehackter, gerieben, geriebene, geriebener, gewürfelt,
   geschmolzen, geschmolzene, geschält, weiche, frisch gemahlen,
@@ -35,7 +35,7 @@ export const SIZES = `
   med, sm, medium size, medium sized, small size, small sized, large size,
   large sized, medium large, medium small, small to medium, medium to large,
   good size, good sized, thumb size, thumb sized, bite size, bite sized, largish,
-  smallish, heaped, heaping, level, scant, generous, rounded, kleine, kleiner,
+  smallish, plump, heaped, heaping, level, scant, generous, rounded, kleine, kleiner,
   kleines, kl, große, großer, großes, grosse, mittelgroße, mittelgroß, grote,
   middelgrote, petit, petite, petits, petites, gros, grosses, grande, grandes,
   mediana, mediano, pequeña, pequeño`
@@ -77,7 +77,7 @@ export const VARIETIES = `
   semi-sweet, bittersweet, plain, self-raising, self-rising, wholemeal,
   whole wheat, wholewheat, whole grain, wholegrain, gluten-free, dairy-free,
   lactose-free, sugar-free, vegan, skim, skimmed, semi-skimmed, decaf, instant,
-  double, single, rot, rote, grün, grüne, gelb, gelbe, rouge, vert, rood, rode,
+  double, single, whipped, rot, rote, grün, grüne, gelb, gelbe, rouge, vert, rood, rode,
   groen, groene`
 
 /** With the varieties, words that describe a product but never are one. */
@@ -90,7 +90,8 @@ export const DESCRIPTORS = `
   crunchy, smooth, chunky, coarse, fine, flaky, kosher, thick, thin, long, young,
   wild, stale, day-old, crusty, jarred, bottled, homemade, store-bought,
   shop-bought, prepared, granulated, cracked, strong, extra-firm, flat-leaf,
-  curly, crisp`
+  curly, ready-to-eat, ready-to-roll, ready-to-cook, ready-to-bake,
+  ready-to-use, ready-to-serve, ready-to-spread`
 
 /** A choice between these leaves the product open: "fresh or frozen peas". */
 export const STATES = `
@@ -119,6 +120,9 @@ export const NOTE_OPENERS = `
   oder, für, zum, zur, nach, z.B., ou, pour, selon, facultatif, para, al gusto,
   opcional, q.b., qb, a piacere, voor, naar, bijv, om, optioneel, eller, efter,
   etter, til, till`
+
+/** They end a name only where no product follows: "tuna in oil" goes on. */
+export const WEAK_OPENERS = `in, with, and, cut, split, broken, torn, cold, warm`
 
 /** With the openers, words that no plain name holds. */
 export const LINKING_WORDS = `
@@ -158,6 +162,11 @@ export const JOINED_NAMES = `
   mac and cheese, macaroni and cheese, half and half, pork and beans,
   franks and beans, peas and carrots, fish and chips, gin and tonic,
   cookies and cream, fruit and nut, rice and peas`
+
+/** After one of these and a comma comes its kind: "cheese, cheddar". */
+export const KINDS_OF_GOODS = `
+  cheese, nuts, fish, herbs, fresh herbs, berries, oil, pasta, meat, mince,
+  fruit, vegetables, beans, wine, vinegar, stock, broth, greens, seeds, spices`
 
 /** What "and" flavours rather than joins: "cheese and onion crisps". */
 export const FLAVOURED_GOODS = `

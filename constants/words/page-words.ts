@@ -53,8 +53,19 @@ export const CHATTER = `
   author, course :, cuisine :, category, keyword, prep time, cook time,
   total time, preparation time, cooking time, ready in, yield, yields, makes,
   serves, servings, note, notes, tip :, nb, email, want to save, enter your,
-  check off, continue reading, preheat, make sure, http, https, www, auf die,
+  check off, continue reading, step, special equipment, equipment :, http, https, www, auf die,
   in den, ajouter à, voeg toe, zet op`
+
+/** A sentence that opens so is a step of the method. */
+export const COOKING_VERBS = `
+  preheat, heat, mix, stir, whisk, beat, combine, add, pour, bake, cook, simmer,
+  bring, place, put, remove, transfer, let, leave, melt, chop, slice, drain,
+  season, fold, knead, cover, serve, make, line, grease, meanwhile, repeat`
+
+/** Followed by a number, they open a nutrition figure. */
+export const NUTRIENTS = `
+  fat, total fat, saturated fat, saturates, protein, carbs, carbohydrate,
+  carbohydrates, sugars, fibre, fiber, sodium, cholesterol, energy`
 
 /** A line that opens so heads a group. */
 export const HEADING_OPENERS = `
@@ -74,3 +85,19 @@ export const DISH_PARTS = `
   protein, pantry, produce, options, suggestions, Teig, Füllung, Belag, Soße,
   Guss, garniture, relleno, impasto, ripieno, deeg, vulling, saus, garnering,
   fyllning, tilbehør, servering`
+
+/** What a title on top ends in, besides those. */
+export const DISHES = `
+  pancake, waffle, cookie, scone, lasagne, lasagna, risotto, bolognese,
+  carbonara, casserole, omelette, frittata, smoothie, bake, gratin, taco, recipe`
+
+/** Bought ready-made, though a part of the dish follows: "soy sauce". */
+export const READY_MADE = `
+  soy, soya, hot, fish, worcestershire, tabasco, oyster, hoisin, chili, chilli,
+  chile, sriracha, bbq, barbecue, tomato, marinara, pasta, pizza, teriyaki,
+  tartar, tartare, cranberry, apple, mint, brown, pepper, ranch, italian, salad,
+  green, mixed, whipped, enchilada, taco, caramel, steak, cocktail`
+
+/** Often listed with no amount, so a line that ends in one is no heading. */
+export const STAPLES = `
+  salt, pepper, oil, water, butter, sugar, flour, milk, spray, ice`

@@ -1,6 +1,6 @@
 import { SHARED_NOUNS, STATES } from "@/constants/words/name-words"
 import { withPlurals, wordList } from "./phrases"
-import { textOf, type Token } from "./tokens"
+import { noteOf, type Token } from "./tokens"
 import { descriptors, orWords } from "./vocabulary"
 
 const states = wordList(STATES)
@@ -22,10 +22,10 @@ export function firstOfDescriptors(kept: Token[], noun: Token[]) {
   const otherEnd = descriptors.end(right, 0) || 1
   const choices = [...kept.slice(0, or + 1), ...right.slice(0, otherEnd)]
   const shared = right.slice(otherEnd)
-  if (!shared.length) return { name: right, note: textOf(choices) }
+  if (!shared.length) return { name: right, note: noteOf(choices) }
   return states.has(first.at(-1)?.key)
-    ? { name: [...first.slice(0, -1), ...shared], note: textOf(choices) }
-    : { name: [...first, ...shared], note: textOf(choices.slice(first.length)) }
+    ? { name: [...first.slice(0, -1), ...shared], note: noteOf(choices) }
+    : { name: [...first, ...shared], note: noteOf(choices.slice(first.length)) }
 }
 
 const LONGEST_CHOICE = 10
@@ -36,7 +36,8 @@ export function sharedNoun(name: Token[], tail: Token[]): Token[] {
   const or = choices.findIndex(({ key }) => orWords.has(key) || key === "/")
   if (or < 0 || (or > 0 && choices[0]?.key !== ",")) return []
   for (const { nouns, kinds } of sharedNouns) {
-    if (!kinds.has(name.at(-1)?.key)) continue
+    const hasNoun = name.some(({ key }) => nouns.has(key))
+    if (hasNoun || !kinds.has(name.at(-1)?.key)) continue
     for (let at = or + 2; choices[at - 1]?.kind === "word"; at++) {
       const end = nouns.end(choices, at)
       if (end) return choices.slice(at, end)

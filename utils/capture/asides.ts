@@ -1,21 +1,22 @@
-// Tells the words of a name from the words around it.
+// Tells the words before a product's noun apart: those that describe it stay in
+// its name, and asides go to the note.
 import {
   ADVICE,
   CUTS,
   KEPT_NAMES,
   MAKERS_CUTS,
   PRESERVED,
-  VARIETIES,
 } from "@/constants/words/name-words"
 import { lengthEnd } from "./measures"
 import { withPlurals, wordList } from "./phrases"
-import { insideOf, isBreak, tokenise, type Token } from "./tokens"
+import { insideOf, isBreak, isOneOf, tokenise, type Token } from "./tokens"
 import {
   descriptors,
   manners,
   noteOpeners,
   preparations,
   sizes,
+  varieties,
 } from "./vocabulary"
 
 const advice = wordList(ADVICE)
@@ -23,44 +24,61 @@ const cuts = wordList(CUTS)
 const keptNames = wordList(withPlurals(KEPT_NAMES))
 const makersCuts = wordList(MAKERS_CUTS)
 const preserved = wordList(PRESERVED)
-const varieties = wordList(VARIETIES)
 const MOST_MANNERS = 3
 
 export const isJoiner = (token?: Token) =>
-  /^(?:,|and|&|or|\/|to|then|but)$/.test(token?.key ?? "")
+  isOneOf(token, ",", "and", "&", "or", "/", "to", "then", "but")
 
-/** "(red)" or "(dried, unsweetened)", but not "(red if you can)". */
-export function isVarietyBracket(token: Token) {
+/** Whether a name cannot go on at this token. */
+export const isBoundary = (tokens: Token[], at: number) =>
+  at >= tokens.length || isBreak(tokens[at]) || noteOpeners.end(tokens, at) > 0
+
+/** "(sifted)" and "(red if you can)" are asides; "(red)" may change the product. */
+export function isAsideBracket(token?: Token) {
+  if (token?.kind !== "bracket") return false
   const words = tokenise(insideOf(token)).filter(({ key }) => key !== ",")
-  return words.length > 0 && varieties.skip(words, 0) === words.length
+  return !words.length || varieties.skip(words, 0) < words.length
 }
 
-/** The index after a preparation with its manner ("very finely cut"), or 0. */
+/** The index after a preparation with its manner ("very finely sliced"), or 0. */
 export function preparationEnd(tokens: Token[], start: number) {
   for (let at = start; at <= start + MOST_MANNERS; at++) {
     const end = preparations.end(tokens, at)
-    if (end) return keptNames.end(tokens, end - 1) ? 0 : end
-    if (!manners.has(tokens[at]?.key)) break
+    // Of "freshly ground beef", only the manner goes.
+    if (end && keptNames.end(tokens, end - 1)) {
+      return manners.has(tokens[start]?.key) ? end - 1 : 0
+    }
+    if (end || !manners.has(tokens[at]?.key)) return end
   }
   return 0
 }
 
-/** The index after words that belong in the note, or 0. */
-function asideEnd(tokens: Token[], start: number) {
-  if (keptNames.end(tokens, start)) return 0
-  if (tokens[start]?.kind === "bracket") return start + 1
-  const afterVery = tokens[start]?.key === "very" ? start + 1 : start
-  const size = sizes.end(tokens, afterVery) || lengthEnd(tokens, start)
-  if (size) {
-    const cutEnd = cuts.end(tokens, size)
-    return cutEnd && tokens[cutEnd]?.kind === "word"
-      ? cutEnd + (tokens[cutEnd]?.key === "of" ? 1 : 0)
-      : size
-  }
-  return preparationEnd(tokens, start) || advice.end(tokens, afterVery)
+/** "Very large", "1-inch pieces of", and the second half of "3 large or 4 small". */
+function sizeEnd(tokens: Token[], start: number) {
+  const isRecount =
+    isOneOf(tokens[start], "or") && tokens[start + 1]?.kind === "number"
+  if (isRecount) return start && sizes.end(tokens, start + 2)
+  const at = isOneOf(tokens[start], "very") ? start + 1 : start
+  const end = sizes.end(tokens, at) || lengthEnd(tokens, at)
+  const cutEnd = end && cuts.end(tokens, end)
+  if (!cutEnd || tokens[cutEnd]?.kind !== "word") return end
+  return isOneOf(tokens[cutEnd], "of") ? cutEnd + 1 : cutEnd
 }
 
-export type Opening = {
+function asideEnd(tokens: Token[], start: number) {
+  if (keptNames.end(tokens, start)) return 0
+  if (isAsideBracket(tokens[start])) return start + 1
+  return (
+    sizeEnd(tokens, start) ||
+    preparationEnd(tokens, start) ||
+    advice.end(tokens, isOneOf(tokens[start], "very") ? start + 1 : start)
+  )
+}
+
+const descriptorEnd = (tokens: Token[], start: number) =>
+  tokens[start]?.kind === "bracket" ? start + 1 : descriptors.end(tokens, start)
+
+type Opening = {
   /** Words that describe the product, with the commas between them. */
   kept: Token[]
   asides: Token[]
@@ -68,45 +86,41 @@ export type Opening = {
   end: number
 }
 
-/** Sorts the words before the noun: "peeled, diced | boneless, skinless". */
-export function readOpening(tokens: Token[], isCanned: boolean): Opening {
-  const kept: Token[] = []
-  const asides: Token[] = []
-  let keepsCuts = isCanned
-  let last: Token[] | null = null
-  let at = 0
-  for (let token = tokens[0]; token; token = tokens[at]) {
-    const isCut = keepsCuts && makersCuts.has(token.key)
-    const aside = isCut ? 0 : asideEnd(tokens, at)
-    const descriptor = isCut ? at + 1 : descriptors.end(tokens, at)
-    const goesOn =
-      last === asides || describes(tokens, at + 1) || token.key === "or"
-    if (aside) last = asides
-    else if (descriptor) last = kept
-    else if (!last || !isJoiner(token) || !goesOn) break
-    else if (token.key !== "or" && asideEnd(tokens, at + 1)) last = asides
-    if (last === asides && !aside && opensNote(tokens, at)) break
-    const end = aside || descriptor || at + 1
-    last?.push(...tokens.slice(at, end))
-    keepsCuts ||= preserved.has(token.key)
-    at = end
-  }
-  return { kept, asides, end: at }
+/** Where a comma, "and" or "or" among the opening words belongs, if it is one. */
+function joinerSide(
+  tokens: Token[],
+  at: number,
+  last: "kept" | "asides" | null
+) {
+  if (!last || !isJoiner(tokens[at]) || at + 1 >= tokens.length) return null
+  const next = at + 1
+  if (asideEnd(tokens, next)) return "asides"
+  if (descriptorEnd(tokens, next) || isJoiner(tokens[next])) return last
+  // "Chopped, to serve" ends here; "pitted, brine-cured olives" goes on.
+  const goesOn =
+    isOneOf(tokens[at], ",") || (last === "kept" && isOneOf(tokens[at], "or"))
+  return goesOn && !isBoundary(tokens, next) ? last : null
 }
 
-const describes = (tokens: Token[], at: number) =>
-  descriptors.end(tokens, at) > 0 ||
-  asideEnd(tokens, at) > 0 ||
-  isJoiner(tokens[at])
-
-// "Chopped, to serve" ends at "to"; "small to large" does not.
-const opensNote = (tokens: Token[], at: number) =>
-  noteOpeners.end(tokens, at) > 0 && !describes(tokens, at + 1)
-
-/** Whether a name cannot go on at this token. */
-export const isBoundary = (tokens: Token[], at: number) =>
-  at >= tokens.length || isBreak(tokens[at]) || noteOpeners.end(tokens, at) > 0
+/** Sorts the words before the noun: "peeled, diced | boneless, skinless". */
+export function readOpening(tokens: Token[], isCanned = false): Opening {
+  const opening: Opening = { kept: [], asides: [], end: 0 }
+  let keepsCuts = isCanned
+  let side: "kept" | "asides" | null = null
+  for (let token = tokens[0]; token; token = tokens[opening.end]) {
+    const at = opening.end
+    const isCut = keepsCuts && makersCuts.has(token.key)
+    const aside = isCut ? 0 : asideEnd(tokens, at)
+    const descriptor = isCut ? at + 1 : descriptorEnd(tokens, at)
+    side = aside ? "asides" : descriptor ? "kept" : joinerSide(tokens, at, side)
+    if (!side) break
+    opening.end = aside || descriptor || at + 1
+    opening[side].push(...tokens.slice(at, opening.end))
+    keepsCuts ||= preserved.has(token.key)
+  }
+  return opening
+}
 
 /** Whether the tokens name nothing: "finely chopped", "(optional)", "to taste". */
 export const isRemark = (tokens: Token[]) =>
-  isBoundary(tokens, readOpening(tokens, false).end)
+  isBoundary(tokens, readOpening(tokens).end)

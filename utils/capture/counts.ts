@@ -5,7 +5,7 @@ import {
 } from "@/constants/words/amount-words"
 import { MAX_DENOMINATOR, type Numeral } from "@/utils/amounts/read-number"
 import { wordList } from "./phrases"
-import { isDash, type Token } from "./tokens"
+import { isDash, isOneOf, type Token } from "./tokens"
 import { namesLikeAmounts } from "./vocabulary"
 
 /** A number in digits or words. Its value is NaN where it cannot be read. */
@@ -27,7 +27,7 @@ const plain = (value: number, end: number): Count => ({
 
 function readDigits({ text, numeral }: Token, end: number): Count | null {
   // "00 flour"
-  if (/^00+$/.test(text)) return null
+  if (text === "00") return null
   if (!numeral) return plain(NaN, end)
   const [top = 0, bottom = 0] = /^\d+\/\d+$/.test(text)
     ? text.split("/").map(Number)
@@ -56,6 +56,15 @@ function readWords(tokens: Token[], start: number): Count | null {
     : plain(value, start + 1)
 }
 
+/** "And a half", after a number or its unit. */
+export function readAddedPart(tokens: Token[], start: number) {
+  const count = numberWords.get(tokens[start + 1]?.key ?? "")
+  const part = factorWords.get(tokens[start + 2]?.key ?? "")
+  return isOneOf(tokens[start], "and") && count && part
+    ? plain(count * part, start + 3)
+    : null
+}
+
 /** "2 and a half", "half a dozen", "three quarters". */
 function withFactors(tokens: Token[], count: Count): Count {
   const factorAt = (at: number) =>
@@ -63,11 +72,10 @@ function withFactors(tokens: Token[], count: Count): Count {
       ? undefined
       : factorWords.get(tokens[at]?.key ?? "")
   let { value, end } = count
-  const part = tokens[end]?.key === "and" ? factorAt(end + 2) : undefined
-  const partCount = numberWords.get(tokens[end + 1]?.key ?? "")
-  if (part && partCount) {
-    value += partCount * part
-    end += 3
+  const part = readAddedPart(tokens, end)
+  if (part) {
+    value += part.value
+    end = part.end
   }
   for (;;) {
     const at = tokens[end]?.key === "a" ? end + 1 : end
@@ -86,7 +94,7 @@ function readSingle(tokens: Token[], start: number) {
     token.kind === "number"
       ? readDigits(token, start + 1)
       : readWords(tokens, start)
-  if (!count || /^(?:%|percent|°)$/.test(tokens[count.end]?.key ?? "")) {
+  if (!count || isOneOf(tokens[count.end], "%", "percent", "°")) {
     return null
   }
   return withFactors(tokens, count)
@@ -95,7 +103,7 @@ function readSingle(tokens: Token[], start: number) {
 /** The index after a dash, "to" or both ("3- to 4-pound"), or 0. */
 export function rangeSignEnd(tokens: Token[], start: number) {
   let at = isDash(tokens[start]) ? start + 1 : start
-  if (/^[~〜～]$/.test(tokens[at]?.key ?? "")) return at + 1
+  if (isOneOf(tokens[at], "~", "〜", "～")) return at + 1
   if (rangeWords.has(tokens[at]?.key)) at += isDash(tokens[at + 1]) ? 2 : 1
   return at > start ? at : 0
 }

@@ -1,100 +1,63 @@
 // Tables and flex layouts reach the clipboard with each cell on its own line.
 import type { Catalog } from "@/types/catalog"
-import { cleanLine } from "./clean-line"
 import { readAmount } from "./leading-amount"
-import { isServingsLabel, type PageLine } from "./page-lines"
-import { textOf, tokenise } from "./tokens"
+import type { PageLine } from "./page-lines"
+import { isServingsLabel } from "./servings"
+import { isOneOf, textOf, tokenise } from "./tokens"
 import { readUnit } from "./unit-words"
 import { unitsAlsoGoods } from "./vocabulary"
 
-const MOST_CELLS = 5
+const LONGEST_AMOUNT = 8
 
-export function joinLines(
-  first: PageLine,
-  second: PageLine,
-  separator: string
-): PageLine {
-  const text = textOf(first.tokens) + separator + textOf(second.tokens)
-  return {
-    ...first,
-    source: `${first.source}\n${second.source}`,
-    tokens: tokenise(cleanLine(text).text),
-  }
-}
+// Read again as one text, so that "1" and "1/2" make one number.
+const tokensOf = (first: PageLine, second: PageLine) =>
+  tokenise(`${textOf(first.tokens)} ${textOf(second.tokens)}`)
 
-const isUnitAlone = ({ tokens }: PageLine, catalog: Catalog) =>
-  readUnit(tokens, 0, catalog)?.end === tokens.length
+const joinLines = (first: PageLine, second: PageLine): PageLine => ({
+  ...first,
+  source: `${first.source}\n${second.source}`,
+  tokens: tokensOf(first, second),
+})
+
+const isNumberAlone = ({ kind, tokens }: PageLine) =>
+  kind === "amount" && !tokens.some((token) => token.kind === "word")
 
 /** Whether a cell is the next part of an amount: "1", "½", "(14 oz)", "cans". */
 function continuesAmount(amount: PageLine, next: PageLine, catalog: Catalog) {
-  const [token] = next.tokens
-  if (isUnitAlone(next, catalog)) return true
-  if (next.tokens.length === 1 && token?.kind === "bracket")
-    return /\d/.test(token.text)
-  const isWhole =
-    amount.tokens.length === 1 && /^\d+$/.test(amount.tokens[0]?.text ?? "")
-  return next.kind === "amount" && isWhole && /^\d\/\d$/.test(token?.text ?? "")
+  const [token, ...others] = next.tokens
+  if (
+    amount.kind !== "amount" ||
+    amount.tokens.length > LONGEST_AMOUNT ||
+    !token
+  )
+    return false
+  if (readUnit(next.tokens, 0, catalog)?.end === next.tokens.length) return true
+  if (token.kind === "bracket") return !others.length && /\d/.test(token.text)
+  if (next.kind !== "amount") return false
+  // After "1" comes its fraction, and after "1 cup" the same in millilitres.
+  return isNumberAlone(amount)
+    ? /^\d\/\d$/.test(token.text)
+    : !isNumberAlone(next)
 }
 
-/** Joins the cells of each amount, and sets aside the number of servings. */
+const areServings = (first: PageLine, second: PageLine) =>
+  (isServingsLabel(first) && isNumberAlone(second)) ||
+  (isNumberAlone(first) &&
+    isServingsLabel(second) &&
+    second.tokens.length === 1)
+
+/** Joins the cells of each amount, and sets the number of servings aside. */
 function joinAmounts(lines: PageLine[], catalog: Catalog) {
   const joined: PageLine[] = []
-  let cells = 0
   for (const line of lines) {
     const last = joined.at(-1)
-    const isNumber = (one: PageLine) =>
-      one.kind === "amount" &&
-      one.tokens.every((token) => token.kind !== "word")
-    const isServings =
-      last &&
-      ((isServingsLabel(last) && isNumber(line)) ||
-        (isNumber(last) && isServingsLabel(line) && line.tokens.length === 1))
-    if (last && isServings) {
-      joined[joined.length - 1] = {
-        ...joinLines(last, line, " "),
-        kind: "noise",
-      }
-    } else if (
-      last?.kind === "amount" &&
-      cells < MOST_CELLS &&
-      continuesAmount(last, line, catalog)
-    ) {
-      joined[joined.length - 1] = joinLines(last, line, " ")
-      cells++
-    } else {
-      joined.push(line)
-      cells = 1
-    }
+    if (last && areServings(last, line)) {
+      joined.splice(-1, 1, { ...joinLines(last, line), kind: "noise" })
+    } else if (last && continuesAmount(last, line, catalog)) {
+      joined.splice(-1, 1, joinLines(last, line))
+    } else joined.push(line)
   }
   return joined
-}
-
-/** Whether a line can be the name for a lone amount. */
-function takesAmount(
-  amount: PageLine,
-  line: PageLine | undefined,
-  catalog: Catalog
-) {
-  if (line?.kind !== "text" || line.tokens.at(-1)?.key === ":") return false
-  const own =
-    line.tokens[0]?.kind === "number"
-      ? readAmount(line.tokens, 0, catalog)
-      : null
-  // "2" may count "400 g cans", but not "200 g flour".
-  return !own || (amount.tokens.length === 1 && own.packId !== undefined)
-}
-
-/** Whether the page puts each amount below its name. */
-function amountsComeLast(lines: PageLine[], catalog: Catalog) {
-  const content = lines.filter(
-    ({ kind }) => kind === "amount" || kind === "text"
-  )
-  const fits = (step: number) =>
-    content.filter(
-      (line, at) =>
-        line.kind === "amount" && takesAmount(line, content[at + step], catalog)
-    ).length
-  return fits(-1) > fits(1)
 }
 
 /** "4 cloves" is a whole ingredient, unless the page splits its other lines too. */
@@ -106,29 +69,57 @@ function asGoodsUnlessSplit(lines: PageLine[]) {
   )
   return lines.map((line, at): PageLine => {
     const next = lines[at + 1]
-    const isCell = next && (isSplit || next.tokens[0]?.key === "garlic")
+    const isCell = isSplit || isOneOf(next?.tokens[0], "garlic")
     return mayBeGoods(line) && !isCell ? { ...line, kind: "text" } : line
   })
 }
 
+/** Whether a lone amount belongs to this line. */
+function isAmountOf(
+  amount: PageLine | undefined,
+  line: PageLine | undefined,
+  catalog: Catalog
+) {
+  if (amount?.kind !== "amount" || line?.kind !== "text") return false
+  if (isOneOf(line.tokens.at(-1), ":")) return false
+  const own =
+    line.tokens[0]?.kind === "number"
+      ? readAmount(line.tokens, 0, catalog)
+      : null
+  // "2" may count "400 g cans", but not "200 g flour".
+  return !own || (amount.tokens.length === 1 && own.packId !== undefined)
+}
+
+/** Whether the page puts each amount below its name. */
+function amountsComeLast(lines: PageLine[], catalog: Catalog) {
+  const fits = (step: number) =>
+    lines.filter((line, at) => isAmountOf(line, lines[at + step], catalog))
+      .length
+  return fits(-1) > fits(1)
+}
+
 /** Gives each lone amount to its name. One that finds none stays an "amount". */
-export function joinCells(all: PageLine[], catalog: Catalog): PageLine[] {
-  const lines = asGoodsUnlessSplit(joinAmounts(all, catalog))
+export function joinCells(cells: PageLine[], catalog: Catalog): PageLine[] {
+  const lines = asGoodsUnlessSplit(joinAmounts(cells, catalog))
   const namesFirst = amountsComeLast(lines, catalog)
   const joined: PageLine[] = []
-  for (let at = 0; at < lines.length; at++) {
-    const [line, next] = [lines[at] as PageLine, lines[at + 1]]
-    const [amount, name] = namesFirst ? [next, line] : [line, next]
+  for (const line of lines) {
+    const last = joined.at(-1)
+    const [amount, name] = namesFirst ? [line, last] : [last, line]
     if (
-      next &&
+      last &&
+      amount &&
       name &&
-      amount?.kind === "amount" &&
-      takesAmount(amount, name, catalog)
+      !last.isFromCells &&
+      isAmountOf(amount, name, catalog)
     ) {
-      const { tokens } = joinLines(amount, name, " ")
-      const source = `${line.source}\n${next.source}`
-      joined.push({ ...line, kind: "text", source, tokens, isFromCells: true })
-      at++
+      const tokens = tokensOf(amount, name)
+      joined.splice(-1, 1, {
+        ...joinLines(last, line),
+        tokens,
+        kind: "text",
+        isFromCells: true,
+      })
     } else joined.push(line)
   }
   return joined

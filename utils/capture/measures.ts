@@ -5,14 +5,14 @@ import {
   PLUS_WORDS,
   UNIT_PAIRS,
 } from "@/constants/words/amount-words"
-import { SIZES } from "@/constants/words/name-words"
+import { MANNERS, PREPARATIONS, SIZES } from "@/constants/words/name-words"
 import type { Catalog } from "@/types/catalog"
 import { readingsOf } from "@/utils/amounts/read-number"
 import { conversionFactor } from "@/utils/amounts/units"
-import { rangeSignEnd, readCount, type Count } from "./counts"
+import { rangeSignEnd, readAddedPart, readCount } from "./counts"
 import { findExact } from "./known-goods"
 import { wordList } from "./phrases"
-import { isDash, textOf, type Token } from "./tokens"
+import { isDash, isOneOf, textOf, type Token } from "./tokens"
 import { readUnit } from "./unit-words"
 import { lengthWords, namesLikeAmounts } from "./vocabulary"
 
@@ -26,12 +26,16 @@ export type Measure = {
   end: number
 }
 
-const measureWords = wordList(MEASURE_WORDS, SIZES)
+const measureWords = wordList(MEASURE_WORDS, SIZES, MANNERS, PREPARATIONS)
 const dimensions = wordList(DIMENSIONS)
 const plusWords = wordList(PLUS_WORDS)
 const minusWords = wordList(MINUS_WORDS)
 const unitPairs = wordList(UNIT_PAIRS)
+const LONGEST_REMARK = 5
 const LONGEST_NAME = 12
+const MOST_TERMS = 4
+/** Two measures this close say the same thing twice: "1 cup - 250 ml". */
+const SAME_WITHIN = 0.12
 
 /** A unit after any words that size it, unless the word opens a product. */
 export function readSizedUnit(
@@ -40,9 +44,10 @@ export function readSizedUnit(
   catalog: Catalog
 ) {
   let at = start
-  while (!readUnit(tokens, at, catalog) && measureWords.end(tokens, at)) {
-    at = measureWords.end(tokens, at)
-    if (/^(?:or|to)$/.test(tokens[at]?.key ?? "")) at++
+  while (at < start + LONGEST_REMARK && !readUnit(tokens, at, catalog)) {
+    const end = measureWords.end(tokens, at)
+    if (!end) return null
+    at = isOneOf(tokens[end], "or", "to") ? end + 1 : end
   }
   const unit = readUnit(tokens, at, catalog)
   if (!unit || namesLikeAmounts.end(tokens, at)) return null
@@ -54,74 +59,83 @@ export function readSizedUnit(
     : { ...unit, start: at, remark: textOf(tokens.slice(start, at)) }
 }
 
-/** "Half of a", or the separator between two table cells. */
+/** The index after "of a", or after the comma in "200,g" and "1, 14 oz can". */
 export function fillerEnd(tokens: Token[], start: number) {
-  const key = tokens[start]?.key ?? ""
-  if (/^[,;]$/.test(key) && tokens[start + 1]?.gap === "") return start + 1
-  const at = key === "of" ? start + 1 : start
-  return /^(?:an?|the)$/.test(tokens[at]?.key ?? "") ? at + 1 : start
-}
-
-function measureOf(tokens: Token[], count: Count, catalog: Catalog): Measure {
-  const unit = readSizedUnit(tokens, fillerEnd(tokens, count.end), catalog)
-  const factor = unit?.factor ?? 1
-  // The written unit decides: 1,250 l is decimal even as a synonym of ml.
-  const written = unit && (factor === 1 ? unit.unitId : tokens[unit.start]?.key)
-  const [likely, other] = readingsOf(count, written ?? null)
-  const second = other ?? count.asWritten
-  return {
-    quantity: likely * factor,
-    otherQuantity: second === undefined ? null : second * factor,
-    unitId: unit?.unitId ?? null,
-    remark: unit?.remark ?? "",
-    end: unit?.end ?? count.end,
+  const next = tokens[start + 1]
+  if (isOneOf(tokens[start], ",", ";")) {
+    return next?.gap === "" || next?.kind === "number" ? start + 1 : start
   }
+  const at = isOneOf(tokens[start], "of") ? start + 1 : start
+  return isOneOf(tokens[at], "a", "an", "the") ? at + 1 : start
 }
 
-function readSimple(tokens: Token[], start: number, catalog: Catalog) {
-  const count = readCount(tokens, start)
-  return count && measureOf(tokens, count, catalog)
-}
-
-/** The second measure in the unit of the first, or null across families. */
-export function inUnitOf(
-  first: { unitId: string | null },
-  second: Measure,
-  catalog: Catalog
-) {
-  const factor = conversionFactor(second.unitId, first.unitId, catalog.units)
-  return factor === null ? null : second.quantity * factor
-}
-
-/** Takes in a second measure that adds to the first or ends its range. */
-function extend(tokens: Token[], first: Measure, catalog: Catalog) {
-  const plusEnd = plusWords.end(tokens, first.end)
-  const minusEnd = minusWords.end(tokens, first.end)
-  const rangeEnd =
-    tokens[first.end]?.key === "or" ? 0 : rangeSignEnd(tokens, first.end)
-  const signEnd = plusEnd || minusEnd || rangeEnd
-  const second = readSimple(tokens, signEnd || first.end, catalog)
-  const value = second?.unitId ? inUnitOf(first, second, catalog) : null
-  if (!second || value === null) return null
-  // "1 lb 2 oz" goes on, but "1 lb 16 oz" says the same thing twice.
-  const isRemainder =
-    value < first.quantity * 0.9 &&
-    unitPairs.has(`${first.unitId} ${second.unitId}`)
-  if (!signEnd && !isRemainder) return null
-  const quantity = rangeEnd
-    ? Math.max(first.quantity, value)
-    : first.quantity + (minusEnd ? -value : value)
-  return { ...first, quantity, otherQuantity: null, end: second.end }
-}
-
-/** "2", "200 g", "1 cup plus 2 tbsp", "1 lb 2 oz" or "500 g to 1 kg". */
-export function readMeasure(
+function readTerm(
   tokens: Token[],
   start: number,
   catalog: Catalog
 ): Measure | null {
-  let measure = readSimple(tokens, start, catalog)
-  while (measure?.unitId) {
+  const count = readCount(tokens, start)
+  if (!count) return null
+  const unit = readSizedUnit(tokens, fillerEnd(tokens, count.end), catalog)
+  const factor = unit?.factor ?? 1
+  // The written unit decides: 1,250 l is decimal even as a synonym of ml.
+  const written = unit && (factor === 1 ? unit.unitId : tokens[unit.start]?.key)
+  const [likely, asOther] = readingsOf(count, written ?? null)
+  const other = asOther ?? count.asWritten
+  const part = unit && readAddedPart(tokens, unit.end)
+  return {
+    quantity: (likely + (part?.value ?? 0)) * factor,
+    otherQuantity: other === undefined ? null : other * factor,
+    unitId: unit?.unitId ?? null,
+    remark: unit?.remark ?? "",
+    end: (part ?? unit ?? count).end,
+  }
+}
+
+/** A measure in another unit, or null across families. */
+export function inUnit(
+  measure: Measure,
+  unitId: string | null,
+  catalog: Catalog
+) {
+  const factor = conversionFactor(measure.unitId, unitId, catalog.units)
+  return factor === null ? null : measure.quantity * factor
+}
+
+/** Takes in a second measure that adds to the first or ends its range. */
+function extend(tokens: Token[], first: Measure, catalog: Catalog) {
+  const { quantity, unitId, end } = first
+  const plusEnd = plusWords.end(tokens, end)
+  const minusEnd = minusWords.end(tokens, end)
+  const rangeEnd = isOneOf(tokens[end], "or") ? 0 : rangeSignEnd(tokens, end)
+  const second = readTerm(
+    tokens,
+    plusEnd || minusEnd || rangeEnd || end,
+    catalog
+  )
+  const value = second?.unitId ? inUnit(second, unitId, catalog) : null
+  if (!second || value === null) return null
+
+  const to = (total: number) => ({
+    ...first,
+    quantity: total,
+    otherQuantity: null,
+    end: second.end,
+  })
+  const isRepeat =
+    second.unitId !== unitId && Math.abs(value / quantity - 1) < SAME_WITHIN
+  if (plusEnd) return to(quantity + value)
+  if (minusEnd) return to(quantity - value)
+  if (rangeEnd) return to(isRepeat ? quantity : Math.max(quantity, value))
+  const isRemainder =
+    !isRepeat && value < quantity && unitPairs.has(`${unitId} ${second.unitId}`)
+  return isRemainder ? to(quantity + value) : null
+}
+
+/** "2", "200 g", "1 cup plus 2 tbsp", "1 lb 2 oz" or "500 g to 1 kg". */
+export function readMeasure(tokens: Token[], start: number, catalog: Catalog) {
+  let measure = readTerm(tokens, start, catalog)
+  for (let terms = 1; measure?.unitId && terms < MOST_TERMS; terms++) {
     const longer = extend(tokens, measure, catalog)
     if (!longer) break
     measure = longer
@@ -132,12 +146,31 @@ export function readMeasure(
 /** The index after a length such as "9 x 13-inch" or "½-inch-thick", or 0. */
 export function lengthEnd(tokens: Token[], start: number) {
   let count = readCount(tokens, start)
-  if (count && /^(?:x|by)$/.test(tokens[count.end]?.key ?? "")) {
-    count = readCount(
-      tokens,
-      count.end + (isDash(tokens[count.end + 1]) ? 2 : 1)
-    )
+  if (count && isOneOf(tokens[count.end], "x", "by")) {
+    const next = count.end + 1
+    count = readCount(tokens, isDash(tokens[next]) ? next + 1 : next)
   }
   const end = count ? lengthWords.end(tokens, count.end) : 0
   return end && dimensions.skip(tokens, end)
+}
+
+/** The index after the same amount in other units: "/7oz", "(120 g)". */
+export function restatementsEnd(
+  tokens: Token[],
+  start: number,
+  catalog: Catalog
+) {
+  let at = start
+  for (let terms = 0; terms < MOST_TERMS; terms++) {
+    const token = tokens[at]
+    const from = isOneOf(token, "/", "or") ? at + 1 : at
+    const again =
+      tokens[from]?.kind === "number" && !lengthEnd(tokens, from)
+        ? readMeasure(tokens, from, catalog)
+        : null
+    if (token?.kind === "bracket" && /\d/.test(token.text)) at++
+    else if (again && (again.unitId || isOneOf(token, "/"))) at = again.end
+    else break
+  }
+  return at
 }

@@ -6,58 +6,58 @@ import { starterCatalog } from "@/utils/catalog/starter-catalog"
 import { tidyName } from "@/utils/text/names"
 import { cleanLine } from "./clean-line"
 import { findExact } from "./known-goods"
-import { joinNotes, type RowReading } from "./read-row"
+import { joinNotes, nameAlone, type RowReading } from "./read-row"
 import { readGoods } from "./split-goods"
 import { noteOf, tokenise } from "./tokens"
 
-const isUsable = (quantity: number | null): quantity is number =>
-  quantity !== null && quantity > 0 && quantity <= LIMITS.quantity
+const isUsable = (quantity: number | null) =>
+  quantity === null || (quantity > 0 && quantity <= LIMITS.quantity)
 
 /** An amount that cannot be used gives none, and its text stays in the note. */
-export function rowOf(reading: RowReading, source: string): ParsedRow {
-  const { quantity, otherQuantity, unitId, name, note, possibleUnit } = reading
-  const isLost = quantity !== null && !isUsable(quantity)
-  return {
-    source,
-    quantity: isLost ? null : quantity,
-    otherQuantity: !isLost && isUsable(otherQuantity) ? otherQuantity : null,
-    unitId: isLost ? null : unitId,
-    name,
-    note: isLost ? joinNotes([reading.amountText, note]) : note,
-    possibleUnit,
+export function rowOf(
+  { amountText, ...row }: RowReading,
+  source: string
+): ParsedRow {
+  if (!isUsable(row.quantity)) {
+    const note = joinNotes([amountText, row.note])
+    return {
+      ...row,
+      source,
+      note,
+      quantity: null,
+      otherQuantity: null,
+      unitId: null,
+    }
   }
+  const otherQuantity = isUsable(row.otherQuantity) ? row.otherQuantity : null
+  return { ...row, source, otherQuantity }
 }
 
-const bareRow = (name: string, source: string): ParsedRow => ({
-  source,
-  quantity: null,
-  otherQuantity: null,
-  unitId: null,
-  name,
-  note: "",
-  possibleUnit: null,
-})
+function readTyped(source: string, catalog: Catalog): RowReading[] {
+  // Cleaning would take the start off a product such as "#2 pencils".
+  if (findExact(source, catalog)) return [nameAlone(tidyName(source))]
+  const tokens = tokenise(cleanLine(source).text)
+  const readings = readGoods(tokens, catalog)
+  if (readings.some(({ name, amountText }) => name || amountText))
+    return readings
+  // The user asked for this line, so even "For the sauce" is a name.
+  const name = noteOf(tokens)
+  return /\p{L}/u.test(name) && name.length <= LIMITS.nameLength
+    ? [nameAlone(name)]
+    : []
+}
 
 /**
  * The rows of one typed line. Nothing is taken for a heading, so there are none
  * only where no product name is left.
  */
-export function parseLine(text: string, catalog: Catalog): ParsedRow[] {
-  const source = text.trim()
-  if (findExact(source, catalog)) return [bareRow(tidyName(source), source)]
-  const tokens = tokenise(cleanLine(source).text)
-  const readings = readGoods(tokens, catalog)
-  const named = readings.filter(({ name }) => name)
-  if (named.length) return named.map((reading) => rowOf(reading, source))
-  // The user asked for this line, so even "For the sauce" is a name.
-  const name = noteOf(tokens)
-  const isName = /\p{L}/u.test(name) && name.length <= LIMITS.nameLength
-  return isName && !readings.some(({ hasAmount }) => hasAmount)
-    ? [bareRow(name, source)]
-    : []
-}
+export const parseLine = (text: string, catalog: Catalog): ParsedRow[] =>
+  readTyped(text.trim(), catalog)
+    .filter(({ name }) => name)
+    .map((reading) => rowOf(reading, text.trim()))
 
-const NEGATIVE = /(?:^|[^\d ] )[-−–][.,]?\d|^− ?\d/
+// A minus sign touches its number, and follows no other number as a range does.
+const NEGATIVE = /(?:^|[^\d ] )[-−–][.,]?\d/
 let starterUnits: Catalog | undefined
 
 /** Why typed text must be refused rather than read, or null. */
@@ -65,9 +65,8 @@ export function checkTypedLine(text: string): string | null {
   if (tidyName(text).length > LIMITS.nameLength) {
     return `Use at most ${LIMITS.nameLength} characters.`
   }
-  const tokens = tokenise(cleanLine(text).text)
-  const quantities = readGoods(
-    tokens,
+  const quantities = readTyped(
+    text,
     (starterUnits ??= starterCatalog())
   ).flatMap(({ quantity }) => quantity ?? [])
   const isNegative = NEGATIVE.test(tidyName(plainDigits(text)))

@@ -3,11 +3,13 @@ import type { ParsedPaste } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
 import type { Result } from "@/types/result"
 import { fail, succeed } from "@/utils/result"
-import { isHeading, isNoteLine, styleOf, type ReadLine } from "./headings"
+import { isHeading, isNoteLine } from "./headings"
 import { joinCells } from "./join-cells"
-import { pageLinesOf, servingsIn, type PageLine } from "./page-lines"
+import { pageLinesOf, type PageLine } from "./page-lines"
+import { styleOf, type ReadLine } from "./page-style"
 import { rowOf } from "./parse-line"
 import { joinNotes } from "./read-row"
+import { servingsIn } from "./servings"
 import { readGoods } from "./split-goods"
 import { noteOf } from "./tokens"
 
@@ -18,7 +20,7 @@ function readLine(line: PageLine, catalog: Catalog): ReadLine {
     line.kind === "text"
       ? readGoods(line.tokens, catalog).filter(({ name }) => name)
       : []
-  const hasAmount = readings.some((reading) => reading.hasAmount)
+  const hasAmount = readings.some(({ amountText }) => amountText)
   return { ...line, readings, hasAmount }
 }
 
@@ -27,7 +29,15 @@ function withinList(lines: ReadLine[]) {
   const firstOpening = lines.findIndex(({ kind }) => kind === "opening")
   const lastOpening = lines.findLastIndex(({ kind }) => kind === "opening")
   const firstAmount = lines.findIndex(({ hasAmount }) => hasAmount)
-  let isOutside = firstOpening > 0 && firstOpening < firstAmount
+  // A title may open like a count: "3 ingredient pancakes".
+  const amountsAbove = lines
+    .slice(0, Math.max(firstOpening, 0))
+    .filter(({ hasAmount }) => hasAmount)
+  let isOutside =
+    firstOpening > 0 &&
+    amountsAbove.length <= 1 &&
+    !amountsAbove[0]?.readings[0]?.unitId &&
+    lines.slice(firstOpening).some(({ hasAmount }) => hasAmount)
   return lines.map((line, at): ReadLine => {
     if (line.kind === "opening") isOutside = false
     // Tabs named "Ingredients" and "Method" may both come before the list.
@@ -51,20 +61,17 @@ export function parsePaste(
       readLine(line, catalog)
     )
   )
-  const style = styleOf(lines)
+  const page = { lines, style: styleOf(lines), catalog }
   const paste: ParsedPaste = { rows: [], skipped: [], servings: null }
   const { rows, skipped } = paste
   let above: ReadLine | null = null
   for (const [at, line] of lines.entries()) {
     const { source, readings } = line
     const last = rows.at(-1)
-    if (above && last && isNoteLine(line, above, style, catalog)) {
+    if (above && last && isNoteLine(line, above, page)) {
       last.source += `\n${source}`
       last.note = joinNotes([last.note, noteOf(line.tokens)])
-    } else if (
-      readings.length &&
-      (line.hasAmount || !isHeading(lines, at, style, catalog))
-    ) {
+    } else if (readings.length && (line.hasAmount || !isHeading(at, page))) {
       if (rows.length + readings.length > LIMITS.pasteRows)
         return fail(TOO_MUCH)
       rows.push(...readings.map((reading) => rowOf(reading, source)))

@@ -40,6 +40,8 @@ export type WordList = {
   end: (tokens: Token[], start: number) => number
   /** The index after all the phrases in a row from `start`. */
   skip: (tokens: Token[], start: number) => number
+  /** Whether the tokens end in a phrase of one or two words. */
+  closes: (tokens: Token[]) => boolean
   /** Whether a folded word or phrase is listed. */
   has: (key: string | null | undefined) => boolean
 }
@@ -60,6 +62,10 @@ export function wordList(...lists: string[]): WordList {
       for (let next = end(tokens, at); next; next = end(tokens, at)) at = next
       return at
     },
+    closes: (tokens) =>
+      [1, 2].some(
+        (words) => end(tokens, tokens.length - words) === (tokens.length || -1)
+      ),
     has: (key) => table().get(key ?? "") === true,
   }
 }

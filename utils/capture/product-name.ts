@@ -1,19 +1,18 @@
 import type { Catalog } from "@/types/catalog"
 import { firstOfDescriptors, sharedNoun } from "./alternatives"
 import {
+  isAsideBracket,
   isBoundary,
   isJoiner,
-  isVarietyBracket,
   preparationEnd,
   readOpening,
 } from "./asides"
-import { findExact, namesGoods } from "./known-goods"
-import { lengthEnd, readMeasure } from "./measures"
+import { findExact } from "./known-goods"
+import { nameEnd } from "./name-end"
 import { findInflected } from "./product-index"
 import { noteOf, textOf, type Token } from "./tokens"
-import { descriptors, linkingWords, manners, sizes } from "./vocabulary"
 
-export type NameReading = {
+type NameReading = {
   name: Token[]
   notes: string[]
   /** What follows the name. It is not among the notes. */
@@ -21,96 +20,29 @@ export type NameReading = {
   isKnown: boolean
 }
 
+type Span = { start: number; end: number }
+
 const LONGEST_NAME = 14
-const LOOK_AHEAD = 4
+const MOST_ASIDES = 4
 
-/** Whether the product's name goes on: "Acme | shredded cheese". */
-function goodsFollow(tokens: Token[], at: number, catalog: Catalog) {
-  const next = tokens[at]
-  return (
-    next?.kind === "word" &&
-    !isBoundary(tokens, at) &&
-    !linkingWords.has(next.key) &&
-    !manners.has(next.key) &&
-    !preparationEnd(tokens, at) &&
-    namesGoods(textOf(tokens.slice(at, at + LOOK_AHEAD)), catalog)
-  )
-}
-
-/** "Applesauce unsweetened", "thighs boneless and skinless", "eggs large". */
-function endsInDescription(tokens: Token[], start: number) {
-  let at = start
-  for (let words = 0; words < LOOK_AHEAD; words++) {
-    const end = descriptors.end(tokens, at) || sizes.end(tokens, at)
-    if (!end) return false
-    // "Egg white" and "Yukon gold" end in their noun.
-    if (
-      words === 0 &&
-      !/(?:ed|less|en|sh|whole|ic|ge|um|ll)$/.test(tokens[at]?.key ?? "")
-    )
-      return false
-    if (isBoundary(tokens, end) || tokens[end]?.kind === "bracket") return true
-    if (preparationEnd(tokens, end)) return true
-    at = isJoiner(tokens[end]) ? end + 1 : end
-  }
-  return false
-}
-
-/** Whether the note starts here, for want of a comma: "onion finely chopped". */
-function endsName(tokens: Token[], at: number, catalog: Catalog) {
-  const token = tokens[at]
-  if (!token || isBoundary(tokens, at) || token.key === "/") return true
-  if (/^[.!?]$/.test(token.key)) return token.key === "."
-  if (token.kind === "number") {
-    return (
-      token.gap === " " &&
-      (lengthEnd(tokens, at) > 0 || !!readMeasure(tokens, at, catalog)?.unitId)
-    )
-  }
-  if (linkingWords.has(token.key) || /^(?:cut|split|broken)$/.test(token.key)) {
-    const next = tokens[at + 1]
-    return (
-      !next ||
-      (next.kind === "number" && !/%/.test(tokens[at + 2]?.key ?? "")) ||
-      (token.key === "and" &&
-        preparationEnd(tokens, at + 1) > 0 &&
-        !goodsFollow(tokens, preparationEnd(tokens, at + 1), catalog))
-    )
-  }
-  const end = preparationEnd(tokens, at)
-  return end
-    ? !goodsFollow(tokens, end, catalog)
-    : endsInDescription(tokens, at)
-}
-
-function nounEnd(tokens: Token[], start: number, catalog: Catalog) {
-  if (isBoundary(tokens, start)) return start
-  let end = start + 1
-  while (!endsName(tokens, end, catalog)) end++
-  return end
-}
-
-/** The longest stretch around the noun that is a known product or synonym. */
-function knownStretch(
-  tokens: Token[],
-  noun: { start: number; end: number },
-  catalog: Catalog
-) {
+/**
+ * The longest known product or synonym around a name, so that the user's own
+ * "chopped tomatoes" or "milk for coffee" keeps all its words.
+ */
+function knownSpan(tokens: Token[], name: Span, catalog: Catalog): Span | null {
   if (catalog.products.byId.size === 0) return null
-  const last = Math.min(tokens.length, noun.start + LONGEST_NAME)
-  for (let end = last; end > noun.start; end--) {
-    const isEnd =
-      end === noun.end ||
-      (tokens[end]?.kind === "bracket"
-        ? !isVarietyBracket(tokens[end] as Token)
-        : end > noun.end &&
-          (isBoundary(tokens, end) || preparationEnd(tokens, end)))
-    if (!isEnd) continue
-    for (
-      let start = Math.max(noun.start - LOOK_AHEAD, 0);
-      start <= noun.start;
-      start++
-    ) {
+  const mayEndAt = (end: number) =>
+    end === name.end ||
+    (isAsideBracket(tokens[end]) && end + 1 === name.end) ||
+    (end > name.end &&
+      (isBoundary(tokens, end) ||
+        isAsideBracket(tokens[end]) ||
+        preparationEnd(tokens, end)))
+  const first = Math.max(name.start - MOST_ASIDES, 0)
+  const last = Math.min(tokens.length, name.start + LONGEST_NAME)
+  for (let end = last; end > name.start; end--) {
+    if (!mayEndAt(end)) continue
+    for (let start = first; start <= name.start; start++) {
       const text = textOf(tokens.slice(start, end))
       if (findExact(text, catalog) ?? findInflected(text, catalog))
         return { start, end }
@@ -118,9 +50,6 @@ function knownStretch(
   }
   return null
 }
-
-const isAsideBracket = (token: Token) =>
-  token.kind === "bracket" && !isVarietyBracket(token)
 
 /** Divides the text after an amount into the product and what is said of it. */
 export function readName(
@@ -132,12 +61,10 @@ export function readName(
     return { name: tokens, notes: [], tail: [], isKnown: true }
   }
   const opening = readOpening(tokens, isCanned)
-  const end = nounEnd(tokens, opening.end, catalog)
-
-  // A known name counts only if no describing word is left out of it.
-  const firstKept = opening.kept[0]
+  const end = nameEnd(tokens, opening.end, catalog)
+  const [firstKept] = opening.kept
   const start = firstKept ? tokens.indexOf(firstKept) : opening.end
-  const known = knownStretch(tokens, { start, end }, catalog)
+  const known = knownSpan(tokens, { start, end }, catalog)
   if (known) {
     return {
       name: tokens.slice(known.start, known.end),
@@ -149,11 +76,8 @@ export function readName(
 
   const noun = tokens.slice(opening.end, end)
   const tail = tokens.slice(end)
-  const kept = noun.length
-    ? opening.kept
-    : opening.kept.filter((token) => !isJoiner(token))
   const chosen = firstOfDescriptors(
-    kept,
+    opening.kept.filter((token) => noun.length || !isJoiner(token)),
     noun.filter((token) => !isAsideBracket(token))
   )
   return {

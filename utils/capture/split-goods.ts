@@ -1,4 +1,10 @@
-import { FLAVOURED_GOODS, JOINED_NAMES } from "@/constants/words/name-words"
+// Finds the lines that name several products. Where in doubt a line stays one
+// row, with the rest of it in the note.
+import {
+  FLAVOURED_GOODS,
+  JOINED_NAMES,
+  KINDS_OF_GOODS,
+} from "@/constants/words/name-words"
 import type { Catalog } from "@/types/catalog"
 import { stemsOf } from "@/utils/text/words"
 import { isBoundary, isRemark, readOpening } from "./asides"
@@ -6,178 +12,170 @@ import { findExact, isListedGood, namesGoods } from "./known-goods"
 import { readAmount } from "./leading-amount"
 import { withPlurals, wordList } from "./phrases"
 import { joinNotes, readRow, type RowReading } from "./read-row"
-import { textOf, tokenise, type Token } from "./tokens"
-import {
-  andWords,
-  linkingWords,
-  noteOpeners,
-  orWords,
-  parts,
-} from "./vocabulary"
+import { isOneOf, tokenise, type Token } from "./tokens"
+import { andWords, linkingWords, orWords, parts } from "./vocabulary"
 
 const joinedNames = wordList(JOINED_NAMES, JOINED_NAMES.replaceAll("and", "&"))
 const flavouredGoods = wordList(withPlurals(FLAVOURED_GOODS))
+const kindsOfGoods = wordList(KINDS_OF_GOODS)
 const LONGEST_GOOD = 4
 
-/** What lies between two commas or "and"s, and the sign before it. */
-type Stretch = { sign: Token[]; tokens: Token[] }
+/** What lies between two commas or "and"s, and the signs before it. */
+type Stretch = { signs: Token[]; tokens: Token[] }
+type ReadStretch = Stretch & { row: RowReading }
 
-function stretchesOf(tokens: Token[], start: number) {
-  let last: Stretch = { sign: [], tokens: tokens.slice(0, start) }
+const isSign = (token: Token) =>
+  isOneOf(token, ",", ";") || (andWords.has(token.key) && token.gap === " ")
+
+/** No sign before the first noun counts: "peeled and diced", "1 and 1/2". */
+function stretchesOf(tokens: Token[], nounStart: number) {
+  let last: Stretch = { signs: [], tokens: [] }
   const stretches = [last]
-  for (let at = start; at < tokens.length; at++) {
-    const token = tokens[at] as Token
-    const joinedEnd = joinedNames.end(tokens, at)
-    const isSign =
-      /^[,;•]$/.test(token.key) ||
-      (andWords.has(token.key) && token.gap === " ")
-    if (joinedEnd) {
-      last.tokens.push(...tokens.slice(at, joinedEnd))
-      at = joinedEnd - 1
-    } else if (!isSign) last.tokens.push(token)
-    else if (!last.tokens.length) last.sign.push(token)
-    else stretches.push((last = { sign: [token], tokens: [] }))
-  }
+  let joinedUntil = nounStart
+  tokens.forEach((token, at) => {
+    joinedUntil = Math.max(joinedUntil, joinedNames.end(tokens, at))
+    if (at < joinedUntil || !isSign(token)) last.tokens.push(token)
+    else if (!last.tokens.length) last.signs.push(token)
+    else stretches.push((last = { signs: [token], tokens: [] }))
+  })
   return stretches
 }
 
 /** A short name of something sold, not a remark that mentions food. */
-function isPlainGood({ name }: RowReading, catalog: Catalog) {
-  const words = tokenise(name)
-  const noun = words.slice(readOpening(words, false).end)
-  if (!noun.length || noun.length > LONGEST_GOOD) return false
-  if (parts.has(noun[0]?.key)) return false
-  const isPlain =
-    noun.every(({ key }) => !linkingWords.has(key)) ||
-    joinedNames.end(noun, 0) > 0
-  return isPlain && namesGoods(name, catalog)
-}
-
-/** "Cheese and onion crisps", unlike "salt and black pepper". */
-function isFlavour(left: RowReading, right: RowReading, catalog: Catalog) {
-  const words = tokenise(right.name)
+function isPlainGood(stretch: ReadStretch | undefined, catalog: Catalog) {
+  if (!stretch || isRemark(stretch.tokens)) return false
+  const words = tokenise(stretch.row.name)
+  const noun = words.slice(readOpening(words).end)
   return (
-    !right.hasAmount &&
-    words.length > 1 &&
-    flavouredGoods.has(words.at(-1)?.key) &&
-    !(left.name.endsWith("s") && isListedGood(right.name, catalog))
+    noun.length <= LONGEST_GOOD &&
+    !parts.has(noun[0]?.key) &&
+    (joinedNames.end(noun, 0) > 0 ||
+      !noun.some(({ key }) => linkingWords.has(key))) &&
+    namesGoods(stretch.row.name, catalog)
   )
 }
 
-/** Whether a stretch names a further product rather than describing the last. */
-function opensRow(
-  last: RowReading,
-  stretch: Stretch,
-  next: RowReading,
-  catalog: Catalog
-) {
-  const { sign, tokens } = stretch
-  if (noteOpeners.end(tokens, 0) || !isPlainGood(next, catalog)) return false
-  if (next.quantity !== null) {
-    // "3 cups apples, 2 large apples" says the same thing twice.
-    return stemsOf(last.name).at(-1) !== stemsOf(next.name).at(-1)
-  }
-  if (sign.some(({ key }) => key === "plus") || !isPlainGood(last, catalog))
-    return false
-  const isAnd = sign.some(({ key }) => andWords.has(key))
-  if (isAnd) {
-    const whole = `${last.name} ${textOf(sign)} ${next.name}`
-    return !isListedGood(whole, catalog) && !isFlavour(last, next, catalog)
-  }
-  return !tokens.some(({ key }) => orWords.has(key))
+/** "Cheese and onion crisps" are one product, unlike "salt and black pepper". */
+function isJoinedByAnd(left: string, right: string, catalog: Catalog) {
+  const words = tokenise(right)
+  const isFlavour =
+    words.length > 1 && flavouredGoods.closes(words) && !left.endsWith("s")
+  return isFlavour || isListedGood(`${left} and ${right}`, catalog)
 }
 
-/** Whether a list can go on after these tokens, or has turned into a note. */
-const isInNote = (tokens: Token[], start: number) =>
+/** "Oil, olive" and "100 g chocolate, hazelnut" say which kind is meant. */
+function isKindAfterComma(
+  last: RowReading,
+  next: ReadStretch,
+  isList: boolean,
+  catalog: Catalog
+) {
+  if (next.tokens.some(({ key }) => orWords.has(key))) return true
+  return (
+    !isList &&
+    (last.amountText !== "" ||
+      kindsOfGoods.has(last.name.toLowerCase()) ||
+      isListedGood(`${next.row.name} ${last.name}`, catalog))
+  )
+}
+
+/** Whether a stretch has turned into a note: "butter for the tin". */
+const turnsToNote = ({ tokens }: Stretch, start: number) =>
   tokens.some(
     (token, at) =>
       at >= start &&
       isBoundary(tokens, at) &&
       token.key !== ":" &&
-      !(token.key === "to" && tokens[at + 1]?.key === "taste")
+      !isOneOf(tokens[at + 1], "taste")
   )
 
-/** One reading for each product of a line: "salt and pepper", "2 eggs, 1 l milk". */
-export function readGoods(tokens: Token[], catalog: Catalog): RowReading[] {
-  const whole = readRow(tokens, catalog)
-  const amountEnd = readAmount(tokens, 0, catalog)?.end ?? 0
-  const isEach = tokens[amountEnd]?.key === "each"
-  const rest = isEach
-    ? tokens.filter(
-        (_, at) =>
-          at !== amountEnd &&
-          !(at === amountEnd + 1 && /^(?:of|:)$/.test(_.key))
-      )
-    : tokens
-  const nounStart = amountEnd + readOpening(rest.slice(amountEnd), false).end
-  const [first, ...others] = stretchesOf(rest, nounStart)
-  const isOneName =
-    findExact(whole.name, catalog) &&
-    tokenise(whole.name).some(({ key }) => key === "," || andWords.has(key))
-  if (!first || isOneName || (!others.length && !isEach)) return [whole]
+/** The tokens of each product. */
+function groupStretches(
+  stretches: ReadStretch[],
+  nounStart: number,
+  catalog: Catalog
+) {
+  const groups: Token[][] = []
+  let head: ReadStretch | undefined
+  let isListing = false
 
-  const groups = [first.tokens]
-  let last = readRow(first.tokens, catalog)
-  if (!last.name) return [whole]
-  const isAmounted = last.hasAmount && !isEach
-  let isListing = !isInNote(first.tokens, nounStart)
-  for (const stretch of others) {
-    const next = readRow(stretch.tokens, catalog)
-    const isComma = stretch.sign.every(({ key }) => !andWords.has(key))
-    // After "100 g cheese," a bare "cheddar" says which cheese.
-    const mayOpen =
-      next.quantity === null
-        ? isListing &&
-          !(isComma && isAmounted && groups.length === 1 && !isBareList(others))
-        : isListing || !isComma
-    if (
-      mayOpen &&
-      !isRemark(stretch.tokens) &&
-      opensRow(last, stretch, next, catalog)
-    ) {
+  function opensGroup(last: ReadStretch, next: ReadStretch, at: number) {
+    if (!isPlainGood(next, catalog)) return false
+    const hasAnd = next.signs.some(({ key }) => andWords.has(key))
+    if (next.row.quantity !== null) {
+      // "3 cups apples, 2 large apples" says the same thing twice.
+      const isRepeat =
+        stemsOf(last.row.name).at(-1) === stemsOf(next.row.name).at(-1)
+      return (isListing || hasAnd) && !isRepeat
+    }
+    const isMore = next.signs.some(({ key }) => key === "plus")
+    if (!isListing || isMore || !isPlainGood(last, catalog)) return false
+    if (hasAnd) return !isJoinedByAnd(last.row.name, next.row.name, catalog)
+    const isList = groups.length > 1 || isPlainGood(stretches[at + 1], catalog)
+    return !isKindAfterComma(last.row, next, isList, catalog)
+  }
+
+  stretches.forEach((stretch, at) => {
+    if (!head || opensGroup(head, stretch, at)) {
       groups.push([...stretch.tokens])
-      last = next
-      isListing = !isInNote(stretch.tokens, 0)
+      isListing = !turnsToNote(stretch, head ? 0 : nounStart)
+      head = stretch
     } else {
-      for (const token of [...stretch.sign, ...stretch.tokens])
+      for (const token of [...stretch.signs, ...stretch.tokens])
         groups.at(-1)?.push(token)
       isListing = false
     }
-  }
-  if (groups.length === 1 && !isEach) return [whole]
-  return share(
-    groups.map((group) => readRow(group, catalog)),
-    isEach
-  )
-
-  function isBareList(stretches: Stretch[]) {
-    return (
-      stretches.length > 1 &&
-      stretches
-        .slice(0, LONGEST_GOOD)
-        .every((one) => isPlainGood(readRow(one.tokens, catalog), catalog))
-    )
-  }
+  })
+  return groups
 }
 
-/** "1 tsp each" goes for every product, and so does a closing "to taste". */
-function share(rows: RowReading[], isEach: boolean) {
-  const [first] = rows
-  const closing = /(?:^|, )((?:to|for|as) .*)$/i.exec(
+/** A closing "to taste" or "for serving" goes for every product without an amount. */
+function shareClosingNote(rows: RowReading[]) {
+  const closing = /(?:^|, )((?:to|for|as) [^,]{1,40})$/i.exec(
     rows.at(-1)?.note ?? ""
   )?.[1]
-  return rows.map((row) => ({
-    ...row,
-    ...(isEach && first && !row.hasAmount
-      ? {
-          quantity: first.quantity,
-          unitId: first.unitId,
-          otherQuantity: first.otherQuantity,
-        }
-      : {}),
-    note:
-      closing && !row.hasAmount && !row.note.endsWith(closing)
-        ? joinNotes([row.note, closing])
-        : row.note,
-  }))
+  return rows.map((row) =>
+    closing && !row.amountText && !row.note.endsWith(closing)
+      ? { ...row, note: joinNotes([row.note, closing]) }
+      : row
+  )
+}
+
+function splitGoods(tokens: Token[], amountEnd: number, catalog: Catalog) {
+  const whole = readRow(tokens, catalog)
+  const nounStart = amountEnd + readOpening(tokens.slice(amountEnd)).end
+  const stretches = stretchesOf(tokens, nounStart)
+  const isOneName =
+    findExact(whole.name, catalog) && tokenise(whole.name).some(isSign)
+  if (stretches.length === 1 || isOneName || !whole.name) return [whole]
+  const groups = groupStretches(
+    stretches.map((one) => ({ ...one, row: readRow(one.tokens, catalog) })),
+    nounStart,
+    catalog
+  )
+  return groups.length === 1
+    ? [whole]
+    : shareClosingNote(groups.map((group) => readRow(group, catalog)))
+}
+
+/** One reading for each product: "salt and pepper", "2 eggs, 1 l milk". */
+export function readGoods(tokens: Token[], catalog: Catalog): RowReading[] {
+  const end = readAmount(tokens, 0, catalog)?.end ?? 0
+  if (!end || !isOneOf(tokens[end], "each"))
+    return splitGoods(tokens, end, catalog)
+
+  // "1 tsp each cumin and coriander" is read as if it said "1 tsp" twice.
+  const amount = tokens.slice(0, end)
+  const goods = tokens.slice(
+    isOneOf(tokens[end + 1], "of", ":") ? end + 2 : end + 1
+  )
+  const { quantity, otherQuantity, unitId, amountText } = readRow(
+    amount,
+    catalog
+  )
+  return splitGoods(goods, 0, catalog).map((row) =>
+    row.amountText
+      ? row
+      : { ...row, quantity, otherQuantity, unitId, amountText }
+  )
 }

@@ -31,10 +31,10 @@ export const foldWords = (text: string) =>
     .trim()
 
 // "two-pound" and "inch-thick" are read as two words, "sun-dried" as one.
-const endsAtHyphen = (key: string) =>
-  Object.hasOwn(NUMBER_WORDS, key) ||
-  Object.hasOwn(FACTOR_WORDS, key) ||
-  /^(?:inch|in|cm)$/.test(key)
+const endsAtHyphen = new Set([
+  ...Object.keys({ ...NUMBER_WORDS, ...FACTOR_WORDS }),
+  ...["inch", "in", "cm"],
+])
 
 function matchAt(pattern: RegExp, text: string, at: number) {
   pattern.lastIndex = at
@@ -71,14 +71,20 @@ function wordAt(text: string, start: number): Piece | undefined {
   const [first = word] = word.split("-")
   return {
     kind: "word",
-    text: endsAtHyphen(first.toLowerCase()) ? first : word,
+    text: endsAtHyphen.has(first.toLowerCase()) ? first : word,
   }
 }
 
-const joinsAmount = (last: Token | undefined, next: string) =>
-  last !== undefined &&
-  (last.kind === "number" || endsAtHyphen(last.key)) &&
-  /\p{L}/u.test(next)
+/** Whether a hyphen only ties a number to its word: "8-ounce", "8- ounce". */
+function isTie(text: string, at: number, last: Token | undefined) {
+  if (text.charAt(at) !== "-" || !last) return false
+  const isGlued = text.charAt(at - 1) !== " "
+  const next = isGlued && text.charAt(at + 1) === " " ? at + 2 : at + 1
+  return (
+    (last.kind === "number" || endsAtHyphen.has(last.key)) &&
+    /\p{L}/u.test(text.charAt(next))
+  )
+}
 
 /** Splits a `cleanLine` text, in one pass. */
 export function tokenise(text: string): Token[] {
@@ -86,11 +92,8 @@ export function tokenise(text: string): Token[] {
   let gap: Token["gap"] = ""
   for (let at = 0; at < text.length;) {
     const char = text.charAt(at)
-    if (
-      char === " " ||
-      (char === "-" && joinsAmount(tokens.at(-1), text.charAt(at + 1)))
-    ) {
-      gap = char
+    if (char === " " || isTie(text, at, tokens.at(-1))) {
+      gap = char === " " ? " " : "-"
       at++
       continue
     }
@@ -119,16 +122,20 @@ export function insideOf({ text }: Token) {
   return text.slice(start, end).trim()
 }
 
-export const isDash = (token?: Token) => /^[-–—−‒]$/.test(token?.key ?? "")
+export const isOneOf = (token: Token | undefined, ...keys: string[]) =>
+  token !== undefined && keys.includes(token.key)
+
+export const isDash = (token?: Token) => isOneOf(token, "-", "–", "—", "−", "‒")
 
 /** A comma, a semicolon, a colon, or a dash that is not inside a word. */
 export const isBreak = (token?: Token) =>
-  /^[,;:、：=]$/.test(token?.key ?? "") ||
+  isOneOf(token, ",", ";", ":", "、", "：", "=") ||
   (isDash(token) && (token?.gap === " " || token?.key !== "-"))
 
 /** Tokens as a note: no outer brackets, and no punctuation at either end. */
 export function noteOf(tokens: Token[]): string {
-  const isText = (token: Token) => !isBreak(token) && !/^[.)/]$/.test(token.key)
+  const isText = (token: Token) =>
+    !isBreak(token) && !isOneOf(token, ".", ")", "/")
   const kept = tokens.slice(
     Math.max(tokens.findIndex(isText), 0),
     tokens.findLastIndex(isText) + 1

@@ -1,15 +1,31 @@
 // Amounts, or parts of them, that follow the product's name.
-import { NUMBER_LABELS, TRAILING_UNITS } from "@/constants/words/amount-words"
+import {
+  ABOUT_WORDS,
+  NUMBER_LABELS,
+  TRAILING_UNITS,
+} from "@/constants/words/amount-words"
 import type { Catalog } from "@/types/catalog"
 import { isBoundary, isRemark } from "./asides"
 import { readCount } from "./counts"
-import { readAmount, type AmountReading } from "./leading-amount"
-import { inUnitOf, lengthEnd, readMeasure } from "./measures"
+import { NO_AMOUNT, readAmount } from "./leading-amount"
+import { inUnit, lengthEnd, readMeasure } from "./measures"
+import type { AmountReading } from "./packs"
 import { wordList } from "./phrases"
-import { insideOf, isBreak, textOf, tokenise, type Token } from "./tokens"
+import {
+  insideOf,
+  isBreak,
+  isOneOf,
+  textOf,
+  tokenise,
+  type Token,
+} from "./tokens"
 import { readUnit } from "./unit-words"
 import { lengthWords, noteOpeners, ofWords, sizes } from "./vocabulary"
 
+/** An amount, and the line without it. */
+export type Placed = { amount: AmountReading; rest: Token[] }
+
+const aboutWords = wordList(ABOUT_WORDS)
 const numberLabels = wordList(NUMBER_LABELS)
 const trailingUnits = new Map(
   Object.entries(TRAILING_UNITS).map(([unitId, goods]) => [
@@ -18,16 +34,15 @@ const trailingUnits = new Map(
   ])
 )
 const LONGEST_NAME = 12
+const LONGEST_ABBREVIATION = 3
 /** Above this a bare number is a grade, as in "flour 405". */
 const LARGEST_COUNT = 99
-
-export type Placed = { amount: AmountReading; rest: Token[] }
+const COMMA: Token = { kind: "mark", text: ",", key: ",", gap: "" }
 
 /** "Milk x2" and "milk 2x", but not a tin of "9 x 13". */
 export function splitMultiplier(tokens: Token[]) {
   const [before, first, last] = [tokens.at(-3), tokens.at(-2), tokens.at(-1)]
-  const number =
-    first?.key === "x" ? last : last?.key === "x" ? first : undefined
+  const number = isOneOf(first, "x") ? last : isOneOf(last, "x") ? first : null
   const isSize = before?.kind === "number" || lengthWords.has(before?.key)
   return before && number?.numeral && first?.gap && !isSize
     ? { times: number.numeral.value, rest: tokens.slice(0, -2) }
@@ -36,67 +51,69 @@ export function splitMultiplier(tokens: Token[]) {
 
 /** "Farina g 200", "砂糖 大さじ2". */
 function readUnitFirst(tokens: Token[], start: number, catalog: Catalog) {
+  if ((tokens[start]?.text.length ?? 0) > LONGEST_ABBREVIATION) return null
   const unit = readUnit(tokens, start, catalog)
-  const isShort = (tokens[start]?.key.length ?? 0) <= 3
-  const count = unit && isShort ? readCount(tokens, unit.end) : null
-  if (!unit || count?.end !== tokens.length) return null
-  const { unitId, factor } = unit
-  const quantity = count.value * factor
-  return { quantity, otherQuantity: null, unitId, notes: [], end: count.end }
+  const count = unit && readCount(tokens, unit.end)
+  // "Vitamin C 500"
+  if (
+    !unit ||
+    count?.end !== tokens.length ||
+    numberLabels.has(tokens[start - 1]?.key)
+  )
+    return null
+  const quantity = count.value * unit.factor
+  return { ...NO_AMOUNT, quantity, unitId: unit.unitId, end: count.end }
 }
 
-function readBracketed(token: Token, catalog: Catalog) {
-  const inside = tokenise(insideOf(token))
-  const amount = readAmount(inside, 0, catalog)
-  if (!amount || amount.quantity === null || !/\d/.test(token.text)) return null
+/** "(6)" or "(about 200 g)", but not "(200 g each)". */
+function readBracketed(tokens: Token[], at: number, catalog: Catalog) {
+  const bracket = tokens[at] as Token
+  const inside = tokenise(insideOf(bracket))
+  const amount = /\d/.test(bracket.text) ? readAmount(inside, 0, catalog) : null
+  if (
+    !amount?.quantity ||
+    inside.some((token) => isOneOf(token, "each", "per"))
+  )
+    return null
   const rest = inside.slice(amount.end)
-  const isPlausible = amount.unitId || amount.quantity <= LARGEST_COUNT
-  return isPlausible && isRemark(rest) && !/\b(?:each|per)\b/i.test(token.text)
-    ? { ...amount, notes: [...amount.notes, textOf(rest)] }
+  return (amount.unitId || amount.quantity <= LARGEST_COUNT) && isRemark(rest)
+    ? { ...amount, notes: [...amount.notes, textOf(rest)], end: at + 1 }
     : null
 }
 
 function readAfterName(tokens: Token[], at: number, catalog: Catalog) {
   const [before, token] = [tokens[at - 1], tokens[at]]
+  if (token?.kind === "bracket") return readBracketed(tokens, at, catalog)
   const isSetOff = isBreak(before)
-  const isDigits = token?.kind === "number"
-  if (!isDigits && !isSetOff) return readUnitFirst(tokens, at, catalog)
+  if (token?.kind !== "number" && !isSetOff)
+    return readUnitFirst(tokens, at, catalog)
   if (numberLabels.has(before?.key) || lengthEnd(tokens, at)) return null
   const amount = readAmount(tokens, at, catalog)
-  if (!amount) return null
-  const rest = tokens.slice(amount.end)
-  if (amount.unitId)
-    return isSetOff || isRemark(rest) || isDigits ? amount : null
-  // "Vitamin B12", "omega-3", "coke 0"
+  if (!amount || amount.unitId) return amount
+  // "Vitamin B12", "omega-3" and "coke 0" hold no count.
+  const { quantity } = amount
   const isCount =
-    (isSetOff || token?.gap === " ") &&
-    amount.quantity !== 0 &&
-    (isSetOff || (amount.quantity ?? 0) <= LARGEST_COUNT)
-  return isCount && isRemark(rest) ? amount : null
+    isSetOff || (token?.gap === " " && !!quantity && quantity <= LARGEST_COUNT)
+  return isCount && isRemark(tokens.slice(amount.end)) ? amount : null
 }
-
-const COMMA: Token = { kind: "mark", text: ",", key: ",", gap: "" }
 
 /** "Flour 200 g", "Mehl: 300 g", "eggs (6)", "Onion - 1 large, chopped". */
 export function readTrailingAmount(
   tokens: Token[],
   catalog: Catalog
 ): Placed | null {
-  const last = Math.min(tokens.length, LONGEST_NAME)
-  for (let at = 1; at < last; at++) {
-    const token = tokens[at] as Token
-    const bracketed =
-      token.kind === "bracket" ? readBracketed(token, catalog) : null
-    const amount = bracketed ?? readAfterName(tokens, at, catalog)
+  for (let at = 1; at < Math.min(tokens.length, LONGEST_NAME); at++) {
+    const amount = readAfterName(tokens, at, catalog)
     if (amount) {
-      const after = tokens.slice(bracketed ? at + 1 : amount.end)
-      const name = tokens.slice(0, at)
-      const isParted = isBreak(name.at(-1)) || isBreak(after[0]) || bracketed
+      const [name, after] = [tokens.slice(0, at), tokens.slice(amount.end)]
+      const isParted =
+        isBreak(name.at(-1)) ||
+        isBreak(after[0]) ||
+        tokens[at]?.kind === "bracket"
       return { amount, rest: [...name, ...(isParted ? [] : [COMMA]), ...after] }
     }
-    const isAbout = /^(?:about|approx|ca)$/.test(token.key)
-    if (token.kind === "number" || (noteOpeners.end(tokens, at) && !isAbout))
-      break
+    // "Oil for 2 pans"
+    if (noteOpeners.end(tokens, at) && !aboutWords.end(tokens, at)) break
   }
   return null
 }
@@ -106,12 +123,7 @@ export function splitTrailingUnit(name: Token[], catalog: Catalog) {
   const unit = name.length > 1 ? readUnit(name, name.length - 1, catalog) : null
   const goods = trailingUnits.get(unit?.unitId ?? "")
   const rest = name.slice(0, -1)
-  const fits =
-    goods === null ||
-    [1, 2].some(
-      (words) => goods?.end(rest, rest.length - words) === rest.length
-    )
-  return unit && fits ? { unit, rest } : null
+  return unit && (goods === null || goods?.closes(rest)) ? { unit, rest } : null
 }
 
 /** More of the same after the name: "1 cup sugar, plus 2 tbsp for dusting". */
@@ -120,18 +132,20 @@ export function readAddition(
   unitId: string | null,
   catalog: Catalog
 ) {
-  const [first] = tail
-  const tokens = first?.kind === "bracket" ? tokenise(insideOf(first)) : tail
-  const at = tokens.findIndex(({ key }) => key === "plus" || key === "+")
-  const more = at < 0 ? null : readMeasure(tokens, at + 1, catalog)
-  // A second amount that restates the first adds nothing: "(1 cup plus 2 tbsp)".
-  const isRestated = tokens
-    .slice(0, at)
-    .some(({ kind, key }) => kind === "number" || key === "or")
-  if (!more || isRestated) return 0
-  const next = sizes.skip(tokens, ofWords.skip(tokens, more.end))
+  const at = tail.findIndex(
+    (token) => token.kind === "number" || isOneOf(token, "plus", "+", "or")
+  )
+  const more = isOneOf(tail[at], "plus", "+")
+    ? readMeasure(tail, at + 1, catalog)
+    : null
+  if (!more) return null
+  const next = sizes.skip(tail, ofWords.skip(tail, more.end))
   const isSame =
-    isBoundary(tokens, next) ||
-    /^(?:extra|additional)$/.test(tokens[next]?.key ?? "")
-  return isSame ? (inUnitOf({ unitId }, more, catalog) ?? 0) : 0
+    isBoundary(tail, next) || isOneOf(tail[next], "extra", "additional")
+  const quantity = isSame ? inUnit(more, unitId, catalog) : null
+  // The note must not read as if it came on top of the sum.
+  const word = { ...(tail[at] as Token), text: "including" }
+  return quantity
+    ? { quantity, tail: [...tail.slice(0, at), word, ...tail.slice(at + 1)] }
+    : null
 }
