@@ -178,7 +178,7 @@ export const FLAVOURED_GOODS = `
 /** A product with or without these is likely the same one. */
 export const OPTIONAL_WORDS = `ripe, organic, free-range, cage-free, pure`
 
-/** Names that are close to another in spelling or number, yet other goods. */
+/** Pairs of names that are close in spelling or number, yet other goods. */
 export const LOOKALIKES = `
-  pepper, peppers, green, greens, bitter, bitters, pâte, pâté, macaron,
-  macaroon, macarons, macaroons`
+  pepper/peppers, green/greens, bitter/bitters, pâte/pâté, pâtes/pâté,
+  macaron/macaroon`

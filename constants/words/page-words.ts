@@ -98,6 +98,8 @@ export const READY_MADE = `
   tartar, tartare, cranberry, apple, mint, brown, pepper, ranch, italian, salad,
   green, mixed, whipped, enchilada, taco, caramel, steak, cocktail`
 
-/** Often listed with no amount, so a line that ends in one is no heading. */
-export const STAPLES = `
-  salt, pepper, oil, water, butter, sugar, flour, milk, spray, ice`
+/** Nobody asks for two of these, so a lone "2" is not theirs. */
+export const UNCOUNTED = `salt, oil, water, butter, sugar, flour, milk, ice`
+
+/** With those, often listed with no amount. A line that ends in one is no heading. */
+export const STAPLES = `pepper, spray`

@@ -6,6 +6,7 @@ import {
   HEADING_OPENERS,
   READY_MADE,
   STAPLES,
+  UNCOUNTED,
 } from "@/constants/words/page-words"
 import type { Catalog } from "@/types/catalog"
 import { stemsOf } from "@/utils/text/words"
@@ -28,7 +29,7 @@ const headingOpeners = wordList(HEADING_OPENERS)
 const dishParts = wordList(withPlurals(DISH_PARTS))
 const dishes = wordList(withPlurals(DISH_PARTS), withPlurals(DISHES))
 const readyMade = wordList(READY_MADE)
-const staples = wordList(STAPLES)
+const staples = wordList(STAPLES, UNCOUNTED)
 const LONGEST_HEADING = 10
 const LONGEST_NAME = 9
 const LONGEST_NAME_IN_SENTENCE = 5
@@ -159,7 +160,7 @@ export function isHeading(at: number, page: Page) {
   if (isDishPart(line) && !startsLow(line) && next.hasAmount) return true
 
   const leadsAmounts =
-    style.isMostlyAmounts && (next.hasAmount || second?.hasAmount)
+    style.givesAmounts && (next.hasAmount || second?.hasAmount)
   if (!leadsAmounts) return false
   return (
     (isInCapitals(line) && !style.usesCapitals) ||

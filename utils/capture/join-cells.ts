@@ -1,12 +1,15 @@
 // Tables and flex layouts reach the clipboard with each cell on its own line.
+import { UNCOUNTED } from "@/constants/words/page-words"
 import type { Catalog } from "@/types/catalog"
 import { readAmount } from "./leading-amount"
 import type { PageLine } from "./page-lines"
+import { wordList } from "./phrases"
 import { isServingsLabel } from "./servings"
 import { isOneOf, textOf, tokenise } from "./tokens"
 import { readUnit } from "./unit-words"
 import { unitsAlsoGoods } from "./vocabulary"
 
+const uncounted = wordList(UNCOUNTED)
 const LONGEST_AMOUNT = 8
 
 // Read again as one text, so that "1" and "1/2" make one number.
@@ -93,8 +96,14 @@ function isAmountOf(
 /** Whether the page puts each amount below its name. */
 function amountsComeLast(lines: PageLine[], catalog: Catalog) {
   const fits = (step: number) =>
-    lines.filter((line, at) => isAmountOf(line, lines[at + step], catalog))
-      .length
+    lines.filter((line, at) => {
+      const name = lines[at + step]
+      const isOdd =
+        isNumberAlone(line) &&
+        name?.tokens.length === 1 &&
+        uncounted.closes(name.tokens)
+      return !isOdd && isAmountOf(line, name, catalog)
+    }).length
   return fits(-1) > fits(1)
 }
 

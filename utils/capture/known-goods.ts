@@ -1,14 +1,16 @@
 import type { Catalog } from "@/types/catalog"
-import { findByName } from "@/utils/catalog/lookup"
 import { headGroup } from "@/utils/shelf-guide/head-word"
 import { groupOfPhrase } from "@/utils/shelf-guide/word-index"
+import { nameKey } from "@/utils/text/names"
 import { stemsOf } from "@/utils/text/words"
 
 /** The product with this name or synonym. */
 export function findExact(name: string, catalog: Catalog) {
-  const synonym = findByName(catalog.productSynonyms, name)
+  if (!catalog.products.byId.size) return undefined
+  const key = nameKey(name)
+  const synonym = catalog.productSynonyms.byKey.get(key)
   return (
-    findByName(catalog.products, name) ??
+    catalog.products.byKey.get(key) ??
     (synonym && catalog.products.byId.get(synonym.productId))
   )
 }

@@ -6,7 +6,8 @@ export type ReadLine = PageLine & { readings: RowReading[]; hasAmount: boolean }
 
 /** How a page writes the lines that are surely ingredients. */
 export type PageStyle = {
-  isMostlyAmounts: boolean
+  /** A recipe gives amounts; a jotted shopping list seldom does. */
+  givesAmounts: boolean
   usesBullets: boolean
   usesCapitals: boolean
   usesTitleCase: boolean
@@ -29,7 +30,7 @@ export function styleOf(lines: ReadLine[]): PageStyle {
   const over = (share: number, test: (line: ReadLine) => unknown) =>
     sure.filter(test).length > sure.length * share
   return {
-    isMostlyAmounts: sure.length * 2 >= texts.length,
+    givesAmounts: sure.length >= texts.length * 0.4,
     usesBullets: over(0.7, ({ bullet }) => bullet),
     usesCapitals: over(0.5, isInCapitals),
     usesTitleCase: over(0.2, isInTitleCase),

@@ -13,7 +13,10 @@ import { servingsIn } from "./servings"
 import { readGoods } from "./split-goods"
 import { noteOf } from "./tokens"
 
-const TOO_MUCH = `That is too much text. Copy at most ${LIMITS.pasteRows} ingredients and ${LIMITS.pasteLength.toLocaleString("en")} characters.`
+const tooMuch = () =>
+  fail(
+    `That is too much text. Copy at most ${LIMITS.pasteRows} ingredients and ${LIMITS.pasteLength.toLocaleString("en")} characters.`
+  )
 
 function readLine(line: PageLine, catalog: Catalog): ReadLine {
   const readings =
@@ -55,7 +58,7 @@ export function parsePaste(
   text: string,
   catalog: Catalog
 ): Result<ParsedPaste> {
-  if (text.length > LIMITS.pasteLength) return fail(TOO_MUCH)
+  if (text.length > LIMITS.pasteLength) return tooMuch()
   const lines = withinList(
     joinCells(pageLinesOf(text, catalog), catalog).map((line) =>
       readLine(line, catalog)
@@ -72,8 +75,7 @@ export function parsePaste(
       last.source += `\n${source}`
       last.note = joinNotes([last.note, noteOf(line.tokens)])
     } else if (readings.length && (line.hasAmount || !isHeading(at, page))) {
-      if (rows.length + readings.length > LIMITS.pasteRows)
-        return fail(TOO_MUCH)
+      if (rows.length + readings.length > LIMITS.pasteRows) return tooMuch()
       rows.push(...readings.map((reading) => rowOf(reading, source)))
       above = line
     } else {

@@ -29,11 +29,11 @@ export const plainWords = (key: string) =>
         .replace(/['’]/g, "")
         .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [])
 
-const initialsOf = (words: string[]) =>
-  words
-    .map((word) => word[0])
-    .sort()
-    .join("")
+function initialsOf(words: string[]) {
+  let initials = ""
+  for (const word of words) initials += word[0]
+  return initials
+}
 const startOf = (word: string) => word.slice(0, 3)
 const squashed = (words: string[]) => words.join("").replace(/s$/, "")
 
@@ -63,11 +63,11 @@ function indexOf(lookup: Lookup<NameRow>) {
 }
 
 const filedUnder = (catalog: Catalog, map: keyof NameIndex, key: string) =>
-  [catalog.products, catalog.productSynonyms].flatMap(
-    (lookup) => indexOf(lookup)[map].get(key) ?? []
+  (indexOf(catalog.products)[map].get(key) ?? []).concat(
+    indexOf(catalog.productSynonyms)[map].get(key) ?? []
   )
 
-/** Names of as many words with the same first letters, in any order. */
+/** Names of as many words with the same first letters. */
 export const withSameInitials = (words: string[], catalog: Catalog) =>
   filedUnder(catalog, "byInitials", initialsOf(words))
 
@@ -79,8 +79,11 @@ export const withSameLetters = (words: string[], catalog: Catalog) =>
 export const withWordLike = (word: string, catalog: Catalog) =>
   filedUnder(catalog, "byWordStart", startOf(word))
 
+const isListed = (a: string, b: string) =>
+  lookalikes.has(`${a}/${b}`) || lookalikes.has(`${b}/${a}`)
+
 export const areLookalikes = (a: string, b: string) =>
-  lookalikes.has(a) && lookalikes.has(b)
+  isListed(a, b) || isListed(stemKey(a), stemKey(b))
 
 /** The product whose name or synonym differs only in number or punctuation. */
 export function findInflected(

@@ -9,7 +9,6 @@ import {
 } from "./asides"
 import { findExact } from "./known-goods"
 import { nameEnd } from "./name-end"
-import { findInflected } from "./product-index"
 import { noteOf, textOf, type Token } from "./tokens"
 
 type NameReading = {
@@ -33,7 +32,6 @@ function knownSpan(tokens: Token[], name: Span, catalog: Catalog): Span | null {
   if (catalog.products.byId.size === 0) return null
   const mayEndAt = (end: number) =>
     end === name.end ||
-    (isAsideBracket(tokens[end]) && end + 1 === name.end) ||
     (end > name.end &&
       (isBoundary(tokens, end) ||
         isAsideBracket(tokens[end]) ||
@@ -44,8 +42,7 @@ function knownSpan(tokens: Token[], name: Span, catalog: Catalog): Span | null {
     if (!mayEndAt(end)) continue
     for (let start = first; start <= name.start; start++) {
       const text = textOf(tokens.slice(start, end))
-      if (findExact(text, catalog) ?? findInflected(text, catalog))
-        return { start, end }
+      if (findExact(text, catalog)) return { start, end }
     }
   }
   return null
@@ -65,7 +62,10 @@ export function readName(
   const [firstKept] = opening.kept
   const start = firstKept ? tokens.indexOf(firstKept) : opening.end
   const known = knownSpan(tokens, { start, end }, catalog)
-  if (known) {
+  // In "rice or almond milk", the rice is not the product.
+  const lacksNoun =
+    sharedNoun(tokens.slice(0, end), tokens.slice(end)).length > 0
+  if (known && !(lacksNoun && known.end === end)) {
     return {
       name: tokens.slice(known.start, known.end),
       notes: [noteOf(tokens.slice(0, known.start))],

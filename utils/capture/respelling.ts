@@ -1,8 +1,9 @@
 import { distance } from "fastest-levenshtein"
 import { groupOfPhrase } from "@/utils/shelf-guide/word-index"
 import { stemKey } from "@/utils/text/words"
-import { descriptors, preparations } from "./vocabulary"
+import { descriptors } from "./vocabulary"
 
+const MOST_EDITS = 3
 // Short words that differ by a letter are mostly other goods: beef, beer, beet.
 const SHORTEST_VARIANT = 5
 const SHORTEST_SLIP = 6
@@ -16,7 +17,7 @@ const soundOf = (stem: string) =>
     .replace(/(?<=...)our/, "or")
 
 const isRealWord = (word: string, stem: string) =>
-  descriptors.has(word) || preparations.has(word) || !!groupOfPhrase([stem])
+  descriptors.has(word) || word.endsWith("ed") || !!groupOfPhrase([stem])
 
 const sortedLetters = (word: string) => [...word].sort().join("")
 
@@ -30,8 +31,15 @@ function isSlip(a: string, b: string) {
     : distance(a, b) === 2 && sortedLetters(a) === sortedLetters(b)
 }
 
+/** A quick test that spares most words from being stemmed. */
+const isClose = (a: string, b: string) =>
+  a[0] === b[0] &&
+  (a[1] === b[1] || a[2] === b[2] || a[1] === b[2] || a[2] === b[1]) &&
+  Math.abs(a.length - b.length) <= MOST_EDITS &&
+  distance(a, b) <= MOST_EDITS
+
 function isWordRespelled(a: string, b: string) {
-  if (a[0] !== b[0] || /\d/.test(a + b) || distance(a, b) > 4) return false
+  if (/\d/.test(a + b)) return false
   const [stemA, stemB] = [stemKey(a), stemKey(b)]
   if (Math.min(stemA.length, stemB.length) < SHORTEST_VARIANT) return false
   if (soundOf(stemA) === soundOf(stemB)) return true
@@ -40,16 +48,10 @@ function isWordRespelled(a: string, b: string) {
 
 /** Whether two names of as many words differ only in how one word is spelt. */
 export function isRespelling(a: string[], b: string[]) {
-  let respelled = 0
-  return a.every((word, at) => {
-    const other = b[at] ?? ""
-    if (word === other) return true
-    if (isWordRespelled(word, other) && stemKey(word) !== stemKey(other))
-      return ++respelled === 1
-    return (
-      word[1] === other[1] &&
-      distance(word, other) <= 3 &&
-      stemKey(word) === stemKey(other)
-    )
-  })
+  if (!a.every((word, at) => word === b[at] || isClose(word, b[at] ?? "")))
+    return false
+  const [pair, ...others] = a
+    .map((word, at): [string, string] => [word, b[at] ?? ""])
+    .filter(([word, other]) => stemKey(word) !== stemKey(other))
+  return !!pair && !others.length && isWordRespelled(...pair)
 }

@@ -10,6 +10,8 @@ const MOST_WORDS = 8
 const isAlike = (a: string, b: string) =>
   a === b ||
   (a[0] === b[0] &&
+    a[1] === b[1] &&
+    a[2] === b[2] &&
     Math.abs(a.length - b.length) <= 2 &&
     distance(a, b) <= (Math.max(a.length, b.length) + 1) / 4)
 

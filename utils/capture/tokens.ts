@@ -15,8 +15,8 @@ export type Token = {
 }
 
 const WORD =
-  /[dl]['’](?=[\p{L}\d])|\p{L}[\p{L}\p{M}®™]{0,60}(?:['’-][\p{L}\p{M}®™]{1,60}){0,6}['’.]?/iuy
-const NUMBER_START = /\d|(?<![\p{L}\d])[.,]\d/uy
+  /[dlDL]['’](?=[\p{L}\d])|\p{L}[\p{L}\p{M}®™]{0,60}(?:['’-][\p{L}\p{M}®™]{1,60}){0,6}['’.]?/uy
+const NUMBER_START = /\d|(?<![\wÀ-ž])[.,]\d/y
 const NUMBER_RUN = /[.,]?\d+(?:[.,/e]+\d+)*/y
 const RUNS_ON = /^[.,/e]*\d/
 const LONGEST_NUMBER = 32
@@ -25,10 +25,12 @@ const CLOSING = ")]}）】"
 
 /** A word or list in lower case, with no accents, hyphens or full stops. */
 export const foldWords = (text: string) =>
-  (/^[ -~]*$/.test(text) ? text.toLowerCase() : searchKey(text))
-    .replace(/’/g, "'")
-    .replace(/[-. ]+/g, " ")
-    .trim()
+  /^[a-zA-Z]*$/.test(text)
+    ? text.toLowerCase()
+    : (/^[ -~]*$/.test(text) ? text.toLowerCase() : searchKey(text))
+        .replace(/’/g, "'")
+        .replace(/[-. ]+/g, " ")
+        .trim()
 
 // "two-pound" and "inch-thick" are read as two words, "sun-dried" as one.
 const endsAtHyphen = new Set([
@@ -101,7 +103,8 @@ export function tokenise(text: string): Token[] {
       numberAt(text, at) ??
       wordAt(text, at) ?? { kind: "mark", text: char }
     const key = piece.kind === "word" ? foldWords(piece.text) : piece.text
-    tokens.push({ ...piece, key, gap })
+    const { kind, numeral } = piece
+    tokens.push({ kind, text: piece.text, key, gap, numeral })
     at += piece.text.length
     gap = ""
   }

@@ -1,4 +1,3 @@
-import { plural } from "pluralize"
 import type { Catalog } from "@/types/catalog"
 import { rowsOf } from "@/utils/catalog/lookup"
 import { findPhrase, phraseTable, type PhraseTable } from "./phrases"
@@ -25,7 +24,11 @@ const asPhrase = (text: string) =>
 const pluralsOf = (phrase: string) =>
   phrase.length < 2
     ? []
-    : [`${phrase}s`, phrase.replace(" ", "s "), plural(phrase)]
+    : [
+        /(?:ch|sh|s|x|dad)$/.test(phrase) ? `${phrase}es` : `${phrase}s`,
+        phrase.replace(/y$/, "ies").replace(/f$/, "ves"),
+        phrase.replace(" ", "s "),
+      ]
 
 function buildTable({ units, unitSynonyms }: Catalog) {
   const words = [

@@ -1,0 +1,234 @@
+import { catalogWith } from "@/testing/catalogs"
+import { patchLookup } from "@/utils/catalog/lookup"
+import { checkTypedLine, parseLine } from "../parse-line"
+
+const starter = catalogWith()
+const rowOf = (text, catalog = starter) => {
+  const rows = parseLine(text, catalog)
+  expect(rows).toHaveLength(1)
+  return rows[0]
+}
+const briefOf = (text, catalog = starter) => {
+  const { quantity, unitId, name } = rowOf(text, catalog)
+  return [quantity && Number(quantity.toFixed(3)), unitId, name]
+}
+
+const KINDS = {
+  numbers: [
+    ["2 ¼ kg quinces", 2.25, "kg", "quinces"],
+    ["2⅝ cups spelt", 2.625, "cup", "spelt"],
+    ["2-3/4 cups spelt", 2.75, "cup", "spelt"],
+    ["2 and 1/4 cups spelt", 2.25, "cup", "spelt"],
+    ["0,4 l kefir", 0.4, "l", "kefir"],
+    ["350g swede", 350, "g", "swede"],
+    ["2 000 g swede", 2000, "g", "swede"],
+    ["3medium turnips", 3, null, "turnips"],
+  ],
+  "number words": [
+    ["half a dozen quail eggs", 6, null, "quail eggs"],
+    ["2 dozen clams", 24, null, "clams"],
+    ["twenty-four clams", 24, null, "clams"],
+    ["a couple of quinces", 2, null, "quinces"],
+    ["two and a half cups kefir", 2.5, "cup", "kefir"],
+    ["1 cup and a half kefir", 1.5, "cup", "kefir"],
+    ["two-thirds cup kefir", 0.667, "cup", "kefir"],
+    ["half-pound chard", 0.5, "lb", "chard"],
+    ["½ of a swede", 0.5, null, "swede"],
+  ],
+  ranges: [
+    ["5—7 radishes", 7, null, "radishes"],
+    ["2 to 2½ cups kefir", 2.5, "cup", "kefir"],
+    ["1-1 1/2 cups kefir", 1.5, "cup", "kefir"],
+    ["300/350 g chard", 350, "g", "chard"],
+    ["800 g - 1 kg chard", 1000, "g", "chard"],
+    ["2 large or 3 small turnips", 2, null, "turnips"],
+  ],
+  sums: [
+    ["1 cup plus 2 tbsp spelt", 1.125, "cup", "spelt"],
+    ["1 cup minus 2 tbsp spelt", 0.875, "cup", "spelt"],
+    ["1/2 + 1/4 cup spelt", 0.75, "cup", "spelt"],
+    ["2 lb 4 oz chard", 2.25, "lb", "chard"],
+    ["100 g spelt, plus 20 g for the board", 120, "g", "spelt"],
+    ["100 g spelt, plus 1 tbsp for the board", 100, "g", "spelt"],
+  ],
+  "one amount said twice": [
+    ["2 cups (260 g) spelt", 2, "cup", "spelt"],
+    ["260g/9oz spelt", 260, "g", "spelt"],
+    ["1 cup - 250 ml kefir", 1, "cup", "kefir"],
+    ["500 ml 2 cups kefir", 500, "ml", "kefir"],
+    ["2 cups spelt 260 g", 2, "cup", "spelt"],
+  ],
+  packs: [
+    ["4 x 120g tins sardines", 480, "g", "sardines"],
+    ["2 (14 oz) cans hominy", 28, "oz", "hominy"],
+    ["2 - 14 oz cans hominy", 28, "oz", "hominy"],
+    ["12-14 oz can hominy", 14, "oz", "hominy"],
+    ["Two 14- ounce cans of hominy", 28, "oz", "hominy"],
+    ["2 cans (14 oz each) hominy", 2, "can", "hominy"],
+    ["2x1l kefir", 2, "l", "kefir"],
+    ["4 (5 oz) trout fillets", 4, null, "trout fillets"],
+    ["2 300 g steaks", 2, null, "steaks"],
+    ["6 pack cider", 6, null, "cider"],
+  ],
+  lengths: [
+    ["3 cm piece of galangal", 3, "cm", "galangal"],
+    ["2 10-inch wraps", 2, null, "wraps"],
+    ["10-inch flan case", null, null, "flan case"],
+  ],
+  "an amount after the name": [
+    ["kefir 2l", 2, "l", "kefir"],
+    ["kefir x2", 2, null, "kefir"],
+    ["kefir 500 ml x 3", 1500, "ml", "kefir"],
+    ["2 x kefir", 2, null, "kefir"],
+    ["Dinkel: 250 g", 250, "g", "Dinkel"],
+    ["quinces (4)", 4, null, "quinces"],
+    ["Turnip - 1 large, diced", 1, null, "Turnip"],
+    ["semola g 250", 250, "g", "semola"],
+    ["farina 00 250 g", 250, "g", "farina 00"],
+    ["juice of half a pomelo", 0.5, null, "pomelo"],
+  ],
+  "numbers that are no amount": [
+    ["7 Up", null, null, "7 Up"],
+    ["2 cans 7 Up", 2, "can", "7 Up"],
+    ["00 flour", null, null, "00 flour"],
+    ["2% kefir", null, null, "2% kefir"],
+    ["4-cheese blend", null, null, "4-cheese blend"],
+    ["half and half", null, null, "half and half"],
+    ["nappies size 4", null, null, "nappies size 4"],
+    ["vitamin B12", null, null, "vitamin B12"],
+    ["Roggenmehl 997", null, null, "Roggenmehl 997"],
+    ["ghee for 2 pans", null, null, "ghee"],
+  ],
+  units: [
+    ["2 T. tahini", 2, "tbsp", "tahini"],
+    ["2 t tahini", 2, "tsp", "tahini"],
+    ["6 FL. OZ. kefir", 6, "fl oz", "kefir"],
+    ["2 loaves rye", 2, "loaf", "rye"],
+    ["2 heaped Tablespoons of tahini", 2, "tbsp", "tahini"],
+    ["3 cuillères à soupe d'eau", 3, "tbsp", "eau"],
+    ["2 Prise(n) Zimt", 2, "pinch", "Zimt"],
+    ["7 plump garlic cloves", 7, "clove", "garlic"],
+    ["pinch of sumac", 1, "pinch", "sumac"],
+    ["a few sprigs savory", null, "sprig", "savory"],
+  ],
+  "unit words that are no unit": [
+    ["7 whole cloves, toasted", 7, null, "whole cloves"],
+    ["6 rolls", 6, null, "rolls"],
+    ["bin bags", null, null, "bin bags"],
+    ["tin foil", null, null, "tin foil"],
+    ["2 strip steaks", 2, null, "strip steaks"],
+    ["3 pak choi", 3, null, "pak choi"],
+    ["2 T-bone steaks", 2, null, "T-bone steaks"],
+  ],
+}
+
+describe.each(Object.entries(KINDS))("%s", (_, cases) => {
+  it.each(cases)("%s", (text, ...expected) => {
+    expect(briefOf(text)).toEqual(expected)
+  })
+})
+
+describe("notes about the amount", () => {
+  it.each([
+    ["4 x 120g tins sardines", "120g tins"],
+    ["2 cups (260 g) spelt", "260 g"],
+    ["about 2 heaped tsp sumac", "about, heaped"],
+    ["100 g spelt, plus 20 g for the board", "including 20 g for the board"],
+  ])("%s", (text, note) => expect(rowOf(text).note).toBe(note))
+
+  it.each(["1/0 cup", "1.2.3 kg", "0 g", "5000000 g", "a little"])(
+    "keeps %j as text, with no quantity",
+    (amount) => {
+      expect(rowOf(`${amount} spelt`)).toMatchObject({
+        quantity: null,
+        unitId: null,
+        name: "spelt",
+        note: amount,
+      })
+    }
+  )
+})
+
+describe("numbers with two readings", () => {
+  it.each([
+    ["2,400 g swede", 2400, 2.4],
+    ["2.400 kg swede", 2.4, 2400],
+    ["2 x 1.500 ml bottles cider", 3000, 3],
+    ["2 400 g spelt", 2400, 800],
+    ["21/2 cups spelt", 2.5, 10.5],
+    ["0,400 g saffron", 0.4, null],
+  ])("%s", (text, quantity, otherQuantity) => {
+    expect(rowOf(text)).toMatchObject({ quantity, otherQuantity })
+  })
+})
+
+describe("the user's own units", () => {
+  const changed = ({ saved = [], removed = [], synonyms = [] }) => ({
+    ...starter,
+    units: patchLookup(starter.units, saved, removed),
+    unitSynonyms: patchLookup(starter.unitSynonyms, synonyms),
+  })
+  const synonym = (text, unitId, factor) => ({ id: text, text, unitId, factor })
+
+  it("multiplies by a synonym's factor", () => {
+    const catalog = changed({
+      removed: ["l"],
+      synonyms: [synonym("l", "ml", 1000)],
+    })
+    expect(briefOf("1 ½ l milk")).toEqual([1.5, "l", "milk"])
+    expect(briefOf("1 ½ l milk", catalog)).toEqual([1500, "ml", "milk"])
+    expect(briefOf("1,250 l milk", catalog)).toEqual([1250, "ml", "milk"])
+    expect(briefOf("2 x 1l milk", catalog)).toEqual([2000, "ml", "milk"])
+  })
+
+  it("finds T through the catalog", () => {
+    const catalog = changed({
+      removed: ["tbsp"],
+      synonyms: [synonym("tbsp", "ml", 15)],
+    })
+    expect(briefOf("2 T tahini", catalog)).toEqual([30, "ml", "tahini"])
+  })
+
+  it("follows a renamed unit and its plural", () => {
+    const catalog = changed({
+      saved: [{ ...starter.units.byId.get("cup"), name: "beaker" }],
+    })
+    expect(briefOf("2 beakers spelt", catalog)).toEqual([2, "cup", "spelt"])
+  })
+
+  it("offers a deleted or unknown unit, and reads it once it is mapped", () => {
+    expect(rowOf("2 cups spelt", changed({ removed: ["cup"] }))).toMatchObject({
+      unitId: null,
+      name: "cups spelt",
+      possibleUnit: "cups",
+    })
+    expect(rowOf("2 ladles stock").possibleUnit).toBe("ladles")
+    expect(rowOf("2 navel oranges").possibleUnit).toBeNull()
+    const mapped = changed({ synonyms: [synonym("ladle", "ml", 125)] })
+    expect(briefOf("2 ladles stock", mapped)).toEqual([250, "ml", "stock"])
+  })
+})
+
+describe("checkTypedLine", () => {
+  it.each([
+    ["-2 l milk", /above 0/],
+    ["−½ cup milk", /above 0/],
+    ["milk -2", /above 0/],
+    ["0 eggs", /above 0/],
+    ["milk x0", /above 0/],
+    ["2000000 g rice", /at most 1,000,000/],
+    ["1/0 cup rice", /cannot be read/],
+    ["a".repeat(201), /200 characters/],
+  ])("refuses %#", (text, message) =>
+    expect(checkTypedLine(text)).toMatch(message)
+  )
+
+  it.each([
+    "2 l milk",
+    "2 -3 eggs",
+    "milk - 2 l",
+    "00 flour",
+    "0% yoghurt",
+    "WD-40",
+  ])("accepts %j", (text) => expect(checkTypedLine(text)).toBeNull())
+})

@@ -1,0 +1,200 @@
+import * as fc from "fast-check"
+import { LIMITS } from "@/constants/limits"
+import { catalogWith } from "@/testing/catalogs"
+import { parseLine } from "../parse-line"
+import { parsePaste } from "../parse-paste"
+
+const catalog = catalogWith()
+const read = (text) => parsePaste(text, catalog).value
+const briefOf = (text) =>
+  read(text).rows.map(({ quantity, unitId, name }) =>
+    [quantity, unitId, name].filter(Boolean).join(" ")
+  )
+
+describe("what a page puts around a list", () => {
+  const CLEAN = ["250 g spelt", "2 quinces", "Salt"]
+
+  it.each([
+    ["bullets", "• 250 g spelt\n- 2 quinces\n* Salt"],
+    ["bullets that touch the number", "-250 g spelt\n-2 quinces\n-Salt"],
+    ["bullets on their own lines", "·\n250 g spelt\n\n·\n2 quinces\n\n·\nSalt"],
+    ["numbering", "1. 250 g spelt\n2. 2 quinces\n3) Salt"],
+    ["tick boxes on one line", "▢ 250 g spelt ▢ 2 quinces ▢ Salt"],
+    [
+      "invisible characters",
+      "\ufeff250\u00a0g spelt\u2063\r\n2 quin\u00adces\r\rSalt",
+    ],
+    [
+      "scale buttons",
+      "1/2x1x2x\nUS CustomaryMetric\n2X\n250 g spelt\n2 quinces\nSalt",
+    ],
+    [
+      "page controls",
+      "Cook Mode Keep the screen on\n250 g spelt\n2 quinces\nSalt\nAdd all to basket",
+    ],
+    [
+      "figures",
+      "Prep: 15 mins\n320 kcal\nProtein 9g\n250 g spelt\n2 quinces\nSalt",
+    ],
+    ["a title", "Autumn Quince Bread\n250 g spelt\n2 quinces\nSalt"],
+    [
+      "a title that opens like a count",
+      "3 spice buns\nIngredients\n250 g spelt\n2 quinces\nSalt",
+    ],
+    ["marked headings", "For the base\n250 g spelt\nOn top:\n2 quinces\nSalt"],
+    ["bare headings", "Dough\n250 g spelt\nHoney glaze\n2 quinces\nSalt"],
+    ["headings in capitals", "BUNS\n250 g spelt\nFRUIT\n2 quinces\nSalt"],
+    [
+      "a heading that lacks the bullet",
+      "☐ 250 g spelt\nPoached pears\n☐ 2 quinces\n☐ Salt",
+    ],
+    [
+      "a heading named by the next line",
+      "250 g spelt\nQuinces\n2 quinces\nSalt",
+    ],
+    [
+      "the method",
+      "250 g spelt\n2 quinces\nSalt\nMethod\n2 hours before, soak the grain\nButter",
+    ],
+    [
+      "steps with no heading",
+      "250 g spelt\n2 quinces\nSalt\nMix the grain with 100 ml water.",
+    ],
+    [
+      "equipment first",
+      "Equipment\n1 loaf tin\nIngredients\n250 g spelt\n2 quinces\nSalt",
+    ],
+    [
+      "tabs above the list",
+      "Ingredients\nMethod\n250 g spelt\n2 quinces\nSalt",
+    ],
+    ["table rows", "Qty\tUnit\tItem\n250\tg\tspelt\n2\t\tquinces\n\t\tSalt"],
+    ["table rows with the name first", "spelt\t250\tg\nquinces\t2\nSalt"],
+    [
+      "a Markdown table",
+      "| 250 g | spelt |\n|---|---|\n| 2 | quinces |\n| | Salt |",
+    ],
+    ["a cell on each line", "250\n\ng\n\nspelt\n2\nquinces\nSalt"],
+    ["amounts below their names", "spelt\n250 g\nquinces\n2\nSalt"],
+  ])("%s", (_, text) => expect(briefOf(text)).toEqual(CLEAN))
+})
+
+describe("lines with no amount that are ingredients", () => {
+  it.each([
+    ["Olive oil\n2 leeks\nSoy sauce\n1 lime\n200 g rice", 5],
+    ["2 leeks\nPepper\n1 red pepper", 3],
+    ["milk\ncake\ndressing\nBin bags\n2 l juice", 5],
+    ["stir fry vegetables\n2 leeks", 2],
+    ["2 leeks\n3 cloves\nmace", 3],
+    ["2 leeks\nJuice of 1 lime\noptional: 20 g capers", 3],
+  ])("%j", (text, count) => {
+    expect(read(text).skipped).toEqual([])
+    expect(read(text).rows).toHaveLength(count)
+  })
+})
+
+describe("an ingredient over several lines", () => {
+  it("joins the cells of an amount", () => {
+    expect(
+      briefOf("2\n¼\ncups\nkefir\n2\n400 g tins hominy\n3\ncloves\ngarlic")
+    ).toEqual(["2.25 cup kefir", "800 g hominy", "3 clove garlic"])
+  })
+
+  it("adds a note to the row above, and shows every line as its source", () => {
+    const text = "2 tbsp\nghee\nmelted\nor 30 g butter\n(optional)"
+    expect(read(text).rows).toMatchObject([
+      { name: "ghee", note: "melted, or 30 g butter, optional", source: text },
+    ])
+  })
+
+  it("never gives a stray number to a line that has its own", () => {
+    expect(briefOf("6\n250 g spelt")).toEqual(["250 g spelt"])
+  })
+})
+
+it("lists skipped lines by position, and they can be restored", () => {
+  const { skipped } = read("Ingredients\n2 leeks\nBéarnaise sauce\n1 lime")
+  expect(skipped).toEqual([
+    { source: "Ingredients", position: 0 },
+    { source: "Béarnaise sauce", position: 1 },
+  ])
+  expect(parseLine(skipped[1].source, catalog)[0].name).toBe("Béarnaise sauce")
+})
+
+it.each([
+  ["Serves 6", 6],
+  ["Serves 4-6", 4],
+  ["Yield: 4 to 6 servings", 4],
+  ["Servings:\n8", 8],
+  ["Zutaten für\n3\nPortionen", 3],
+  ["Ingredients (serves 2)", 2],
+  ["Makes 24", null],
+  ["Servings 1x 2x 3x", null],
+  ["Calories per serving 45", null],
+  ["Serves 400", null],
+])("finds the servings in %j", (text, servings) => {
+  const paste = read(`${text}\nleeks\n250 g spelt`)
+  expect(paste.servings).toBe(servings)
+  expect(paste.rows.map(({ quantity }) => quantity)).toEqual([null, 250])
+})
+
+it("refuses a paste past the limits, and names them", () => {
+  const problem = { message: expect.stringMatching(/500 .*100,000/) }
+  expect(read("1 leek\n".repeat(LIMITS.pasteRows)).rows).toHaveLength(
+    LIMITS.pasteRows
+  )
+  for (const text of [
+    "1 leek\n".repeat(LIMITS.pasteRows + 1),
+    "x".repeat(LIMITS.pasteLength + 1),
+  ]) {
+    expect(parsePaste(text, catalog)).toMatchObject({ ok: false, problem })
+  }
+})
+
+describe("any text", () => {
+  const piece = fc.constantFrom(
+    ...`0 1 12 ½ 1/0 1,200 00 - – / x ( ) , : . % + g cups cloves tins inch a half dozen of or and
+      plus minus each to large chopped red salt leeks Sauce For Ingredients Method Serves constructor`.split(
+      /\s+/
+    ),
+    ...["\n", "\n", "\n\n", "\t"]
+  )
+  const anyText = fc.oneof(
+    fc.string({ unit: "binary" }),
+    fc
+      .array(fc.tuple(piece, fc.constantFrom(" ", " ", "")), {
+        maxLength: 30,
+        size: "max",
+      })
+      .map((pairs) => pairs.flat().join(""))
+  )
+  const stocked = catalogWith(["salt", "red leeks"])
+  const holds = (check) =>
+    fc.assert(fc.property(anyText, check), { numRuns: 400 })
+
+  it("gives named rows with no amount or a usable one", () => {
+    holds((text) => {
+      for (const row of [...read(text).rows, ...parseLine(text, stocked)]) {
+        expect(row.name.trim()).not.toBe("")
+        expect(row.name.length).toBeLessThanOrEqual(LIMITS.nameLength)
+        for (const quantity of [row.quantity, row.otherQuantity]) {
+          expect(quantity ?? 1).toBeGreaterThan(0)
+          expect(quantity ?? 1).toBeLessThanOrEqual(LIMITS.quantity)
+        }
+      }
+    })
+  })
+
+  it("shows every line in a row's source or among the skipped", () => {
+    holds((text) => {
+      const { rows, skipped } = read(text)
+      const shown = [...rows, ...skipped].flatMap(({ source }) =>
+        source.split("\n")
+      )
+      const lines = text
+        .split(/[\n\r\v\f\u0085\u2028\u2029]|(?=[▢☐□•])/)
+        .map((line) => line.trim())
+      expect(shown).toEqual(expect.arrayContaining(lines.filter(Boolean)))
+    })
+  })
+})
