@@ -1,0 +1,20 @@
+import { useKeepAwake } from "expo-keep-awake"
+import { useStore } from "zustand"
+import { createStore, type StoreApi } from "zustand/vanilla"
+import { AppText } from "@/components/AppText"
+import { ProgressBar } from "@/components/ProgressBar"
+import { Stack } from "@/components/Stack"
+
+/** Held outside React, so that each step redraws only the bar. */
+export const newProgress = () => createStore(() => 0)
+
+/** A long job's progress. The phone stays awake while it shows. */
+export function Working(props: { label: string; progress: StoreApi<number> }) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  return (
+    <Stack padded>
+      <AppText tone="muted">{props.label}…</AppText>
+      <ProgressBar label={props.label} share={useStore(props.progress)} />
+    </Stack>
+  )
+}

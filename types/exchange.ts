@@ -1,0 +1,37 @@
+// docs/file-format.md describes the file. Its ids mean something only inside it.
+import type { Amount, Category, Product, Unit } from "./catalog"
+import type { Recipe } from "./recipe"
+
+/** An ingredient or a line of a list. */
+export type Item = Amount & { productId: string; note: string }
+
+export type FileRecipe = Omit<
+  Recipe,
+  "id" | "cookbookId" | "originId" | "instructionImages"
+> & { originId: string; ingredients: Item[] }
+
+/** A unit's base is always a root. */
+export type FileCatalog = {
+  categories: Omit<Category, "createdAt">[]
+  units: Unit[]
+  products: Product[]
+}
+
+type FileBase = FileCatalog & { format: string; version: number }
+
+export type CookbookFile = FileBase & {
+  kind: "cookbook"
+  cookbook: { originId: string; name: string }
+  recipes: FileRecipe[]
+  images: { name: string; base64: string }[]
+}
+
+export type ListFile = FileBase & { kind: "list"; lines: Item[] }
+
+export type ExchangeFile = CookbookFile | ListFile
+
+/** Where shared content went: to the share sheet, or what a web page has in its place. */
+export type Handover = "offered" | "copied" | "downloaded"
+
+/** Told how much of a long job is done, from 0 to 1. */
+export type OnProgress = (share: number) => void

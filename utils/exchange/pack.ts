@@ -1,0 +1,83 @@
+// From the app's rows to a file's.
+import type { Catalog, Unit } from "@/types/catalog"
+import type { FileCatalog, FileRecipe, Item, ListFile } from "@/types/exchange"
+import type { ListLine } from "@/types/plan"
+import type { Recipe } from "@/types/recipe"
+import { rootOf } from "@/utils/amounts/units"
+import { rowsOf } from "@/utils/catalog/lookup"
+import { describeNotes } from "@/utils/list/describe-line"
+import { amountOf, toBuy } from "@/utils/list/line"
+
+export const MARKER = { format: "shopping-list-planner", version: 1 }
+
+const FILE_NAME_LENGTH = 50
+
+/** What a cookbook or a recipe is known by on every device that it reaches. */
+export const originOf = (row: { id: string; originId: string | null }) =>
+  row.originId ?? row.id
+
+/** Letters and digits only, since a title may itself have come from a file. */
+export function fileNameFor(title: string) {
+  const words = title.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ["Recipes"]
+  return `${[...words.join("-")].slice(0, FILE_NAME_LENGTH).join("")}.json`
+}
+
+/** The part of the catalog that these items use. */
+export function packCatalog(items: Item[], catalog: Catalog): FileCatalog {
+  const productIds = new Set(items.map((item) => item.productId))
+  const products = rowsOf(catalog.products).filter(({ id }) =>
+    productIds.has(id)
+  )
+  const categoryIds = new Set(products.map((product) => product.categoryId))
+  const unitIds = new Set([
+    ...items.map((item) => item.unitId),
+    ...products.map((product) => product.defaultUnitId),
+  ])
+  for (const id of unitIds) unitIds.add(rootOf(id, catalog.units).rootId)
+
+  function flattened({ id, name }: Unit): Unit {
+    const { rootId, factor } = rootOf(id, catalog.units)
+    const baseUnitId = rootId === id ? null : rootId
+    return { id, name, baseUnitId, factorToBase: factor }
+  }
+  return {
+    categories: rowsOf(catalog.categories)
+      .filter(({ id }) => categoryIds.has(id))
+      .map(({ id, name }) => ({ id, name })),
+    units: rowsOf(catalog.units)
+      .filter(({ id }) => unitIds.has(id))
+      .map(flattened),
+    products,
+  }
+}
+
+export const packRecipe = (
+  recipe: Recipe & { ingredients: Item[] }
+): FileRecipe => ({
+  originId: originOf(recipe),
+  name: recipe.name,
+  servings: recipe.servings,
+  ingredients: recipe.ingredients.map(
+    ({ productId, quantity, unitId, note }) => ({
+      productId,
+      quantity,
+      unitId,
+      note,
+    })
+  ),
+  instructionsHtml: recipe.instructionsHtml,
+  sourceType: recipe.sourceType,
+  sourceText: recipe.sourceText,
+  sourceUrl: recipe.sourceUrl,
+  sourcePhoto: recipe.sourcePhoto,
+  updatedAt: recipe.updatedAt,
+})
+
+export function packList(listLines: ListLine[], catalog: Catalog): ListFile {
+  const lines = listLines.map((line) => ({
+    productId: line.productId,
+    ...amountOf(line, toBuy(line)),
+    note: describeNotes(line),
+  }))
+  return { ...MARKER, kind: "list", ...packCatalog(lines, catalog), lines }
+}
