@@ -43,6 +43,8 @@ export const STARTER_UNIT_SYNONYMS: Record<string, string[]> = {
   bag: words("Beutel, bolsa, zak"),
   box: words("boîte"),
   tub: words("Becher"),
+  block: words("brick"),
+  ball: words("Kugel, Kugeln"),
   bunch: words("Bund, Bd, botte, manojo, mazzetto, bos, bosje"),
   head: words("Kopf, tête, cabeza, krop"),
   piece: words("pc, Stück, Stk, pièce, unidad, pezzi, stuk, 個"),

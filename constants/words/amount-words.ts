@@ -73,6 +73,9 @@ export const LEAD_INS = `
   a scant, generous, a generous, a good, heaping, heaped, optional, optionally,
   plus, and, serve with, garnish with, top with, evtl, eventueel`
 
+/** They follow a number or its unit and do not change it. */
+export const HEDGES = `or more, or less, or so, more or less, ish, weight, + q.b.`
+
 /** An amount that is no number. */
 export const VAGUE_AMOUNTS = `
   a few, few, several, some, a little, a little bit, a bit, a touch, a drizzle,
@@ -142,7 +145,7 @@ export const TRAILING_UNITS: Record<string, string> = {
 
 /** Not units on a new install, but Review offers to make them so. */
 export const UNIT_LIKE_WORDS = `
-  batch, recipe, serving, portion, glass, mug, bowl, spoon, spoonful,
+  batch, basket, recipe, serving, portion, glass, mug, bowl, spoon, spoonful,
   dessertspoon, dsp, ladle, ladleful, sleeve, pouch, tray, crate, case, jigger,
   link, log, slab, stem, pat, part, dollop, glug, krm, Blatt, Würfel, verre,
   vaso, bicchiere`

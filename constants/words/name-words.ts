@@ -11,7 +11,7 @@ export const PREPARATIONS = `
   whisked, melted, softened, thawed, defrosted, warmed, heated, cooled, chilled,
   cooked, uncooked, boiled, steamed, toasted, soaked, packed, zested, juiced,
   squeezed, separated, divided, bruised, pounded, scalded, sautéed, spiralized,
-  segmented, unwrapped, hard-boiled, hard-cooked, soft-boiled, leftover,
+  segmented, slivered, unwrapped, hard-boiled, hard-cooked, soft-boiled, leftover,
   refrigerated, room temperature, room temp, lukewarm, tepid, ice-cold,
   freshly ground, fresh ground, finely ground, coarsely ground, freshly cracked,
   fresh cracked, coarsely cracked, fresh squeezed, fresh grated, freshly milled,
@@ -43,7 +43,8 @@ export const SIZES = `
 /** Advice that makes no other product. */
 export const ADVICE = `
   good quality, best quality, top quality, high quality, quality, good,
-  your favorite, your favourite, additional, more, optional, cold, warm,
+  your favorite, your favourite, any, any kind of, any type of, your choice of,
+  additional, more, optional, cold, warm,
   purchased`
 
 /** Shapes that follow a size or a preparation: "1-inch pieces green beans". */
@@ -58,7 +59,7 @@ export const KEPT_NAMES = `
   crushed chilli, crushed chile, crushed chili, crushed tomato,
   crushed pineapple, crushed ice, peeled tomato, peeled plum tomato,
   toasted sesame oil, shredded coconut, shredded wheat, shredded suet,
-  sliced almond, sliced bread, cooked ham, pressed tofu, cold cut, cold brew,
+  sliced almond, slivered almond, sliced bread, cooked ham, pressed tofu, cold cut, cold brew,
   cold pressed, cold smoked, medium grain, medium curry, medium dry,
   medium sherry, medium cheddar, medium salsa, medium firm, large curd,
   small curd, jumbo oat, jumbo shell, jumbo pasta, jumbo lump, seeded bread,
@@ -66,8 +67,8 @@ export const KEPT_NAMES = `
   petit beurre, petit suisse, gros sel`
 
 /** After these a cut is the maker's: "frozen chopped spinach". */
-export const PRESERVED = `canned, tinned, frozen, jarred`
-export const MAKERS_CUTS = `chopped, diced, crushed, sliced, peeled, shelled, cooked`
+export const PRESERVED = `canned, tinned, frozen, jarred, dried, dehydrated`
+export const MAKERS_CUTS = `chopped, minced, diced, crushed, sliced, peeled, shelled, cooked`
 
 /** In brackets, these may change the product: "bell pepper (red)". */
 export const VARIETIES = `
@@ -90,7 +91,7 @@ export const DESCRIPTORS = `
   crunchy, smooth, chunky, coarse, fine, flaky, kosher, thick, thin, long, young,
   wild, stale, day-old, crusty, jarred, bottled, homemade, store-bought,
   shop-bought, prepared, granulated, cracked, strong, extra-firm, flat-leaf,
-  curly, ready-to-eat, ready-to-roll, ready-to-cook, ready-to-bake,
+  curly, unbaked, prebaked, pre-baked, ready-to-eat, ready-to-roll, ready-to-cook, ready-to-bake,
   ready-to-use, ready-to-serve, ready-to-spread`
 
 /** A choice between these leaves the product open: "fresh or frozen peas". */
@@ -115,10 +116,10 @@ export const NOTE_OPENERS = `
   skin on, skin off, skin removed, bone in, stems removed, seeds removed,
   ends trimmed, ends removed, tops removed, crusts removed, casings removed,
   leaves only, leaves picked, white part, white parts, green part, green parts,
-  juice only, juice of, zest only, zest of, zest and juice, juice and zest,
+  juice only, zest only, zest and juice, juice and zest,
   contains, substitute, sub, aka, also, can be, can use, can sub, adjust, omit,
   oder, für, zum, zur, nach, z.B., ou, pour, selon, facultatif, para, al gusto,
-  opcional, q.b., qb, a piacere, voor, naar, bijv, om, optioneel, eller, efter,
+  opcional, oppure, q.b., qb, a piacere, voor, naar, bijv, om, optioneel, eller, efter,
   etter, til, till`
 
 /** They end a name only where no product follows: "tuna in oil" goes on. */

@@ -35,7 +35,7 @@ export const CONTROL_WORDS = `
   order, online, now, select, deselect, check, uncheck, clear, show, hide, view,
   see, read, more, less, edit, cook, cooking, mode, keep, screen, awake, prep,
   total, active, rest, resting, time, ready, min, mins, minute, minutes, hr, hrs,
-  h, hour, hours, calories, kcal, cal, easy, difficulty, advertisement, ad, ads,
+  h, hour, hours, calories, calorie, Kalorien, calorías, porzione, kcal, kj, cal, easy, difficulty, advertisement, ad, ads,
   sponsored, skip, continue, close, substitutions, swaps, info, instacart,
   walmart, amazon, für, Menge, Einkaufsliste, auf, die, Anzeige, Werbung,
   drucken, Minuten, pour, ajouter, liste, courses, publicité, para, publicidad,
@@ -54,13 +54,18 @@ export const CHATTER = `
   total time, preparation time, cooking time, ready in, yield, yields, makes,
   serves, servings, note, notes, tip :, nb, email, want to save, enter your,
   check off, continue reading, step, special equipment, equipment :, http, https, www, auf die,
-  in den, ajouter à, voeg toe, zet op`
+  in den, ajouter à, aggiungi, añadir a, añade a, lägg till, tilføj, legg til, voeg toe, zet op`
 
 /** A sentence that opens so is a step of the method. */
 export const COOKING_VERBS = `
   preheat, heat, mix, stir, whisk, beat, combine, add, pour, bake, cook, simmer,
   bring, place, put, remove, transfer, let, leave, melt, chop, slice, drain,
   season, fold, knead, cover, serve, make, line, grease, meanwhile, repeat`
+
+/** They open a note on a line of its own: "leaves picked, stalks chopped". */
+export const TRIMMINGS = `
+  leaves, stalks, stems, skin, skins, seeds, ends, tops, roots, crusts, fat,
+  bones, flesh, core, stones, zest, juice, rind, shells, half`
 
 /** Followed by a number, they open a nutrition figure. */
 export const NUTRIENTS = `
@@ -82,7 +87,7 @@ export const DISH_PARTS = `
   buttercream, ganache, meringue, sponge, swirl, drizzle, brine, rub, slurry,
   egg wash, meatball, patties, dry, wet, other, optional, main, side, serving,
   serve with, accompaniment, aromatics, seasonings, spices, vegetables, veggies,
-  protein, pantry, produce, options, suggestions, Teig, Füllung, Belag, Soße,
+  protein, products, goods, pantry, produce, options, suggestions, Teig, Füllung, Belag, Soße,
   Guss, garniture, relleno, impasto, ripieno, deeg, vulling, saus, garnering,
   fyllning, tilbehør, servering`
 

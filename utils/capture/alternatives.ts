@@ -1,7 +1,7 @@
 import { SHARED_NOUNS, STATES } from "@/constants/words/name-words"
 import { withPlurals, wordList } from "./phrases"
 import { noteOf, type Token } from "./tokens"
-import { descriptors, orWords } from "./vocabulary"
+import { descriptors, orWords, varieties } from "./vocabulary"
 
 const states = wordList(STATES)
 const sharedNouns = Object.entries(SHARED_NOUNS).map(([nouns, kinds]) => ({
@@ -35,6 +35,11 @@ export function sharedNoun(name: Token[], tail: Token[]): Token[] {
   const choices = tail.slice(0, LONGEST_CHOICE)
   const or = choices.findIndex(({ key }) => orWords.has(key) || key === "/")
   if (or < 0 || (or > 0 && choices[0]?.key !== ",")) return []
+  // "Long-grain white | or brown rice"
+  const isVariety =
+    varieties.has(name.at(-1)?.key) && varieties.has(choices[or + 1]?.key)
+  if (isVariety && choices[or + 2]?.kind === "word")
+    return choices.slice(or + 2, or + 3)
   for (const { nouns, kinds } of sharedNouns) {
     const hasNoun = name.some(({ key }) => nouns.has(key))
     if (hasNoun || !kinds.has(name.at(-1)?.key)) continue

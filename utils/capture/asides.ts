@@ -42,6 +42,15 @@ export function isAsideBracket(token?: Token) {
 
 /** The index after a preparation with its manner ("very finely sliced"), or 0. */
 export function preparationEnd(tokens: Token[], start: number) {
+  // "Well-drained" is one token.
+  const key = tokens[start]?.key ?? ""
+  const space = key.indexOf(" ")
+  if (
+    space > 0 &&
+    manners.has(key.slice(0, space)) &&
+    preparations.has(key.slice(space + 1))
+  )
+    return start + 1
   for (let at = start; at <= start + MOST_MANNERS; at++) {
     const end = preparations.end(tokens, at)
     // Of "freshly ground beef", only the manner goes.
@@ -57,7 +66,10 @@ export function preparationEnd(tokens: Token[], start: number) {
 function sizeEnd(tokens: Token[], start: number) {
   const isRecount =
     isOneOf(tokens[start], "or") && tokens[start + 1]?.kind === "number"
-  if (isRecount) return start && sizes.end(tokens, start + 2)
+  if (isRecount)
+    return (
+      start && (sizes.end(tokens, start + 2) || manners.end(tokens, start + 2))
+    )
   const at = isOneOf(tokens[start], "very") ? start + 1 : start
   const end = sizes.end(tokens, at) || lengthEnd(tokens, at)
   const cutEnd = end && cuts.end(tokens, end)

@@ -11,9 +11,10 @@ const PRICE = /\(? ?(?:[$€£] ?\d[\d.,]{0,8}|\b\d{1,4}[.,]\d\d ?€)\*{0,3} ?\
 const PLURAL_ENDING = /(?<=\p{L})(?:\((?:e?[snr]?|x|nen)\)|\/e?n\b)/gu
 const FOOTNOTE = /[*†‡]+(?!\d)|[¹²³]/g
 const TIMES = /(?<=\d) ?[×*] ?|×/g
+const CELL_SEPARATOR = /;|,(?!\d)|(?<!\d),/
 const CELL_EDGE = /\||\.{3,}|…/g
 
-export type CleanLine = {
+type CleanLine = {
   text: string
   /** The bullet or tick box that opened it, "1." for any numbering, or "". */
   bullet: string
@@ -33,10 +34,20 @@ const withoutPrice = (price: string) =>
     ? " "
     : price.replace(/[^()]/g, "")
 
+/** A spreadsheet row, `250,g,flour` or `"2";"";"eggs"`, with its cells spaced. */
+function spaceCells(line: string) {
+  const cells = line
+    .split(CELL_SEPARATOR)
+    .map((cell) => cell.replace(/^"(.*)"$/, "$1"))
+  const isRow =
+    cells.length === 3 && cells.some((cell) => /^[\d .,/]+$/.test(cell))
+  return isRow && !/[,;] /.test(line) ? cells.join(" ").trim() : line
+}
+
 /** One line in plain digits, less its bullet, prices and footnote marks. */
 export function cleanLine(source: string): CleanLine {
   const { text, bullet } = splitBullet(
-    tidyName(plainDigits(source.replace(INVISIBLE, "")))
+    spaceCells(tidyName(plainDigits(source.replace(INVISIBLE, ""))))
   )
   return {
     bullet,

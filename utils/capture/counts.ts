@@ -9,7 +9,7 @@ import { isDash, isOneOf, type Token } from "./tokens"
 import { namesLikeAmounts } from "./vocabulary"
 
 /** A number in digits or words. Its value is NaN where it cannot be read. */
-export type Count = Numeral & {
+type Count = Numeral & {
   end: number
   /** What "11/2" is worth if no space was lost from "1 1/2". */
   asWritten?: number

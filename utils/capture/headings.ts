@@ -1,5 +1,5 @@
-// A line with no amount may be an ingredient, a heading, or a note to the line
-// above. The rest of the paste decides, and in doubt it is an ingredient.
+// A line with no amount may be an ingredient or a heading. The rest of the
+// paste decides, and in doubt it is an ingredient.
 import {
   DISH_PARTS,
   DISHES,
@@ -10,7 +10,6 @@ import {
 } from "@/constants/words/page-words"
 import type { Catalog } from "@/types/catalog"
 import { stemsOf } from "@/utils/text/words"
-import { isRemark } from "./asides"
 import { findExact, isListedGood, namesGoods } from "./known-goods"
 import {
   isInCapitals,
@@ -21,7 +20,7 @@ import {
 } from "./page-style"
 import { withPlurals, wordList } from "./phrases"
 import { isOneOf, textOf } from "./tokens"
-import { articles, orWords } from "./vocabulary"
+import { articles } from "./vocabulary"
 
 export type Page = { lines: ReadLine[]; style: PageStyle; catalog: Catalog }
 
@@ -39,7 +38,7 @@ const plainWordsOf = ({ tokens }: ReadLine) =>
   tokens.filter(({ kind }) => kind === "word")
 
 /** "For the sauce" or "Dressing:", unlike "for frying" under "oil". */
-function isMarkedHeading(line: ReadLine) {
+export function isMarkedHeading(line: ReadLine) {
   const { tokens } = line
   if (isOneOf(tokens.at(-1), ":")) return true
   return (
@@ -50,7 +49,7 @@ function isMarkedHeading(line: ReadLine) {
 }
 
 /** "Topping", "The filling". */
-function isDishPart(line: ReadLine) {
+export function isDishPart(line: ReadLine) {
   const words = plainWordsOf(line)
   const start = articles.end(words, 0)
   return words.length > start && dishParts.skip(words, start) === words.length
@@ -60,33 +59,6 @@ function isProse({ readings, tokens }: ReadLine) {
   const isSentence = /[.!?]$/.test(tokens.at(-1)?.text ?? "")
   const words = readings[0]?.name.split(" ").length ?? 0
   return words > (isSentence ? LONGEST_NAME_IN_SENTENCE : LONGEST_NAME)
-}
-
-/** Whether the line goes on from the one above: "thinly sliced", "(optional)". */
-export function isNoteLine(
-  line: ReadLine,
-  above: ReadLine,
-  { style, catalog }: Page
-) {
-  const { tokens, kind, bullet } = line
-  if (isMarkedHeading(line) || (bullet && style.usesBullets)) return false
-  if (
-    orWords.has(tokens[0]?.key) ||
-    (tokens[0]?.kind === "bracket" && tokens.length === 1)
-  )
-    return true
-  if (kind !== "text" || line.hasAmount) return false
-  if (isRemark(tokens)) return startsLow(line) || !isDishPart(line)
-  // Unknown words are a note where the page would have given a name a capital or a bullet.
-  const isSetApart =
-    (above.isFromCells && /^\p{Lu}/u.test(above.readings[0]?.name ?? "")) ||
-    (style.usesBullets && above.bullet !== "")
-  return (
-    isSetApart &&
-    startsLow(line) &&
-    !line.followsBlank &&
-    !namesGoods(textOf(tokens), catalog)
-  )
 }
 
 /** "Chicken", above "2 chicken breasts". */
@@ -135,7 +107,8 @@ function isUnmarkedHeading(at: number, next: ReadLine, page: Page) {
     line.followsBlank && !next.followsBlank && !style.usesBlankLines
   return (
     (opensGroup && !isListedGood(text, catalog)) ||
-    articles.end(line.tokens, 0) > 0 ||
+    (articles.has(line.tokens[0]?.key) &&
+      /^\p{Ll}/u.test(line.tokens[1]?.text ?? "")) ||
     isNamedBelow(line, next) ||
     isHomeMade(line, page) ||
     (at === 0 && isTitle(line, page))

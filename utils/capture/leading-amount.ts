@@ -6,6 +6,7 @@ import {
   VAGUE_AMOUNTS,
 } from "@/constants/words/amount-words"
 import type { Catalog } from "@/types/catalog"
+import { readingsOf } from "@/utils/amounts/read-number"
 import { readCount } from "./counts"
 import {
   fillerEnd,
@@ -32,6 +33,7 @@ const vagueAmounts = wordList(VAGUE_AMOUNTS)
 const bareUnits = wordList(BARE_UNITS)
 const lengthPieces = wordList(LENGTH_PIECES)
 const soldByLength = wordList(SOLD_BY_LENGTH)
+const LONGEST_ABBREVIATION = 3
 const SHORTEST_SIDE = 8
 const SMALLEST_MULTIPACK = 4
 
@@ -50,18 +52,21 @@ function readSpacedThousands(
   catalog: Catalog
 ): Measure | null {
   const [high, low, unitWord] = tokens.slice(start, start + 3)
-  if (!/^[1-9] \d{3}$/.test(`${high?.text} ${low?.text}`)) return null
+  if (!/^[1-9] \d{3}(?:[.,]\d\d?)?$/.test(`${high?.text} ${low?.text}`))
+    return null
   const size = readMeasure(tokens, start + 1, catalog)
   if (!size) return null
+  const count = Number(high?.text)
   const isCertain = low?.text.startsWith("0")
   const next = restatementsEnd(tokens, size.end, catalog)
   const isLikely =
     size.unitId &&
     unitWord?.gap === " " &&
     !readPack(tokens, next, catalog) &&
-    !tokens.slice(next, next + 2).some(({ key }) => key.endsWith("s"))
+    (count === 1 ||
+      !tokens.slice(next, next + 2).some(({ key }) => key.endsWith("s")))
   if (!isCertain && !isLikely) return null
-  const count = Number(high?.text)
+
   const factor = readUnit(tokens, start + 2, catalog)?.factor ?? 1
   return {
     ...size,
@@ -115,6 +120,33 @@ function readNumbered(
     : readMeasured(tokens, measure, catalog)
 }
 
+/** "g 250", "大さじ2". */
+export function readUnitFirst(
+  tokens: Token[],
+  start: number,
+  catalog: Catalog
+): AmountReading | null {
+  const isShort = (tokens[start]?.text.length ?? 0) <= LONGEST_ABBREVIATION
+  const unit = isShort ? readUnit(tokens, start, catalog) : null
+  const count =
+    unit && tokens[unit.end]?.kind === "number"
+      ? readCount(tokens, unit.end)
+      : null
+  // "Tin 400 g" has its own unit.
+  if (!unit || !count || readUnit(tokens, count.end, catalog)) return null
+  const [likely, other] = readingsOf(
+    count,
+    unit.factor === 1 ? unit.unitId : null
+  )
+  return {
+    ...NO_AMOUNT,
+    quantity: likely * unit.factor,
+    otherQuantity: other && other * unit.factor,
+    unitId: unit.unitId,
+    end: count.end,
+  }
+}
+
 /** "A few sprigs", "some", "pinch of", "large bunch". */
 function readUnnumbered(
   tokens: Token[],
@@ -131,19 +163,28 @@ function readUnnumbered(
       bareUnits.has(unit.unitId) ||
       ofWords.end(tokens, unit.end))
   if (!isUnit) return vagueEnd ? { ...NO_AMOUNT, notes, end: vagueEnd } : null
+  const end = restatementsEnd(tokens, unit.end, catalog)
   return {
     ...NO_AMOUNT,
     quantity: vagueEnd || unit.isPlural ? null : unit.factor,
     unitId: unit.unitId,
-    notes: [...notes, unit.remark],
-    end: unit.end,
+    notes: [...notes, unit.remark, noteOf(tokens.slice(unit.end, end))],
+    end,
   }
 }
 
-const readAt = (tokens: Token[], start: number, catalog: Catalog) =>
-  vagueAmounts.end(tokens, start) || !readCount(tokens, start)
-    ? readUnnumbered(tokens, start, catalog)
-    : readNumbered(tokens, start, catalog)
+function readAt(tokens: Token[], start: number, catalog: Catalog) {
+  // Some sites fill in a number that means nothing: "0 as required salt".
+  const isFiller =
+    isOneOf(tokens[start], "0", "1") &&
+    vagueAmounts.end(tokens, start + 1) &&
+    tokens[vagueAmounts.end(tokens, start + 1)]
+  const at = isFiller ? start + 1 : start
+  return vagueAmounts.end(tokens, at) || !readCount(tokens, at)
+    ? (readUnitFirst(tokens, at, catalog) ??
+        readUnnumbered(tokens, at, catalog))
+    : readNumbered(tokens, at, catalog)
+}
 
 /** The amount that starts at a token, with any "about" and "of" around it. */
 export function readAmount(

@@ -1,5 +1,6 @@
 import {
   DIMENSIONS,
+  HEDGES,
   MEASURE_WORDS,
   MINUS_WORDS,
   PLUS_WORDS,
@@ -26,7 +27,14 @@ export type Measure = {
   end: number
 }
 
-const measureWords = wordList(MEASURE_WORDS, SIZES, MANNERS, PREPARATIONS)
+const measureWords = wordList(
+  MEASURE_WORDS,
+  HEDGES,
+  SIZES,
+  MANNERS,
+  PREPARATIONS
+)
+const hedges = wordList(HEDGES)
 const dimensions = wordList(DIMENSIONS)
 const plusWords = wordList(PLUS_WORDS)
 const minusWords = wordList(MINUS_WORDS)
@@ -59,11 +67,11 @@ export function readSizedUnit(
     : { ...unit, start: at, remark: textOf(tokens.slice(start, at)) }
 }
 
-/** The index after "of a", or after the comma in "200,g" and "1, 14 oz can". */
+/** The index after "of a", or after the comma in "1, 14 oz can". */
 export function fillerEnd(tokens: Token[], start: number) {
   const next = tokens[start + 1]
   if (isOneOf(tokens[start], ",", ";")) {
-    return next?.gap === "" || next?.kind === "number" ? start + 1 : start
+    return next?.kind === "number" ? start + 1 : start
   }
   const at = isOneOf(tokens[start], "of") ? start + 1 : start
   return isOneOf(tokens[at], "a", "an", "the") ? at + 1 : start
@@ -76,7 +84,12 @@ function readTerm(
 ): Measure | null {
   const count = readCount(tokens, start)
   if (!count) return null
-  const unit = readSizedUnit(tokens, fillerEnd(tokens, count.end), catalog)
+  const isCell = isOneOf(tokens[count.end], ",", ";")
+  const unit = readSizedUnit(
+    tokens,
+    isCell ? count.end + 1 : fillerEnd(tokens, count.end),
+    catalog
+  )
   const factor = unit?.factor ?? 1
   // The written unit decides: 1,250 l is decimal even as a synonym of ml.
   const written = unit && (factor === 1 ? unit.unitId : tokens[unit.start]?.key)
@@ -108,9 +121,10 @@ function extend(tokens: Token[], first: Measure, catalog: Catalog) {
   const plusEnd = plusWords.end(tokens, end)
   const minusEnd = minusWords.end(tokens, end)
   const rangeEnd = isOneOf(tokens[end], "or") ? 0 : rangeSignEnd(tokens, end)
+  const next = isOneOf(tokens[end], ",") ? end + 1 : end
   const second = readTerm(
     tokens,
-    plusEnd || minusEnd || rangeEnd || end,
+    plusEnd || minusEnd || rangeEnd || next,
     catalog
   )
   const value = second?.unitId ? inUnit(second, unitId, catalog) : null
@@ -154,7 +168,7 @@ export function lengthEnd(tokens: Token[], start: number) {
   return end && dimensions.skip(tokens, end)
 }
 
-/** The index after the same amount in other units: "/7oz", "(120 g)". */
+/** The index after what only restates an amount: "/7oz", "(120 g)", "or so". */
 export function restatementsEnd(
   tokens: Token[],
   start: number,
@@ -168,7 +182,10 @@ export function restatementsEnd(
       tokens[from]?.kind === "number" && !lengthEnd(tokens, from)
         ? readMeasure(tokens, from, catalog)
         : null
+    const asLength = isOneOf(token, "/") ? lengthEnd(tokens, from) : 0
     if (token?.kind === "bracket" && /\d/.test(token.text)) at++
+    else if (asLength || hedges.end(tokens, at))
+      at = asLength || hedges.end(tokens, at)
     else if (again && (again.unitId || isOneOf(token, "/"))) at = again.end
     else break
   }

@@ -18,6 +18,15 @@ const weakOpeners = wordList(WEAK_OPENERS)
 const LOOK_AHEAD = 4
 const PARTICIPLE_OR_ADVERB = /^[a-z]{2,}(?:[^e]ed|[^lr]ly)$/
 
+/** Cooks have more words for what they do than any list: "spooned", "neatly". */
+export const looksLikePreparation = (
+  token: Token | undefined,
+  catalog: Catalog
+) =>
+  !!token &&
+  PARTICIPLE_OR_ADVERB.test(token.key) &&
+  !isListedGood(token.text, catalog)
+
 /** Whether the name goes on: "Acme shredded | cheese", "tuna in | olive oil". */
 function goodsFollow(tokens: Token[], start: number, catalog: Catalog) {
   let end = start
@@ -51,10 +60,7 @@ function endsInDescription(tokens: Token[], start: number) {
 
 /** The index after words that open a note unless a product follows, or 0. */
 function weakOpenerEnd(tokens: Token[], at: number, catalog: Catalog) {
-  const { key, text } = tokens[at] as Token
-  // Cooks have more words for what they do than any list: "flour spooned".
-  const isUnlisted =
-    PARTICIPLE_OR_ADVERB.test(key) && !isListedGood(text, catalog)
+  const isUnlisted = looksLikePreparation(tokens[at], catalog)
   return (
     preparationEnd(tokens, at) ||
     weakOpeners.end(tokens, at) ||
@@ -82,7 +88,13 @@ function endsName(tokens: Token[], at: number, catalog: Catalog) {
 /** The index after the noun that starts at a token; `start` if there is none. */
 export function nameEnd(tokens: Token[], start: number, catalog: Catalog) {
   if (isBoundary(tokens, start)) return start
-  let end = start + 1
+  // A word that names nothing describes what follows: "rustic, crusty bread".
+  const goesOn =
+    isOneOf(tokens[start + 1], ",") &&
+    !namesGoods(tokens[start]?.text ?? "", catalog) &&
+    !preparationEnd(tokens, start + 2) &&
+    goodsFollow(tokens, start + 2, catalog)
+  let end = goesOn ? start + 3 : start + 1
   while (!endsName(tokens, end, catalog)) end++
   return end
 }

@@ -14,7 +14,14 @@ import { cleanLine } from "./clean-line"
 import { findExact } from "./known-goods"
 import { readAmount } from "./leading-amount"
 import { wordList } from "./phrases"
-import { insideOf, isDash, isOneOf, tokenise, type Token } from "./tokens"
+import {
+  insideOf,
+  isBreak,
+  isDash,
+  isOneOf,
+  tokenise,
+  type Token,
+} from "./tokens"
 import { linkingWords } from "./vocabulary"
 
 type LineKind =
@@ -84,7 +91,7 @@ function isControl(words: Token[]) {
 function isAmountAlone(tokens: Token[], catalog: Catalog) {
   const amount = readAmount(tokens, 0, catalog)
   if (!amount || isOneOf(tokens.at(-1), "x")) return false
-  const rest = tokens.slice(amount.end)
+  const rest = tokens.slice(amount.end).filter((token) => !isBreak(token))
   return rest.length <= 2 && isRemark(rest) && !isOneOf(rest[0], "for", "from")
 }
 

@@ -3,8 +3,9 @@ import type { ParsedPaste } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
 import type { Result } from "@/types/result"
 import { fail, succeed } from "@/utils/result"
-import { isHeading, isNoteLine } from "./headings"
+import { isHeading } from "./headings"
 import { joinCells } from "./join-cells"
+import { isNoteLine } from "./note-lines"
 import { pageLinesOf, type PageLine } from "./page-lines"
 import { styleOf, type ReadLine } from "./page-style"
 import { rowOf } from "./parse-line"
@@ -20,7 +21,7 @@ const tooMuch = () =>
 
 function readLine(line: PageLine, catalog: Catalog): ReadLine {
   const readings =
-    line.kind === "text"
+    line.kind === "text" || line.kind === "amount"
       ? readGoods(line.tokens, catalog).filter(({ name }) => name)
       : []
   const hasAmount = readings.some(({ amountText }) => amountText)

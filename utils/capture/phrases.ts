@@ -35,7 +35,7 @@ export function findPhrase<T>(
 
 export const splitList = (list: string) => list.trim().split(/,\s+/)
 
-export type WordList = {
+type WordList = {
   /** The index after the longest phrase that starts at `start`, or 0. */
   end: (tokens: Token[], start: number) => number
   /** The index after all the phrases in a row from `start`. */

@@ -6,8 +6,7 @@ import {
 } from "@/constants/words/amount-words"
 import type { Catalog } from "@/types/catalog"
 import { isBoundary, isRemark } from "./asides"
-import { readCount } from "./counts"
-import { NO_AMOUNT, readAmount } from "./leading-amount"
+import { readAmount, readUnitFirst } from "./leading-amount"
 import { inUnit, lengthEnd, readMeasure } from "./measures"
 import type { AmountReading } from "./packs"
 import { wordList } from "./phrases"
@@ -34,7 +33,6 @@ const trailingUnits = new Map(
   ])
 )
 const LONGEST_NAME = 12
-const LONGEST_ABBREVIATION = 3
 /** Above this a bare number is a grade, as in "flour 405". */
 const LARGEST_COUNT = 99
 const COMMA: Token = { kind: "mark", text: ",", key: ",", gap: "" }
@@ -49,20 +47,11 @@ export function splitMultiplier(tokens: Token[]) {
     : { times: null, rest: tokens }
 }
 
-/** "Farina g 200", "砂糖 大さじ2". */
-function readUnitFirst(tokens: Token[], start: number, catalog: Catalog) {
-  if ((tokens[start]?.text.length ?? 0) > LONGEST_ABBREVIATION) return null
-  const unit = readUnit(tokens, start, catalog)
-  const count = unit && readCount(tokens, unit.end)
-  // "Vitamin C 500"
-  if (
-    !unit ||
-    count?.end !== tokens.length ||
-    numberLabels.has(tokens[start - 1]?.key)
-  )
-    return null
-  const quantity = count.value * unit.factor
-  return { ...NO_AMOUNT, quantity, unitId: unit.unitId, end: count.end }
+/** "Farina g 200", but not "vitamin C 500". */
+function readClosingUnitFirst(tokens: Token[], at: number, catalog: Catalog) {
+  const amount = readUnitFirst(tokens, at, catalog)
+  const isLabelled = numberLabels.has(tokens[at - 1]?.key)
+  return amount?.end === tokens.length && !isLabelled ? amount : null
 }
 
 /** "(6)" or "(about 200 g)", but not "(200 g each)". */
@@ -86,7 +75,7 @@ function readAfterName(tokens: Token[], at: number, catalog: Catalog) {
   if (token?.kind === "bracket") return readBracketed(tokens, at, catalog)
   const isSetOff = isBreak(before)
   if (token?.kind !== "number" && !isSetOff)
-    return readUnitFirst(tokens, at, catalog)
+    return readClosingUnitFirst(tokens, at, catalog)
   if (numberLabels.has(before?.key) || lengthEnd(tokens, at)) return null
   const amount = readAmount(tokens, at, catalog)
   if (!amount || amount.unitId) return amount

@@ -4,7 +4,7 @@ import { findPhrase, phraseTable, type PhraseTable } from "./phrases"
 import { tokenise, type Token } from "./tokens"
 
 /** A value in the written word times `factor` is the value in the unit. */
-export type UnitWord = { unitId: string; factor: number; isPlural: boolean }
+type UnitWord = { unitId: string; factor: number; isPlural: boolean }
 
 type Built = { units: Catalog["units"]; table: PhraseTable<UnitWord> }
 const tables = new WeakMap<Catalog["unitSynonyms"], Built>()

@@ -15,6 +15,9 @@ const KINDS = {
     ],
     ["2 tbsp fresh snipped chervil", "fresh chervil", "snipped"],
     ["50 g cold lard", "lard", "cold"],
+    ["50 g well-drained okra", "okra", "well-drained"],
+    ["1 cup any nut milk", "nut milk", "any"],
+    ["2 gnarly, earthy parsnips", "gnarly, earthy parsnips", ""],
     ["1 cup 2-inch lengths runner beans", "runner beans", "2-inch lengths"],
   ],
   "words that make another product": [
@@ -52,6 +55,11 @@ const KINDS = {
     ["1 l veal or lamb stock", "veal stock", "or lamb stock"],
     ["1 red or green cabbage", "red cabbage", "or green"],
     ["200 g fresh or frozen okra", "okra", "fresh or frozen"],
+    [
+      "1 cup short-grain white or brown rice",
+      "short-grain white rice",
+      "or brown rice",
+    ],
     ["100 g cheese, gouda", "cheese", "gouda"],
   ],
 }

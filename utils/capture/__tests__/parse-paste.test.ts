@@ -70,6 +70,9 @@ describe("what a page puts around a list", () => {
     ],
     ["table rows", "Qty\tUnit\tItem\n250\tg\tspelt\n2\t\tquinces\n\t\tSalt"],
     ["table rows with the name first", "spelt\t250\tg\nquinces\t2\nSalt"],
+    ["spreadsheet rows", "250,g,spelt\n,2,quinces\nSalt"],
+    ["quoted cells", '"250";"g";"spelt"\n"2";"";"quinces"\nSalt'],
+    ["cells with spaces", "250, g, spelt\n2, quinces\nSalt"],
     [
       "a Markdown table",
       "| 250 g | spelt |\n|---|---|\n| 2 | quinces |\n| | Salt |",
@@ -85,6 +88,7 @@ describe("lines with no amount that are ingredients", () => {
     ["2 leeks\nPepper\n1 red pepper", 3],
     ["milk\ncake\ndressing\nBin bags\n2 l juice", 5],
     ["stir fry vegetables\n2 leeks", 2],
+    ["2 leeks\nOptional: capers\nLa Preferida salsa\n1 lime\n1 tsp coarse", 5],
     ["2 leeks\n3 cloves\nmace", 3],
     ["2 leeks\nJuice of 1 lime\noptional: 20 g capers", 3],
   ])("%j", (text, count) => {
@@ -104,6 +108,16 @@ describe("an ingredient over several lines", () => {
     const text = "2 tbsp\nghee\nmelted\nor 30 g butter\n(optional)"
     expect(read(text).rows).toMatchObject([
       { name: "ghee", note: "melted, or 30 g butter, optional", source: text },
+    ])
+  })
+
+  it.each([
+    "stalks sliced, leaves torn",
+    "sliced on the slant",
+    "spatchcocked",
+  ])("takes %j for a note", (note) => {
+    expect(read(`200 g chard\n${note}`).rows).toMatchObject([
+      { name: "chard", note },
     ])
   })
 
