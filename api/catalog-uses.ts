@@ -1,7 +1,7 @@
 // The rows that point at a product or a unit, and how they are rewritten.
 import {
   findLinesWithUnit,
-  findRecipeNamesWith,
+  findRecipesWith,
 } from "@/database/catalog-repository"
 import type { Reader, Transaction } from "@/database/connection"
 import { findNeedSources } from "@/database/plan-repository"
@@ -24,7 +24,7 @@ import { getTrip } from "./trip-state"
 
 type Column = "productId" | "unitId"
 
-export type AmountRow = Ingredient | GoodEntry | Reminder
+type AmountRow = Ingredient | GoodEntry | Reminder
 
 /** Finished plans and cancelled reminders included. */
 export async function findUses(db: Reader, column: Column, id: string) {
@@ -42,7 +42,7 @@ export async function findUses(db: Reader, column: Column, id: string) {
 /** Where the user can see it in use, such as "the plan". History is left out. */
 export async function findVisibleUses(db: Reader, column: Column, id: string) {
   const { goods, lines, reminders } = await findUses(db, column, id)
-  const recipes = await findRecipeNamesWith(db, column, id)
+  const recipes = await findRecipesWith(db, column, id)
   const trip = getTrip()
   const isShown = (line: ListLine) =>
     trip.lines.has(line.id) && (isNeeded(line) || isOnList(line))

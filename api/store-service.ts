@@ -27,6 +27,9 @@ const allStores = () => [...getTrip().stores.values()]
 const storeWithId = (id: string) =>
   getTrip().stores.get(id) ?? refuse("That store no longer exists.")
 
+const existing = (categoryIds: string[]) =>
+  [...new Set(categoryIds)].filter((id) => getCatalog().categories.byId.has(id))
+
 function checkedName(typed: string, ownId?: string) {
   const name = unwrap(validate(nameField, typed))
   const clash = clashAmong(allStores(), name, ownId)
@@ -40,9 +43,7 @@ export const createStore = (name: string) =>
       id: newId(),
       name: checkedName(name),
       isPreferred: allStores().length === 0,
-      categoryOrder: Object.keys(STARTER_CATEGORIES).filter((id) =>
-        getCatalog().categories.byId.has(id)
-      ),
+      categoryOrder: existing(Object.keys(STARTER_CATEGORIES)),
     }
     await storeTable.save(tx, [store])
     return store
@@ -53,8 +54,13 @@ export const renameStore = (id: string, name: string) =>
     storeTable.save(tx, [{ ...storeWithId(id), name: checkedName(name, id) }])
   )
 
-export const setShelfOrder = (id: string, categoryOrder: string[]) =>
-  change((tx) => storeTable.save(tx, [{ ...storeWithId(id), categoryOrder }]))
+/** Repeated ids, and those of categories that are gone, are left out. */
+export const setShelfOrder = (id: string, categoryIds: string[]) =>
+  change((tx) =>
+    storeTable.save(tx, [
+      { ...storeWithId(id), categoryOrder: existing(categoryIds) },
+    ])
+  )
 
 export const preferStore = (id: string) =>
   change((tx) => {

@@ -53,7 +53,7 @@ export const saveUnit = (typed: InferType<typeof unitSchema>, id?: string) =>
       const base = unitWithId(unit.baseUnitId, "baseUnitId")
       if (restsOn(base.id, unit.id, getCatalog().units))
         refuse(
-          `That would define ${unit.name} by itself. Choose another unit than ${base.name}.`,
+          `That would define ${unit.name} by itself. Choose a unit other than ${base.name}.`,
           "baseUnitId"
         )
     }
@@ -64,14 +64,7 @@ export const saveUnit = (typed: InferType<typeof unitSchema>, id?: string) =>
 async function unusedUnit(db: Reader, id: string) {
   const unit = unitWithId(id)
   const named = (rows: { name: string }[], noun: string) =>
-    rows.length > 0
-      ? [
-          someOf(
-            rows.map(({ name }) => name),
-            noun
-          ),
-        ]
-      : []
+    rows.length > 0 ? [someOf(rows, noun)] : []
   const places = [
     ...(await findVisibleUses(db, "unitId", id)),
     ...named(await productTable.having(db, "defaultUnitId", [id]), "product"),

@@ -11,16 +11,14 @@ export const findLinesWithUnit = (db: Reader, unitId: string) =>
     [unitId, unitId]
   )
 
-export async function findRecipeNamesWith(
+export const findRecipesWith = (
   db: Reader,
   column: "productId" | "unitId",
   id: string
-) {
-  const recipes = await db.all<{ name: string }>(
+) =>
+  db.all<{ name: string }>(
     `SELECT name FROM recipes
      WHERE id IN (SELECT recipeId FROM ingredients WHERE ${column} = ?)
      ORDER BY name`,
     [id]
   )
-  return recipes.map(({ name }) => name)
-}

@@ -1,6 +1,8 @@
 // The rules of the catalog's inputs, for its sheets and its services alike.
 import { object, string } from "yup"
+import type { Lookup, Unit } from "@/types/catalog"
 import { leadingNumeral, plainDigits } from "@/utils/amounts/read-number"
+import { conversionFactor } from "@/utils/amounts/units"
 import { factorField, nameField } from "@/utils/validation/fields"
 
 const twoReadings = (text: string) => {
@@ -29,7 +31,19 @@ export function factorText(factor: number) {
   return twoReadings(text) ? `${text}0` : text
 }
 
+/** How many `toId` one `fromId` is, or "" if that is not known. */
+export function knownFactorText(
+  fromId: string,
+  toId: string | null,
+  units: Lookup<Unit>
+) {
+  const factor = conversionFactor(fromId, toId, units)
+  return factor === null ? "" : factorText(factor)
+}
+
 const optionalId = string().nullable().defined()
+
+export const categorySchema = object({ name: nameField })
 
 export const productSchema = object({
   name: nameField,
@@ -46,10 +60,11 @@ export const unitSchema = object({
   }),
 })
 
-export const productSynonymSchema = object({
-  text: nameField,
+export const productLinkSchema = object({
   productId: string().required("Choose a product."),
 })
+
+export const productSynonymSchema = productLinkSchema.shape({ text: nameField })
 
 export const conversionSchema = object({
   unitId: string().required("Choose a unit."),

@@ -5,9 +5,10 @@ import { conversionFactor } from "@/utils/amounts/units"
 import { rescaleLine } from "@/utils/list/reconcile"
 import { fail, succeed } from "@/utils/result"
 import { rowsOf } from "./lookup"
+import { asEquation } from "./wording"
 
 /** One `fromId` is `factor` of `toId`. */
-export type UnitSwap = { fromId: string; toId: string | null; factor: number }
+type UnitSwap = { fromId: string; toId: string | null; factor: number }
 
 // A typed factor is rounded, so it counts as the known one when it is this close.
 const FACTOR_TOLERANCE = 0.001
@@ -62,7 +63,7 @@ export function takeoverFactor(
   return Math.abs(typed / known - 1) <= FACTOR_TOLERANCE
     ? succeed(known)
     : fail(
-        `1 ${unit.name} is ${Number(known.toPrecision(6))} ${target.name}. Another factor would change your amounts.`,
+        `${asEquation(unit.name, known, target.name)}. Another factor would change your amounts.`,
         "factor"
       )
 }

@@ -5,9 +5,13 @@ export const inSeries = (parts: string[]) =>
   [parts.slice(0, -1).join(", "), parts.at(-1)].filter(Boolean).join(" and ")
 
 /** "the recipe “Soup”", or "5 recipes (“Soup”, “Stew”, “Tart”, …)". */
-export function someOf(names: string[], noun: string) {
-  const quoted = names.slice(0, NAMED).map((name) => `“${name}”`)
-  if (names.length === 1) return `the ${noun} ${quoted[0]}`
-  const more = names.length > NAMED ? ", …" : ""
-  return `${names.length} ${noun}s (${quoted.join(", ")}${more})`
+export function someOf(rows: { name: string }[], noun: string) {
+  const quoted = rows.slice(0, NAMED).map(({ name }) => `“${name}”`)
+  if (rows.length === 1) return `the ${noun} ${quoted[0]}`
+  const more = rows.length > NAMED ? ", …" : ""
+  return `${rows.length} ${noun}s (${quoted.join(", ")}${more})`
 }
+
+/** "1 oz = 28.3495 g". */
+export const asEquation = (name: string, factor: number, unitName: string) =>
+  `1 ${name} = ${Number(factor.toPrecision(6))} ${unitName}`
