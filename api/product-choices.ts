@@ -15,8 +15,8 @@ import type { ItemDraft } from "@/types/recipe"
 import { defaultUnitFor } from "@/utils/amounts/units"
 import { findByName, findProduct } from "@/utils/catalog/lookup"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
+import { productKey } from "@/utils/catalog/product-key"
 import { nameKey } from "@/utils/text/names"
-import { stemKey } from "@/utils/text/words"
 import { nameField, quantityField, validate } from "@/utils/validation/fields"
 import { catalogIn } from "./catalog-state"
 import { refuse, unwrap } from "./common/actions"
@@ -71,7 +71,7 @@ export async function saveProductChoices(tx: Transaction, drafts: ItemDraft[]) {
       return productId
     }
     const name = unwrap(validate(nameField, choice.name))
-    const known = findProduct(catalog, name) ?? products.get(stemKey(name))
+    const known = findProduct(catalog, name) ?? products.get(productKey(name))
     if (known) return known.id
     const product = {
       id: newId(),
@@ -79,7 +79,7 @@ export async function saveProductChoices(tx: Transaction, drafts: ItemDraft[]) {
       categoryId: choice.categoryId ?? (otherId ??= await fallbackCategory(tx)),
       defaultUnitId: defaultUnitFor(unitId),
     }
-    products.set(stemKey(name), product)
+    products.set(productKey(name), product)
     return product.id
   }
 
