@@ -14,6 +14,7 @@ import { byName } from "@/utils/text/names"
 import { nameField, validate } from "@/utils/validation/fields"
 import { change, query, refuse, unwrap } from "./common/actions"
 import { newId } from "./common/ids"
+import { removeUnusedImages } from "./image-service"
 import { getTrip } from "./trip-state"
 
 const GONE = "That cookbook no longer exists."
@@ -85,7 +86,7 @@ export const deleteCookbook = (cookbookId: string) =>
   change(async (tx) => {
     await unplanRecipes(tx, { cookbookId })
     await cookbookTable.remove(tx, [cookbookId])
-  })
+  }).finally(removeUnusedImages)
 
 export const loadCookbooks = () =>
   query(async (db) => (await findCookbooks(db)).sort(byName))

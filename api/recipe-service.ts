@@ -6,23 +6,20 @@ import {
   findRecipeSummaries,
 } from "@/database/recipe-repository"
 import { cookbookTable, ingredientTable, recipeTable } from "@/database/tables"
-import type { Recipe, RecipeSource } from "@/types/recipe"
+import type { Ingredient, Recipe } from "@/types/recipe"
 import type { IngredientDraft, RecipeDraft } from "@/types/recipe-draft"
+import { imageNamesIn } from "@/utils/instructions/images"
+import { sanitiseInstructions } from "@/utils/instructions/sanitise"
 import { byName, tidyName } from "@/utils/text/names"
 import { nameField, servingsField, validate } from "@/utils/validation/fields"
+import { NO_SOURCE, sourceSchema } from "@/utils/validation/source"
 import { catalogIn } from "./catalog-state"
 import { change, query, refuse, unwrap } from "./common/actions"
 import { newId } from "./common/ids"
 import { saveCookbookChoice, unplanRecipes } from "./cookbook-service"
+import { removeUnusedImages } from "./image-service"
 import { saveProductChoices } from "./product-choices"
 import { saveUnitWords } from "./unit-word-choices"
-
-export const NO_SOURCE: RecipeSource = {
-  sourceType: "none",
-  sourceText: "",
-  sourceUrl: null,
-  sourcePhoto: null,
-}
 
 async function replaceIngredients(
   tx: Transaction,
@@ -69,14 +66,15 @@ export async function writeRecipe(
   draft: Omit<RecipeDraft, "cookbook">,
   place: Pick<Recipe, "cookbookId" | "originId">
 ) {
+  const instructionsHtml = sanitiseInstructions(draft.instructionsHtml ?? "")
   const recipe: Recipe = {
-    ...(draft.source ?? NO_SOURCE),
+    ...unwrap(validate(sourceSchema, draft.source ?? NO_SOURCE)),
     ...place,
     id: draft.id ?? newId(),
     name: unwrap(validate(nameField, draft.name, "name")),
     servings: unwrap(validate(servingsField, draft.servings, "servings")),
-    instructionsHtml: draft.instructionsHtml ?? "",
-    instructionImages: [],
+    instructionsHtml,
+    instructionImages: imageNamesIn(instructionsHtml),
     updatedAt: Date.now(),
   }
   if (draft.unitWords) await saveUnitWords(tx, draft.unitWords)
@@ -95,17 +93,22 @@ export const saveRecipe = (draft: RecipeDraft) =>
     const cookbookId = await saveCookbookChoice(tx, draft.cookbook)
     const originId = old?.originId ?? null
     return writeRecipe(tx, draft, { cookbookId, originId })
-  })
+  }).finally(removeUnusedImages)
 
 export const deleteRecipe = (recipeId: string) =>
   change(async (tx) => {
     await unplanRecipes(tx, { recipeId })
     await recipeTable.remove(tx, [recipeId])
-  })
+  }).finally(removeUnusedImages)
+
+export type LoadedRecipe = Recipe & {
+  cookbookName: string
+  ingredients: Ingredient[]
+}
 
 /** Null once it is deleted. */
 export const loadRecipe = (id: string) =>
-  query(async (db) => {
+  query(async (db): Promise<LoadedRecipe | null> => {
     const recipe = await recipeTable.get(db, id)
     const cookbook = recipe && (await cookbookTable.get(db, recipe.cookbookId))
     if (!recipe || !cookbook) return null
@@ -113,14 +116,11 @@ export const loadRecipe = (id: string) =>
     return { ...recipe, cookbookName: cookbook.name, ingredients }
   })
 
-export const loadAllRecipes = () =>
-  query(async (db) => (await findRecipeSummaries(db)).sort(byName))
-
-/** By product id, the ids of its recipes. Only those searched for get split. */
-export const loadProductUses = () =>
-  query(
-    async (db) =>
-      new Map(
-        (await findProductUses(db)).map((use) => [use.productId, use.recipeIds])
-      )
-  )
+/** Every recipe by name, and which recipes use each product. */
+export const loadSearchData = () =>
+  query(async (db) => ({
+    recipes: (await findRecipeSummaries(db)).sort(byName),
+    uses: new Map(
+      (await findProductUses(db)).map((use) => [use.productId, use.recipeIds])
+    ),
+  }))

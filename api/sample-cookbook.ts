@@ -9,6 +9,7 @@ import { cookbookTable, recipeTable } from "@/database/tables"
 import type { Result } from "@/types/result"
 import { acceptMatch, matchProduct } from "@/utils/capture/match-product"
 import { parseLine } from "@/utils/capture/parse-line"
+import { textToHtml } from "@/utils/instructions/text"
 import { nameKey } from "@/utils/text/names"
 import { catalogIn } from "./catalog-state"
 import { change } from "./common/actions"
@@ -42,7 +43,9 @@ function writeSample(
       product: acceptMatch(row.name, matchProduct(row.name, catalog, row)),
     }))
   const { name, servings, originId, steps } = sample
-  const instructionsHtml = `<ol>${steps.map((step) => `<li>${step}</li>`).join("")}</ol>`
+  const instructionsHtml = textToHtml(
+    steps.map((step, at) => `${at + 1}. ${step}`).join("\n")
+  )
   return writeRecipe(
     tx,
     { name, servings, ingredients, instructionsHtml },

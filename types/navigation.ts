@@ -16,7 +16,7 @@ export type StackParams = {
   StockCheck: undefined
   Cookbook: { cookbookId: string }
   Recipe: { recipeId: string }
-  RecipeEdit: { cookbookId: string; recipeId?: string }
+  RecipeEdit: { cookbookId?: string; recipeId?: string }
   ImportReview: { capture: CapturedRecipe }
   CookbookImport: { uri: string }
   Stores: undefined

@@ -1,5 +1,121 @@
+import { StackActions, useNavigation } from "@react-navigation/native"
+import { useCallback, useMemo, useState } from "react"
+import { getCatalog } from "@/api/catalog-state"
+import { loadCookbooks, usualCookbook } from "@/api/cookbook-service"
+import { AppText } from "@/components/AppText"
+import { Band } from "@/components/Band"
+import { EmptyState } from "@/components/EmptyState"
+import { Field } from "@/components/forms/Field"
+import { Loaded } from "@/components/Loaded"
 import { Screen } from "@/components/Screen"
+import { Stack } from "@/components/Stack"
+import { clearCapture } from "@/hooks/useCapture"
+import { useIngredientEditor } from "@/hooks/useIngredientEditor"
+import { useQuery } from "@/hooks/useQuery"
+import type { CapturedRecipe } from "@/types/capture"
+import type { ScreenProps } from "@/types/navigation"
+import type { Cookbook, Recipe } from "@/types/recipe"
+import type { Review } from "@/types/review"
+import { textToHtml } from "@/utils/instructions/text"
+import { succeed } from "@/utils/result"
+import { readCapture } from "@/utils/review/read-rows"
+import { NO_SOURCE } from "@/utils/validation/source"
+import { RecipeForm } from "../recipes/RecipeForm"
 
-export function ImportReviewScreen() {
-  return <Screen title="ImportReview">{null}</Screen>
+const TITLE = "Import review"
+
+type Props = {
+  capture: CapturedRecipe
+  review: Review
+  servings: number | null
+  cookbooks: Cookbook[]
+}
+
+function ImportForm({ capture, review, servings, cookbooks }: Props) {
+  const { name, sourceUrl, instructionsText } = capture
+  const navigation = useNavigation()
+  const editor = useIngredientEditor(() => review)
+  const [instructions, setInstructions] = useState(instructionsText)
+
+  // The recipe's own screen is what offers "Add to plan".
+  const onSaved = useCallback(
+    ({ id }: Recipe) => {
+      clearCapture()
+      navigation.dispatch(StackActions.replace("Recipe", { recipeId: id }))
+    },
+    [navigation]
+  )
+
+  const readRest = () =>
+    succeed({
+      instructionsHtml: textToHtml(instructions),
+      source: sourceUrl
+        ? { ...NO_SOURCE, sourceType: "web" as const, sourceUrl }
+        : NO_SOURCE,
+    })
+
+  return (
+    <RecipeForm
+      title={TITLE}
+      initial={{ name, servings, cookbook: usualCookbook(cookbooks) }}
+      cookbooks={cookbooks}
+      editor={editor}
+      isRestChanged={instructions !== instructionsText}
+      readRest={readRest}
+      onSaved={onSaved}
+    >
+      {() => (
+        <>
+          <Band title="Instructions" />
+          <Stack padded>
+            <Field
+              label="Instructions"
+              hideLabel
+              placeholder="None were captured. You can type or paste them here."
+              multiline
+              numberOfLines={10}
+              value={instructions}
+              onChangeText={setInstructions}
+            />
+            {!!sourceUrl && (
+              <AppText size="caption" tone="muted" numberOfLines={2}>
+                {`Source: ${sourceUrl}`}
+              </AppText>
+            )}
+          </Stack>
+        </>
+      )}
+    </RecipeForm>
+  )
+}
+
+export function ImportReviewScreen({ route }: ScreenProps<"ImportReview">) {
+  const { capture } = route.params
+  const query = useQuery(loadCookbooks, [])
+  const read = useMemo(() => readCapture(capture, getCatalog()), [capture])
+  if (read.ok && query.result?.ok) {
+    return (
+      <ImportForm
+        key={capture.ingredientsText}
+        capture={capture}
+        cookbooks={query.result.value}
+        {...read.value}
+      />
+    )
+  }
+  return (
+    <Screen title={TITLE}>
+      <Loaded query={query}>
+        {() =>
+          !read.ok && (
+            <EmptyState
+              icon="error-outline"
+              title="Couldn't read the ingredients"
+              text={read.problem.message}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  )
 }

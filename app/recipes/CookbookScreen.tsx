@@ -1,5 +1,73 @@
+import { useNavigation } from "@react-navigation/native"
+import { useCallback } from "react"
+import { loadCookbook } from "@/api/cookbook-service"
+import { EmptyState } from "@/components/EmptyState"
+import { Fab } from "@/components/Fab"
+import { Loaded } from "@/components/Loaded"
+import { Row } from "@/components/Row"
+import { RowList } from "@/components/RowList"
 import { Screen } from "@/components/Screen"
+import { useQuery } from "@/hooks/useQuery"
+import type { ScreenProps } from "@/types/navigation"
+import { countOf } from "@/utils/text/names"
+import { CookbookMenu } from "./CookbookMenu"
+import { Deleted } from "./Deleted"
 
-export function CookbookScreen() {
-  return <Screen title="Cookbook">{null}</Screen>
+export function CookbookScreen({ route }: ScreenProps<"Cookbook">) {
+  const { cookbookId } = route.params
+  const navigation = useNavigation()
+  const query = useQuery(
+    useCallback(() => loadCookbook(cookbookId), [cookbookId]),
+    ["cookbooks", "recipes"]
+  )
+  const cookbook = query.result?.ok ? query.result.value : null
+  return (
+    <Screen
+      title={cookbook?.name ?? "Cookbook"}
+      actions={
+        cookbook && (
+          <CookbookMenu
+            cookbook={cookbook}
+            recipeCount={cookbook.recipes.length}
+            onDeleted={navigation.goBack}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(loaded) =>
+          loaded ? (
+            <RowList
+              underFab
+              data={loaded.recipes}
+              ListEmptyComponent={
+                <EmptyState
+                  icon="restaurant"
+                  title="No recipes yet"
+                  text="Tap + to type or paste one."
+                />
+              }
+              renderItem={({ item }) => (
+                <Row
+                  title={item.name}
+                  subtitle={countOf(item.servings, "serving")}
+                  onPress={() =>
+                    navigation.navigate("Recipe", { recipeId: item.id })
+                  }
+                />
+              )}
+            />
+          ) : (
+            <Deleted what="cookbook" />
+          )
+        }
+      </Loaded>
+      {cookbook && (
+        <Fab
+          label="New recipe"
+          onPress={() => navigation.navigate("RecipeEdit", { cookbookId })}
+        />
+      )}
+    </Screen>
+  )
 }

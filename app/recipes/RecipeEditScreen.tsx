@@ -1,5 +1,110 @@
+import { StackActions, useNavigation } from "@react-navigation/native"
+import { useCallback } from "react"
+import { getCatalog } from "@/api/catalog-state"
+import { loadCookbooks, usualCookbook } from "@/api/cookbook-service"
+import { loadRecipe, type LoadedRecipe } from "@/api/recipe-service"
+import { Loaded } from "@/components/Loaded"
 import { Screen } from "@/components/Screen"
+import { useIngredientEditor } from "@/hooks/useIngredientEditor"
+import { useQuery } from "@/hooks/useQuery"
+import type { ScreenProps } from "@/types/navigation"
+import type { Cookbook, Recipe, RecipeSource } from "@/types/recipe"
+import { succeed } from "@/utils/result"
+import { reviewOfSaved } from "@/utils/review/read-rows"
+import { NO_SOURCE } from "@/utils/validation/source"
+import { Deleted } from "./Deleted"
+import { RecipeForm } from "./RecipeForm"
 
-export function RecipeEditScreen() {
-  return <Screen title="RecipeEdit">{null}</Screen>
+type Props = {
+  title: string
+  recipe: LoadedRecipe | undefined
+  cookbookId: string | undefined
+  cookbooks: Cookbook[]
+}
+
+const sourceOf = (from: RecipeSource): RecipeSource => ({
+  sourceType: from.sourceType,
+  sourceText: from.sourceText,
+  sourceUrl: from.sourceUrl,
+  sourcePhoto: from.sourcePhoto,
+})
+
+function EditForm({ title, recipe, cookbookId, cookbooks }: Props) {
+  const navigation = useNavigation()
+  const editor = useIngredientEditor(() =>
+    reviewOfSaved(recipe?.ingredients ?? [], getCatalog())
+  )
+  const savedHtml = recipe?.instructionsHtml ?? ""
+  const savedSource = sourceOf(recipe ?? NO_SOURCE)
+  const isNew = !recipe
+
+  const onSaved = useCallback(
+    ({ id }: Recipe) =>
+      isNew
+        ? navigation.dispatch(StackActions.replace("Recipe", { recipeId: id }))
+        : navigation.goBack(),
+    [isNew, navigation]
+  )
+
+  const readRest = () =>
+    succeed({
+      id: recipe?.id,
+      instructionsHtml: savedHtml,
+      source: savedSource,
+    })
+
+  const placeId = recipe?.cookbookId ?? cookbookId
+  return (
+    <RecipeForm
+      title={title}
+      initial={{
+        name: recipe?.name ?? "",
+        servings: recipe?.servings ?? null,
+        cookbook: placeId
+          ? { kind: "known", cookbookId: placeId }
+          : usualCookbook(cookbooks),
+      }}
+      cookbooks={cookbooks}
+      editor={editor}
+      isRestChanged={false}
+      readRest={readRest}
+      onSaved={onSaved}
+    >
+      {() => null}
+    </RecipeForm>
+  )
+}
+
+async function loadForm(recipeId: string | undefined) {
+  const cookbooks = await loadCookbooks()
+  if (!cookbooks.ok) return cookbooks
+  const recipe = recipeId ? await loadRecipe(recipeId) : succeed(undefined)
+  return recipe.ok
+    ? succeed({ cookbooks: cookbooks.value, recipe: recipe.value })
+    : recipe
+}
+
+export function RecipeEditScreen({ route }: ScreenProps<"RecipeEdit">) {
+  const { recipeId, cookbookId } = route.params
+  const title = recipeId ? "Edit recipe" : "New recipe"
+  // Read once: the form holds its own copy from then on.
+  const query = useQuery(
+    useCallback(() => loadForm(recipeId), [recipeId]),
+    []
+  )
+  const loaded = query.result?.ok ? query.result.value : undefined
+  if (loaded && loaded.recipe !== null) {
+    const { recipe, cookbooks } = loaded
+    return (
+      <EditForm
+        key={recipe?.id}
+        {...{ title, recipe, cookbookId, cookbooks }}
+      />
+    )
+  }
+  return (
+    <Screen title={title}>
+      <Loaded query={query}>{() => <Deleted what="recipe" />}</Loaded>
+    </Screen>
+  )
 }

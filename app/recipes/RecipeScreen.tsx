@@ -1,5 +1,56 @@
+import { useNavigation } from "@react-navigation/native"
+import { useCallback } from "react"
+import { loadRecipe } from "@/api/recipe-service"
+import { IconButton } from "@/components/IconButton"
+import { Loaded } from "@/components/Loaded"
 import { Screen } from "@/components/Screen"
+import { useQuery } from "@/hooks/useQuery"
+import type { ScreenProps } from "@/types/navigation"
+import { showRecipeShareMenu } from "../exchange/share-actions"
+import { AddToPlan } from "./AddToPlan"
+import { askToDeleteRecipe } from "./confirm-delete"
+import { Deleted } from "./Deleted"
+import { RecipeBody } from "./RecipeBody"
 
-export function RecipeScreen() {
-  return <Screen title="Recipe">{null}</Screen>
+export function RecipeScreen({ route }: ScreenProps<"Recipe">) {
+  const { recipeId } = route.params
+  const navigation = useNavigation()
+  const query = useQuery(
+    useCallback(() => loadRecipe(recipeId), [recipeId]),
+    ["recipes", "ingredients", "cookbooks"]
+  )
+  const recipe = query.result?.ok ? query.result.value : null
+
+  async function remove() {
+    if (recipe && (await askToDeleteRecipe(recipe))) navigation.goBack()
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon="edit"
+        label="Edit"
+        onPress={() => navigation.navigate("RecipeEdit", { recipeId })}
+      />
+      <IconButton
+        icon="share"
+        label="Share"
+        onPress={() => showRecipeShareMenu(recipeId)}
+      />
+      <IconButton icon="delete-outline" label="Delete" onPress={remove} />
+    </>
+  )
+  return (
+    <Screen
+      title="Recipe"
+      actions={recipe && actions}
+      footer={recipe && <AddToPlan recipeId={recipeId} />}
+    >
+      <Loaded query={query}>
+        {(loaded) =>
+          loaded ? <RecipeBody recipe={loaded} /> : <Deleted what="recipe" />
+        }
+      </Loaded>
+    </Screen>
+  )
 }

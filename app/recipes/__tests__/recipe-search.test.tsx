@@ -1,0 +1,72 @@
+import { screen, waitFor } from "@testing-library/react-native"
+import { loadPlan } from "@/api/plan-service"
+import { install, ok } from "@/testing/install"
+import { fill, goTo, namesOf, openApp, see, tap } from "@/testing/screens"
+import { item, seedRecipe } from "@/testing/seed"
+
+const expectResults = (names) =>
+  waitFor(() =>
+    expect(
+      namesOf("button").flatMap(
+        (name) => /^(.*), .* servings$/.exec(name)?.[1] ?? []
+      )
+    ).toEqual(names)
+  )
+
+async function searchTwoRecipes() {
+  await seedRecipe("Pesto", 4, [
+    item(1, "bunch", "basil"),
+    item(50, "g", "pine nuts"),
+  ])
+  await seedRecipe("Crêpes", 3, [item(2, null, "eggs")], { cookbook: "Sweet" })
+  await goTo("RecipeSearch")
+}
+
+beforeEach(async () => {
+  await install()
+  await openApp()
+})
+
+test("acceptance 4: an ingredient search for basil finds only the recipe with basil", async () => {
+  await searchTwoRecipes()
+  await expectResults(["Crêpes", "Pesto"])
+  await tap("Ingredient")
+  await fill("Search recipes", "basil")
+  await expectResults(["Pesto"])
+  await fill("Search recipes", "basil, egg")
+  expect(await see("No recipes match")).toBeTruthy()
+})
+
+test("a name is found without its accent, with its cookbook, and a tap plans it", async () => {
+  await searchTwoRecipes()
+  await fill("Search recipes", "crep")
+  await expectResults(["Crêpes"])
+  await tap("Crêpes, Sweet · 3 servings")
+  expect((await ok(loadPlan())).items).toMatchObject([
+    { recipeName: "Crêpes", servings: 3 },
+  ])
+  expect(screen.queryByLabelText("Search recipes")).toBeNull()
+})
+
+test("a suggestion finishes a half-typed ingredient", async () => {
+  await searchTwoRecipes()
+  await tap("Ingredient")
+  await fill("Search recipes", "basil, pi")
+  await tap("pine nuts")
+  expect(screen.getByLabelText("Search recipes").props.value).toBe(
+    "basil, pine nuts, "
+  )
+  await expectResults(["Pesto"])
+})
+
+test("with no recipes it leads to a new one, in a first cookbook", async () => {
+  await goTo("RecipeSearch")
+  await see("No recipes yet")
+  await tap("New recipe")
+  await fill("Recipe name", "Toast")
+  await fill("Servings", "2")
+  await tap("Save")
+  expect(await see("2 servings · My recipes")).toBeTruthy()
+  await tap("Back")
+  await expectResults(["Toast"])
+})

@@ -1,0 +1,43 @@
+import { expect, test } from "@playwright/test"
+import { control, field, openTab, tap } from "./support/app"
+import { makeCookbook } from "./support/recipes"
+
+const BLOCK = `Ingredients
+▢ 300g red lentils, rinsed
+▢ 1 ½ l vegetable stock
+To finish:
+▢ 2–3 limes`
+
+test("a pasted block becomes a recipe that outlives a reload", async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"])
+  await page.goto("/")
+  await makeCookbook(page, "Soups")
+  await tap(page, "New recipe")
+  await field(page, "Recipe name").fill("Lentil soup")
+  await field(page, "Servings").fill("4")
+
+  const add = field(page, "Add ingredients")
+  await page.evaluate((text) => navigator.clipboard.writeText(text), BLOCK)
+  await add.press("ControlOrMeta+v")
+  await expect(control(page, "Restore To finish:")).toBeVisible()
+  await add.pressSequentially("2 carrots")
+  await add.press("Enter")
+  await expect(add).toBeFocused()
+  await expect(add).toHaveValue("")
+  await tap(page, "Remove 3 limes")
+  await tap(page, "Undo")
+  await add.fill("1 tsp cumin")
+  await tap(page, "Save")
+  await expect(control(page, "Add to plan")).toBeVisible()
+
+  await page.reload()
+  await openTab(page, "Cookbooks")
+  await tap(page, "Soups, 1 recipe")
+  await tap(page, "Lentil soup, 4 servings")
+  await expect(page.locator("body")).toContainText(
+    /red lentils\s*rinsed\s*300 g\s*vegetable stock\s*1.5 l\s*limes\s*3\s*carrots\s*2\s*cumin\s*1 tsp/
+  )
+})

@@ -1,0 +1,43 @@
+import { useMemo } from "react"
+import { useDebounce } from "use-debounce"
+import { loadSearchData } from "@/api/recipe-service"
+import {
+  filterByIngredients,
+  indexIngredients,
+  suggestProducts,
+} from "@/utils/search/ingredient-search"
+import { filterByName } from "@/utils/text/search"
+import { useCatalog } from "./useCatalog"
+import { useQuery } from "./useQuery"
+
+export type SearchMode = "name" | "ingredient"
+
+// Long enough to draw the typed letter first, too short to feel like waiting.
+const PAUSE_MS = 30
+
+/** The recipes that match what is typed, and products to complete it with. */
+export function useRecipeSearch(mode: SearchMode, typed: string) {
+  const query = useQuery(loadSearchData, [
+    "recipes",
+    "ingredients",
+    "cookbooks",
+  ])
+  const data = query.result?.ok ? query.result.value : undefined
+  const catalog = useCatalog()
+  const [text] = useDebounce(typed, PAUSE_MS)
+
+  const index = useMemo(
+    () => data && mode === "ingredient" && indexIngredients(catalog, data.uses),
+    [data, mode, catalog]
+  )
+  const results = useMemo(() => {
+    const recipes = data?.recipes ?? []
+    return index
+      ? {
+          found: filterByIngredients(recipes, text, index),
+          suggestions: suggestProducts(text, index),
+        }
+      : { found: filterByName(recipes, text), suggestions: [] }
+  }, [data, index, text])
+  return { query, ...results }
+}

@@ -1,0 +1,17 @@
+import { getCatalog } from "@/api/catalog-state"
+import { loadRecipe, loadSearchData } from "@/api/recipe-service"
+import { formatItem } from "@/utils/amounts/format"
+import { productName } from "@/utils/catalog/lookup"
+import { ok } from "./install"
+
+/** The saved recipe with this name, with its ingredients as `lines` of text. */
+export async function savedRecipe(name) {
+  const { recipes } = await ok(loadSearchData())
+  const { id } = recipes.find((recipe) => recipe.name === name)
+  const recipe = await ok(loadRecipe(id))
+  const catalog = getCatalog()
+  const lines = recipe.ingredients.map((one) =>
+    formatItem(one, productName(catalog, one.productId), catalog.units)
+  )
+  return { ...recipe, lines }
+}
