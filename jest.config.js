@@ -9,6 +9,8 @@ module.exports = {
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",
     "^uuid$": require.resolve("uuid"),
+    // Its source, as on the phone: the CommonJS build holds outdated worklets.
+    "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
   },
   transformIgnorePatterns: [
     "node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation))",
