@@ -24,6 +24,7 @@ test("a pasted block becomes a recipe that outlives a reload", async ({
   await add.press("ControlOrMeta+v")
   await expect(control(page, "Restore To finish:")).toBeVisible()
   await add.pressSequentially("2 carrots")
+  await add.press("ArrowLeft")
   await add.press("Enter")
   await expect(add).toBeFocused()
   await expect(add).toHaveValue("")

@@ -108,6 +108,7 @@ export function RecipeForm(props: Props) {
           control={form.control}
           name="servings"
           label="Servings"
+          placeholder="1 to 50"
           keyboardType="number-pad"
           returnKeyType="done"
           selectTextOnFocus

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { useCallback, useMemo, useRef, useState } from "react"
 import { ScrollView, StyleSheet } from "react-native"
 import { planRecipe } from "@/api/plan-service"
+import { AppText } from "@/components/AppText"
 import { Button } from "@/components/Button"
 import { Chip } from "@/components/Chip"
 import { EmptyState } from "@/components/EmptyState"
@@ -97,6 +98,9 @@ export function RecipeSearchScreen() {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.suggestions}
           >
+            <AppText size="caption" tone="muted">
+              Did you mean
+            </AppText>
             {suggestions.map(({ id, name }) => (
               <Chip
                 key={id}
@@ -122,5 +126,5 @@ export function RecipeSearchScreen() {
 
 const styles = StyleSheet.create({
   search: { gap: 4, paddingBottom: 4 },
-  suggestions: { gap: 8 },
+  suggestions: { alignItems: "center", gap: 8 },
 })

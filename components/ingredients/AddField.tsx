@@ -20,7 +20,10 @@ export function AddField({ editor }: { editor: IngredientEditor }) {
   }, [error])
 
   function onChangeText(text: string) {
-    editor.setTyped(text)
+    // In a browser, Enter in the middle of a line would cut it in two.
+    editor.setTyped(
+      text.replace("\n", "") === typed && !typed.includes("\n") ? typed : text
+    )
     // A line break is a paste or the Enter key. A refused block stays, to be cut down.
     if (/[\r\n]/.test(text) && !/[\r\n]/.test(typed)) editor.addTyped()
   }

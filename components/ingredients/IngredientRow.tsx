@@ -39,7 +39,7 @@ export const IngredientRow = memo(function IngredientRow({
   const name = nameOfChoice(row.product, catalog)
   const title = `${amount} ${name}`.trim()
   const question = doubt && questionFor(doubt, checked, editor)
-  const status = question ? "" : statusOf(checked, catalog)
+  const status = question ? "" : statusOf(row, catalog)
   const source = row.source && `From: ${tidyName(row.source)}`
   const offersSynonym = !isRepeat && canRemember(row, row.product, catalog)
   const remove = () =>

@@ -86,7 +86,7 @@ function RowForm({ row, followers, isRepeat, editor, onDone }: Props) {
         word !== null && (
           <Button
             kind="plain"
-            label={`“${word}” is a unit`}
+            label={`Mark “${word}” as a unit`}
             onPress={markUnit}
           />
         )

@@ -1,6 +1,6 @@
 import { STARTER_CATEGORIES } from "@/constants/starter-categories"
 import type { Catalog, ProductChoice } from "@/types/catalog"
-import type { CheckedRow } from "@/types/review"
+import type { ReviewRow } from "@/types/review"
 import { productName } from "@/utils/catalog/lookup"
 
 /** The shelf that a product is on, or will be put on. */
@@ -14,13 +14,10 @@ export function shelfOf(product: ProductChoice, catalog: Catalog) {
 }
 
 /** How the row came by its product, unless it was by its very name. */
-export function statusOf({ row, isRepeat }: CheckedRow, catalog: Catalog) {
+export function statusOf(row: ReviewRow, catalog: Catalog) {
   const { product, match, name } = row
   if (product.kind === "new")
     return `New product · ${shelfOf(product, catalog)}`
   if (match === "exact") return ""
-  const known = productName(catalog, product.productId)
-  return isRepeat && match !== "inflected"
-    ? `“${name}” again`
-    : `“${name}” is your “${known}”`
+  return `“${name}” matched to your product “${productName(catalog, product.productId)}”`
 }

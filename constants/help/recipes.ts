@@ -31,7 +31,7 @@ const RECIPE_FORM = {
   "Save … as a synonym":
     "The same text then becomes this product by itself from now on.",
   "It is a unit, Not a unit":
-    "Says whether the word after the number is a unit. For any other word, open the row and tap “… is a unit”.",
+    "Says whether the word after the number is a unit. For any other word, open the row and tap “Mark … as a unit”.",
   "Unit word":
     "“So much of a unit” converts it: one glug is 15 ml. “A unit of its own” is counted, like a can. Either is remembered.",
   "Two amounts":

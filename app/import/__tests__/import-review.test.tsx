@@ -164,7 +164,7 @@ test("after accepting all as shown, the same text asks nothing", async () => {
   const text =
     "1 egg\n125 g mozarella\n1 lime\n2 limes\n3 zorblats\n2 glugs rum"
   await review(text)
-  await see("“egg” is your “eggs”")
+  await see("“egg” matched to your product “eggs”")
   await control("Use mozzarella")
   await tap("Save")
   await review(text)
@@ -195,7 +195,7 @@ test("an unknown unit is mapped once with a factor, for every row and the next i
 test("any first word can be marked as a unit of its own", async () => {
   await review("2 nests tagliatelle")
   await tap(/^Edit 2 nests tagliatelle/)
-  await tap("“nest” is a unit")
+  await tap("Mark “nest” as a unit")
   await tap("A unit of its own")
   await tap("Done")
   expect(findByName(getCatalog().units, "nest")).toBeUndefined()
