@@ -18,8 +18,8 @@ import type { Cookbook, Recipe } from "@/types/recipe"
 import type { Review } from "@/types/review"
 import { textToHtml } from "@/utils/instructions/text"
 import { succeed } from "@/utils/result"
+import { sourceOfPage } from "@/utils/review/page-source"
 import { readCapture } from "@/utils/review/read-rows"
-import { NO_SOURCE } from "@/utils/validation/source"
 import { RecipeForm } from "../recipes/RecipeForm"
 
 const TITLE = "Import review"
@@ -32,7 +32,8 @@ type Props = {
 }
 
 function ImportForm({ capture, review, servings, cookbooks }: Props) {
-  const { name, sourceUrl, instructionsText } = capture
+  const { name, instructionsText } = capture
+  const source = sourceOfPage(capture.sourceUrl)
   const navigation = useNavigation()
   const editor = useIngredientEditor(() => review)
   const [instructions, setInstructions] = useState(instructionsText)
@@ -49,9 +50,7 @@ function ImportForm({ capture, review, servings, cookbooks }: Props) {
   const readRest = () =>
     succeed({
       instructionsHtml: textToHtml(instructions),
-      source: sourceUrl
-        ? { ...NO_SOURCE, sourceType: "web" as const, sourceUrl }
-        : NO_SOURCE,
+      source,
     })
 
   return (
@@ -77,9 +76,9 @@ function ImportForm({ capture, review, servings, cookbooks }: Props) {
               value={instructions}
               onChangeText={setInstructions}
             />
-            {!!sourceUrl && (
+            {!!source.sourceUrl && (
               <AppText size="caption" tone="muted" numberOfLines={2}>
-                {`Source: ${sourceUrl}`}
+                {`Source: ${source.sourceUrl}`}
               </AppText>
             )}
           </Stack>
