@@ -12,8 +12,8 @@ import { useQuery } from "./useQuery"
 
 export type SearchMode = "name" | "ingredient"
 
-// Long enough to draw the typed letter first, too short to feel like waiting.
-const PAUSE_MS = 30
+// The first letter searches at once; only a quick run of letters waits.
+const PAUSE_MS = 60
 
 /** The recipes that match what is typed, and products to complete it with. */
 export function useRecipeSearch(mode: SearchMode, typed: string) {
@@ -24,7 +24,7 @@ export function useRecipeSearch(mode: SearchMode, typed: string) {
   ])
   const data = query.result?.ok ? query.result.value : undefined
   const catalog = useCatalog()
-  const [text] = useDebounce(typed, PAUSE_MS)
+  const [text] = useDebounce(typed, PAUSE_MS, { leading: true })
 
   const index = useMemo(
     () => data && mode === "ingredient" && indexIngredients(catalog, data.uses),

@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native"
+import { memo, useCallback, useDeferredValue, useMemo, useRef } from "react"
+import { planRecipe } from "@/api/plan-service"
+import { Button } from "@/components/Button"
+import { EmptyState } from "@/components/EmptyState"
+import { Icon } from "@/components/Icon"
+import { Row } from "@/components/Row"
+import { RowList } from "@/components/RowList"
+import { report } from "@/hooks/useToast"
+import type { RecipeSummary } from "@/types/recipe"
+import { countOf } from "@/utils/text/names"
+
+const SCREENFUL = 12
+const PLUS = <Icon name="add" tone="accent" />
+
+// Keyed by place, new results change the text of rows and build no new ones.
+const placeOf = (_: unknown, index: number) => String(index)
+
+type RowProps = { recipe: RecipeSummary; onAdd: (id: string) => unknown }
+
+const ResultRow = memo(function ResultRow({ recipe, onAdd }: RowProps) {
+  return (
+    <Row
+      title={recipe.name}
+      subtitle={`${recipe.cookbookName} · ${countOf(recipe.servings, "serving")}`}
+      trailing={PLUS}
+      onPress={() => onAdd(recipe.id)}
+    />
+  )
+})
+
+type Props = { found: RecipeSummary[]; hasRecipes: boolean }
+
+/** A tap on a recipe plans it and goes back. */
+export const SearchResults = memo(function SearchResults(props: Props) {
+  const { found, hasRecipes } = props
+  const navigation = useNavigation()
+  const isAdding = useRef(false)
+  // What is in sight is drawn first, and the rest just after.
+  const isSettled = useDeferredValue(found) === found
+  const shown = useMemo(
+    () => (isSettled ? found : found.slice(0, SCREENFUL)),
+    [found, isSettled]
+  )
+
+  const add = useCallback(
+    async (id: string) => {
+      // One visit adds one recipe, however many rows are tapped.
+      if (isAdding.current) return
+      isAdding.current = true
+      isAdding.current = await report(planRecipe(id))
+      if (isAdding.current) navigation.goBack()
+    },
+    [navigation]
+  )
+
+  return (
+    <RowList
+      data={shown}
+      keyExtractor={placeOf}
+      windowSize={3}
+      renderItem={({ item }) => <ResultRow recipe={item} onAdd={add} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon={hasRecipes ? "search-off" : "restaurant"}
+          title={hasRecipes ? "No recipes match" : "No recipes yet"}
+          text={
+            hasRecipes
+              ? "Try other words, or add the recipe."
+              : "Type or paste your first one."
+          }
+        >
+          <Button
+            kind="outline"
+            label="New recipe"
+            onPress={() => navigation.navigate("RecipeEdit", {})}
+          />
+        </EmptyState>
+      }
+    />
+  )
+})
