@@ -17,8 +17,13 @@ const DROP_SPRING = {
   energyThreshold: 0.001,
 }
 
-// In a browser the list's own scroll gesture would cancel the drag.
-const WEB_LIST = Platform.OS === "web" && { enabled: false }
+const WEB_LIST: object | false = Platform.OS === "web" && {
+  // The list's own scroll gesture would cancel the drag.
+  enabled: false,
+  // Inside a positioned scroller, a row's place is measured less the distance
+  // scrolled, and its next drag lands that far off.
+  style: { position: "static", transform: "none" },
+}
 
 export function ShelfList({ store }: { store: Store }) {
   const { shelves, reorder, move } = useShelfOrder(store)
