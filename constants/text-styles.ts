@@ -30,3 +30,4 @@ export const INKS = [
 export type Font = (typeof FONTS)[number]
 export type TextSize = (typeof TEXT_SIZES)[number]
 export type Ink = (typeof INKS)[number]
+export type BundledFont = Exclude<Font, { id: "system" }>

@@ -4,11 +4,11 @@ import { readBlocks } from "./read-blocks"
 import { toStoredHtml } from "./sanitise"
 
 /** Each name once, in order. */
-export const imageNamesIn = (html: string) => [
-  ...new Set(
-    readBlocks(html).flatMap((block) => ("image" in block ? block.image : []))
-  ),
+export const imagesAmong = (blocks: Block[]) => [
+  ...new Set(blocks.flatMap((block) => ("image" in block ? block.image : []))),
 ]
+
+export const imageNamesIn = (html: string) => imagesAmong(readBlocks(html))
 
 /** An image without a new name is dropped: its old one could be another recipe's file. */
 export const renameImages = (
