@@ -1,13 +1,14 @@
 import type { LoadedRecipe } from "@/api/recipe-service"
 import { AppText } from "@/components/AppText"
 import { Band } from "@/components/Band"
+import { InstructionsView } from "@/components/instructions/InstructionsView"
 import { Row } from "@/components/Row"
 import { RowList } from "@/components/RowList"
+import { SourceView } from "@/components/source/SourceView"
 import { Stack } from "@/components/Stack"
 import { useCatalog } from "@/hooks/useCatalog"
 import { formatAmount } from "@/utils/amounts/format"
 import { productName } from "@/utils/catalog/lookup"
-import { htmlToText } from "@/utils/instructions/text"
 import { countOf } from "@/utils/text/names"
 
 /** A recipe as it is read: name, ingredients, instructions and source. */
@@ -48,7 +49,7 @@ export function RecipeBody({ recipe }: { recipe: LoadedRecipe }) {
             <>
               <Band title="Instructions" />
               <Stack padded>
-                <AppText>{htmlToText(instructionsHtml)}</AppText>
+                <InstructionsView html={instructionsHtml} />
               </Stack>
             </>
           )}
@@ -56,7 +57,7 @@ export function RecipeBody({ recipe }: { recipe: LoadedRecipe }) {
             <>
               <Band title="Source" />
               <Stack padded>
-                <AppText>{recipe.sourceUrl ?? recipe.sourceText}</AppText>
+                <SourceView source={recipe} />
               </Stack>
             </>
           )}

@@ -1,17 +1,23 @@
 import { StackActions, useNavigation } from "@react-navigation/native"
-import { useCallback } from "react"
+import { useCallback, useState } from "react"
 import { getCatalog } from "@/api/catalog-state"
 import { loadCookbooks, usualCookbook } from "@/api/cookbook-service"
 import { loadRecipe, type LoadedRecipe } from "@/api/recipe-service"
+import { Band } from "@/components/Band"
+import { InstructionsEditor } from "@/components/instructions/InstructionsEditor"
 import { Loaded } from "@/components/Loaded"
 import { Screen } from "@/components/Screen"
+import { SourceFields } from "@/components/source/SourceFields"
+import { Stack } from "@/components/Stack"
 import { useIngredientEditor } from "@/hooks/useIngredientEditor"
 import { useQuery } from "@/hooks/useQuery"
 import type { ScreenProps } from "@/types/navigation"
 import type { Cookbook, Recipe, RecipeSource } from "@/types/recipe"
-import { succeed } from "@/utils/result"
+import type { Problem } from "@/types/result"
+import { fail, succeed } from "@/utils/result"
 import { reviewOfSaved } from "@/utils/review/read-rows"
-import { NO_SOURCE } from "@/utils/validation/source"
+import { validate } from "@/utils/validation/fields"
+import { NO_SOURCE, sourceSchema } from "@/utils/validation/source"
 import { Deleted } from "./Deleted"
 import { RecipeForm } from "./RecipeForm"
 
@@ -36,6 +42,9 @@ function EditForm({ title, recipe, cookbookId, cookbooks }: Props) {
   )
   const savedHtml = recipe?.instructionsHtml ?? ""
   const savedSource = sourceOf(recipe ?? NO_SOURCE)
+  const [html, setHtml] = useState(savedHtml)
+  const [source, setSource] = useState(savedSource)
+  const [problem, setProblem] = useState<Problem>()
   const isNew = !recipe
 
   const onSaved = useCallback(
@@ -46,12 +55,13 @@ function EditForm({ title, recipe, cookbookId, cookbooks }: Props) {
     [isNew, navigation]
   )
 
-  const readRest = () =>
-    succeed({
-      id: recipe?.id,
-      instructionsHtml: savedHtml,
-      source: savedSource,
-    })
+  function readRest() {
+    const checked = validate(sourceSchema, source)
+    setProblem(checked.ok ? undefined : checked.problem)
+    return checked.ok
+      ? succeed({ id: recipe?.id, instructionsHtml: html, source })
+      : fail("Check the source, at the end of the form.")
+  }
 
   const placeId = recipe?.cookbookId ?? cookbookId
   return (
@@ -66,11 +76,38 @@ function EditForm({ title, recipe, cookbookId, cookbooks }: Props) {
       }}
       cookbooks={cookbooks}
       editor={editor}
-      isRestChanged={false}
+      isRestChanged={
+        html !== savedHtml ||
+        JSON.stringify(sourceOf(source)) !== JSON.stringify(savedSource)
+      }
       readRest={readRest}
       onSaved={onSaved}
     >
-      {() => null}
+      {(scrollHere) => (
+        <>
+          <Band title="Instructions" />
+          <Stack padded>
+            <InstructionsEditor
+              initialHtml={savedHtml}
+              onChange={setHtml}
+              onFocus={scrollHere}
+            />
+          </Stack>
+          <Band title="Source" />
+          <Stack padded>
+            <SourceFields
+              value={source}
+              errors={
+                problem?.field ? { [problem.field]: problem.message } : {}
+              }
+              onChange={(next) => {
+                setSource(next)
+                setProblem(undefined)
+              }}
+            />
+          </Stack>
+        </>
+      )}
     </RecipeForm>
   )
 }

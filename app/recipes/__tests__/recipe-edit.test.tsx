@@ -1,5 +1,8 @@
 import { screen } from "@testing-library/react-native"
+import { Image } from "react-native"
 import { createCookbook } from "@/api/cookbook-service"
+import { readImage, storeImage } from "@/api/image-service"
+import { saveRecipe } from "@/api/recipe-service"
 import { dumpDatabase, install, ok } from "@/testing/install"
 import { savedRecipe } from "@/testing/recipes"
 import {
@@ -8,6 +11,7 @@ import {
   fill,
   goTo,
   openApp,
+  reopenApp,
   see,
   tap,
 } from "@/testing/screens"
@@ -130,4 +134,47 @@ test("a recipe moves to a new cookbook, whose name must be free", async () => {
   await enter("Name", "Baking")
   await tap("Save")
   expect(await see("4 servings · Baking")).toBeTruthy()
+})
+
+test("a bad web address is named at its field", async () => {
+  await startRecipe()
+  await tap("Web")
+  await fill("Web address", "ftp://cooking.example")
+  await tap("Save")
+  await see("Check the source, at the end of the form.")
+  await fill("Web address", "cooking.example/supper")
+  await tap("Save")
+  expect((await savedRecipe("Supper")).sourceUrl).toBe(
+    "https://cooking.example/supper"
+  )
+})
+
+test("a formatted recipe with an image survives save, restart and edit", async () => {
+  // The preset's image loader predates the promise that React Native expects.
+  jest.spyOn(Image, "getSize").mockResolvedValue({ width: 4, height: 3 })
+  const image = await ok(storeImage("AAAA"))
+  const before = await ok(
+    saveRecipe({
+      name: "Tart",
+      servings: 6,
+      cookbook: { kind: "new", name: "Baking" },
+      ingredients: [item(3, null, "apples")],
+      instructionsHtml: `<div><b>Chill</b> <span style="color: red; font-size: 24px">well</span></div><img src="${image}">`,
+    })
+  )
+  expect(before.instructionsHtml).toMatch(/Chill.*color.*well.*<img/)
+  await reopenApp()
+  await editSaved("Tart")
+  await fill("Servings", "8")
+  await tap("Save")
+  await reopenApp()
+
+  expect(await savedRecipe("Tart")).toMatchObject({
+    servings: 8,
+    instructionsHtml: before.instructionsHtml,
+    instructionImages: [image],
+  })
+  expect(await readImage(image)).toBe("AAAA")
+  await goTo("Recipe", { recipeId: before.id })
+  expect(await see("well")).toHaveStyle({ fontSize: 24 })
 })
