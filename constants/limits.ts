@@ -3,6 +3,7 @@ export const LIMITS = {
   addressLength: 2000,
   pasteLength: 100_000,
   pasteRows: 500,
+  pageDataLength: 500_000,
   fileBytes: 100_000_000,
   minServings: 1,
   maxServings: 50,

@@ -1,1 +1,24 @@
-export const STARTER_SITES: { host: string; parserKey: string }[] = []
+/** Popular sites whose pages embed their recipes as schema.org data. */
+export const STARTER_SITES = [
+  "allrecipes.com",
+  "bbcgoodfood.com",
+  "bonappetit.com",
+  "budgetbytes.com",
+  "chefkoch.de",
+  "cookieandkate.com",
+  "delish.com",
+  "food.com",
+  "food52.com",
+  "jamieoliver.com",
+  "kingarthurbaking.com",
+  "loveandlemons.com",
+  "marmiton.org",
+  "pinchofyum.com",
+  "recipetineats.com",
+  "sallysbakingaddiction.com",
+  "seriouseats.com",
+  "simplyrecipes.com",
+  "tasteofhome.com",
+  "thekitchn.com",
+  "thewoksoflife.com",
+].map((host) => ({ host, parserKey: "schema-org" }))

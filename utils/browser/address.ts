@@ -48,3 +48,25 @@ export function readAddress(typed: string): Result<string> {
     : DOMAIN.test(url.hostname)
   return isHost ? succeed(url.href) : fail(NOT_AN_ADDRESS)
 }
+
+export const hostOf = (url: string) =>
+  urlOf(url)?.hostname.replace(/\.$/, "") ?? ""
+
+export const pathOf = (url: string) => urlOf(url)?.pathname ?? ""
+
+/** A phone refuses to load plain http. */
+export const secured = (url: string) => url.replace(/^http:/i, "https:")
+
+const TRACKING = /^(?:utm_\w+|fbclid|gclid)=/
+
+/** Equal for two addresses of one page. "#/soup" names a page, "#method" a place in one. */
+export function pageKey(address: string) {
+  const url = urlOf(address)
+  if (!url) return address
+  const query = url.search
+    .slice(1)
+    .split("&")
+    .filter((pair) => !TRACKING.test(pair))
+  const route = /^#[/!]/.test(url.hash) ? url.hash : ""
+  return `${url.host}${url.pathname.replace(/\/$/, "")}?${query.join("&")}${route}`
+}

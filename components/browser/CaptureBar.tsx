@@ -1,0 +1,105 @@
+import { useMemo } from "react"
+import { StyleSheet, View } from "react-native"
+import { SIZES } from "@/constants/theme"
+import { resetCapture, useCapture } from "@/hooks/useCapture"
+import { useCatalog } from "@/hooks/useCatalog"
+import { useTheme } from "@/hooks/useTheme"
+import type { CapturePart, OpenPage } from "@/types/browser"
+import type { CapturedRecipe } from "@/types/capture"
+import { describeClip, readClip, textOf } from "@/utils/browser/capture"
+import { AppText } from "../AppText"
+import { Button } from "../Button"
+import { IconButton } from "../IconButton"
+import { Tappable } from "../Tappable"
+import { takeCopied } from "./take-copied"
+
+type Props = {
+  page: OpenPage | null
+  /** A parser ran on this page and failed. */
+  isFallback: boolean
+  onReview: (capture: CapturedRecipe) => void
+}
+
+/** The clipboard buttons, what they took, and the way on to Import Review. */
+export function CaptureBar({ page, isFallback, onReview }: Props) {
+  const capture = useCapture()
+  return (
+    <View style={styles.bar}>
+      {isFallback && !capture && (
+        <AppText role="alert" size="caption" tone="attention">
+          {"Couldn't read this page automatically"}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        <PartButton part="ingredients" page={page} />
+        <PartButton part="instructions" page={page} />
+      </View>
+      {capture && (
+        <View style={styles.row}>
+          <Button
+            grow
+            label="Review import"
+            disabled={!capture.ingredientsText}
+            onPress={() => onReview(capture)}
+          />
+          <IconButton
+            icon="delete-outline"
+            label="Clear capture"
+            onPress={() => resetCapture("Capture cleared")}
+          />
+        </View>
+      )}
+    </View>
+  )
+}
+
+function PartButton({
+  part,
+  page,
+}: {
+  part: CapturePart
+  page: OpenPage | null
+}) {
+  const theme = useTheme()
+  const catalog = useCatalog()
+  const text = useCapture((capture) => textOf(capture, part))
+  const taken = useMemo(() => {
+    const clip = text ? readClip(part, text, catalog) : null
+    return clip?.ok ? describeClip(clip.value) : null
+  }, [part, text, catalog])
+  const label = `Use as ${part}`
+  return (
+    <View style={styles.part}>
+      <Tappable
+        aria-label={label}
+        style={[styles.button, { borderColor: theme.accent }]}
+        onPress={() => takeCopied(part, page)}
+      >
+        <AppText size="caption" tone="accent" bold style={styles.centred}>
+          {label}
+        </AppText>
+      </Tappable>
+      <View aria-live="polite">
+        {taken && (
+          <AppText size="caption" bold style={[styles.centred, styles.taken]}>
+            {taken}
+          </AppText>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 6 },
+  row: { flexDirection: "row", gap: 8 },
+  part: { flex: 1 },
+  button: {
+    justifyContent: "center",
+    paddingHorizontal: 2,
+    borderWidth: 1,
+    borderRadius: SIZES.buttonRadius,
+  },
+  centred: { textAlign: "center" },
+  taken: { paddingTop: 4 },
+})
