@@ -37,4 +37,8 @@ const withStorageOnOldPhonesOnly = (config) =>
   })
 
 module.exports = (config) =>
-  withPlugins(config, [withoutPush, withOwnDarkTheme, withStorageOnOldPhonesOnly])
+  withPlugins(config, [
+    withoutPush,
+    withOwnDarkTheme,
+    withStorageOnOldPhonesOnly,
+  ])

@@ -118,7 +118,8 @@ test("Android: the widget is declared under the name that the app draws", () => 
 })
 
 test("Android: the widget library has the patch for dead taps", () => {
-  const java = "android/src/main/java/com/reactnativeandroidwidget/RNWidget.java"
+  const java =
+    "android/src/main/java/com/reactnativeandroidwidget/RNWidget.java"
   const file = require.resolve(`react-native-android-widget/package.json`)
   assert.doesNotMatch(textOf(path.join(file, "..", java)), /currentTimeMillis/)
 })
@@ -140,7 +141,10 @@ test("Android: the system leaves the app's colours alone", () => {
 
 test("iOS: it opens copies of JSON files, and asks only for camera and photos", () => {
   const plist = textOf(IOSConfig.Paths.getInfoPlistPath(scratch))
-  assert.match(plist, /LSItemContentTypes<\/key>\s*<array>\s*<string>public\.json</)
+  assert.match(
+    plist,
+    /LSItemContentTypes<\/key>\s*<array>\s*<string>public\.json</
+  )
   assert.match(plist, /LSSupportsOpeningDocumentsInPlace<\/key>\s*<false\/>/)
   assert.deepEqual(plist.match(/NS\w+UsageDescription/g).sort(), [
     "NSCameraUsageDescription",

@@ -26,7 +26,12 @@ const PICTURES: Record<string, Picture> = {
   favicon: { size: 48, fill: 0.72, ground: accent, radius: "22%" },
   splash: { size: 640, fill: 0.7, ink: accent },
   "splash-dark": { size: 640, fill: 0.7, ink: THEMES.dark.accent },
-  "widget-preview": { drawing: "widget-preview", size: 480, height: 744, fill: 1 },
+  "widget-preview": {
+    drawing: "widget-preview",
+    size: 480,
+    height: 744,
+    fill: 1,
+  },
 }
 
 function pageOf(picture: Picture) {

@@ -11,7 +11,8 @@ export const REMINDERS_HELP = {
       "Set reminder":
         "Saves the reminder. The first time, the phone asks whether the app may send notifications.",
       "No reminder": "Leaves the good on your list without a reminder.",
-      "Remove reminder": "Cancels the line's reminder. The line stays Unavailable.",
+      "Remove reminder":
+        "Cancels the line's reminder. The line stays Unavailable.",
       "Open Settings":
         "Shown when notifications are turned off. Allow them there, come back and set the reminder again.",
       "Set earlier reminder":
