@@ -1,13 +1,15 @@
 import { expect, test, type Page } from "@playwright/test"
-import { control, enter, field, openTab, tap } from "./support/app"
+import { control, field, openTab, tap } from "./support/app"
 
 const PROMPT = "This item is needed sooner — set an earlier reminder?"
 
 test.use({ locale: "en-GB", timezoneId: "America/New_York" })
 
-async function buildListWith(page: Page, good: string) {
-  await enter(page, "Type a good", good)
-  await expect(control(page, /^coffee/)).toBeVisible()
+async function buildCoffeeList(page: Page, amount: string) {
+  const entry = control(page, "Type a good", "textbox")
+  await entry.fill(`${amount} coffee`)
+  await entry.press("Enter")
+  await expect(control(page, `coffee, ${amount}`)).toBeVisible()
   await tap(page, "Build list")
 }
 
@@ -16,7 +18,7 @@ test("a reminder outlasts its trip, is pulled forward, and shows when due", asyn
 }) => {
   await page.clock.setFixedTime(new Date("2030-03-04T09:00:00-05:00"))
   await page.goto("/")
-  await buildListWith(page, "250 g coffee")
+  await buildCoffeeList(page, "250 g")
   await tap(page, "Confirm and shop")
   await tap(page, "Options for coffee")
   await tap(page, "Mark unavailable")
@@ -34,7 +36,7 @@ test("a reminder outlasts its trip, is pulled forward, and shows when due", asyn
   await tap(page, "Finish shopping")
   await tap(page, "Finish")
   await expect(control(page, "1 upcoming reminder")).toBeVisible()
-  await buildListWith(page, "500 g coffee")
+  await buildCoffeeList(page, "500 g")
   await expect(page.getByText(PROMPT)).toBeVisible()
   await page.reload()
   await expect(page.getByText(PROMPT)).toBeVisible()
