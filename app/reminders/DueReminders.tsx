@@ -5,6 +5,7 @@ import { Button } from "@/components/Button"
 import { Icon } from "@/components/Icon"
 import { Notice } from "@/components/Notice"
 import { Row } from "@/components/Row"
+import { Stack } from "@/components/Stack"
 import { useCatalog } from "@/hooks/useCatalog"
 import { shieldTaps } from "@/hooks/useTapShield"
 import { report } from "@/hooks/useToast"
@@ -37,8 +38,14 @@ function DueNotice({ reminder, more }: { reminder: Reminder; more: number }) {
     report(action(reminder.id)).then(shieldTaps)
   return (
     <Notice text={more > 0 ? `${text} (${more} more due)` : text}>
-      <Button kind="plain" label="Add to plan" onPress={answer(planReminder)} />
-      <Button kind="plain" label="Dismiss" onPress={answer(cancelReminder)} />
+      <Stack row>
+        <Button
+          kind="plain"
+          label="Add to plan"
+          onPress={answer(planReminder)}
+        />
+        <Button kind="plain" label="Dismiss" onPress={answer(cancelReminder)} />
+      </Stack>
     </Notice>
   )
 }
