@@ -1,5 +1,52 @@
 import type { HelpTopic } from "@/types/help"
 
 export const EXCHANGE_HELP = {
-  CookbookImport: { title: "CookbookImport", summary: "", controls: {} },
+  CookbookImport: {
+    title: "Cookbook Import",
+    summary:
+      "Opens a cookbook, a recipe or a list from another device. Tap the file in a mail or a message, share it to this app, or open it from Cookbooks. Nothing is saved until you import, and recipes that you already have are skipped.",
+    controls: {
+      Import:
+        "Saves the recipes with every choice as shown, so you can accept all unknown products together.",
+      "Add to plan":
+        "For a list: puts its lines on your plan as goods. Build the list to see them on it.",
+      Done: "Closes a file that has nothing to add.",
+      "Keep the original":
+        "For a product that you have in another category: the recipes use yours, and it stays where it is.",
+      "Rename and add":
+        "Adds the file's product or cookbook beside yours, under a name that you type.",
+      "Merge into":
+        "The recipes use the product named, and no new product is added.",
+      "Add as new":
+        "Adds the product, in the category that it has in the file.",
+      "Choose a known product":
+        "Lists all your products, to merge into one that was not suggested.",
+      "Remember as a synonym":
+        "Turn it on before you choose a known product, and later imports will know this spelling.",
+      "Check one by one":
+        "Asks about each unknown product in turn. Close the sheet to stop; your answers so far are kept.",
+      "Keep mine":
+        "For a recipe that differs from your copy: leaves yours as it is.",
+      "Replace with the file's":
+        "Overwrites your copy of the recipe. It stays in its cookbook and on your plan.",
+      "Add the recipes to my cookbook":
+        "Where a cookbook of yours has the same name: puts the recipes in it.",
+      "Units that differ here":
+        "Shows how amounts are converted, so that they mean what they meant on the other device.",
+      "Choose another file": "Opens the file picker again.",
+    },
+  },
+  Sharing: {
+    title: "Printing and sharing",
+    summary:
+      "A printed or shared list holds what is still to buy, in shelf order, then what is unavailable. You choose mail, a message or a nearby transfer in the phone's share sheet. A file can be up to 100 MB.",
+    controls: {
+      "Share as text":
+        "Sends a list or a recipe as words that anyone can read.",
+      "Share as file":
+        "Sends a list or a recipe as a file that this app opens on another device.",
+      "Export cookbook":
+        "Shows while a cookbook and its images are packed into a file. Close it to cancel.",
+    },
+  },
 } satisfies Record<string, HelpTopic>

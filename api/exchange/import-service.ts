@@ -1,0 +1,162 @@
+import type { Transaction } from "@/database/connection"
+import { findRecipeOrigins } from "@/database/exchange-repository"
+import { imagesOf } from "@/database/image-repository"
+import { ingredientTable, recipeTable } from "@/database/tables"
+import type { ListFile, OnProgress } from "@/types/exchange"
+import type {
+  Answers,
+  ReceivedFile,
+  ReceivedRecipe,
+  Review,
+} from "@/types/import"
+import type { Recipe } from "@/types/recipe"
+import { recipesToSave, replacements } from "@/utils/exchange/answers"
+import { htmlWith } from "@/utils/exchange/compare-recipes"
+import { originOf } from "@/utils/exchange/pack"
+import { attempt, change, NOT_SAVED, refuse, unwrap } from "../common/actions"
+import { newId } from "../common/ids"
+import { insertCookbook, saveCookbookChoice } from "../cookbook-service"
+import { deleteImages, removeUnusedImages, storeImage } from "../image-service"
+import { saveGoods } from "../plan-service"
+import { planCatalog } from "./import-catalog"
+import { mapPaced, stretch } from "./pace"
+
+type ReceivedCookbook = ReceivedFile & { kind: "cookbook" }
+
+// Saved a few at a time, so that the progress shown moves.
+const RECIPES_A_STEP = 100
+
+const importList = (file: ListFile, review: Review, answers: Answers) =>
+  change(async (tx) => {
+    const catalog = planCatalog(review, answers)
+    await catalog.save(tx)
+    await saveGoods(
+      tx,
+      file.lines.map(catalog.localise).map(({ productId, ...good }) => ({
+        ...good,
+        product: { kind: "known", productId },
+      }))
+    )
+  })
+
+async function saveDestination(
+  tx: Transaction,
+  { cookbook }: ReceivedCookbook,
+  { destination }: Review,
+  answers: Answers
+) {
+  if (!destination) return ""
+  const choice = answers.cookbook ?? destination.suggested
+  return choice.kind === "new"
+    ? (await insertCookbook(tx, choice.name, cookbook.originId)).id
+    : saveCookbookChoice(tx, choice)
+}
+
+/** The review was made earlier, and the same file may have been imported since. */
+async function checkStillFresh(tx: Transaction, { fresh }: Review) {
+  const known = new Set((await findRecipeOrigins(tx)).map(originOf))
+  if (fresh.some(({ originId }) => known.has(originId)))
+    refuse("Some of these recipes are here by now. Open the file again.")
+}
+
+async function saveCookbook(
+  file: ReceivedCookbook,
+  review: Review,
+  answers: Answers,
+  imageNames: ReadonlyMap<string, string>,
+  onProgress: OnProgress
+) {
+  const catalog = planCatalog(review, answers)
+  const replaced = new Map(
+    replacements(review, answers).map(({ theirs, mine }) => [theirs, mine])
+  )
+  function rowsFor(theirs: ReceivedRecipe) {
+    const { ingredients, ...content } = theirs
+    const mine = replaced.get(theirs)
+    const recipe: Recipe = {
+      ...content,
+      // A replaced recipe keeps its id, and so its place on the plan.
+      id: mine?.id ?? newId(),
+      cookbookId: mine?.cookbookId ?? "",
+      originId: mine ? mine.originId : theirs.originId,
+      instructionsHtml: htmlWith(theirs, imageNames),
+      instructionImages: theirs.instructionImages.flatMap(
+        (name) => imageNames.get(name) ?? []
+      ),
+      sourcePhoto: imageNames.get(theirs.sourcePhoto ?? "") ?? null,
+    }
+    const items = ingredients.map((item, position) => ({
+      ...catalog.localise(item),
+      id: newId(),
+      recipeId: recipe.id,
+      position,
+    }))
+    return { recipe, items }
+  }
+  const rows = await mapPaced(
+    recipesToSave(review, answers),
+    stretch(onProgress, 0, 0.4),
+    rowsFor
+  )
+
+  return change(async (tx) => {
+    await checkStillFresh(tx, review)
+    await catalog.save(tx)
+    const cookbookId = await saveDestination(tx, file, review, answers)
+    const replacedIds = [...replaced.values()].map(({ id }) => id)
+    const old = await ingredientTable.having(tx, "recipeId", replacedIds)
+    await ingredientTable.remove(
+      tx,
+      old.map(({ id }) => id)
+    )
+    for (let done = 0; done < rows.length; done += RECIPES_A_STEP) {
+      onProgress(0.4 + (0.6 * done) / rows.length)
+      const step = rows.slice(done, done + RECIPES_A_STEP)
+      await recipeTable.save(
+        tx,
+        step.map(({ recipe }) => ({
+          ...recipe,
+          cookbookId: recipe.cookbookId || cookbookId,
+        }))
+      )
+      await ingredientTable.save(
+        tx,
+        step.flatMap(({ items }) => items)
+      )
+    }
+  })
+}
+
+async function importCookbook(
+  file: ReceivedCookbook,
+  review: Review,
+  answers: Answers,
+  onProgress: OnProgress
+) {
+  const used = new Set(recipesToSave(review, answers).flatMap(imagesOf))
+  const imagesShare = used.size > 0 ? 0.4 : 0
+  const stored = new Map<string, string>()
+  const result = await attempt(NOT_SAVED, async () => {
+    await mapPaced(
+      file.images.filter(({ name }) => used.has(name)),
+      stretch(onProgress, 0, imagesShare),
+      async ({ name, base64 }) =>
+        stored.set(name, unwrap(await storeImage(base64)))
+    )
+    const rest = stretch(onProgress, imagesShare, 1)
+    unwrap(await saveCookbook(file, review, answers, stored, rest))
+  })
+  if (!result.ok) await deleteImages([...stored.values()])
+  else if (answers.replaced.size > 0) await removeUnusedImages()
+  return result
+}
+
+/** Saves everything in one transaction. A failure leaves no rows and no files. */
+export const importFile = (
+  review: Review,
+  answers: Answers,
+  onProgress: OnProgress
+) =>
+  review.file.kind === "list"
+    ? importList(review.file, review, answers)
+    : importCookbook(review.file, review, answers, onProgress)

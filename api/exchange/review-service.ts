@@ -1,0 +1,97 @@
+import {
+  findRecipeOrigins,
+  withIngredients,
+  type FullRecipe,
+} from "@/database/exchange-repository"
+import { cookbookTable, recipeTable } from "@/database/tables"
+import type { OnProgress } from "@/types/exchange"
+import type {
+  ChangedRecipe,
+  Matches,
+  ReceivedFile,
+  ReceivedRecipe,
+  Review,
+} from "@/types/import"
+import { pairImages, readsTheSame } from "@/utils/exchange/compare-recipes"
+import { matchCatalog } from "@/utils/exchange/match-catalog"
+import { originOf } from "@/utils/exchange/pack"
+import { destinationOf, questionAbout } from "@/utils/exchange/questions"
+import { getCatalog } from "../catalog-state"
+import { attempt, query, unwrap } from "../common/actions"
+import { newId } from "../common/ids"
+import { readImage } from "../image-service"
+import { mapPaced, stretch } from "./pace"
+import { readExchangeFile } from "./read-file"
+
+/** This device's cookbooks, and its copies of these recipes by origin id. */
+const loadOwn = (recipes: ReceivedRecipe[]) =>
+  query(async (db) => {
+    const wanted = new Set(recipes.map(({ originId }) => originId))
+    const ids = (await findRecipeOrigins(db))
+      .filter((row) => wanted.has(originOf(row)))
+      .map(({ id }) => id)
+    const own = await withIngredients(
+      db,
+      await recipeTable.having(db, "id", ids)
+    )
+    return {
+      cookbooks: await cookbookTable.select(db),
+      copies: new Map(own.map((recipe) => [originOf(recipe), recipe])),
+    }
+  })
+
+async function compareCookbook(
+  file: ReceivedFile & { kind: "cookbook" },
+  matches: Matches,
+  onProgress: OnProgress
+) {
+  const { cookbooks, copies } = unwrap(await loadOwn(file.recipes))
+  const images = new Map(file.images.map(({ name, base64 }) => [name, base64]))
+  async function isSame(theirs: ReceivedRecipe, mine: FullRecipe) {
+    if (!readsTheSame(theirs, mine, matches)) return false
+    for (const [name, ownName] of pairImages(theirs, mine)) {
+      if (images.get(name) !== (await readImage(ownName))) return false
+    }
+    return true
+  }
+
+  const fresh: ReceivedRecipe[] = []
+  const changed: ChangedRecipe[] = []
+  const earlier = new Map<string, string | undefined>()
+  await mapPaced(file.recipes, onProgress, async (theirs) => {
+    const mine = copies.get(theirs.originId)
+    if (!mine) fresh.push(theirs)
+    else if (!(await isSame(theirs, mine))) changed.push({ theirs, mine })
+    else
+      theirs.ingredients.forEach(({ productId }, at) =>
+        earlier.set(productId, mine.ingredients[at]?.productId)
+      )
+  })
+  const needsPlace = fresh.length > 0 || file.recipes.length === 0
+  const destination = needsPlace
+    ? destinationOf(file.cookbook, cookbooks)
+    : null
+  return { fresh, changed, destination, earlier }
+}
+
+/** Reads a file and sets it against this device's data. It writes nothing. */
+export const reviewFile = (uri: string, onProgress: OnProgress) =>
+  attempt("Couldn't open this file", async (): Promise<Review> => {
+    const file = await readExchangeFile(uri, stretch(onProgress, 0, 0.7))
+    const matches = matchCatalog(file, getCatalog(), newId)
+    const { earlier, ...recipes } =
+      file.kind === "cookbook"
+        ? await compareCookbook(file, matches, stretch(onProgress, 0.7, 0.85))
+        : { fresh: [], changed: [], destination: null, earlier: undefined }
+    const questions = await mapPaced(
+      file.products,
+      stretch(onProgress, 0.85, 1),
+      (product) =>
+        questionAbout(
+          product,
+          matches,
+          matches.catalog.products.byId.get(earlier?.get(product.id) ?? "")
+        ) ?? []
+    )
+    return { file, matches, questions: questions.flat(), ...recipes }
+  })

@@ -1,0 +1,183 @@
+import type { ReactElement } from "react"
+import { AppText } from "@/components/AppText"
+import { Band } from "@/components/Band"
+import { Icon } from "@/components/Icon"
+import { Row } from "@/components/Row"
+import { RowList } from "@/components/RowList"
+import { MenuRow } from "@/components/sheets/menu"
+import { Stack } from "@/components/Stack"
+import type {
+  Answers,
+  ChangedRecipe,
+  ProductQuestion,
+  Review,
+  UnitMatch,
+} from "@/types/import"
+import { choiceFor, openQuestions } from "@/utils/exchange/answers"
+import {
+  describeChoice,
+  describeContents,
+  describeUnitChange,
+  KEEP_MINE,
+  TAKE_THEIRS,
+  unitChanges,
+} from "@/utils/exchange/describe-import"
+import {
+  askAboutCookbook,
+  askAboutProduct,
+  askAboutRecipe,
+} from "./import-pickers"
+
+type Props = {
+  review: Review
+  answers: Answers
+  onChange: (answers: Answers) => void
+}
+
+/** Drawn only when it scrolls into view: a file can bring thousands. */
+type Line = { id: string; draw: () => ReactElement }
+
+const section = (title: string, lines: Line[]): Line[] =>
+  lines.length > 0
+    ? [{ id: title, draw: () => <Band title={title} /> }, ...lines]
+    : []
+
+const pickerRow = (title: string, choice: string, onPress: () => unknown) => (
+  <Row
+    title={title}
+    subtitle={choice}
+    subtitleTone="accent"
+    trailing={<Icon name="arrow-drop-down" />}
+    onPress={onPress}
+  />
+)
+
+/** Everything that the import would decide, each with its picker. */
+export function ImportChoices({ review, answers, onChange }: Props) {
+  const { destination, matches } = review
+  const questions = openQuestions(review, answers)
+  const ofKind = (kind: ProductQuestion["kind"]) =>
+    questions.filter((question) => question.kind === kind)
+  const unchecked = [...ofKind("spelling"), ...ofKind("unknown")].filter(
+    ({ theirs }) => !answers.products.has(theirs.id)
+  )
+
+  /** Stops when a sheet is dismissed, keeping the answers so far. */
+  async function askInTurn(queue: ProductQuestion[]) {
+    let latest = answers
+    for (const [at, question] of queue.entries()) {
+      const choice = await askAboutProduct(
+        { question, review, answers: latest },
+        queue.length > 1 ? ` (${at + 1} of ${queue.length})` : ""
+      )
+      if (!choice) return
+      const products = new Map(latest.products).set(question.theirs.id, choice)
+      onChange((latest = { ...latest, products }))
+    }
+  }
+
+  const productLine = (question: ProductQuestion): Line => ({
+    id: `product:${question.theirs.id}`,
+    draw() {
+      const choice = choiceFor(question, answers)
+      const { action, shelf } = describeChoice(
+        choice,
+        question,
+        matches.catalog
+      )
+      return pickerRow(question.theirs.name, `${action} · ${shelf}`, () =>
+        askInTurn([question])
+      )
+    },
+  })
+
+  function recipeLine(pair: ChangedRecipe): Line {
+    const { originId } = pair.theirs
+    const isReplaced = answers.replaced.has(originId)
+    async function ask() {
+      const replaced = new Set(answers.replaced)
+      if ((await askAboutRecipe(pair, isReplaced)) ?? isReplaced)
+        replaced.add(originId)
+      else replaced.delete(originId)
+      onChange({ ...answers, replaced })
+    }
+    return {
+      id: `recipe:${originId}`,
+      draw: () =>
+        pickerRow(pair.mine.name, isReplaced ? TAKE_THEIRS : KEEP_MINE, ask),
+    }
+  }
+
+  function cookbookLines(): Line[] {
+    if (!destination?.namesakeId) return []
+    const choice = answers.cookbook ?? destination.suggested
+    const text =
+      choice.kind === "new" ? `Add as “${choice.name}”` : "Add to my cookbook"
+    const ask = async () =>
+      onChange({
+        ...answers,
+        cookbook: (await askAboutCookbook(destination, choice)) ?? choice,
+      })
+    return [
+      { id: "cookbook", draw: () => pickerRow(destination.name, text, ask) },
+    ]
+  }
+
+  const unitLine = (match: UnitMatch): Line => ({
+    id: `unit:${match.from.id}`,
+    draw: () => (
+      <Row title={match.from.name} subtitle={describeUnitChange(match)} />
+    ),
+  })
+
+  const checkLine: Line = {
+    id: "check",
+    draw: () => (
+      <MenuRow
+        label="Check one by one"
+        icon="checklist"
+        run={() => askInTurn(unchecked)}
+      />
+    ),
+  }
+
+  const lines = [
+    ...section("Cookbook name already taken", cookbookLines()),
+    ...section("Changed recipes", review.changed.map(recipeLine)),
+    ...section(
+      "Same name, another category",
+      ofKind("category").map(productLine)
+    ),
+    ...section(
+      "Synonym in another category",
+      ofKind("synonym").map(productLine)
+    ),
+    ...section(
+      "Units that differ here",
+      unitChanges(review, answers).map(unitLine)
+    ),
+    ...section("Unknown products", [
+      ...(unchecked.length > 0 ? [checkLine] : []),
+      ...[...ofKind("spelling"), ...ofKind("unknown")].map(productLine),
+    ]),
+  ]
+  const { title, text } = describeContents(review)
+  return (
+    <RowList
+      data={lines}
+      renderItem={({ item }) => item.draw()}
+      ListHeaderComponent={
+        <Stack padded>
+          <AppText size="title" bold>
+            {title}
+          </AppText>
+          <AppText tone="muted">
+            {text}.
+            {lines.length > 0 &&
+              " Tap a row to change it, or import to accept them all."}
+          </AppText>
+        </Stack>
+      }
+    />
+  )
+}

@@ -1,0 +1,62 @@
+import type { Catalog, Category, Product, ProductChoice, Unit } from "./catalog"
+import type { CookbookFile, FileRecipe, ListFile } from "./exchange"
+import type { Recipe } from "./recipe"
+import type { CookbookChoice } from "./recipe-draft"
+
+/** Checked and sanitised. Its image names are keys into the file, not files. */
+export type ReceivedRecipe = FileRecipe & Pick<Recipe, "instructionImages">
+
+export type ReceivedFile =
+  ListFile | (Omit<CookbookFile, "recipes"> & { recipes: ReceivedRecipe[] })
+
+/** One of a file's unit is `factor` of `unit`, which may not be saved yet. */
+export type UnitMatch = { from: Unit; unit: Unit; factor: number }
+
+/** How a file's ids read on this device. */
+export type Matches = {
+  /** This device's catalog, with the units that the file would add. */
+  catalog: Catalog
+  units: ReadonlyMap<string, UnitMatch>
+  /** A category may not be saved yet. */
+  categories: ReadonlyMap<string, Category>
+  /** Where its name or a synonym is known. A conflict unless the category agrees. */
+  products: ReadonlyMap<string, { mine: Product; isConflict: boolean }>
+}
+
+export type ProductQuestion = {
+  kind: "category" | "synonym" | "spelling" | "unknown"
+  theirs: Product
+  category: Category
+  /** Known products that it may be, likeliest first. */
+  candidates: Product[]
+  /** What is saved unless the user chooses otherwise. */
+  suggested: ProductChoice
+}
+
+export type ChangedRecipe = { theirs: ReceivedRecipe; mine: Recipe }
+
+/** A file set against this device's data. Nothing is written yet. */
+export type Review = {
+  file: ReceivedFile
+  matches: Matches
+  questions: ProductQuestion[]
+  fresh: ReceivedRecipe[]
+  changed: ChangedRecipe[]
+  /** Where new recipes go; null for a list, or if every recipe is here already. */
+  destination: {
+    suggested: CookbookChoice
+    /** The name here, if it came before, else the name in the file. */
+    name: string
+    /** A different cookbook that has its name. */
+    namesakeId?: string
+    takenNames: ReadonlySet<string>
+  } | null
+}
+
+/** Only what the user chose: the rest follows the review's suggestions. */
+export type Answers = {
+  products: ReadonlyMap<string, ProductChoice>
+  /** The origin ids of the changed recipes to take from the file. */
+  replaced: ReadonlySet<string>
+  cookbook?: CookbookChoice
+}

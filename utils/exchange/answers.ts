@@ -1,0 +1,52 @@
+// What follows from a review and the user's answers to it.
+import type { Answers, ProductQuestion, Review } from "@/types/import"
+import { clashInCatalog } from "@/utils/catalog/name-rules"
+import { nameKey } from "@/utils/text/names"
+
+export const NO_ANSWERS: Answers = { products: new Map(), replaced: new Set() }
+
+export const choiceFor = (question: ProductQuestion, answers: Answers) =>
+  answers.products.get(question.theirs.id) ?? question.suggested
+
+export const replacements = ({ changed }: Review, { replaced }: Answers) =>
+  changed.filter(({ theirs }) => replaced.has(theirs.originId))
+
+export const recipesToSave = (review: Review, answers: Answers) => [
+  ...review.fresh,
+  ...replacements(review, answers).map(({ theirs }) => theirs),
+]
+
+export const itemsToSave = (review: Review, answers: Answers) =>
+  review.file.kind === "list"
+    ? review.file.lines
+    : recipesToSave(review, answers).flatMap((recipe) => recipe.ingredients)
+
+/** A product that only a skipped recipe uses is neither asked about nor added. */
+export function openQuestions(review: Review, answers: Answers) {
+  const used = new Set(itemsToSave(review, answers).map((i) => i.productId))
+  return review.questions.filter(({ theirs }) => used.has(theirs.id))
+}
+
+export const hasWork = (review: Review, answers: Answers) =>
+  review.file.kind === "list"
+    ? review.file.lines.length > 0
+    : recipesToSave(review, answers).length > 0 ||
+      review.destination?.suggested.kind === "new"
+
+/** Why this question's product cannot be added under `name`, or null. */
+export function clashInImport(
+  name: string,
+  asked: ProductQuestion,
+  review: Review,
+  answers: Answers
+) {
+  const key = nameKey(name)
+  const isChosen = review.questions.some((other) => {
+    const choice = choiceFor(other, answers)
+    const taken = choice.kind === "new" ? choice.name : choice.synonym
+    return other !== asked && nameKey(taken ?? "") === key
+  })
+  return isChosen
+    ? `This import already adds “${name}”.`
+    : clashInCatalog(review.matches.catalog, "products", name)
+}
