@@ -35,6 +35,15 @@ export type ProductQuestion = {
 
 export type ChangedRecipe = { theirs: ReceivedRecipe; mine: Recipe }
 
+export type Destination = {
+  suggested: CookbookChoice
+  /** The name here, if it came before, else the name in the file. */
+  name: string
+  /** A different cookbook that has its name. */
+  namesakeId?: string
+  takenNames: ReadonlySet<string>
+}
+
 /** A file set against this device's data. Nothing is written yet. */
 export type Review = {
   file: ReceivedFile
@@ -43,14 +52,7 @@ export type Review = {
   fresh: ReceivedRecipe[]
   changed: ChangedRecipe[]
   /** Where new recipes go; null for a list, or if every recipe is here already. */
-  destination: {
-    suggested: CookbookChoice
-    /** The name here, if it came before, else the name in the file. */
-    name: string
-    /** A different cookbook that has its name. */
-    namesakeId?: string
-    takenNames: ReadonlySet<string>
-  } | null
+  destination: Destination | null
 }
 
 /** Only what the user chose: the rest follows the review's suggestions. */

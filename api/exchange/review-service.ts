@@ -67,10 +67,10 @@ async function compareCookbook(
         earlier.set(productId, mine.ingredients[at]?.productId)
       )
   })
-  const needsPlace = fresh.length > 0 || file.recipes.length === 0
-  const destination = needsPlace
-    ? destinationOf(file.cookbook, cookbooks)
-    : null
+  const place = destinationOf(file.cookbook, cookbooks)
+  const isNewAndEmpty =
+    file.recipes.length === 0 && place.suggested.kind === "new"
+  const destination = fresh.length > 0 || isNewAndEmpty ? place : null
   return { fresh, changed, destination, earlier }
 }
 

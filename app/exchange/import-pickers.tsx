@@ -12,6 +12,7 @@ import type { ProductChoice } from "@/types/catalog"
 import type {
   Answers,
   ChangedRecipe,
+  Destination,
   ProductQuestion,
   Review,
 } from "@/types/import"
@@ -138,7 +139,7 @@ export async function askAboutRecipe(pair: ChangedRecipe, isReplaced: boolean) {
 }
 
 export async function askAboutCookbook(
-  { name, suggested, namesakeId, takenNames }: Review["destination"] & {},
+  { name, suggested, namesakeId, takenNames }: Destination,
   current = suggested
 ): Promise<CookbookChoice | undefined> {
   const id = await pickOne(name, {

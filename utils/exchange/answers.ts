@@ -30,8 +30,7 @@ export function openQuestions(review: Review, answers: Answers) {
 export const hasWork = (review: Review, answers: Answers) =>
   review.file.kind === "list"
     ? review.file.lines.length > 0
-    : recipesToSave(review, answers).length > 0 ||
-      review.destination?.suggested.kind === "new"
+    : recipesToSave(review, answers).length > 0 || !!review.destination
 
 /** Why this question's product cannot be added under `name`, or null. */
 export function clashInImport(

@@ -1,7 +1,7 @@
 // What Cookbook Import asks, and what it suggests.
 import type { Catalog, Category, Product, ProductChoice } from "@/types/catalog"
 import type { CookbookFile } from "@/types/exchange"
-import type { Matches, ProductQuestion, Review } from "@/types/import"
+import type { Destination, Matches, ProductQuestion } from "@/types/import"
 import type { Cookbook } from "@/types/recipe"
 import { matchProduct } from "@/utils/capture/match-product"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
@@ -72,7 +72,7 @@ export function questionAbout(
 export function destinationOf(
   { originId, name }: CookbookFile["cookbook"],
   cookbooks: Cookbook[]
-): Review["destination"] {
+): Destination {
   const takenNames = new Set(cookbooks.map((book) => nameKey(book.name)))
   const same = cookbooks.find((book) => originOf(book) === originId)
   if (same) {
