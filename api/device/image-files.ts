@@ -11,7 +11,12 @@ export async function writeImageFile(name: string, base64: string) {
   folder().create({ idempotent: true })
   const file = new File(folder(), name)
   file.create()
-  file.write(base64, { encoding: "base64" })
+  try {
+    file.write(base64, { encoding: "base64" })
+  } catch (error) {
+    file.delete()
+    throw error
+  }
 }
 
 export const readImageFile = async (name: string) => existing(name)?.base64()
