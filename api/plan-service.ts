@@ -4,6 +4,7 @@ import {
   findEntries,
   findLastFinishedPlan,
   findPlannedItems,
+  hasAnyRecipe,
   nextPosition,
 } from "@/database/plan-repository"
 import { planEntryTable, planTable, recipeTable } from "@/database/tables"
@@ -105,15 +106,18 @@ const editEntry = (id: string, edit: (entry: PlanEntry) => PlanEntry | false) =>
     await planEntryTable.save(tx, [(entry && edit(entry)) || refuse(GONE)])
   })
 
-export const setServings = (id: string, servings: number | string) =>
-  editEntry(
-    id,
-    (entry) =>
-      entry.kind === "recipe" && {
-        ...entry,
-        servings: unwrap(validate(servingsField, servings)),
-      }
-  )
+const withServings = (entry: PlanEntry, servings: number) =>
+  entry.kind === "recipe" && {
+    ...entry,
+    servings: unwrap(validate(servingsField, servings)),
+  }
+
+export const setServings = (id: string, servings: number) =>
+  editEntry(id, (entry) => withServings(entry, servings))
+
+/** Relative to what is saved, so that quick presses all count. */
+export const stepServings = (id: string, step: 1 | -1) =>
+  editEntry(id, (entry) => withServings(entry, (entry.servings ?? 0) + step))
 
 export const editGood = (
   id: string,
@@ -152,8 +156,11 @@ export const repeatLastPlan = () =>
 export const loadPlan = () =>
   query(async (db) => {
     const items = await findPlannedItems(db, getTrip().plan.id)
-    const last = items.length === 0 ? await findLastFinishedPlan(db) : undefined
-    return { items, canRepeat: !!last && (await nextPosition(db, last.id)) > 0 }
+    // The rest is what an empty plan offers.
+    if (items.length > 0) return { items, canRepeat: false, hasRecipes: true }
+    const last = await findLastFinishedPlan(db)
+    const canRepeat = !!last && (await nextPosition(db, last.id)) > 0
+    return { items, canRepeat, hasRecipes: await hasAnyRecipe(db) }
   })
 
 /** By product id, most often bought first. */

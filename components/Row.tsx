@@ -51,7 +51,7 @@ export function Row(props: RowProps) {
         )}
       </View>
       {!!value && (
-        <AppText tone={tone} bold={!isStruck} style={[styles.value, struck]}>
+        <AppText tone={tone} bold style={[styles.value, struck]}>
           {value}
         </AppText>
       )}

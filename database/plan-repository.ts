@@ -70,3 +70,6 @@ export const findLiveReminders = (db: Reader) =>
     db,
     "WHERE status <> 'cancelled' OR awaitsAnswer = 'true'"
   )
+
+export const hasAnyRecipe = async (db: Reader) =>
+  (await db.all("SELECT 1 FROM recipes LIMIT 1")).length > 0

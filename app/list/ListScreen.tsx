@@ -1,5 +1,88 @@
+import { useFocusEffect, useNavigation } from "@react-navigation/native"
+import { useCallback } from "react"
+import { keepScreenAwake } from "@/api/device/screen-awake"
+import { addGoodsToList } from "@/api/list-service"
+import { Button } from "@/components/Button"
+import { EmptyState } from "@/components/EmptyState"
+import { GoodEntryBar } from "@/components/goods/GoodEntryBar"
+import { IconButton } from "@/components/IconButton"
 import { Screen } from "@/components/Screen"
+import type { SaveGoods } from "@/hooks/useGoodEntry"
+import { useShelfRows } from "@/hooks/useShelfRows"
+import { useTrip } from "@/hooks/useTrip"
+import { isOnList, isStillToBuy } from "@/utils/list/line"
+import { succeed } from "@/utils/result"
+import { goToTab } from "../navigation/navigation-ref"
+import { DueReminders } from "../reminders/DueReminders"
+import { LineRow } from "./LineRow"
+import { ListToolbar } from "./ListToolbar"
+import { ShelfList } from "./ShelfList"
+import { StaleNotice } from "./StaleNotice"
+import { TripBar } from "./TripBar"
+
+const save: SaveGoods = async (goods) => {
+  const added = await addGoodsToList(goods)
+  if (!added.ok) return added
+  return succeed(
+    added.value.every(isStillToBuy)
+      ? undefined
+      : "What you already have covers it."
+  )
+}
+
+const NO_LIST = (
+  <EmptyState
+    icon="checklist"
+    title="No list yet"
+    text="Build one from your plan, or type goods above."
+  >
+    <Button label="Go to the plan" onPress={() => goToTab("Plan")} />
+  </EmptyState>
+)
+
+const NOTHING_LEFT = (
+  <EmptyState
+    icon="check-circle-outline"
+    title="Nothing left on the list"
+    text="Type another good above, or finish to start next week's plan."
+  />
+)
 
 export function ListScreen() {
-  return <Screen title="List">{null}</Screen>
+  const navigation = useNavigation()
+  const hasList = useTrip((trip) => trip.plan.status !== "draft")
+  const { rows, productIds } = useShelfRows(isOnList)
+  const isShopping = rows.length > 0
+  useFocusEffect(
+    useCallback(
+      () => (isShopping ? keepScreenAwake() : undefined),
+      [isShopping]
+    )
+  )
+
+  return (
+    <Screen
+      title="Shopping List"
+      actions={
+        hasList && (
+          <IconButton
+            icon="kitchen"
+            label="Stock Check"
+            onPress={() => navigation.navigate("StockCheck")}
+          />
+        )
+      }
+    >
+      <ListToolbar />
+      <GoodEntryBar save={save} wantedIds={productIds} />
+      <StaleNotice />
+      <DueReminders />
+      <ShelfList
+        data={rows}
+        Line={LineRow}
+        ListEmptyComponent={hasList ? NOTHING_LEFT : NO_LIST}
+      />
+      {hasList && <TripBar />}
+    </Screen>
+  )
 }

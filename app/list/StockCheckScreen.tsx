@@ -1,5 +1,35 @@
+import { Button } from "@/components/Button"
+import { EmptyState } from "@/components/EmptyState"
 import { Screen } from "@/components/Screen"
+import { useShelfRows } from "@/hooks/useShelfRows"
+import { isNeeded } from "@/utils/list/line"
+import { goToTab } from "../navigation/navigation-ref"
+import { ShelfList } from "./ShelfList"
+import { StillHaveThese } from "./StillHaveThese"
+import { StockRow } from "./StockRow"
 
 export function StockCheckScreen() {
-  return <Screen title="StockCheck">{null}</Screen>
+  const { rows } = useShelfRows(isNeeded)
+  return (
+    <Screen
+      title="Stock Check"
+      footer={
+        <Button label="Confirm and shop" onPress={() => goToTab("List")} />
+      }
+    >
+      <ShelfList
+        data={rows}
+        Line={StockRow}
+        initialNumToRender={8}
+        ListHeaderComponent={StillHaveThese}
+        ListEmptyComponent={
+          <EmptyState
+            icon="kitchen"
+            title="Nothing to check"
+            text="The plan has no ingredients or goods yet."
+          />
+        }
+      />
+    </Screen>
+  )
 }

@@ -1,5 +1,111 @@
+import { useNavigation } from "@react-navigation/native"
+import { useMemo } from "react"
+import { buildList } from "@/api/list-service"
+import { addGoodsToPlan, loadPlan } from "@/api/plan-service"
+import { Band } from "@/components/Band"
+import { Button } from "@/components/Button"
+import { GoodEntryBar } from "@/components/goods/GoodEntryBar"
+import { Loaded } from "@/components/Loaded"
+import { RowList } from "@/components/RowList"
 import { Screen } from "@/components/Screen"
+import { Stack } from "@/components/Stack"
+import type { SaveGoods } from "@/hooks/useGoodEntry"
+import { useQuery } from "@/hooks/useQuery"
+import { report } from "@/hooks/useToast"
+import { useTrip } from "@/hooks/useTrip"
+import type { PlannedItem } from "@/types/plan"
+import { succeed } from "@/utils/result"
+import { DueReminders } from "../reminders/DueReminders"
+import { EmptyPlan } from "./EmptyPlan"
+import { PlanRow } from "./PlanRow"
+
+const save: SaveGoods = async (goods) => {
+  const saved = await addGoodsToPlan(goods)
+  return saved.ok ? succeed(undefined) : saved
+}
+
+function section(title: string, items: PlannedItem[]) {
+  return items.length > 0 ? [{ id: title, title }, ...items] : []
+}
+
+const renderItem = ({ item }: { item: ReturnType<typeof section>[number] }) =>
+  "title" in item ? <Band title={item.title} /> : <PlanRow item={item} />
 
 export function PlanScreen() {
-  return <Screen title="Plan">{null}</Screen>
+  const navigation = useNavigation()
+  const query = useQuery(loadPlan, [
+    "plans",
+    "planEntries",
+    "recipes",
+    "cookbooks",
+  ])
+  const items = query.result?.ok ? query.result.value.items : undefined
+  const hasList = useTrip((trip) => trip.lines.size > 0)
+  const wantedIds = useMemo(
+    () => new Set(items?.flatMap((item) => item.productId ?? [])),
+    [items]
+  )
+
+  async function build() {
+    if (await report(buildList())) navigation.navigate("StockCheck")
+  }
+
+  return (
+    <Screen
+      title="Plan"
+      footer={
+        (!!items?.length || hasList) && (
+          <Button
+            label="Build list"
+            icon="playlist-add-check"
+            onPress={build}
+          />
+        )
+      }
+    >
+      <GoodEntryBar save={save} wantedIds={wantedIds} />
+      <DueReminders />
+      <Loaded query={query}>
+        {(plan) => (
+          <RowList
+            data={[
+              ...section(
+                "Recipes",
+                plan.items.filter(({ kind }) => kind === "recipe").reverse()
+              ),
+              ...section(
+                "Goods",
+                plan.items.filter(({ kind }) => kind === "good")
+              ),
+            ]}
+            renderItem={renderItem}
+            ListHeaderComponent={
+              <Stack row padded>
+                <Button
+                  grow
+                  kind="outline"
+                  label="Add recipe"
+                  icon="menu-book"
+                  onPress={() => navigation.navigate("RecipeSearch")}
+                />
+                <Button
+                  grow
+                  kind="outline"
+                  label="Add good"
+                  icon="shopping-basket"
+                  onPress={() => navigation.navigate("ProductPicker")}
+                />
+              </Stack>
+            }
+            ListEmptyComponent={
+              <EmptyPlan
+                canRepeat={plan.canRepeat}
+                hasRecipes={plan.hasRecipes}
+              />
+            }
+          />
+        )}
+      </Loaded>
+    </Screen>
+  )
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react"
 import { openSheet } from "@/hooks/useSheets"
 import { Icon, type IconName } from "../Icon"
 import { Row } from "../Row"
@@ -23,9 +24,14 @@ export function MenuRow({ label, icon, isDanger, run }: MenuItem) {
 }
 
 /** Closes, then runs the item that was chosen. False items are left out. */
-export async function showMenu(title: string, items: (MenuItem | false)[]) {
+export async function showMenu(
+  title: string,
+  items: (MenuItem | false)[],
+  header?: ReactNode
+) {
   const chosen = await openSheet<MenuItem>(title, (close) => (
     <SheetBody>
+      {header}
       {items.map(
         (item) =>
           item && <MenuRow key={item.label} {...item} run={() => close(item)} />

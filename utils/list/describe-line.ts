@@ -1,7 +1,7 @@
 import type { Lookup, Unit } from "@/types/catalog"
 import type { ListLine } from "@/types/plan"
 import { formatAmount, formatQuantity } from "@/utils/amounts/format"
-import { inHandyUnit } from "@/utils/amounts/units"
+import { EPSILON, inHandyUnit } from "@/utils/amounts/units"
 import { amountOf, hasAmount, toBuy, toPickUp } from "./line"
 
 /** A quantity of this line as a shopper would write it; "" for "some". */
@@ -27,3 +27,21 @@ export function describeAmount(line: ListLine, units: Lookup<Unit>) {
 /** The notes of a line's needs, each once. */
 export const describeNotes = (line: ListLine) =>
   [...new Set(line.needs.map((need) => need.note).filter(Boolean))].join("; ")
+
+/** For a line that reopened: "300 g already bought". */
+export function describeEarlierPurchase(line: ListLine, units: Lookup<Unit>) {
+  const earlier =
+    line.boughtQty - (line.status === "ticked" ? line.lastTickQty : 0)
+  if (earlier < EPSILON || !hasAmount(line)) return ""
+  return `${describeQuantity(line, earlier, units)} already bought`
+}
+
+/** What is left of a line after stock, for Stock Check. */
+export function describeRemainder(line: ListLine, units: Lookup<Unit>) {
+  if (line.isDeleted) return "Deleted"
+  if (line.status === "ticked") return "Already bought"
+  if (line.status === "removed")
+    return line.stockQty > 0 ? "All at home" : "None needed"
+  const isReduced = hasAmount(line) && line.stockQty + line.boughtQty > 0
+  return isReduced ? `${describeAmount(line, units)} to buy` : ""
+}

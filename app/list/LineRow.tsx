@@ -1,0 +1,61 @@
+import { memo } from "react"
+import { setTicked } from "@/api/line-service"
+import { CheckMark } from "@/components/CheckMark"
+import { IconButton } from "@/components/IconButton"
+import { Row } from "@/components/Row"
+import { useProductName, useUnits } from "@/hooks/useCatalog"
+import { report } from "@/hooks/useToast"
+import { useLine, useTrip } from "@/hooks/useTrip"
+import {
+  describeAmount,
+  describeEarlierPurchase,
+  describeNotes,
+} from "@/utils/list/describe-line"
+import { formatDue } from "@/utils/reminders/format-due"
+import { markUnavailable, openLineMenu } from "./line-actions"
+
+export const LineRow = memo(function LineRow({ id }: { id: string }) {
+  const line = useLine(id)
+  const units = useUnits()
+  const name = useProductName(line?.productId ?? "")
+  const isUnavailable = line?.status === "unavailable"
+  const dueAt = useTrip((trip) =>
+    isUnavailable
+      ? [...trip.reminders.values()].find(
+          (one) =>
+            one.productId === line.productId && one.status === "scheduled"
+        )?.dueAt
+      : undefined
+  )
+  if (!line) return null
+
+  const isTicked = line.status === "ticked"
+  const details = [
+    isUnavailable && "Unavailable",
+    dueAt && `Reminder ${formatDue(dueAt)}`,
+    describeEarlierPurchase(line, units),
+    describeNotes(line),
+  ]
+  return (
+    <Row
+      role="checkbox"
+      aria-checked={isTicked}
+      title={name}
+      value={describeAmount(line, units)}
+      subtitle={details.filter(Boolean).join(" · ")}
+      tone={line.status === "open" ? "text" : "muted"}
+      subtitleTone={isUnavailable ? "attention" : "muted"}
+      isStruck={isTicked}
+      leading={<CheckMark isChecked={isTicked} />}
+      onPress={() => report(setTicked(id, !isTicked))}
+      onLongPress={() => markUnavailable(line)}
+      actions={
+        <IconButton
+          icon="more-vert"
+          label={`Options for ${name}`}
+          onPress={() => openLineMenu(line, name)}
+        />
+      }
+    />
+  )
+})
