@@ -4,7 +4,12 @@ import type { ListLine } from "@/types/plan"
 import { stepOf } from "@/utils/amounts/units"
 import * as rules from "@/utils/list/line"
 import { isSameLine } from "@/utils/list/reconcile"
-import { factorField, stockField, validate } from "@/utils/validation/fields"
+import {
+  factorField,
+  stockField,
+  typedIn,
+  validate,
+} from "@/utils/validation/fields"
 import { change, unwrap } from "./common/actions"
 import { dropReminders } from "./reminder-records"
 import { getTrip } from "./trip-state"
@@ -59,7 +64,10 @@ export const setAllInStock = (ids: string[], hasAll: boolean) =>
 
 export const setStock = (id: string, typed: string | number) =>
   editLines([id], (line) =>
-    rules.withStock(line, unwrap(validate(stockField, typed)) ?? 0)
+    rules.withStock(
+      line,
+      unwrap(validate(typedIn(line.unitId, stockField), typed)) ?? 0
+    )
   )
 
 export const stepStock = (id: string, direction: 1 | -1) =>
@@ -70,10 +78,16 @@ export const stepStock = (id: string, direction: 1 | -1) =>
 /** Blank or null goes back to what the plan requires. */
 export const setOwnQuantity = (id: string, typed: string | number | null) =>
   editLines([id], (line) =>
-    rules.withOwnQuantity(line, unwrap(validate(stockField, typed)))
+    rules.withOwnQuantity(
+      line,
+      unwrap(validate(typedIn(line.unitId, stockField), typed))
+    )
   )
 
 export const setShownAmount = (id: string, typed: string | number) =>
   editLines([id], (line) =>
-    rules.withShownAmount(line, unwrap(validate(factorField, typed)))
+    rules.withShownAmount(
+      line,
+      unwrap(validate(typedIn(line.unitId, factorField), typed))
+    )
   )

@@ -12,6 +12,7 @@ import {
   describeNotes,
 } from "@/utils/list/describe-line"
 import { formatDue } from "@/utils/reminders/format-due"
+import { findReminder } from "@/utils/reminders/match"
 import { markUnavailable, openLineMenu } from "./line-actions"
 
 export const LineRow = memo(function LineRow({ id }: { id: string }) {
@@ -20,12 +21,7 @@ export const LineRow = memo(function LineRow({ id }: { id: string }) {
   const name = useProductName(line?.productId ?? "")
   const isUnavailable = line?.status === "unavailable"
   const dueAt = useTrip((trip) =>
-    isUnavailable
-      ? [...trip.reminders.values()].find(
-          (one) =>
-            one.productId === line.productId && one.status === "scheduled"
-        )?.dueAt
-      : undefined
+    isUnavailable ? findReminder(trip.reminders, line, units)?.dueAt : undefined
   )
   if (!line) return null
 

@@ -1,5 +1,7 @@
+import type { ScrollViewProps } from "react-native"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
+import { FormScroll } from "@/components/forms/FormScroll"
 import { Screen } from "@/components/Screen"
 import { useShelfRows } from "@/hooks/useShelfRows"
 import { isNeeded } from "@/utils/list/line"
@@ -7,6 +9,8 @@ import { goToTab } from "../navigation/navigation-ref"
 import { ShelfList } from "./ShelfList"
 import { StillHaveThese } from "./StillHaveThese"
 import { StockRow } from "./StockRow"
+
+const aboveKeyboard = (props: ScrollViewProps) => <FormScroll {...props} />
 
 export function StockCheckScreen() {
   const { rows } = useShelfRows(isNeeded)
@@ -21,6 +25,8 @@ export function StockCheckScreen() {
         data={rows}
         Line={StockRow}
         initialNumToRender={8}
+        renderScrollComponent={aboveKeyboard}
+        automaticallyAdjustKeyboardInsets={false}
         ListHeaderComponent={StillHaveThese}
         ListEmptyComponent={
           <EmptyState

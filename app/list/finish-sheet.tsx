@@ -16,16 +16,14 @@ import { hideToast, report } from "@/hooks/useToast"
 import type { ListLine } from "@/types/plan"
 import { productName } from "@/utils/catalog/lookup"
 import { describeAmount } from "@/utils/list/describe-line"
+import { findReminder } from "@/utils/reminders/match"
 import { goToTab } from "../navigation/navigation-ref"
 
 type Props = { planId: string; lines: ListLine[]; onFinished: () => void }
 
 const hasReminder = (line: ListLine) =>
-  line.status === "unavailable" &&
-  [...getTrip().reminders.values()].some(
-    ({ productId, status }) =>
-      productId === line.productId && status === "scheduled"
-  )
+  findReminder(getTrip().reminders, line, getCatalog().units)?.status ===
+  "scheduled"
 
 function FinishForm({ planId, lines, onFinished }: Props) {
   const catalog = getCatalog()

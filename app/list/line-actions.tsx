@@ -15,7 +15,7 @@ import type { ListLine } from "@/types/plan"
 import { formatQuantity, unitLabel } from "@/utils/amounts/format"
 import { shownQuantity } from "@/utils/list/describe-line"
 import { hasAmount, isStillToBuy, wanted } from "@/utils/list/line"
-import { factorField, stockField } from "@/utils/validation/fields"
+import { factorField, stockField, typedIn } from "@/utils/validation/fields"
 import { openReminderSheet } from "../reminders/reminder-sheet"
 import { LineNeeds } from "./LineNeeds"
 
@@ -77,7 +77,7 @@ export const openLineMenu = (line: ListLine, name: string) =>
               line.status === "ticked" ? "Bought" : "To buy",
               shownQuantity(line)
             ),
-            rule: factorField,
+            rule: typedIn(line.unitId, factorField),
             save: (quantity) => setShownAmount(line.id, quantity),
           }),
       },
@@ -114,7 +114,7 @@ export const openStockMenu = (line: ListLine, name: string) =>
           askText({
             title: name,
             ...amountInput(line, "Needed", wanted(line)),
-            rule: stockField,
+            rule: typedIn(line.unitId, stockField),
             save: (quantity) => setOwnQuantity(line.id, quantity),
           }),
       },

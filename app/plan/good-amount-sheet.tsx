@@ -12,7 +12,7 @@ import { openSheet } from "@/hooks/useSheets"
 import type { Amount } from "@/types/catalog"
 import type { Result } from "@/types/result"
 import { formatQuantity } from "@/utils/amounts/format"
-import { quantityField } from "@/utils/validation/fields"
+import { quantityField, typedIn } from "@/utils/validation/fields"
 
 type Good = Amount & { note: string }
 
@@ -33,7 +33,10 @@ function GoodAmountForm({
     initial.quantity === null ? "" : formatQuantity(initial.quantity, unitId)
   const [defaults] = useState({ quantity: shown, note: initial.note })
   const form = useCheckedForm(
-    object({ quantity: quantityField, note: string().defined() }),
+    object({
+      quantity: typedIn(unitId, quantityField),
+      note: string().defined(),
+    }),
     defaults
   )
   const submit = useOnce(async () => {

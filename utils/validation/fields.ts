@@ -1,6 +1,6 @@
 // The rules of the inputs that many forms share. Forms give them to their
 // resolver, and services to `validate`.
-import { number, string, ValidationError } from "yup"
+import { number, string, ValidationError, type NumberSchema } from "yup"
 import { LIMITS } from "@/constants/limits"
 import type { Result } from "@/types/result"
 import { readNumber } from "@/utils/amounts/read-number"
@@ -51,6 +51,17 @@ export const stockField = amountField(ZERO_OR_MORE)
   .min(0, ZERO_OR_MORE)
   .nullable()
   .default(null)
+
+/** An amount's rule once its unit is known: "1,200" grams are 1200, and kilograms 1.2. */
+export const typedIn = <
+  Rule extends NumberSchema<number | null | undefined, object, null, "d">,
+>(
+  unitId: string | null,
+  rule: Rule
+): Rule =>
+  rule.transform((value: unknown, typed: unknown) =>
+    typeof typed === "string" ? (readNumber(typed, unitId) ?? value) : value
+  )
 
 export function validate<T>(
   schema: { validateSync(value: unknown): T },

@@ -5,7 +5,18 @@ import { buildList } from "@/api/list-service"
 import { planRecipe } from "@/api/plan-service"
 import * as CheckMarkModule from "@/components/CheckMark"
 import { dumpDatabase, failWrite, install, ok } from "@/testing/install"
-import { control, enter, fill, namesOf, openApp, openTab, perform, reopenApp, see, tap } from "@/testing/screens"
+import {
+  control,
+  enter,
+  fill,
+  namesOf,
+  openApp,
+  openTab,
+  perform,
+  reopenApp,
+  see,
+  tap,
+} from "@/testing/screens"
 import { item, lineOf, seedGoods, seedRecipe } from "@/testing/seed"
 
 beforeEach(() => install())
@@ -19,6 +30,43 @@ async function shopFor(...goods) {
   await ok(buildList())
   await openApp()
 }
+
+test("acceptance 1: a first recipe is scaled onto the list", async () => {
+  await openApp()
+  await openTab("Cookbooks")
+  await tap("New cookbook")
+  await enter("Name", "Pasta")
+  await tap("New recipe")
+  await fill("Recipe name", "Spaghetti supper")
+  await fill("Servings", "2")
+  await fill("Add ingredients", "200 g spaghetti")
+  await tap("Save")
+  await tap("Add to plan")
+  await tap("View plan")
+  await tap("Spaghetti supper, 2 servings")
+  await tap("Change servings")
+  await enter("Servings", "4")
+  await tap("Build list")
+  await tap("Confirm and shop")
+  expect(lines()).toEqual(["spaghetti, 400 g"])
+})
+
+test("a thousands mark in grams is read as one in every amount field", async () => {
+  await shopFor(item(3000, "g", "flour"))
+  await tap("Stock Check")
+  await fill("flour at home (g)", "1,200")
+  await tap("Confirm and shop")
+  expect(lines()).toEqual(["flour, 1800 g"])
+  await tap("Options for flour")
+  await tap("Change amount")
+  await enter("To buy (g)", "2.500")
+  expect(lines()).toEqual(["flour, 2500 g"])
+  await openTab("Plan")
+  await tap("flour, 3000 g")
+  await tap("Change amount")
+  await enter("Quantity", "1,500")
+  expect(await control("flour, 1500 g")).toBeTruthy()
+})
 
 test("acceptance 3: stock removes a line, or reduces it", async () => {
   await openApp()
@@ -36,14 +84,19 @@ test("acceptance 3: stock removes a line, or reduces it", async () => {
 })
 
 test("a week in which the plan changes in the store", async () => {
-  await seedRecipe("Bake", 3, [item(300, "g", "pasta", "grains"), item(2, null, "eggs", "dairy"), item(null, null, "basil", "produce")])
+  await seedRecipe("Bake", 3, [
+    item(300, "g", "pasta", "grains"),
+    item(2, null, "eggs", "dairy"),
+    item(null, null, "basil", "produce"),
+  ])
   await openApp()
   await tap("Add recipe")
   await tap(/^Bake/)
   await tap("More servings of Bake")
   await enter("Type a good", "500 g coffee")
   await tap("Build list")
-  for (const need of ["400 g", "2⅔", "some", "500 g"]) expect(await see(`Need ${need}`)).toBeTruthy()
+  for (const need of ["400 g", "2⅔", "some", "500 g"])
+    expect(await see(`Need ${need}`)).toBeTruthy()
 
   await fill("pasta at home (g)", "100")
   await fill("eggs at home", "6")
@@ -61,7 +114,11 @@ test("a week in which the plan changes in the store", async () => {
   await tap("Build list")
   await tap("Confirm and shop")
   await reopenApp()
-  expect(lines()).toEqual(["coffee, 500 g, Unavailable", "pasta, 200 g, 300 g already bought", "basil"])
+  expect(lines()).toEqual([
+    "coffee, 500 g, Unavailable",
+    "pasta, 200 g, 300 g already bought",
+    "basil",
+  ])
 
   await tap(/^pasta/)
   await tap("basil")
@@ -86,10 +143,16 @@ test("bad stock gets a message at its field and changes nothing", async () => {
 })
 
 test("a tick re-renders one row, and a second tap unticks", async () => {
-  await shopFor(item(1, null, "apples"), item(1, null, "bread"), item(1, null, "cream"))
+  await shopFor(
+    item(1, null, "apples"),
+    item(1, null, "bread"),
+    item(1, null, "cream")
+  )
   const renders = jest.spyOn(CheckMarkModule, "CheckMark")
   await tap(/^bread/)
-  expect(renders.mock.calls.map(([props]) => props)).toEqual([{ isChecked: true }])
+  expect(renders.mock.calls.map(([props]) => props)).toEqual([
+    { isChecked: true },
+  ])
   expect(lines()).toEqual(["apples, 1", "bread, 1", "cream, 1"])
   expect(await see("1 of 3")).toBeTruthy()
   await tap(/^bread/)
@@ -119,12 +182,15 @@ test("clearing and removing can be undone", async () => {
 })
 
 test("a line's sheet says who needs it, and changes its amount and shelf", async () => {
-  const soup = await seedRecipe("Soup", 2, [item(100, "g", "rice", "grains", "rinsed")])
+  const soup = await seedRecipe("Soup", 2, [
+    item(100, "g", "rice", "grains", "rinsed"),
+  ])
   await ok(planRecipe(soup.id, 6))
   await shopFor(item(1, "kg", "rice"))
   expect(lines()).toEqual(["rice, 1300 g, rinsed"])
   await tap("Options for rice")
-  for (const text of ["Soup · rinsed", "300 g", "Added by you", "1 kg"]) expect(await see(text)).toBeTruthy()
+  for (const text of ["Soup · rinsed", "300 g", "Added by you", "1 kg"])
+    expect(await see(text)).toBeTruthy()
   await tap("Change amount")
   await enter("To buy (g)", "2000")
   await tap("Options for rice")
@@ -148,7 +214,8 @@ test("a stale list says so, and updates in one tap", async () => {
 test("goods typed on the list land on their shelves, once each", async () => {
   await openApp()
   await openTab("List")
-  for (const good of ["2 l milk", "toilet paper", "3 lemons", "toilet paper"]) await enter("Type a good", good)
+  for (const good of ["2 l milk", "toilet paper", "3 lemons", "toilet paper"])
+    await enter("Type a good", good)
   await fill("Type a good", "1 l milk")
   await perform(() => {
     const field = screen.getByLabelText("Type a good")
