@@ -9,7 +9,9 @@ module.exports = {
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",
     "^uuid$": require.resolve("uuid"),
-    // Its source, as on the phone: the CommonJS build holds outdated worklets.
+    // Their sources, as on the phone: the CommonJS builds hold outdated worklets.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
   },
   transformIgnorePatterns: [

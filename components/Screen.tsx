@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     minHeight: 56,
     paddingHorizontal: 6,
+    paddingVertical: 4,
   },
   withoutBack: { paddingLeft: SIZES.gutter },
   footer: { borderTopWidth: StyleSheet.hairlineWidth },

@@ -71,4 +71,10 @@ test("a recipe copied from a page is reviewed, saved and planned", async ({
   await tap(page, "Save")
   await tap(page, "Add to plan")
   await expect(page.getByText("On the plan for 4 servings")).toBeVisible()
+  await tap(page, "View plan")
+  await tap(page, "Build list")
+  await tap(page, "Confirm and shop")
+  for (const line of [/^leeks, 3/, /^butter, 50 g/, /^milk, 1.5 l/]) {
+    await expect(page.getByRole("checkbox", { name: line })).toBeVisible()
+  }
 })

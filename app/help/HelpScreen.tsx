@@ -58,7 +58,7 @@ function TopicPage({ topic }: { topic: HelpTopic }) {
       title={`Help: ${topic.title}`}
       footer={<Button kind="outline" label="All topics" onPress={showAll} />}
     >
-      <ScrollView key={topic.title}>
+      <ScrollView key={topic.title} tabIndex={0}>
         <Stack padded>
           <AppText>{topic.summary}</AppText>
         </Stack>
