@@ -35,21 +35,6 @@ async function gather(db: Reader, cookbookId: string, recipes: Recipe[]) {
   return { cookbook, recipes: full, catalog: getCatalog() }
 }
 
-/** Stops as soon as they alone are too large, so memory never holds more. */
-async function readImages(recipes: Recipe[], onProgress: OnProgress) {
-  const images: CookbookFile["images"] = []
-  let bytes = 0
-  const names = [...new Set(recipes.flatMap(imagesOf))]
-  await mapPaced(names, onProgress, async (name) => {
-    const base64 = await readImage(name)
-    if (!base64) return
-    bytes += base64.length
-    if (bytes > LIMITS.fileBytes) refuse(TOO_LARGE)
-    images.push({ name, base64 })
-  })
-  return { images, bytes }
-}
-
 /** A file that names an image it lacks would be refused as damaged. */
 function withoutLostImages(recipe: FullRecipe, kept: Map<string, string>) {
   if (imagesOf(recipe).every((name) => kept.has(name))) return recipe
@@ -60,16 +45,12 @@ function withoutLostImages(recipe: FullRecipe, kept: Map<string, string>) {
   }
 }
 
+/** Written piece by piece, so the screen can draw and a huge cookbook stops early. */
 async function toJson(
   { cookbook, recipes, catalog }: Awaited<ReturnType<typeof gather>>,
   onProgress: OnProgress
 ) {
-  const { images, bytes } = await readImages(
-    recipes,
-    stretch(onProgress, 0.2, 0.8)
-  )
-  const kept = new Map(images.map(({ name }) => [name, name]))
-  const file: CookbookFile = {
+  const head: CookbookFile = {
     ...MARKER,
     kind: "cookbook",
     cookbook: { originId: originOf(cookbook), name: cookbook.name },
@@ -77,15 +58,34 @@ async function toJson(
       recipes.flatMap((recipe) => recipe.ingredients),
       catalog
     ),
-    recipes: await mapPaced(recipes, stretch(onProgress, 0.8, 0.9), (recipe) =>
-      packRecipe(withoutLostImages(recipe, kept))
-    ),
-    images: images.map(({ name }) => ({ name, base64: "" })),
+    recipes: [],
+    images: [],
   }
-  // Base64 is a byte a character, so only the rest has to be encoded to be counted.
-  const textBytes = new TextEncoder().encode(JSON.stringify(file)).length
-  if (textBytes + bytes > LIMITS.fileBytes) refuse(TOO_LARGE)
-  return JSON.stringify({ ...file, images })
+  const frame = JSON.stringify(head)
+  const encoder = new TextEncoder()
+  let bytes = encoder.encode(frame).length
+  function append(pieces: string[], value: object) {
+    const piece = (pieces.length > 0 ? "," : "") + JSON.stringify(value)
+    bytes += encoder.encode(piece).length
+    if (bytes > LIMITS.fileBytes) refuse(TOO_LARGE)
+    pieces.push(piece)
+  }
+
+  const images: string[] = []
+  const kept = new Map<string, string>()
+  const names = [...new Set(recipes.flatMap(imagesOf))]
+  await mapPaced(names, stretch(onProgress, 0.2, 0.8), async (name) => {
+    const base64 = await readImage(name)
+    if (!base64) return
+    append(images, { name, base64 })
+    kept.set(name, name)
+  })
+  const packed: string[] = []
+  await mapPaced(recipes, stretch(onProgress, 0.8, 1), (recipe) =>
+    append(packed, packRecipe(withoutLostImages(recipe, kept)))
+  )
+  const opening = frame.slice(0, frame.lastIndexOf('"recipes":[]'))
+  return `${opening}"recipes":[${packed.join("")}],"images":[${images.join("")}]}`
 }
 
 export const exportCookbook = (cookbookId: string, onProgress: OnProgress) =>

@@ -1,7 +1,7 @@
 import { disk, File } from "expo-file-system"
 import { sharedFiles } from "expo-sharing"
 import { databaseFile } from "expo-sqlite"
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { getCatalog } from "@/api/catalog-state"
 import { saveCategory } from "@/api/category-service"
 import { change } from "@/api/common/actions"
@@ -146,6 +146,7 @@ test("a cookbook that is passed on, and comes home, makes no doubles", async () 
   const returning = await exported()
   await newDevice(home)
   await expectNothingNew(returning)
+  expect(await ok(loadCookbooks())).toMatchObject([{ recipeCount: 1 }])
 })
 
 test("one recipe travels alone, and the rest of its cookbook joins it", async () => {
