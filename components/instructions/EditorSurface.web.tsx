@@ -46,6 +46,10 @@ export function EditorSurface({
       if (!area.current) return
       refocus(area.current)
       document.execCommand(command, false, value)
+      // Unlike typing, inserting does not scroll to the caret.
+      const caret = getSelection()?.anchorNode
+      if (command === "insertHTML" && caret instanceof Element)
+        caret.scrollIntoView({ block: "nearest" })
     },
   }))
 

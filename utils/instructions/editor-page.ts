@@ -37,7 +37,8 @@ export function textCss(
     `${root} { box-sizing: border-box; height: 100%; overflow-y: auto; overflow-wrap: anywhere; padding: 10px 12px;
       font: ${size.id}px/${LINE_HEIGHT} ${font.family}, system-ui, sans-serif; color: ${ink[shade]} }`,
     `${root} p { margin: 0 0 ${PARAGRAPH_GAP}px }`,
-    `${root} img { min-width: 44px; max-width: 100%; max-height: 140px; background: #8884; vertical-align: bottom }`,
+    // A fixed height keeps the caret in view when a photo finishes loading.
+    `${root} img { min-width: 44px; max-width: 100%; height: 140px; object-fit: scale-down; background: #8884; vertical-align: bottom }`,
     ...INKS.map(
       (each) =>
         `${root} [color="${each.light}"], ${root} [color="${each.dark}"] { color: ${each[shade]} }`

@@ -31,6 +31,7 @@ export const SET_UP_SCRIPT = script(
         else selection.collapse(content.lastChild, content.lastChild?.childNodes.length)
       }
       document.execCommand(command, false, value)
+      if (command === "insertHTML") selection.anchorNode.scrollIntoView?.({ block: "nearest" })
     }
   }`,
   EDITOR_LABEL,
