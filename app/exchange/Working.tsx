@@ -1,4 +1,5 @@
-import { useKeepAwake } from "expo-keep-awake"
+import { useEffect } from "react"
+import { keepScreenAwake } from "@/api/device/screen-awake"
 import { useStore } from "zustand"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { AppText } from "@/components/AppText"
@@ -10,7 +11,7 @@ export const newProgress = () => createStore(() => 0)
 
 /** A long job's progress. The phone stays awake while it shows. */
 export function Working(props: { label: string; progress: StoreApi<number> }) {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  useEffect(() => keepScreenAwake("exchange"), [])
   return (
     <Stack padded>
       <AppText tone="muted">{props.label}…</AppText>

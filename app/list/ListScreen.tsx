@@ -55,7 +55,7 @@ export function ListScreen() {
   const isShopping = rows.length > 0
   useFocusEffect(
     useCallback(
-      () => (isShopping ? keepScreenAwake() : undefined),
+      () => (isShopping ? keepScreenAwake("shopping") : undefined),
       [isShopping]
     )
   )

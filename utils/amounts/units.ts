@@ -57,12 +57,19 @@ const NEXT_SMALLER = new Map(
   })
 )
 
-/** For display: 0.02 cup reads better as 1 tsp, and 0.005 kg as 5 g. */
+function readsWell(quantity: number, unitId: string | null) {
+  if (traitsOf(unitId)?.kind === "metric") return quantity > 0.1 - EPSILON
+  const isNeat = [8, 3].some(
+    (parts) => Math.abs(quantity * parts - Math.round(quantity * parts)) < 0.03
+  )
+  return quantity >= 1 || (isNeat && quantity > 0.25 - EPSILON)
+}
+
+/** For display: 0.44 cup reads better as 7 tbsp, and 0.005 kg as 5 g. */
 export function inHandyUnit(amount: Amount, units: Lookup<Unit>): Amount {
   const { quantity, unitId } = amount
   const smaller = NEXT_SMALLER.get(unitId ?? "")
-  const smallest = traitsOf(unitId)?.kind === "metric" ? 0.1 : 0.25
-  if (!quantity || quantity > smallest - EPSILON || !smaller) return amount
+  if (!quantity || !smaller || readsWell(quantity, unitId)) return amount
   const factor = conversionFactor(unitId, smaller, units)
   if (!factor || !units.byId.has(smaller)) return amount
   return inHandyUnit({ quantity: quantity * factor, unitId: smaller }, units)

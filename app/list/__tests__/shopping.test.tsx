@@ -106,7 +106,7 @@ test("a week in which the plan changes in the store", async () => {
   await tap(/^pasta/)
   await tap("Clear ticked")
   const coffee = await control(/^coffee/)
-  await perform(() => fireEvent(coffee, "longPress"))
+  await perform(() => void fireEvent(coffee, "longPress"))
   await tap("Close")
 
   await openTab("Plan")
