@@ -123,7 +123,8 @@ test("pasted HTML neither runs nor fetches", async ({
 
 test("a photo added after a long text scrolls into view", async ({ page }) => {
   await page.keyboard.insertText("Stir.\n".repeat(30))
-  await editorOf(page).evaluate((area) => area.scrollTo(0, 0))
+  await save(page)
+  await tap(page, "Edit")
   await addPhoto(page)
   await expect(editorOf(page).getByRole("img")).toBeInViewport()
 })
