@@ -11,7 +11,7 @@ const PLACES = [
   ["Units", "Units", "straighten"],
   ["Synonyms", "Synonyms", "compare-arrows"],
   ["Sites", "Site Settings", "public"],
-  ["TextSettings", "Instruction text", "text-fields"],
+  ["TextSettings", "Text Settings", "text-fields"],
   ["Help", "All help topics", "help-outline"],
 ] as const satisfies [string, string, IconName][]
 

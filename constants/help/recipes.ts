@@ -81,7 +81,8 @@ export const RECIPES_HELP = {
       "Ingredients, instructions and source are one form. Nothing changes until you save.",
     controls: {
       ...RECIPE_FORM,
-      Instructions: "The method, with its font, size, colour and images.",
+      Instructions:
+        "The method, with its font, size, colour and images. The topic “Instructions and source” explains the toolbar.",
       Source: "Where it came from: the web, a book, a magazine or a photo.",
       Save: "Saves the recipe and its new products, with any line still in the add field.",
     },

@@ -123,7 +123,7 @@ export const SHOPPING_HELP = {
       Units: "Units and how they convert.",
       Synonyms: "Other words for products and units.",
       "Site Settings": "The sites whose recipes are read automatically.",
-      "Instruction text": "The font, size and colour of instructions.",
+      "Text Settings": "The font, size and colour of instructions.",
       "All help topics": "Lists and searches this help.",
       "Plan, List, Cookbooks, Browser, More":
         "The tabs at the foot of the screen.",
