@@ -92,6 +92,13 @@ module.exports = [
     },
   },
   // Tests import the extra exports of stand-ins, which the real libraries lack.
-  { files: TESTS, rules: { "import/named": "off", "import/namespace": "off", "jest/expect-expect": ["error", { assertFunctionNames: ["expect*"] }] } },
+  {
+    files: TESTS,
+    rules: {
+      "import/named": "off",
+      "import/namespace": "off",
+      "jest/expect-expect": ["error", { assertFunctionNames: ["expect*"] }],
+    },
+  },
   prettier,
 ]

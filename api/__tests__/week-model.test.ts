@@ -4,21 +4,68 @@ import * as fc from "fast-check"
 import { install, ok, restart } from "@/testing/install"
 import { item, productNamed, seedGoods, seedRecipe } from "@/testing/seed"
 import { toBuy } from "@/utils/list/line"
-import { setCleared, setDeleted, setStock, setTicked, setUnavailable } from "../line-service"
+import {
+  setCleared,
+  setDeleted,
+  setStock,
+  setTicked,
+  setUnavailable,
+} from "../line-service"
 import { buildList, checkListIsStale, finishShopping } from "../list-service"
-import { loadPlan, planRecipe, removeFromPlan, setServings } from "../plan-service"
+import {
+  loadPlan,
+  planRecipe,
+  removeFromPlan,
+  setServings,
+} from "../plan-service"
 import { getTrip } from "../trip-state"
 
 const SIZE = { g: 1, kg: 1000, ml: 1, l: 1000, tbsp: 15, null: 1 }
-const FAMILY = { g: "mass", kg: "mass", ml: "volume", l: "volume", tbsp: "volume", null: "count" }
+const FAMILY = {
+  g: "mass",
+  kg: "mass",
+  ml: "volume",
+  l: "volume",
+  tbsp: "volume",
+  null: "count",
+}
 const RECIPES = [
-  { servings: 3, items: [[300, "g", "pasta"], [2, null, "eggs"], [null, null, "basil"], [2, "tbsp", "oil"]] },
-  { servings: 4, items: [[0.5, "kg", "pasta"], [0.25, "l", "oil"], [250, "g", "carrots"], [null, null, "basil"]] },
-  { servings: 2, items: [[3, null, "carrots"], [1, null, "eggs"], [50, "ml", "oil"]] },
+  {
+    servings: 3,
+    items: [
+      [300, "g", "pasta"],
+      [2, null, "eggs"],
+      [null, null, "basil"],
+      [2, "tbsp", "oil"],
+    ],
+  },
+  {
+    servings: 4,
+    items: [
+      [0.5, "kg", "pasta"],
+      [0.25, "l", "oil"],
+      [250, "g", "carrots"],
+      [null, null, "basil"],
+    ],
+  },
+  {
+    servings: 2,
+    items: [
+      [3, null, "carrots"],
+      [1, null, "eggs"],
+      [50, "ml", "oil"],
+    ],
+  },
 ]
-const GOODS = [[0.2, "kg", "pasta"], [6, null, "eggs"], [500, "g", "coffee"], [1, "l", "oil"]]
+const GOODS = [
+  [0.2, "kg", "pasta"],
+  [6, null, "eggs"],
+  [500, "g", "coffee"],
+  [1, "l", "oil"],
+]
 
-const keyOf = (name, quantity, unitId) => `${name} ${quantity === null ? "some" : FAMILY[unitId]}`
+const keyOf = (name, quantity, unitId) =>
+  `${name} ${quantity === null ? "some" : FAMILY[unitId]}`
 const clean = (n) => (n < 1e-6 ? 0 : n)
 
 class Reference {
@@ -38,11 +85,21 @@ class Reference {
     for (const { items, scale } of this.entries) {
       for (const [quantity, unitId, name] of items) {
         const key = keyOf(name, quantity, unitId)
-        needs.set(key, quantity === null ? 1 : (needs.get(key) ?? 0) + quantity * SIZE[unitId] * scale)
+        needs.set(
+          key,
+          quantity === null
+            ? 1
+            : (needs.get(key) ?? 0) + quantity * SIZE[unitId] * scale
+        )
       }
     }
     for (const key of new Set([...needs.keys(), ...this.lines.keys()])) {
-      const line = this.lines.get(key) ?? { need: 0, stock: 0, bought: 0, last: 0 }
+      const line = this.lines.get(key) ?? {
+        need: 0,
+        stock: 0,
+        bought: 0,
+        last: 0,
+      }
       const need = needs.get(key) ?? 0
       if (need > 0 && Math.abs(need - line.need) > 1e-6) line.isDeleted = false
       this.lines.set(key, Object.assign(line, { need }))
@@ -62,7 +119,12 @@ let recipeIds
 let names
 
 const realLines = () =>
-  new Map([...getTrip().lines.values()].map((line) => [keyOf(names.get(line.productId), line.requiredQty, line.unitId), line]))
+  new Map(
+    [...getTrip().lines.values()].map((line) => [
+      keyOf(names.get(line.productId), line.requiredQty, line.unitId),
+      line,
+    ])
+  )
 
 const entryAt = async (model, n) => {
   const at = n % model.entries.length
@@ -79,7 +141,10 @@ const STEPS = {
   async planRecipe(model, n, servings) {
     const at = n % RECIPES.length
     await ok(planRecipe(recipeIds[at], servings))
-    model.entries.push({ ...RECIPES[at], scale: servings / RECIPES[at].servings })
+    model.entries.push({
+      ...RECIPES[at],
+      scale: servings / RECIPES[at].servings,
+    })
   },
   async planGood(model, n) {
     const good = GOODS[n % GOODS.length]
@@ -106,19 +171,24 @@ const STEPS = {
   stock: onLine(async (model, expected, line, key, amount) => {
     if (key.endsWith("some")) return
     // Never close to the need, where typing what is shown would mean all of it.
-    const stock = key.endsWith("count") ? amount - 1 : expected.need * [0, 0.4, 1, 1.5][amount % 4]
+    const stock = key.endsWith("count")
+      ? amount - 1
+      : expected.need * [0, 0.4, 1, 1.5][amount % 4]
     await ok(setStock(line.id, stock / SIZE[line.unitId]))
     expected.stock = stock
   }),
   tick: onLine(async (model, expected, line, key) => {
     await ok(setTicked(line.id, true))
     if (expected.isDeleted || model.left(expected) === 0) return
-    expected.last = key.endsWith("count") ? Math.ceil(model.left(expected) - 1e-6) : model.left(expected)
+    expected.last = key.endsWith("count")
+      ? Math.ceil(model.left(expected) - 1e-6)
+      : model.left(expected)
     expected.bought += expected.last
   }),
   untick: onLine(async (model, expected, line) => {
     await ok(setTicked(line.id, false))
-    if (model.status(expected) === "ticked") expected.last = expected.bought = clean(expected.bought - expected.last)
+    if (model.status(expected) === "ticked")
+      expected.last = expected.bought = clean(expected.bought - expected.last)
   }),
   soldOut: onLine(async (model, expected, line) => {
     await ok(setUnavailable(line.id, true))
@@ -136,16 +206,28 @@ const STEPS = {
 }
 
 const summary = (status, left, bought, isCleared) =>
-  status === "removed" ? undefined : [status, left.toFixed(3), bought.toFixed(3), !!isCleared].join()
+  status === "removed"
+    ? undefined
+    : [status, left.toFixed(3), bought.toFixed(3), !!isCleared].join()
 
 function expectAgreement(model) {
   const actual = [...realLines()].map(([key, line]) => [
     key,
-    summary(line.status, toBuy(line) * SIZE[line.unitId] + 1e-7, line.boughtQty * SIZE[line.unitId] + 1e-7, line.isCleared),
+    summary(
+      line.status,
+      toBuy(line) * SIZE[line.unitId] + 1e-7,
+      line.boughtQty * SIZE[line.unitId] + 1e-7,
+      line.isCleared
+    ),
   ])
   const expected = [...model.lines].map(([key, line]) => [
     key,
-    summary(model.status(line), model.left(line) + 1e-7, line.bought + 1e-7, line.isCleared),
+    summary(
+      model.status(line),
+      model.left(line) + 1e-7,
+      line.bought + 1e-7,
+      line.isCleared
+    ),
   ])
   expect(Object.fromEntries(actual)).toEqual(Object.fromEntries(expected))
 }
@@ -154,26 +236,49 @@ test("no need is ever lost or bought twice, over 1,000 random weeks", async () =
   await install()
   recipeIds = []
   for (const [n, { servings, items }] of RECIPES.entries()) {
-    recipeIds.push((await seedRecipe(`Recipe ${n}`, servings, items.map((one) => item(...one)))).id)
+    recipeIds.push(
+      (
+        await seedRecipe(
+          `Recipe ${n}`,
+          servings,
+          items.map((one) => item(...one))
+        )
+      ).id
+    )
   }
   await seedGoods(item(500, "g", "coffee"))
-  names = new Map(["pasta", "eggs", "basil", "oil", "carrots", "coffee"].map((name) => [productNamed(name).id, name]))
+  names = new Map(
+    ["pasta", "eggs", "basil", "oil", "carrots", "coffee"].map((name) => [
+      productNamed(name).id,
+      name,
+    ])
+  )
 
   const step = fc.tuple(
-    fc.constantFrom(...Object.keys(STEPS), "planRecipe", "build", "build", "tick", "tick"),
+    fc.constantFrom(
+      ...Object.keys(STEPS),
+      "planRecipe",
+      "build",
+      "build",
+      "tick",
+      "tick"
+    ),
     fc.nat(20),
     fc.integer({ min: 1, max: 8 })
   )
   await fc.assert(
-    fc.asyncProperty(fc.array(step, { minLength: 8, maxLength: 24 }), async (steps) => {
-      await ok(finishShopping(getTrip().plan.id, []))
-      const model = new Reference()
-      for (const [name, n, amount] of [...steps, ["build"]]) {
-        await STEPS[name](model, n, amount)
-        model.settle()
-        expectAgreement(model)
+    fc.asyncProperty(
+      fc.array(step, { minLength: 8, maxLength: 24 }),
+      async (steps) => {
+        await ok(finishShopping(getTrip().plan.id, []))
+        const model = new Reference()
+        for (const [name, n, amount] of [...steps, ["build"]]) {
+          await STEPS[name](model, n, amount)
+          model.settle()
+          expectAgreement(model)
+        }
       }
-    }),
+    ),
     { numRuns: 1000 }
   )
 

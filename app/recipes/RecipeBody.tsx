@@ -16,7 +16,8 @@ export function RecipeBody({ recipe }: { recipe: LoadedRecipe }) {
   const catalog = useCatalog()
   const { name, servings, cookbookName, ingredients, instructionsHtml } = recipe
   return (
-    <RowList tabIndex={0}
+    <RowList
+      tabIndex={0}
       data={ingredients}
       extraData={catalog}
       initialNumToRender={20}

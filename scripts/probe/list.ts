@@ -45,7 +45,14 @@ async function plan({ recipes = [], goods = [] }: Scenario) {
       product: acceptMatch(row.name, matchProduct(row.name, catalog, row)),
     }))
     const name = `Recipe ${n + 1}`
-    const recipe = unwrap(await saveRecipe({ cookbook: { kind: "new", name }, name, servings, ingredients }))
+    const recipe = unwrap(
+      await saveRecipe({
+        cookbook: { kind: "new", name },
+        name,
+        servings,
+        ingredients,
+      })
+    )
     unwrap(await planRecipe(recipe.id, planned))
   }
   for (const text of goods) {
@@ -73,7 +80,8 @@ export async function answer(scenario: Scenario) {
   unwrap(await buildList())
   for (const [product, stock] of Object.entries(scenario.stock ?? {})) {
     for (const line of getTrip().lines.values()) {
-      if (line.productId === productId(product)) unwrap(await setStock(line.id, stock))
+      if (line.productId === productId(product))
+        unwrap(await setStock(line.id, stock))
     }
   }
 

@@ -1,21 +1,34 @@
 import { screen } from "@testing-library/react-native"
 import { planRecipe } from "@/api/plan-service"
 import { dumpDatabase, failWrite, install, ok } from "@/testing/install"
-import { control, enter, fill, namesOf, openApp, see, tap } from "@/testing/screens"
+import {
+  control,
+  enter,
+  fill,
+  namesOf,
+  openApp,
+  see,
+  tap,
+} from "@/testing/screens"
 import { item, seedGoods, seedRecipe } from "@/testing/seed"
 
 beforeEach(() => install())
 
-test.each(["0", "51", "2.5", "", "many"])("%j servings get a message and change nothing", async (servings) => {
-  await ok(planRecipe((await seedRecipe("Stew", 4, [item(1, null, "leek")])).id))
-  await openApp()
-  const before = await dumpDatabase()
-  await tap("Stew, 4 servings")
-  await tap("Change servings")
-  await enter("Servings", servings)
-  expect(await see("Enter a whole number from 1 to 50.")).toBeTruthy()
-  expect(await dumpDatabase()).toEqual(before)
-})
+test.each(["0", "51", "2.5", "", "many"])(
+  "%j servings get a message and change nothing",
+  async (servings) => {
+    await ok(
+      planRecipe((await seedRecipe("Stew", 4, [item(1, null, "leek")])).id)
+    )
+    await openApp()
+    const before = await dumpDatabase()
+    await tap("Stew, 4 servings")
+    await tap("Change servings")
+    await enter("Servings", servings)
+    expect(await see("Enter a whole number from 1 to 50.")).toBeTruthy()
+    expect(await dumpDatabase()).toEqual(before)
+  }
+)
 
 test("a good that is refused or not saved stays in the field, with the reason", async () => {
   await openApp()
@@ -53,12 +66,16 @@ test("the Product Picker adds a known product in its unit, and makes a new one",
   await tap("New product: 2 sponges (Household)")
   await tap("Add to plan")
   await tap("Back")
-  expect(namesOf("button")).toEqual(expect.arrayContaining(["oats, 500 g", "sponges, 2"]))
+  expect(namesOf("button")).toEqual(
+    expect.arrayContaining(["oats, 500 g", "sponges, 2"])
+  )
 })
 
 test("the empty plan offers the sample cookbook, which builds a list", async () => {
   await openApp()
   await tap("Try the sample cookbook")
   await tap("Build list")
-  expect(namesOf("heading")).toEqual(expect.arrayContaining(["Stock Check", "Dairy"]))
+  expect(namesOf("heading")).toEqual(
+    expect.arrayContaining(["Stock Check", "Dairy"])
+  )
 })

@@ -22,7 +22,9 @@ test.each([
   ["zorblat", ["zorblat (shelf not known: Other)"]],
   ["", []],
 ])("%j adds %j", (text, expected) => {
-  expect(read(text).value.map((good) => describeGood(good, catalog))).toEqual(expected)
+  expect(read(text).value.map((good) => describeGood(good, catalog))).toEqual(
+    expected
+  )
 })
 
 test.each([
@@ -37,12 +39,21 @@ test.each([
 test("a near spelling is suggested and not taken", () => {
   const [good] = read("mozarella").value
   expect(good.product.kind).toBe("new")
-  expect(completeGood(good, catalog, new Map()).map(({ name }) => name)).toEqual(["mozzarella"])
+  expect(
+    completeGood(good, catalog, new Map()).map(({ name }) => name)
+  ).toEqual(["mozzarella"])
 })
 
 test("often-bought products come first, and are offered until they are wanted", () => {
-  const purchases = new Map([["mince", 5], ["lime", 2]])
+  const purchases = new Map([
+    ["mince", 5],
+    ["lime", 2],
+  ])
   const names = (products) => products.map(({ name }) => name)
-  expect(names(completeGood(read("200 g mi").value[0], catalog, purchases))).toEqual(["mince", "mint"])
-  expect(names(usualGoods(catalog, purchases, new Set(["mince"])))).toEqual(["lime"])
+  expect(
+    names(completeGood(read("200 g mi").value[0], catalog, purchases))
+  ).toEqual(["mince", "mint"])
+  expect(names(usualGoods(catalog, purchases, new Set(["mince"])))).toEqual([
+    "lime",
+  ])
 })
