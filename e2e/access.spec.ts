@@ -25,7 +25,9 @@ for (const colorScheme of ["light", "dark"] as const) {
 
     async function check(name: string) {
       // A trial tap waits until the screen has loaded and takes taps.
-      await control(page, "Help").last().tap({ trial: true })
+      await expect(() =>
+        control(page, "Help").last().tap({ trial: true, timeout: 1500 })
+      ).toPass({ timeout: 20_000 })
       await page.screenshot({ path: info.outputPath(`${name}.png`) })
       const found: string[] = await page.evaluate(
         `axe.run({ runOnly: ["wcag2a", "wcag2aa"] }).then(({ violations }) =>

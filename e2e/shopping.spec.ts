@@ -103,7 +103,8 @@ test("a swipe removes an entry, and Undo brings it back", async ({ page }) => {
     })
     await expect(milk).toBeHidden({ timeout: 4000 })
   }).toPass({ timeout: 25_000 })
-  await tap(page, "Undo")
+  // A click, since Chromium spends a touch that follows a fling on stopping it.
+  await control(page, "Undo").click()
   await expect(milk).toBeVisible()
 })
 
