@@ -97,8 +97,8 @@ module.exports = {
             label: "Shopping List",
             description: "Tick off the next eight goods on your list.",
             minWidth: "180dp",
-            // The title and eight rows at their smallest.
-            minHeight: "300dp",
+            // The title and three rows. The rest scroll.
+            minHeight: "176dp",
             targetCellWidth: 3,
             targetCellHeight: 4,
             resizeMode: "horizontal|vertical",

@@ -6,6 +6,3 @@ verifyDepsBeforeRun: install
 onlyBuiltDependencies:
   - esbuild
   - unrs-resolver
-# Without it, some rows of the home-screen widget ignore taps.
-patchedDependencies:
-  react-native-android-widget: patches/react-native-android-widget.patch

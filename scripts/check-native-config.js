@@ -117,13 +117,6 @@ test("Android: the widget is declared under the name that the app draws", () => 
     assert.ok(fs.existsSync(inApp(file)), `${file} is missing`)
 })
 
-test("Android: the widget library has the patch for dead taps", () => {
-  const java =
-    "android/src/main/java/com/reactnativeandroidwidget/RNWidget.java"
-  const file = require.resolve(`react-native-android-widget/package.json`)
-  assert.doesNotMatch(textOf(path.join(file, "..", java)), /currentTimeMillis/)
-})
-
 test("Android: shared files, tapped files and the widget's link open the app", () => {
   assert.deepEqual(filtersFor("SEND"), [{ schemes: [], types: FILE_TYPES }])
   assert.deepEqual(filtersFor("VIEW"), [

@@ -1,13 +1,17 @@
 // The library calls these as plain functions and draws them to a picture, so
 // they can have no hooks, no fragments and no StyleSheet.
+//
+// Keep to one tap area outside the ListWidget. The library tells such areas
+// apart by the millisecond in which it made them, so two can cancel each other.
 import {
   FlexWidget,
+  ListWidget,
   TextWidget,
   type HexColor,
 } from "react-native-android-widget"
 import { LIST_LINK } from "@/api/device/widget"
 import { SIZES, type Theme } from "@/constants/theme"
-import { WIDGET_LINES, type Snapshot } from "@/utils/widget/snapshot"
+import type { Snapshot } from "@/utils/widget/snapshot"
 
 type Props = {
   snapshot: Snapshot
@@ -19,17 +23,16 @@ type Props = {
 }
 
 const HEADER = SIZES.target
-const ROW = { least: 32, most: 48 }
+const ROW = SIZES.target
 
 export function ListWidgetView({ snapshot, problem, theme, height }: Props) {
-  const room = height - HEADER
-  const rowHeight = Math.min(
-    Math.max(Math.floor(room / WIDGET_LINES), ROW.least),
-    ROW.most
+  const { lines } = snapshot
+  // The list takes every tap over it, so it ends with its last row.
+  const listHeight = Math.min(
+    lines.length * ROW,
+    Math.max(height - HEADER, ROW)
   )
-  const styles = stylesFor(theme as Record<keyof Theme, HexColor>, rowHeight)
-  // A row that is cut off would still take taps.
-  const lines = snapshot.lines.slice(0, Math.max(room / rowHeight, 0))
+  const styles = stylesFor(theme as Record<keyof Theme, HexColor>, listHeight)
   return (
     <FlexWidget
       style={styles.widget}
@@ -50,29 +53,32 @@ export function ListWidgetView({ snapshot, problem, theme, height }: Props) {
           <TextWidget text={snapshot.progress} style={styles.progress} />
         )}
       </FlexWidget>
-      {lines.length === 0 && (
+      {lines.length === 0 ? (
         <TextWidget text={snapshot.progress} style={styles.empty} />
+      ) : (
+        <ListWidget style={styles.list}>
+          {lines.map(({ id, name, amount }, row) => (
+            <FlexWidget
+              key={id}
+              style={styles.row}
+              clickAction="TICK"
+              clickActionData={{ id, row }}
+              accessibilityLabel={`Tick ${name} ${amount}`.trim()}
+            >
+              <FlexWidget style={styles.circle} />
+              <FlexWidget style={styles.grow}>
+                <TextWidget
+                  text={name}
+                  maxLines={1}
+                  truncate="END"
+                  style={styles.name}
+                />
+              </FlexWidget>
+              <TextWidget text={amount} maxLines={1} style={styles.amount} />
+            </FlexWidget>
+          ))}
+        </ListWidget>
       )}
-      {lines.map(({ id, name, amount }, row) => (
-        <FlexWidget
-          key={id}
-          style={styles.row}
-          clickAction="TICK"
-          clickActionData={{ id, row }}
-          accessibilityLabel={`Tick ${name} ${amount}`.trim()}
-        >
-          <FlexWidget style={styles.circle} />
-          <FlexWidget style={styles.grow}>
-            <TextWidget
-              text={name}
-              maxLines={1}
-              truncate="END"
-              style={styles.name}
-            />
-          </FlexWidget>
-          <TextWidget text={amount} maxLines={1} style={styles.amount} />
-        </FlexWidget>
-      ))}
     </FlexWidget>
   )
 }
@@ -84,7 +90,7 @@ const BAR = {
   paddingHorizontal: 14,
 } as const
 
-const stylesFor = (theme: Record<keyof Theme, HexColor>, rowHeight: number) =>
+const stylesFor = (theme: Record<keyof Theme, HexColor>, listHeight: number) =>
   ({
     widget: {
       width: "match_parent",
@@ -100,7 +106,8 @@ const stylesFor = (theme: Record<keyof Theme, HexColor>, rowHeight: number) =>
     problem: { fontSize: 14, fontWeight: "bold", color: theme.danger },
     progress: { fontSize: 14, marginLeft: 8, color: theme.muted },
     empty: { fontSize: 16, padding: 14, color: theme.muted },
-    row: { ...BAR, height: rowHeight },
+    list: { width: "match_parent", height: listHeight },
+    row: { ...BAR, height: ROW },
     circle: {
       width: 20,
       height: 20,

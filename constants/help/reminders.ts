@@ -4,7 +4,7 @@ export const REMINDERS_HELP = {
   Reminders: {
     title: "Reminders",
     summary:
-      "When the store doesn't have something, mark its line Unavailable and choose when to be reminded. Ticking the line cancels its reminder. If a later plan needs the same good, building that list cancels the reminder and asks whether you want an earlier one.",
+      "When the store doesn't have something, mark its line Unavailable and choose when to be reminded. Ticking the line cancels its reminder. If a later plan needs the same good, building that list cancels the reminder and asks whether you want an earlier one. Tapping a notification opens the List.",
     controls: {
       "Date and time":
         "When to remind you. It has to be in the future. On Android, tap Date and Time one after the other.",
@@ -29,7 +29,7 @@ export const REMINDERS_HELP = {
   Widget: {
     title: "Widget",
     summary:
-      "On Android, a home-screen widget shows the next eight lines of your list in shelf order. To add it, press and hold the home screen, choose Widgets and find Shopping List Planner. iPhones and browsers have no widget.",
+      "On Android, a home-screen widget shows the next eight lines of your list in shelf order, and scrolls if it is too short for them. To add it, press and hold the home screen, choose Widgets and find Shopping List Planner. iPhones and browsers have no widget.",
     controls: {
       "A line":
         "Tap it to tick it off, even with the app closed. The next line moves up. To untick it, open the list.",

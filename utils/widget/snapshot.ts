@@ -7,7 +7,7 @@ import { describeProgress, progressOf } from "@/utils/list/progress"
 import { groupByShelf, orderCategories } from "@/utils/list/shelf-order"
 import { byName } from "@/utils/text/names"
 
-export const WIDGET_LINES = 8
+const WIDGET_LINES = 8
 
 /** Everything that the widget shows. */
 export type Snapshot = {

@@ -47,6 +47,8 @@ const rows = () =>
   nodesOf(drawn().light)
     .map(({ props }) => props)
     .filter(({ clickAction }) => clickAction === "TICK")
+const list = () =>
+  nodesOf(drawn().light).find(({ type }) => type === "ListWidget")
 const names = () => rows().map((row) => row.accessibilityLabel.split(" ")[1])
 const resize = (height) =>
   AndroidWidget.getWidgetInfo.mockResolvedValue([{ widgetId: 7, height }])
@@ -107,7 +109,7 @@ test("it shows open lines with their amounts, in light and dark", async () => {
   )
 })
 
-test("it shows eight lines, and no row that a short widget would cut off", async () => {
+test("it shows eight lines, at full size, which scroll in a short widget", async () => {
   await seedGoods(
     ...[..."0123456789"]
       .map((n) => `tea${n}`)
@@ -116,12 +118,18 @@ test("it shows eight lines, and no row that a short widget would cut off", async
   await ok(buildList())
   await goHome()
   expect(names()).toEqual(["milk", ...[..."0123456"].map((n) => `tea${n}`)])
-  resize(300)
+  resize(176)
   await send("WIDGET_RESIZED")
-  expect(names()).toHaveLength(8)
-  resize(150)
-  await send("WIDGET_RESIZED")
-  expect(names()).toEqual(["milk", "tea0", "tea1"])
+  expect(rows().map(({ height }) => height)).toEqual(Array(8).fill(44))
+  expect(list().props.height).toBe(132)
+})
+
+test("the rows are a list's items, which leaves the rest as one tap area", () => {
+  expect(list().children.map(({ props }) => props)).toEqual(rows())
+  expect(list().props.height).toBe(88)
+  expect(
+    nodesOf(drawn().light).flatMap(({ props }) => props.clickAction ?? [])
+  ).toEqual(["OPEN_URI", "TICK", "TICK"])
 })
 
 test("it follows the store, its shelves, a product's name and the trip's end", async () => {
