@@ -8,6 +8,8 @@ type Props = {
   initialContentHTML: string
   editorInitializedCallback: () => void
   onMessage: (message: { type: string; data: string }) => void
+  onFocus: () => void
+  onBlur: () => void
 }
 
 export class RichEditor extends Component<Props, { html: string }> {
@@ -37,6 +39,8 @@ export class RichEditor extends Component<Props, { html: string }> {
         aria-label={EDITOR_LABEL}
         value={this.state.html}
         onChangeText={this.edit}
+        onFocus={this.props.onFocus}
+        onBlur={this.props.onBlur}
       />
     )
   }

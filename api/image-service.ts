@@ -77,12 +77,14 @@ export const removeUnusedImages = () =>
     (await listImageFiles()).filter((name) => !unsaved.has(name))
   )
 
-/** Keeps these files, whatever happens to their recipe, until the result is called. */
+/**
+ * Keeps the files on this list, whatever happens to their recipe, until the
+ * result is called. The list may grow meanwhile.
+ */
 export function holdImages(names: readonly string[]) {
-  const hold = [...names]
-  holds.add(hold)
+  holds.add(names)
   return () => {
-    holds.delete(hold)
-    if (hold.length > 0) void removeUnusedImages()
+    holds.delete(names)
+    if (names.length > 0) void deleteImages(names)
   }
 }

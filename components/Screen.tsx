@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native"
-import { useState, type ReactNode } from "react"
+import { createContext, useMemo, useState, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { SIZES } from "@/constants/theme"
@@ -7,6 +7,7 @@ import { useTheme } from "@/hooks/useTheme"
 import type { ScreenName } from "@/types/navigation"
 import { AppText } from "./AppText"
 import { IconButton } from "./IconButton"
+import { KeyboardStickyView } from "./keyboard"
 import { Stack } from "./Stack"
 
 type Props = {
@@ -18,6 +19,11 @@ type Props = {
   children: ReactNode
 }
 
+const TITLE_BAR = 56
+
+/** What the bars take of the room above an open keyboard. */
+export const BarHeights = createContext({ top: 0, footer: 0 })
+
 /** The frame of every screen: title bar, Back, Help and the safe areas. */
 export function Screen({ title, actions, footer, children }: Props) {
   const theme = useTheme()
@@ -26,6 +32,16 @@ export function Screen({ title, actions, footer, children }: Props) {
   const topic = useRoute().name as ScreenName
   const [isTab] = useState(() => navigation.getState()?.type !== "stack")
   const bar = { backgroundColor: theme.sheet, borderColor: theme.divider }
+  const [footerHeight, setFooterHeight] = useState(0)
+  const heights = useMemo(
+    () => ({ top: insets.top + TITLE_BAR, footer: footerHeight }),
+    [insets.top, footerHeight]
+  )
+  const footerBar = (
+    <Stack padded style={[bar, styles.footer]}>
+      {footer}
+    </Stack>
+  )
   return (
     <View
       style={[
@@ -64,12 +80,20 @@ export function Screen({ title, actions, footer, children }: Props) {
         </View>
       </View>
       <View style={[styles.grow, { backgroundColor: theme.page }]}>
-        {children}
+        <BarHeights value={heights}>{children}</BarHeights>
       </View>
-      {footer && (
-        <Stack padded style={[bar, styles.footer]}>
-          {footer}
-        </Stack>
+      {/* A tab's footer stays under the keyboard, with the tab bar. */}
+      {footer && isTab && footerBar}
+      {footer && !isTab && (
+        <KeyboardStickyView
+          // The keyboard's height includes the inset that the footer is above already.
+          offset={{ opened: insets.bottom }}
+          onLayout={({ nativeEvent }) =>
+            setFooterHeight(nativeEvent.layout.height)
+          }
+        >
+          {footerBar}
+        </KeyboardStickyView>
       )}
     </View>
   )
@@ -81,7 +105,7 @@ const styles = StyleSheet.create({
   titleBar: {
     flexDirection: "row",
     alignItems: "center",
-    minHeight: 56,
+    minHeight: TITLE_BAR,
     paddingHorizontal: 6,
     paddingVertical: 4,
   },

@@ -63,27 +63,23 @@ function ImportForm({ capture, review, servings, cookbooks }: Props) {
       readRest={readRest}
       onSaved={onSaved}
     >
-      {() => (
-        <>
-          <Band title="Instructions" />
-          <Stack padded>
-            <Field
-              label="Instructions"
-              hideLabel
-              placeholder="None were captured. You can type or paste them here."
-              multiline
-              numberOfLines={10}
-              value={instructions}
-              onChangeText={setInstructions}
-            />
-            {!!source.sourceUrl && (
-              <AppText size="caption" tone="muted" numberOfLines={2}>
-                {`Source: ${source.sourceUrl}`}
-              </AppText>
-            )}
-          </Stack>
-        </>
-      )}
+      <Band title="Instructions" />
+      <Stack padded>
+        <Field
+          label="Instructions"
+          hideLabel
+          placeholder="None were captured. You can type or paste them here."
+          multiline
+          numberOfLines={10}
+          value={instructions}
+          onChangeText={setInstructions}
+        />
+        {!!source.sourceUrl && (
+          <AppText size="caption" tone="muted" numberOfLines={2}>
+            {`Source: ${source.sourceUrl}`}
+          </AppText>
+        )}
+      </Stack>
     </RecipeForm>
   )
 }

@@ -83,31 +83,21 @@ function EditForm({ title, recipe, cookbookId, cookbooks }: Props) {
       readRest={readRest}
       onSaved={onSaved}
     >
-      {(scrollHere) => (
-        <>
-          <Band title="Instructions" />
-          <Stack padded>
-            <InstructionsEditor
-              initialHtml={savedHtml}
-              onChange={setHtml}
-              onFocus={scrollHere}
-            />
-          </Stack>
-          <Band title="Source" />
-          <Stack padded>
-            <SourceFields
-              value={source}
-              errors={
-                problem?.field ? { [problem.field]: problem.message } : {}
-              }
-              onChange={(next) => {
-                setSource(next)
-                setProblem(undefined)
-              }}
-            />
-          </Stack>
-        </>
-      )}
+      <Band title="Instructions" />
+      <Stack padded>
+        <InstructionsEditor initialHtml={savedHtml} onChange={setHtml} />
+      </Stack>
+      <Band title="Source" />
+      <Stack padded>
+        <SourceFields
+          value={source}
+          errors={problem?.field ? { [problem.field]: problem.message } : {}}
+          onChange={(next) => {
+            setSource(next)
+            setProblem(undefined)
+          }}
+        />
+      </Stack>
     </RecipeForm>
   )
 }

@@ -1,16 +1,12 @@
-import { useEffect, useState } from "react"
+import { useEffect, useState, type ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { object } from "yup"
 import { useStore } from "zustand"
-import { removeUnusedImages } from "@/api/image-service"
 import { saveRecipe } from "@/api/recipe-service"
 import { Button } from "@/components/Button"
 import { ErrorText } from "@/components/forms/ErrorText"
 import { FormField } from "@/components/forms/FormField"
-import {
-  IngredientRows,
-  type FieldsBelow,
-} from "@/components/ingredients/IngredientRows"
+import { IngredientRows } from "@/components/ingredients/IngredientRows"
 import { Screen } from "@/components/Screen"
 import { askToConfirm } from "@/components/sheets/confirm"
 import { Stack } from "@/components/Stack"
@@ -31,7 +27,7 @@ type Props = {
   cookbooks: Cookbook[]
   editor: IngredientEditor
   /** The fields under the ingredients, whether they changed, and what they hold. */
-  children: FieldsBelow
+  children: ReactNode
   isRestChanged: boolean
   readRest: () => Result<
     Pick<RecipeDraft, "id" | "instructionsHtml" | "source">
@@ -40,16 +36,13 @@ type Props = {
   onSaved: (recipe: Recipe) => void
 }
 
-async function askToDiscard() {
-  const isDiscarded = await askToConfirm({
+const askToDiscard = () =>
+  askToConfirm({
     title: "Discard your changes?",
     text: "What you changed here has not been saved.",
     yes: "Discard",
     no: "Keep editing",
   })
-  if (isDiscarded) void removeUnusedImages()
-  return isDiscarded
-}
 
 /** The one form behind Recipe Edit and Import Review. Nothing is written until Save. */
 export function RecipeForm(props: Props) {

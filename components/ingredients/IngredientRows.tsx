@@ -1,10 +1,5 @@
-import { useMemo, useRef, useState, type ReactNode } from "react"
-import {
-  StyleSheet,
-  View,
-  type FlatList,
-  type ScrollViewProps,
-} from "react-native"
+import { useMemo, useState, type ReactNode } from "react"
+import type { ScrollViewProps } from "react-native"
 import { useStore } from "zustand"
 import type { IngredientEditor } from "@/hooks/useIngredientEditor"
 import { shieldTaps } from "@/hooks/useTapShield"
@@ -22,14 +17,11 @@ import { RowList } from "../RowList"
 import { AddField } from "./AddField"
 import { IngredientRow } from "./IngredientRow"
 
-/** `scrollHere` brings these fields to the top, clear of the keyboard. */
-export type FieldsBelow = (scrollHere: () => void) => ReactNode
-
 type Props = {
   editor: IngredientEditor
   /** The form's other fields, which scroll with the rows. */
   above: ReactNode
-  below: FieldsBelow
+  below: ReactNode
 }
 
 const formScroll = (props: ScrollViewProps) => <FormScroll {...props} />
@@ -57,18 +49,6 @@ function SkippedRow(props: { line: LeftOutLine; editor: IngredientEditor }) {
   )
 }
 
-function Below(props: {
-  fields: FieldsBelow
-  scrollTo: (view: View | null) => void
-}) {
-  const [view, setView] = useState<View | null>(null)
-  return (
-    <View ref={setView} collapsable={false}>
-      {props.fields(() => props.scrollTo(view))}
-    </View>
-  )
-}
-
 /** The body of a recipe form: editable rows, skipped lines and the field that adds. */
 export function IngredientRows({ editor, above, below }: Props) {
   const review = useStore(editor.state, (state) => state.review)
@@ -83,50 +63,31 @@ export function IngredientRows({ editor, above, below }: Props) {
     [checked, review.skipped, listedFirst]
   )
 
-  const list = useRef<FlatList>(null)
-  const frame = useRef<View>(null)
-  const offset = useRef(0)
-  function scrollTo(target: View | null) {
-    frame.current?.measureInWindow((_, top) =>
-      target?.measureInWindow((_, y) =>
-        list.current?.scrollToOffset({ offset: offset.current + y - top })
-      )
-    )
-  }
-
   return (
-    <View ref={frame} collapsable={false} style={styles.frame}>
-      <RowList
-        ref={list}
-        onScroll={({ nativeEvent }) =>
-          (offset.current = nativeEvent.contentOffset.y)
-        }
-        data={items}
-        initialNumToRender={8}
-        windowSize={11}
-        // Clipping would take the focus from a field that scrolls out of sight.
-        removeClippedSubviews={false}
-        automaticallyAdjustKeyboardInsets={false}
-        renderScrollComponent={formScroll}
-        ListHeaderComponent={<>{above}</>}
-        ListFooterComponent={
-          <>
-            <AddField editor={editor} />
-            <Below fields={below} scrollTo={scrollTo} />
-          </>
-        }
-        renderItem={({ item }) =>
-          "title" in item ? (
-            <Band title={item.title} />
-          ) : "line" in item ? (
-            <SkippedRow line={item.line} editor={editor} />
-          ) : (
-            <IngredientRow {...item.checked} editor={editor} />
-          )
-        }
-      />
-    </View>
+    <RowList
+      data={items}
+      initialNumToRender={8}
+      windowSize={11}
+      // Clipping would take the focus from a field that scrolls out of sight.
+      removeClippedSubviews={false}
+      automaticallyAdjustKeyboardInsets={false}
+      renderScrollComponent={formScroll}
+      ListHeaderComponent={<>{above}</>}
+      ListFooterComponent={
+        <>
+          <AddField editor={editor} />
+          {below}
+        </>
+      }
+      renderItem={({ item }) =>
+        "title" in item ? (
+          <Band title={item.title} />
+        ) : "line" in item ? (
+          <SkippedRow line={item.line} editor={editor} />
+        ) : (
+          <IngredientRow {...item.checked} editor={editor} />
+        )
+      }
+    />
   )
 }
-
-const styles = StyleSheet.create({ frame: { flex: 1 } })

@@ -18,7 +18,7 @@ export function EditorSurface({
   initialHtml,
   sheets,
   onEdit,
-  onFocus,
+  onFocusChange,
 }: SurfaceProps) {
   const editor = useRef<RichEditor>(null)
   const latest = useRef(initialHtml)
@@ -47,6 +47,7 @@ export function EditorSurface({
 
   // The system may end a web view to free memory, as when the camera opens.
   function reopen() {
+    onFocusChange(false)
     setSent(undefined)
     setPage({
       key: page.key + 1,
@@ -76,7 +77,8 @@ export function EditorSurface({
         latest.current = data
         onEdit(data)
       }}
-      onFocus={onFocus}
+      onFocus={() => onFocusChange(true)}
+      onBlur={() => onFocusChange(false)}
       onContentProcessDidTerminate={reopen}
       onRenderProcessGone={reopen}
     />

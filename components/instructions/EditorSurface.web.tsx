@@ -7,7 +7,7 @@ export function EditorSurface({
   initialHtml,
   sheets,
   onEdit,
-  onFocus,
+  onFocusChange,
 }: SurfaceProps) {
   const area = useRef<HTMLDivElement>(null)
   const lastRange = useRef<Range>(undefined)
@@ -67,7 +67,8 @@ export function EditorSurface({
         contentEditable
         dangerouslySetInnerHTML={content}
         onInput={({ currentTarget }) => onEdit(currentTarget.innerHTML)}
-        onFocus={onFocus}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
         onDrop={(event) => event.preventDefault()}
         onPaste={(event) => {
           event.preventDefault()

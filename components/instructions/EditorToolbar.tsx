@@ -12,7 +12,7 @@ import {
 import { Chip } from "../Chip"
 import type { IconName } from "../Icon"
 import { IconButton } from "../IconButton"
-import { PHOTO_ORIGINS } from "./ask-photo"
+import { PHOTO_ORIGINS } from "./useFormPhotos"
 
 type Props = {
   onFont: (font: Font) => void

@@ -1,7 +1,6 @@
-import { useEffect, useMemo, useRef, useState } from "react"
+import { useMemo, useRef, useState } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
 import type { PhotoOrigin } from "@/api/device/photos"
-import { holdImages } from "@/api/image-service"
 import { useEditorSheets } from "@/hooks/useEditorSheets"
 import { useTheme } from "@/hooks/useTheme"
 import { toEditorHtml } from "@/utils/instructions/editor-page"
@@ -12,25 +11,24 @@ import {
   toStoredHtml,
 } from "@/utils/instructions/sanitise"
 import { useInputStyle } from "../forms/FieldFrame"
-import { askForPhoto } from "./ask-photo"
 import { EditorSurface } from "./EditorSurface"
 import { EditorToolbar } from "./EditorToolbar"
 import type { SurfaceHandle } from "./surface"
+import { useAboveKeyboard } from "./useAboveKeyboard"
+import { useFormPhotos } from "./useFormPhotos"
 
 type Props = {
   /** Read once, when the editor opens. */
   initialHtml: string
   /** Gets the stored form after each real change. */
   onChange: (html: string) => void
-  /** The form should scroll the editor to its top: it can't see a web view's caret. */
-  onFocus?: () => void
 }
 
 // The text scrolls inside, so that it and the toolbar fit above a keyboard.
 const SHARE_OF_SCREEN = 0.33
 const MIN_HEIGHT = 180
 
-export function InstructionsEditor({ initialHtml, onChange, onFocus }: Props) {
+export function InstructionsEditor({ initialHtml, onChange }: Props) {
   const [initial] = useState(() => readBlocks(initialHtml))
   const editorHtml = useMemo(() => toEditorHtml(initial), [initial])
   const { sheets, shade, addFont, addImage } = useEditorSheets(initial)
@@ -41,8 +39,8 @@ export function InstructionsEditor({ initialHtml, onChange, onFocus }: Props) {
     useWindowDimensions().height * SHARE_OF_SCREEN
   )
   const borderColor = useTheme().divider
-
-  useEffect(() => holdImages(imagesAmong(initial)), [initial])
+  const { frame, maxHeight, onFocusChange } = useAboveKeyboard()
+  const askForPhoto = useFormPhotos(() => imagesAmong(initial))
 
   function report(edited: string) {
     const html = sanitiseInstructions(edited)
@@ -59,7 +57,10 @@ export function InstructionsEditor({ initialHtml, onChange, onFocus }: Props) {
   }
 
   return (
-    <View style={[useInputStyle(undefined), styles.frame]}>
+    <View
+      ref={frame}
+      style={[useInputStyle(undefined), styles.frame, { maxHeight }]}
+    >
       <EditorToolbar
         onFont={(font) => {
           addFont(font)
@@ -75,7 +76,7 @@ export function InstructionsEditor({ initialHtml, onChange, onFocus }: Props) {
           initialHtml={editorHtml}
           sheets={sheets}
           onEdit={report}
-          onFocus={onFocus}
+          onFocusChange={onFocusChange}
         />
       </View>
     </View>
@@ -84,5 +85,5 @@ export function InstructionsEditor({ initialHtml, onChange, onFocus }: Props) {
 
 const styles = StyleSheet.create({
   frame: { paddingHorizontal: 0, paddingVertical: 0, overflow: "hidden" },
-  text: { borderTopWidth: StyleSheet.hairlineWidth },
+  text: { flexShrink: 1, borderTopWidth: StyleSheet.hairlineWidth },
 })

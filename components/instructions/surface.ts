@@ -14,5 +14,5 @@ export type SurfaceProps = {
   /** Style sheets by id. */
   sheets: Record<string, string>
   onEdit: (html: string) => void
-  onFocus?: () => void
+  onFocusChange: (isFocused: boolean) => void
 }

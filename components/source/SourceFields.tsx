@@ -1,20 +1,19 @@
-import { useEffect, useRef, useState } from "react"
+import { useEffect, useRef } from "react"
 import type { PhotoOrigin } from "@/api/device/photos"
-import { holdImages } from "@/api/image-service"
 import type { RecipeSource, SourceType } from "@/types/recipe"
 import { SOURCE_TYPES } from "@/utils/validation/source"
 import { Button } from "../Button"
 import { ErrorText } from "../forms/ErrorText"
 import { Field } from "../forms/Field"
-import { askForPhoto, PHOTO_ORIGINS } from "../instructions/ask-photo"
 import { StoredImage } from "../instructions/StoredImage"
+import { PHOTO_ORIGINS, useFormPhotos } from "../instructions/useFormPhotos"
 import { Segmented } from "../Segmented"
 import { Stack } from "../Stack"
 
 type Props = {
   value: RecipeSource
   onChange: (value: RecipeSource) => void
-  errors?: Partial<Record<keyof RecipeSource, string>>
+  errors: Partial<Record<keyof RecipeSource, string>>
 }
 
 const OPTIONS = Object.entries(SOURCE_TYPES).map(([value, label]) => ({
@@ -32,8 +31,7 @@ const TEXT_LABELS = {
 /** What was entered for one type is kept while another is tried; saving clears it. */
 export function SourceFields({ value, onChange, errors }: Props) {
   const { sourceType, sourceText, sourceUrl, sourcePhoto } = value
-  const [savedPhoto] = useState(sourcePhoto)
-  useEffect(() => holdImages(savedPhoto ? [savedPhoto] : []), [savedPhoto])
+  const askForPhoto = useFormPhotos(() => (sourcePhoto ? [sourcePhoto] : []))
 
   // A photo takes a while to shrink, and the user may type meanwhile.
   const latest = useRef(value)
@@ -61,7 +59,7 @@ export function SourceFields({ value, onChange, errors }: Props) {
           autoCapitalize="none"
           autoCorrect={false}
           value={sourceUrl ?? ""}
-          error={errors?.sourceUrl}
+          error={errors.sourceUrl}
           onChangeText={(text) => set({ sourceUrl: text || null })}
         />
       )}
@@ -70,7 +68,7 @@ export function SourceFields({ value, onChange, errors }: Props) {
           {sourcePhoto && (
             <StoredImage name={sourcePhoto} label="Source photo" />
           )}
-          <ErrorText message={errors?.sourcePhoto} />
+          <ErrorText message={errors.sourcePhoto} />
           {PHOTO_ORIGINS.map(({ origin, name, icon }) => (
             <Button
               key={origin}
@@ -93,7 +91,7 @@ export function SourceFields({ value, onChange, errors }: Props) {
         <Field
           label={TEXT_LABELS[sourceType]}
           value={sourceText}
-          error={errors?.sourceText}
+          error={errors.sourceText}
           onChangeText={(text) => set({ sourceText: text })}
         />
       )}

@@ -1,0 +1,107 @@
+import { screen } from "@testing-library/react-native"
+import { picker } from "expo-image-picker"
+import { Image, Linking } from "react-native"
+import { deleteImageFile, listImageFiles } from "@/api/device/image-files"
+import { install } from "@/testing/install"
+import { savedRecipe } from "@/testing/recipes"
+import { control, fill, goTo, openApp, see, tap } from "@/testing/screens"
+import { seedRecipe } from "@/testing/seed"
+
+beforeEach(async () => {
+  // The preset's image loader predates the promise that React Native expects.
+  jest.spyOn(Image, "getSize").mockImplementation((_, found) => found(400, 300))
+  Object.assign(picker, {
+    photo: "file:///photos/400x300.heic",
+    allowsCamera: true,
+    permissionRequests: 0,
+  })
+  await install()
+  for (const name of await listImageFiles()) await deleteImageFile(name)
+  const { id } = await seedRecipe("Bread", 4, [])
+  await openApp()
+  await goTo("Recipe", { recipeId: id })
+  await tap("Edit")
+})
+
+test.each([
+  ["Book", "Book title and page", "book"],
+  ["Magazine", "Magazine and issue", "magazine"],
+])(
+  "a %s is saved without the address tried before",
+  async (kind, label, type) => {
+    await tap("Web")
+    await fill("Web address", "not an address")
+    await tap(kind)
+    await fill(label, "  Loaves,  p. 12 ")
+    await tap("Save")
+    await see("Loaves, p. 12")
+    expect(await savedRecipe("Bread")).toMatchObject({
+      sourceType: type,
+      sourceText: "Loaves, p. 12",
+      sourceUrl: null,
+    })
+  }
+)
+
+test("a title that is too long is named at its field", async () => {
+  await tap("Book")
+  await fill("Book title and page", "a".repeat(201))
+  await tap("Save")
+  await see("Use at most 200 characters.")
+  expect((await savedRecipe("Bread")).sourceType).toBe("none")
+})
+
+test("a web source opens from the saved recipe", async () => {
+  await tap("Web")
+  await fill("Web address", "loaves.example/rye")
+  await tap("Save")
+  await tap("https://loaves.example/rye", "link")
+  expect(Linking.openURL).toHaveBeenCalledWith("https://loaves.example/rye")
+})
+
+test("of two photos tried, only the one saved is kept, until it is removed", async () => {
+  await tap("Photo")
+  await tap("Choose a photo")
+  expect(picker.permissionRequests).toBe(0)
+  await tap("Take a photo")
+  await tap("Save")
+  await control("Source photo", "img")
+  const { sourcePhoto } = await savedRecipe("Bread")
+  expect(await listImageFiles()).toEqual([sourcePhoto])
+
+  await tap("Edit")
+  await tap("Remove photo")
+  await tap("Save")
+  expect(await listImageFiles()).toEqual([])
+})
+
+test("discarding the form deletes the photos that were added in it", async () => {
+  await tap("Insert image")
+  await tap("Choose a photo")
+  await tap("Photo")
+  await tap("Choose a photo")
+  expect(await listImageFiles()).toHaveLength(2)
+  await tap("Back")
+  await tap("Discard")
+  expect(await listImageFiles()).toEqual([])
+})
+
+test("a refused camera is explained, with the way to Settings", async () => {
+  picker.allowsCamera = false
+  await tap("Photo")
+  await tap("Take a photo")
+  await see(/isn't allowed to use the camera/)
+  await tap("Settings")
+  expect(Linking.openSettings).toHaveBeenCalled()
+  expect(await listImageFiles()).toEqual([])
+  await tap("Choose a photo")
+  await control("Source photo", "img")
+})
+
+test("a cancelled picker changes nothing and says nothing", async () => {
+  picker.photo = null
+  await tap("Photo")
+  await tap("Choose a photo")
+  expect(screen.queryByRole("alert")).toBeNull()
+  expect(screen.queryByLabelText("Source photo")).toBeNull()
+})
