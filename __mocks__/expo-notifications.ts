@@ -10,11 +10,18 @@ const untouched = () => ({
   pending: new Map<string, Request>(),
   cancelledIds: [] as string[],
   calls: [] as string[],
+  lastResponse: null as object | null,
 })
+
+const tapListeners = new Set<() => void>()
 
 export const phone = {
   ...untouched(),
   handler: null as Real.NotificationHandler | null,
+  tapNotification() {
+    phone.lastResponse = {}
+    for (const listener of tapListeners) listener()
+  },
   reset: () => void Object.assign(phone, untouched()),
 }
 
@@ -53,3 +60,14 @@ export async function cancelScheduledNotificationAsync(id: string) {
 export const getAllScheduledNotificationsAsync = async () => [
   ...phone.pending.values(),
 ]
+
+export const getLastNotificationResponse = () => phone.lastResponse
+
+export function clearLastNotificationResponse() {
+  phone.lastResponse = null
+}
+
+export function addNotificationResponseReceivedListener(listener: () => void) {
+  tapListeners.add(listener)
+  return { remove: () => void tapListeners.delete(listener) }
+}

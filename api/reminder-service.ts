@@ -3,7 +3,7 @@ import type { Transaction } from "@/database/connection"
 import { findEntries } from "@/database/plan-repository"
 import { listLineTable, reminderTable } from "@/database/tables"
 import type { Reminder } from "@/types/reminder"
-import { isStillToBuy, withUnavailable } from "@/utils/list/line"
+import { isStillToBuy, revise, toBuy } from "@/utils/list/line"
 import { dueAtField } from "@/utils/reminders/due-time"
 import {
   describeWanted,
@@ -139,11 +139,13 @@ export const planReminder = (id: string) =>
     const ownLine = [...lines.values()].find(
       (line) =>
         reminder.planId === line.planId &&
-        isStillToBuy(line) &&
+        toBuy(line) > 0 &&
         isFor(reminder)(wantedOn(line))
     )
     if (ownLine)
-      return listLineTable.save(tx, [withUnavailable(ownLine, false)])
+      return listLineTable.save(tx, [
+        revise(ownLine, { status: "open", isDeleted: false }),
+      ])
     const isCarriedOver =
       reminder.planId !== plan.id &&
       (await findEntries(tx, plan.id)).some(

@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications"
 import { change } from "@/api/common/actions"
-import { setTicked, setUnavailable } from "@/api/line-service"
+import { setDeleted, setTicked, setUnavailable } from "@/api/line-service"
 import { buildList, finishShopping } from "@/api/list-service"
 import { loadPlan } from "@/api/plan-service"
 import {
@@ -249,6 +249,14 @@ describe("adding a due good to the plan", () => {
     await ok(planReminder((await defer()).id))
     expect(lineOf("coffee").status).toBe("open")
     expect(await planned()).toEqual([[250, "g"]])
+  })
+
+  test("brings back its deleted line, at the amount that it had", async () => {
+    const { id } = await defer()
+    await ok(setDeleted(lineOf("coffee").id, true))
+    await ok(planReminder(id))
+    await ok(buildList())
+    expect(lineOf("coffee")).toMatchObject({ status: "open", requiredQty: 250 })
   })
 
   test("does not double a good that was carried over", async () => {

@@ -55,4 +55,15 @@ export async function listNotifications() {
   return new Map(pending.map((one) => [one.identifier, one.content.body]))
 }
 
+/** Calls back for each tap on a notification, and for one that started the app. */
+export function watchNotificationTaps(onTap: () => void) {
+  function handle() {
+    Notifications.clearLastNotificationResponse()
+    onTap()
+  }
+  if (Notifications.getLastNotificationResponse()) handle()
+  const taps = Notifications.addNotificationResponseReceivedListener(handle)
+  return () => taps.remove()
+}
+
 export const openNotificationSettings = () => Linking.openSettings()

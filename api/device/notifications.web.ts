@@ -16,5 +16,9 @@ export const cancelNotification: typeof Phone.cancelNotification = async () =>
 export const listNotifications: typeof Phone.listNotifications = async () =>
   new Map()
 
+export const watchNotificationTaps: typeof Phone.watchNotificationTaps =
+  () => () =>
+    undefined
+
 export const openNotificationSettings: typeof Phone.openNotificationSettings =
   async () => undefined

@@ -1,11 +1,13 @@
 import { useEffect, useRef } from "react"
 import { AppState } from "react-native"
 import { watchTables } from "@/api/common/watch"
+import { watchNotificationTaps } from "@/api/device/notifications"
 import { markFired, syncNotifications } from "@/api/reminder-service"
 import { getTrip } from "@/api/trip-state"
 import { report } from "@/hooks/useToast"
 import { useTrip } from "@/hooks/useTrip"
 import { withStatus } from "@/utils/reminders/match"
+import { goToTab } from "../navigation/navigation-ref"
 import { askAboutOvertaken } from "./reminder-sheet"
 
 // Timers stand still while a phone sleeps, so one long timer would run late.
@@ -60,5 +62,6 @@ export function ReminderWatcher() {
   useNotificationsInStep()
   useFiring()
   usePrompts()
+  useEffect(() => watchNotificationTaps(() => goToTab("List")), [])
   return null
 }

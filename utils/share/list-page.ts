@@ -13,11 +13,14 @@ li::before { content: ""; flex: none; width: 3.5mm; height: 3.5mm; margin-top: 0
 b { flex: none; width: 28mm }
 small { color: #444 }`
 
+// The library leaves "&" alone, and "salt&notes" would print as "salt¬es".
+const escape = (text: string) => escapeHtml(text.replaceAll("&", "&amp;"))
+
 const rowHtml = ({ name, amount, note }: ListSection["rows"][number]) =>
-  `<li><b>${escapeHtml(amount)}</b><span>${escapeHtml(name)} <small>${escapeHtml(note)}</small></span></li>`
+  `<li><b>${escape(amount)}</b><span>${escape(name)} <small>${escape(note)}</small></span></li>`
 
 const sectionHtml = ({ heading, rows }: ListSection) =>
-  `<h2>${escapeHtml(heading)}</h2><ul>${rows.map(rowHtml).join("")}</ul>`
+  `<h2>${escape(heading)}</h2><ul>${rows.map(rowHtml).join("")}</ul>`
 
 /** The page to print. */
 export const listPage = (sections: ListSection[]) =>

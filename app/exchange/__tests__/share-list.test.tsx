@@ -4,7 +4,7 @@ import { printJobs } from "expo-print"
 import { sharedFiles } from "expo-sharing"
 import { Share } from "react-native"
 import { setStock, setTicked, setUnavailable } from "@/api/line-service"
-import { buildList } from "@/api/list-service"
+import { addGoodsToList, buildList } from "@/api/list-service"
 import { loadPlan } from "@/api/plan-service"
 import { createStore, setShelfOrder } from "@/api/store-service"
 import { newDevice, RECEIVED } from "@/testing/exchange"
@@ -48,6 +48,12 @@ test("acceptance 10: five lines print under their headings, in shelf order", asy
   expect(headings).toEqual(["Produce", "Dairy", "Bakery"])
   expect(html.match(/<li>/g)).toHaveLength(5)
   expect(html).toContain("&lt;b&gt;apples&lt;/b&gt;")
+})
+
+test("an ampersand prints as it was typed", async () => {
+  await ok(addGoodsToList([item(1, null, "pens&notes")]))
+  await pressOnList("Print")
+  expect(printJobs.at(-1).html).toContain("pens&amp;notes")
 })
 
 test("the text holds what is still to buy, then what is unavailable", async () => {

@@ -2,17 +2,21 @@ import { fireEvent, screen } from "@testing-library/react-native"
 import { phone } from "expo-notifications"
 import { AppState, Linking } from "react-native"
 import { buildList } from "@/api/list-service"
+import { replaceProduct, saveProduct } from "@/api/product-service"
 import { getTrip } from "@/api/trip-state"
+import { turnUnitIntoSynonym } from "@/api/unit-service"
+import { navigationRef } from "@/app/navigation/navigation-ref"
 import { dumpDatabase, failWrite, install, ok } from "@/testing/install"
 import {
   control,
+  goTo,
   openApp,
   perform,
   reopenApp,
   see,
   tap,
 } from "@/testing/screens"
-import { item, seedGoods } from "@/testing/seed"
+import { item, productNamed, seedGoods } from "@/testing/seed"
 import { formatDue } from "@/utils/reminders/format-due"
 
 const PROMPT = "This item is needed sooner — set an earlier reminder?"
@@ -173,4 +177,30 @@ test("due reminders show in turn, to be added to the plan or dismissed", async (
   await tap("Dismiss")
   expect(screen.queryByText(/Time to buy/)).toBeNull()
   expect(getTrip().reminders.size).toBe(0)
+})
+
+test("a notification follows its product's name, its replacement and its unit", async () => {
+  await defer()
+  const coffee = productNamed("coffee")
+  await perform(() => ok(saveProduct({ ...coffee, name: "mocha" }, coffee.id)))
+  expect(notified()).toEqual([["250 g mocha", inDays(3)]])
+  await perform(() => ok(replaceProduct(coffee.id, productNamed("tea").id)))
+  expect(notified()).toEqual([["250 g tea", inDays(3)]])
+  await perform(() => ok(turnUnitIntoSynonym("g", "kg", 0.001)))
+  expect(notified()).toEqual([["0.25 kg tea", inDays(3)]])
+})
+
+test("tapping a notification opens the List once, whether or not the app was running", async () => {
+  const shown = () => navigationRef.getCurrentRoute().name
+  await finishTrip()
+  await goTo("Units")
+  await perform(phone.tapNotification)
+  expect(shown()).toBe("List")
+
+  screen.unmount()
+  phone.tapNotification()
+  await openApp()
+  expect(shown()).toBe("List")
+  await reopenApp()
+  expect(shown()).toBe("Plan")
 })
