@@ -102,8 +102,15 @@ export const loadCookbook = (id: string) =>
 
 /** Where a new recipe goes unless the user says otherwise: the cookbook used last. */
 export function usualCookbook(cookbooks: readonly Cookbook[]): CookbookChoice {
-  const isUntouchedSample = ({ originId, createdAt, updatedAt }: Cookbook) =>
-    originId === SAMPLE_COOKBOOK.originId && createdAt === updatedAt
+  const isUntouchedSample = ({
+    name,
+    originId,
+    createdAt,
+    updatedAt,
+  }: Cookbook) =>
+    originId === SAMPLE_COOKBOOK.originId &&
+    name === SAMPLE_COOKBOOK.name &&
+    createdAt === updatedAt
   const [last] = cookbooks
     .filter((cookbook) => !isUntouchedSample(cookbook))
     .sort((a, b) => b.updatedAt - a.updatedAt)

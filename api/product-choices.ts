@@ -5,19 +5,14 @@ import {
   productSynonymTable,
   productTable,
 } from "@/database/tables"
-import type {
-  Catalog,
-  Product,
-  ProductChoice,
-  ProductSynonym,
-} from "@/types/catalog"
+import type { Product, ProductChoice, ProductSynonym } from "@/types/catalog"
 import type { ItemDraft } from "@/types/recipe"
 import { defaultUnitFor } from "@/utils/amounts/units"
 import { findByName, findProduct } from "@/utils/catalog/lookup"
-import { clashInCatalog } from "@/utils/catalog/name-rules"
 import { productKey } from "@/utils/catalog/product-key"
 import { nameKey } from "@/utils/text/names"
-import { nameField, quantityField, validate } from "@/utils/validation/fields"
+import { quantityField, validate } from "@/utils/validation/fields"
+import { freeName } from "./catalog-checks"
 import { catalogIn } from "./catalog-state"
 import { refuse, unwrap } from "./common/actions"
 import { newId } from "./common/ids"
@@ -36,15 +31,6 @@ async function fallbackCategory(tx: Transaction) {
   return (existing ?? other).id
 }
 
-function freeName(
-  catalog: Catalog,
-  kind: "products" | "productSynonyms",
-  name: string
-) {
-  const clash = clashInCatalog(catalog, kind, name)
-  return clash ? refuse(clash) : name
-}
-
 /**
  * Saves the new products and synonyms that the drafts ask for, and returns the
  * drafts with their product ids. "1 lime" and "2 limes" make one product.
@@ -61,16 +47,12 @@ export async function saveProductChoices(tx: Transaction, drafts: ItemDraft[]) {
       if (!catalog.products.byId.has(productId))
         refuse("One of these products no longer exists.")
       if (synonym && findProduct(catalog, synonym)?.id !== productId) {
-        const text = freeName(
-          catalog,
-          "productSynonyms",
-          unwrap(validate(nameField, synonym))
-        )
+        const text = freeName(catalog, "productSynonyms", synonym)
         synonyms.set(nameKey(text), { id: newId(), text, productId })
       }
       return productId
     }
-    const name = unwrap(validate(nameField, choice.name))
+    const { name } = choice
     const known = findProduct(catalog, name) ?? products.get(productKey(name))
     if (known) return known.id
     const product = {

@@ -6,7 +6,7 @@ import {
 } from "react-hook-form"
 import { Field, type FieldProps } from "./Field"
 
-type Props<Typed extends FieldValues, Checked> = FieldProps & {
+export type FormFieldProps<Typed extends FieldValues, Checked> = FieldProps & {
   control: Control<Typed, unknown, Checked>
   name: Path<Typed>
 }
@@ -16,7 +16,7 @@ export function FormField<Typed extends FieldValues, Checked>({
   control,
   name,
   ...rest
-}: Props<Typed, Checked>) {
+}: FormFieldProps<Typed, Checked>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

@@ -1,22 +1,30 @@
 import { useUnits } from "@/hooks/useCatalog"
-import { NO_UNIT, pickUnit } from "../sheets/pick"
+import type { Lookup, Unit } from "@/types/catalog"
+import { rowsOf } from "@/utils/catalog/lookup"
+import { NO_UNIT, pickOne } from "../sheets/pick"
 import type { FrameProps } from "./FieldFrame"
 import { PickerField } from "./PickerField"
 
-type Props = FrameProps & {
+export type UnitFieldProps = FrameProps & {
+  /** In place of the catalog's, for a form that has units not saved yet. */
+  units?: Lookup<Unit>
   unitId: string | null
   onChange: (unitId: string | null) => void
 }
 
-export function UnitField({ unitId, onChange, ...frame }: Props) {
-  const name = useUnits().byId.get(unitId ?? "")?.name
+export function UnitField(props: UnitFieldProps) {
+  const saved = useUnits()
+  const { units = saved, unitId, onChange, ...frame } = props
   async function choose() {
-    const chosen = await pickUnit(frame.label, unitId)
-    if (chosen !== undefined) onChange(chosen)
+    const id = await pickOne(frame.label, {
+      options: [{ id: "", name: NO_UNIT }, ...rowsOf(units)],
+      selectedId: unitId ?? "",
+    })
+    if (id !== undefined) onChange(id || null)
   }
   return (
     <PickerField
-      value={name}
+      value={units.byId.get(unitId ?? "")?.name}
       placeholder={NO_UNIT}
       onPress={choose}
       {...frame}

@@ -1,5 +1,4 @@
 import { useMemo } from "react"
-import { StyleSheet } from "react-native"
 import { object, string } from "yup"
 import { useCheckedForm } from "@/hooks/useCheckedForm"
 import type { IngredientEditor } from "@/hooks/useIngredientEditor"
@@ -19,11 +18,9 @@ import { countOf, tidyName } from "@/utils/text/names"
 import { nameField, quantityField } from "@/utils/validation/fields"
 import { AppText } from "../AppText"
 import { Button } from "../Button"
-import { AMOUNT_KEYPAD } from "../forms/Field"
+import { AmountFields } from "../forms/AmountFields"
 import { FormField } from "../forms/FormField"
 import { SheetForm } from "../sheets/SheetForm"
-import { Stack } from "../Stack"
-import { DraftUnitField } from "./DraftUnitField"
 import { ProductFields } from "./ProductFields"
 import { RememberBox } from "./RememberBox"
 import { askAboutUnit } from "./UnitWordSheet"
@@ -97,22 +94,17 @@ function RowForm({ row, followers, isRepeat, editor, onDone }: Props) {
           {`From: ${tidyName(row.source)}`}
         </AppText>
       )}
-      <Stack row>
-        <FormField
-          control={form.control}
-          name="quantity"
-          label="Quantity"
-          frameStyle={styles.half}
-          {...AMOUNT_KEYPAD}
-        />
-        <DraftUnitField
-          label="Unit"
-          units={catalog.units}
-          unitId={unitId}
-          frameStyle={styles.half}
-          onChange={(id) => form.setValue("unitId", id, EDITED)}
-        />
-      </Stack>
+      <AmountFields
+        control={form.control}
+        name="quantity"
+        label="Quantity"
+        placeholder="Some"
+        unit={{
+          units: catalog.units,
+          unitId,
+          onChange: (id) => form.setValue("unitId", id, EDITED),
+        }}
+      />
       <FormField
         control={form.control}
         name="name"
@@ -152,5 +144,3 @@ export const editRow = (checked: CheckedRow, editor: IngredientEditor) =>
   openSheet("Ingredient", (close) => (
     <RowForm {...checked} editor={editor} onDone={close} />
   ))
-
-const styles = StyleSheet.create({ half: { flex: 1 } })

@@ -1,37 +1,26 @@
-import { StyleSheet } from "react-native"
-import { boolean, mixed, object, string } from "yup"
+import { boolean, object } from "yup"
 import { newId } from "@/api/common/ids"
 import { useCheckedForm } from "@/hooks/useCheckedForm"
 import type { IngredientEditor } from "@/hooks/useIngredientEditor"
 import { openSheet } from "@/hooks/useSheets"
 import type { ReviewRow } from "@/types/review"
-import { readNumber } from "@/utils/amounts/read-number"
+import { conversionSchema } from "@/utils/catalog/forms"
 import { markableWord, withUnitWord } from "@/utils/review/answer-rows"
-import { factorField, nameField } from "@/utils/validation/fields"
+import { nameField } from "@/utils/validation/fields"
 import { AppText } from "../AppText"
-import { AMOUNT_KEYPAD } from "../forms/Field"
+import { AmountFields } from "../forms/AmountFields"
 import { FormField } from "../forms/FormField"
 import { Segmented } from "../Segmented"
 import { SheetForm } from "../sheets/SheetForm"
-import { Stack } from "../Stack"
-import { DraftUnitField } from "./DraftUnitField"
 
 const KINDS = [
   { value: true, label: "So much of a unit" },
   { value: false, label: "A unit of its own" },
 ]
 
-const schema = object({
-  word: nameField,
-  isSynonym: boolean().required(),
-  factor: mixed().when("isSynonym", { is: true, then: () => factorField }),
-  unitId: string()
-    .nullable()
-    .when("isSynonym", {
-      is: true,
-      then: (rule) => rule.required("Choose a unit."),
-    }),
-})
+const ownUnit = object({ word: nameField, isSynonym: boolean().required() })
+const synonym = ownUnit.concat(conversionSchema)
+const schema = ownUnit.when(".isSynonym", { is: true, then: () => synonym })
 
 type Props = { row: ReviewRow; editor: IngredientEditor; onDone: () => void }
 
@@ -45,9 +34,11 @@ function UnitWordForm({ row, editor, onDone }: Props) {
   const typed = form.watch()
 
   async function submit() {
-    const result = await form.submit(async ({ word, isSynonym, unitId }) => {
-      const factor = readNumber(typed.factor, unitId)
-      const means = isSynonym && unitId && factor ? { unitId, factor } : null
+    const result = await form.submit(async (values) => {
+      const { word } = values
+      const means = values.isSynonym
+        ? conversionSchema.cast(values, { stripUnknown: true })
+        : null
       return editor.tryUpdate(
         (review, catalog) =>
           withUnitWord(review, row, { id: newId(), word, means }, catalog),
@@ -72,25 +63,21 @@ function UnitWordForm({ row, editor, onDone }: Props) {
         onChange={(isSynonym) => form.setValue("isSynonym", isSynonym)}
       />
       {typed.isSynonym ? (
-        <Stack row>
-          <FormField
-            control={form.control}
-            name="factor"
-            label="One of it is"
-            frameStyle={styles.half}
-            {...AMOUNT_KEYPAD}
-          />
-          <DraftUnitField
-            label="Unit"
-            units={editor.catalog().units}
-            unitId={typed.unitId}
-            error={form.formState.errors.unitId?.message}
-            frameStyle={styles.half}
-            onChange={(id) =>
-              form.setValue("unitId", id, { shouldValidate: true })
-            }
-          />
-        </Stack>
+        <AmountFields
+          control={form.control}
+          name="factor"
+          label="One of it is"
+          unit={{
+            units: editor.catalog().units,
+            unitId: typed.unitId,
+            error: form.formState.errors.unitId?.message,
+            onChange: (id) =>
+              form.setValue("unitId", id, {
+                shouldDirty: true,
+                shouldValidate: true,
+              }),
+          }}
+        />
       ) : (
         <AppText tone="muted">
           Like a bunch or a can, it is counted and never converted.
@@ -105,5 +92,3 @@ export const askAboutUnit = (row: ReviewRow, editor: IngredientEditor) =>
   openSheet(`The unit in “${row.name}”`, (close) => (
     <UnitWordForm row={row} editor={editor} onDone={close} />
   ))
-
-const styles = StyleSheet.create({ half: { flex: 1 } })

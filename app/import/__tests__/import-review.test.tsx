@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native"
 import { getCatalog } from "@/api/catalog-state"
-import { loadCookbooks } from "@/api/cookbook-service"
+import { loadCookbooks, renameCookbook } from "@/api/cookbook-service"
 import { loadPlan } from "@/api/plan-service"
+import { addSampleCookbook } from "@/api/sample-cookbook"
 import { turnUnitIntoSynonym } from "@/api/unit-service"
 import { useCapture } from "@/hooks/useCapture"
 import { dumpDatabase, failWrite, install, ok } from "@/testing/install"
@@ -13,6 +14,7 @@ import {
   goTo,
   namesOf,
   openApp,
+  perform,
   see,
   tap,
 } from "@/testing/screens"
@@ -35,10 +37,12 @@ const rows = () =>
   namesOf("button").flatMap((name) => /^Remove (.*)/.exec(name)?.[1] ?? [])
 
 const know = (...names) =>
-  seedRecipe(
-    "Older",
-    2,
-    names.map((name) => item(1, null, name, "produce"))
+  perform(() =>
+    seedRecipe(
+      "Older",
+      2,
+      names.map((name) => item(1, null, name, "produce"))
+    )
   )
 
 const expectNoQuestions = () =>
@@ -60,7 +64,7 @@ test("acceptance 5: “1 ½ l milk” reads 1.5 l milk", async () => {
 })
 
 test("acceptance 5: “1 ½ l milk” reads 1500 ml where l is a synonym of ml", async () => {
-  await ok(turnUnitIntoSynonym("l", "ml", 1000))
+  await perform(() => ok(turnUnitIntoSynonym("l", "ml", 1000)))
   await review("1 ½ l milk")
   await see("1500 ml milk")
   await tap("Save")
@@ -129,8 +133,8 @@ test("on a new install, typing the servings and one tap file a clean recipe", as
 })
 
 test("servings in the text and the cookbook used last are filled in", async () => {
-  await seedRecipe("A", 2, [], { cookbook: "Baking" })
-  await seedRecipe("B", 2, [], { cookbook: "Soups" })
+  for (const cookbook of ["Baking", "Soups"])
+    await perform(() => seedRecipe("Older", 2, [], { cookbook }))
   await review("Serves 6\n2 leeks", { servings: null })
   expect(screen.getByLabelText("Servings").props.value).toBe("6")
   await tap(/^Cookbook: /)
@@ -190,6 +194,30 @@ test("an unknown unit is mapped once with a factor, for every row and the next i
   await review(text)
   expect(rows()).toEqual(["40 ml olive oil", "60 ml vinegar"])
   expectNoQuestions()
+})
+
+test("a factor that can be read in two ways is asked again", async () => {
+  await review("2 glugs rum")
+  await tap("It is a unit")
+  await tap("Unit: No unit")
+  await tap("ml")
+  await fill("One of it is", "14.787")
+  await tap("Done")
+  await see(/^This could be 14787 or 14.787/)
+  await fill("One of it is", "14.7870")
+  await tap("Done")
+  expect(rows()).toEqual(["29.6 ml rum"])
+})
+
+test("the samples, once renamed, are where a recipe goes", async () => {
+  await perform(async () => {
+    await ok(addSampleCookbook())
+    const [{ id }] = await ok(loadCookbooks())
+    await ok(renameCookbook(id, "My recipes"))
+  })
+  await review("2 carrots")
+  await tap("Save")
+  expect((await savedRecipe("Supper")).cookbookName).toBe("My recipes")
 })
 
 test("any first word can be marked as a unit of its own", async () => {

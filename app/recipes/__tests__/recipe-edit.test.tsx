@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native"
+import { act, screen } from "@testing-library/react-native"
 import { Image } from "react-native"
 import { createCookbook } from "@/api/cookbook-service"
 import { readImage, storeImage } from "@/api/image-service"
@@ -11,14 +11,17 @@ import {
   fill,
   goTo,
   openApp,
+  perform,
   reopenApp,
   see,
   tap,
 } from "@/testing/screens"
 import { item, productNamed, seedRecipe } from "@/testing/seed"
 
+const seed = (...recipe) => perform(() => seedRecipe(...recipe))
+
 async function startRecipe() {
-  const { id } = await ok(createCookbook("Weeknights"))
+  const { id } = await act(() => ok(createCookbook("Weeknights")))
   await goTo("RecipeEdit", { cookbookId: id })
   await fill("Recipe name", "Supper")
   await fill("Servings", "2")
@@ -55,7 +58,7 @@ test("typed lines, a pasted block and text left in the field are all saved", asy
 })
 
 test("a near spelling left in the field is shown before it is saved", async () => {
-  await seedRecipe("Pizza", 2, [item(125, "g", "mozzarella")])
+  await seed("Pizza", 2, [item(125, "g", "mozzarella")])
   await startRecipe()
   await fill("Add ingredients", "50 g mozarella")
   await tap("Save")
@@ -81,7 +84,7 @@ test.each([
 })
 
 test("rows are edited and removed, with Undo, and untouched amounts stay exact", async () => {
-  await seedRecipe("Bread", 4, [
+  await seed("Bread", 4, [
     item(500, "g", "flour"),
     item(1.2345, "kg", "water"),
     item(1, "tsp", "salt"),
@@ -108,7 +111,7 @@ test("rows are edited and removed, with Undo, and untouched amounts stay exact",
 })
 
 test("leaving asks only when something is unsaved", async () => {
-  await seedRecipe("Bread", 4, [item(500, "g", "flour")])
+  await seed("Bread", 4, [item(500, "g", "flour")])
   await editSaved("Bread")
   await tap("Back")
   await tap("Edit")
@@ -125,7 +128,7 @@ test("leaving asks only when something is unsaved", async () => {
 })
 
 test("a recipe moves to a new cookbook, whose name must be free", async () => {
-  await seedRecipe("Bread", 4, [])
+  await seed("Bread", 4, [])
   await editSaved("Bread")
   await tap("Cookbook: Family")
   await tap("New cookbook")
@@ -153,14 +156,16 @@ test("a formatted recipe with an image survives save, restart and edit", async (
   // The preset's image loader predates the promise that React Native expects.
   jest.spyOn(Image, "getSize").mockResolvedValue({ width: 4, height: 3 })
   const image = await ok(storeImage("AAAA"))
-  const before = await ok(
-    saveRecipe({
-      name: "Tart",
-      servings: 6,
-      cookbook: { kind: "new", name: "Baking" },
-      ingredients: [item(3, null, "apples")],
-      instructionsHtml: `<div><b>Chill</b> <span style="color: red; font-size: 24px">well</span></div><img src="${image}">`,
-    })
+  const before = await act(() =>
+    ok(
+      saveRecipe({
+        name: "Tart",
+        servings: 6,
+        cookbook: { kind: "new", name: "Baking" },
+        ingredients: [item(3, null, "apples")],
+        instructionsHtml: `<div><b>Chill</b> <span style="color: red; font-size: 24px">well</span></div><img src="${image}">`,
+      })
+    )
   )
   expect(before.instructionsHtml).toMatch(/Chill.*color.*well.*<img/)
   await reopenApp()

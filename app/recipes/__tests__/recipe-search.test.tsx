@@ -13,19 +13,21 @@ const expectResults = (names) =>
     ).toEqual(names)
   )
 
+async function openSearch() {
+  await openApp()
+  await goTo("RecipeSearch")
+}
+
 async function searchTwoRecipes() {
   await seedRecipe("Pesto", 4, [
     item(1, "bunch", "basil"),
     item(50, "g", "pine nuts"),
   ])
   await seedRecipe("Crêpes", 3, [item(2, null, "eggs")], { cookbook: "Sweet" })
-  await goTo("RecipeSearch")
+  await openSearch()
 }
 
-beforeEach(async () => {
-  await install()
-  await openApp()
-})
+beforeEach(() => install())
 
 test("acceptance 4: an ingredient search for basil finds only the recipe with basil", async () => {
   await searchTwoRecipes()
@@ -60,7 +62,7 @@ test("a suggestion finishes a half-typed ingredient", async () => {
 })
 
 test("with no recipes it leads to a new one, in a first cookbook", async () => {
-  await goTo("RecipeSearch")
+  await openSearch()
   await see("No recipes yet")
   await tap("New recipe")
   await fill("Recipe name", "Toast")
