@@ -1,4 +1,4 @@
-// docs/file-format.md describes the file. Its ids mean something only inside it.
+// docs/file-format.md describes the file.
 import type { Amount, Category, Product, Unit } from "./catalog"
 import type { Recipe } from "./recipe"
 
@@ -27,8 +27,6 @@ export type CookbookFile = FileBase & {
 }
 
 export type ListFile = FileBase & { kind: "list"; lines: Item[] }
-
-export type ExchangeFile = CookbookFile | ListFile
 
 /** Where shared content went: to the share sheet, or what a web page has in its place. */
 export type Handover = "offered" | "copied" | "downloaded"

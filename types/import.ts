@@ -1,5 +1,6 @@
 import type { Catalog, Category, Product, ProductChoice, Unit } from "./catalog"
-import type { CookbookFile, FileRecipe, ListFile } from "./exchange"
+import type { CookbookFile, FileRecipe, Item, ListFile } from "./exchange"
+import type { GoodEntry } from "./plan"
 import type { Recipe } from "./recipe"
 import type { CookbookChoice } from "./recipe-draft"
 
@@ -35,6 +36,9 @@ export type ProductQuestion = {
 
 export type ChangedRecipe = { theirs: ReceivedRecipe; mine: Recipe }
 
+/** `mine` is the good that an earlier file of the same list left on the plan. */
+export type ReceivedLine = { theirs: Item; mine?: GoodEntry; entryId: string }
+
 export type Destination = {
   suggested: CookbookChoice
   /** The name here, if it came before, else the name in the file. */
@@ -51,6 +55,8 @@ export type Review = {
   questions: ProductQuestion[]
   fresh: ReceivedRecipe[]
   changed: ChangedRecipe[]
+  /** A list's lines that the plan lacks, or holds with another amount. */
+  lines: ReceivedLine[]
   /** Where new recipes go; null for a list, or if every recipe is here already. */
   destination: Destination | null
 }

@@ -2,7 +2,7 @@ import type { Transaction } from "@/database/connection"
 import { findRecipeOrigins } from "@/database/exchange-repository"
 import { imagesOf } from "@/database/image-repository"
 import { ingredientTable, recipeTable } from "@/database/tables"
-import type { ListFile, OnProgress } from "@/types/exchange"
+import type { OnProgress } from "@/types/exchange"
 import type {
   Answers,
   ReceivedFile,
@@ -17,27 +17,14 @@ import { attempt, change, NOT_SAVED, refuse, unwrap } from "../common/actions"
 import { newId } from "../common/ids"
 import { insertCookbook, saveCookbookChoice } from "../cookbook-service"
 import { deleteImages, removeUnusedImages, storeImage } from "../image-service"
-import { saveGoods } from "../plan-service"
 import { planCatalog } from "./import-catalog"
+import { importList } from "./list-import"
 import { mapPaced, stretch } from "./pace"
 
 type ReceivedCookbook = ReceivedFile & { kind: "cookbook" }
 
 // Saved a few at a time, so that the progress shown moves.
 const RECIPES_A_STEP = 100
-
-const importList = (file: ListFile, review: Review, answers: Answers) =>
-  change(async (tx) => {
-    const catalog = planCatalog(review, answers)
-    await catalog.save(tx)
-    await saveGoods(
-      tx,
-      file.lines.map(catalog.localise).map(({ productId, ...good }) => ({
-        ...good,
-        product: { kind: "known", productId },
-      }))
-    )
-  })
 
 async function saveDestination(
   tx: Transaction,
@@ -158,5 +145,5 @@ export const importFile = (
   onProgress: OnProgress
 ) =>
   review.file.kind === "list"
-    ? importList(review.file, review, answers)
+    ? importList(review, answers)
     : importCookbook(review.file, review, answers, onProgress)

@@ -20,8 +20,11 @@ import { getCatalog } from "../catalog-state"
 import { attempt, query, unwrap } from "../common/actions"
 import { newId } from "../common/ids"
 import { readImage } from "../image-service"
+import { compareList } from "./list-import"
 import { mapPaced, stretch } from "./pace"
 import { readExchangeFile } from "./read-file"
+
+const NO_WORK = { fresh: [], changed: [], lines: [], destination: null }
 
 /** This device's cookbooks, and its copies of these recipes by origin id. */
 const loadOwn = (recipes: ReceivedRecipe[]) =>
@@ -79,10 +82,10 @@ export const reviewFile = (uri: string, onProgress: OnProgress) =>
   attempt("Couldn't open this file", async (): Promise<Review> => {
     const file = await readExchangeFile(uri, stretch(onProgress, 0, 0.7))
     const matches = matchCatalog(file, getCatalog(), newId)
-    const { earlier, ...recipes } =
+    const { earlier, ...work } =
       file.kind === "cookbook"
         ? await compareCookbook(file, matches, stretch(onProgress, 0.7, 0.85))
-        : { fresh: [], changed: [], destination: null, earlier: undefined }
+        : await compareList(file, matches)
     const questions = await mapPaced(
       file.products,
       stretch(onProgress, 0.85, 1),
@@ -90,8 +93,8 @@ export const reviewFile = (uri: string, onProgress: OnProgress) =>
         questionAbout(
           product,
           matches,
-          matches.catalog.products.byId.get(earlier?.get(product.id) ?? "")
+          matches.catalog.products.byId.get(earlier.get(product.id) ?? "")
         ) ?? []
     )
-    return { file, matches, questions: questions.flat(), ...recipes }
+    return { ...NO_WORK, ...work, file, matches, questions: questions.flat() }
   })

@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native"
-import { useEffect, useRef, useState } from "react"
+import { useEffect, useState } from "react"
 import { importFile } from "@/api/exchange/import-service"
 import { reviewFile } from "@/api/exchange/review-service"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
 import { Screen } from "@/components/Screen"
+import { askToConfirm } from "@/components/sheets/confirm"
+import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { report, showToast } from "@/hooks/useToast"
 import type { Review } from "@/types/import"
 import type { ScreenProps } from "@/types/navigation"
@@ -23,12 +25,21 @@ function Reviewing({ review }: { review: Review }) {
   const [answers, setAnswers] = useState(NO_ANSWERS)
   const [progress, setProgress] = useState<ReturnType<typeof newProgress>>()
   const isList = review.file.kind === "list"
-  // The user may leave, or open another file, while the import runs.
-  const isOpen = useRef(false)
+  const canImport = hasWork(review, answers)
+  const [isSaved, setIsSaved] = useState(false)
+  useLeaveGuard(answers !== NO_ANSWERS && canImport && !progress, () =>
+    askToConfirm({
+      title: "Leave without importing?",
+      text: "The choices that you made here will be lost.",
+      yes: "Leave",
+      no: "Stay",
+    })
+  )
+
+  // As an effect it waits for the guard to lift, and does nothing if the user has left.
   useEffect(() => {
-    isOpen.current = true
-    return () => void (isOpen.current = false)
-  }, [])
+    if (isSaved) goToTab(isList ? "Plan" : "Cookbooks")
+  }, [isSaved, isList])
 
   async function save() {
     const shown = newProgress()
@@ -36,7 +47,7 @@ function Reviewing({ review }: { review: Review }) {
     if (!(await report(importFile(review, answers, shown.setState))))
       return setProgress(undefined)
     showToast(describeOutcome(review, answers))
-    if (isOpen.current) goToTab(isList ? "Plan" : "Cookbooks")
+    setIsSaved(true)
   }
 
   if (progress)
@@ -49,7 +60,7 @@ function Reviewing({ review }: { review: Review }) {
     <Screen
       title={isList ? "List Import" : TITLE}
       footer={
-        hasWork(review, answers) ? (
+        canImport ? (
           <Button label={isList ? "Add to plan" : "Import"} onPress={save} />
         ) : (
           <Button kind="outline" label="Done" onPress={navigation.goBack} />

@@ -13,10 +13,12 @@ import type {
   Review,
   UnitMatch,
 } from "@/types/import"
+import { productName } from "@/utils/catalog/lookup"
 import { choiceFor, openQuestions } from "@/utils/exchange/answers"
 import {
   describeChoice,
   describeContents,
+  describeNewAmount,
   describeUnitChange,
   KEEP_MINE,
   TAKE_THEIRS,
@@ -95,9 +97,10 @@ export function ImportChoices({ review, answers, onChange }: Props) {
     const { originId } = pair.theirs
     const isReplaced = answers.replaced.has(originId)
     async function ask() {
+      const takesTheirs = await askAboutRecipe(pair, isReplaced)
+      if (takesTheirs === undefined) return
       const replaced = new Set(answers.replaced)
-      if ((await askAboutRecipe(pair, isReplaced)) ?? isReplaced)
-        replaced.add(originId)
+      if (takesTheirs) replaced.add(originId)
       else replaced.delete(originId)
       onChange({ ...answers, replaced })
     }
@@ -113,11 +116,10 @@ export function ImportChoices({ review, answers, onChange }: Props) {
     const choice = answers.cookbook ?? destination.suggested
     const text =
       choice.kind === "new" ? `Add as “${choice.name}”` : "Add to my cookbook"
-    const ask = async () =>
-      onChange({
-        ...answers,
-        cookbook: (await askAboutCookbook(destination, choice)) ?? choice,
-      })
+    const ask = async () => {
+      const cookbook = await askAboutCookbook(destination, choice)
+      if (cookbook) onChange({ ...answers, cookbook })
+    }
     return [
       { id: "cookbook", draw: () => pickerRow(destination.name, text, ask) },
     ]
@@ -128,6 +130,17 @@ export function ImportChoices({ review, answers, onChange }: Props) {
     draw: () => (
       <Row title={match.from.name} subtitle={describeUnitChange(match)} />
     ),
+  })
+
+  const amountLines = review.lines.flatMap(({ theirs, mine }): Line[] => {
+    if (!mine) return []
+    const draw = () => (
+      <Row
+        title={productName(matches.catalog, mine.productId)}
+        subtitle={describeNewAmount(theirs, mine, matches)}
+      />
+    )
+    return [{ id: `good:${mine.id}`, draw }]
   })
 
   const checkLine: Line = {
@@ -143,6 +156,7 @@ export function ImportChoices({ review, answers, onChange }: Props) {
 
   const lines = [
     ...section("Cookbook name already taken", cookbookLines()),
+    ...section("Changed amounts", amountLines),
     ...section("Changed recipes", review.changed.map(recipeLine)),
     ...section(
       "Same name, another category",
@@ -161,6 +175,8 @@ export function ImportChoices({ review, answers, onChange }: Props) {
       ...[...ofKind("spelling"), ...ofKind("unknown")].map(productLine),
     ]),
   ]
+  const hasChoices =
+    questions.length + review.changed.length > 0 || !!destination?.namesakeId
   const { title, text } = describeContents(review)
   return (
     <RowList
@@ -173,8 +189,8 @@ export function ImportChoices({ review, answers, onChange }: Props) {
           </AppText>
           <AppText tone="muted">
             {text}.
-            {lines.length > 0 &&
-              " Tap a row to change it, or import to accept them all."}
+            {hasChoices &&
+              " Tap a row to change its choice, or accept them all below."}
           </AppText>
         </Stack>
       }

@@ -1,7 +1,7 @@
 import { useEffect } from "react"
-import { keepScreenAwake } from "@/api/device/screen-awake"
 import { useStore } from "zustand"
 import { createStore, type StoreApi } from "zustand/vanilla"
+import { keepScreenAwake } from "@/api/device/screen-awake"
 import { AppText } from "@/components/AppText"
 import { ProgressBar } from "@/components/ProgressBar"
 import { Stack } from "@/components/Stack"

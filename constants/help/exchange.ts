@@ -9,7 +9,9 @@ export const EXCHANGE_HELP = {
       Import:
         "Saves the recipes with every choice as shown, so you can accept all unknown products together.",
       "Add to plan":
-        "For a list: puts its lines on your plan as goods. Build the list to see them on it.",
+        "For a list: puts its lines on your plan as goods. Build the list to see them on it. Lines that the same list put there before are skipped.",
+      "Changed amounts":
+        "For a newer file of a list that you have added: its amounts replace the earlier ones.",
       Done: "Closes a file that has nothing to add.",
       "Keep the original":
         "For a product that you have in another category: the recipes use yours, and it stays where it is.",
@@ -33,6 +35,8 @@ export const EXCHANGE_HELP = {
         "Where a cookbook of yours has the same name: puts the recipes in it.",
       "Units that differ here":
         "Shows how amounts are converted, so that they mean what they meant on the other device.",
+      "Leave, Stay":
+        "Asked if you go back after making choices. Leave discards them and imports nothing.",
       "Choose another file": "Opens the file picker again.",
     },
   },

@@ -18,7 +18,7 @@ export const recipesToSave = (review: Review, answers: Answers) => [
 
 export const itemsToSave = (review: Review, answers: Answers) =>
   review.file.kind === "list"
-    ? review.file.lines
+    ? review.lines.map(({ theirs }) => theirs)
     : recipesToSave(review, answers).flatMap((recipe) => recipe.ingredients)
 
 /** A product that only a skipped recipe uses is neither asked about nor added. */
@@ -28,9 +28,9 @@ export function openQuestions(review: Review, answers: Answers) {
 }
 
 export const hasWork = (review: Review, answers: Answers) =>
-  review.file.kind === "list"
-    ? review.file.lines.length > 0
-    : recipesToSave(review, answers).length > 0 || !!review.destination
+  review.lines.length > 0 ||
+  recipesToSave(review, answers).length > 0 ||
+  !!review.destination
 
 /** Why this question's product cannot be added under `name`, or null. */
 export function clashInImport(

@@ -1,10 +1,8 @@
 import type { Item } from "@/types/exchange"
 import type { Matches, ReceivedRecipe } from "@/types/import"
 import type { Recipe } from "@/types/recipe"
-import { conversionFactor } from "@/utils/amounts/units"
 import { renameImages } from "@/utils/instructions/images"
-import { convertAmount } from "./match-catalog"
-import { isSameNumber } from "./match-units"
+import { isSameAmount } from "./match-catalog"
 
 type OwnRecipe = Recipe & { ingredients: Item[] }
 
@@ -30,13 +28,7 @@ function isSameItem(
   const known = matches.products.get(theirs.productId)
   const wasAsked = isSameEdit && (!known || known.isConflict)
   if (known?.mine.id !== mine.productId && !wasAsked) return false
-
-  const { quantity, unitId } = convertAmount(theirs, matches)
-  const factor = conversionFactor(unitId, mine.unitId, matches.catalog.units)
-  if (factor === null) return isSameEdit
-  return quantity === null || mine.quantity === null
-    ? quantity === mine.quantity
-    : isSameNumber(quantity * factor, mine.quantity)
+  return isSameAmount(theirs, mine, matches) ?? isSameEdit
 }
 
 /** The file's image names, each with the one in the same place here. */

@@ -1,14 +1,18 @@
 // The words of Cookbook Import.
-import type { Catalog, Product, ProductChoice } from "@/types/catalog"
+import type { Amount, Catalog, Product, ProductChoice } from "@/types/catalog"
 import type {
   Answers,
   ChangedRecipe,
+  Matches,
   ProductQuestion,
   Review,
   UnitMatch,
 } from "@/types/import"
+import { formatAmount } from "@/utils/amounts/format"
+import { LIST_TITLE } from "@/utils/share/list-sections"
 import { countOf, nameKey } from "@/utils/text/names"
 import { itemsToSave, recipesToSave } from "./answers"
+import { convertAmount } from "./match-catalog"
 
 export const KEEP_MINE = "Keep mine"
 export const TAKE_THEIRS = "Replace with the file's"
@@ -66,30 +70,44 @@ export function unitChanges(review: Review, answers: Answers) {
 export const describeUnitChange = ({ from, unit, factor }: UnitMatch) =>
   `1 ${from.name} in the file becomes ${Number(factor.toPrecision(4))} ${unit.name}`
 
-export function describeContents({
-  file,
-  fresh,
-  changed,
-  destination,
-}: Review) {
-  if (file.kind === "list")
-    return {
-      title: "Shopping list",
-      text: `${countOf(file.lines.length, "line")} to add to your plan`,
-    }
-  const sameCount = file.recipes.length - fresh.length - changed.length
-  const counts = [
-    countOf(fresh.length, "new recipe"),
-    changed.length > 0 && `${changed.length} changed`,
-    sameCount > 0 && `${sameCount} already here`,
+/** "4 on your plan becomes 6". */
+export function describeNewAmount(
+  theirs: Amount,
+  mine: Amount,
+  matches: Matches
+) {
+  const [before, after] = [mine, convertAmount(theirs, matches)].map(
+    (amount) => formatAmount(amount, matches.catalog.units) || "No amount"
+  )
+  return `${before} on your plan becomes ${after}`
+}
+
+function tally(noun: string, all: number, fresh: number, changed: number) {
+  const same = all - fresh - changed
+  return [
+    countOf(fresh, `new ${noun}`),
+    changed > 0 && `${changed} changed`,
+    same > 0 && `${same} already here`,
   ]
+    .filter(Boolean)
+    .join(", ")
+}
+
+export function describeContents(review: Review) {
+  const { file, fresh, changed, lines, destination } = review
+  if (file.kind === "cookbook")
+    return {
+      title: destination?.name ?? file.cookbook.name,
+      text: tally("recipe", file.recipes.length, fresh.length, changed.length),
+    }
+  const updated = lines.filter(({ mine }) => mine).length
   return {
-    title: destination?.name ?? file.cookbook.name,
-    text: counts.filter(Boolean).join(", "),
+    title: LIST_TITLE,
+    text: tally("line", file.lines.length, lines.length - updated, updated),
   }
 }
 
 export const describeOutcome = (review: Review, answers: Answers) =>
   review.file.kind === "list"
-    ? `Added ${countOf(review.file.lines.length, "line")} to the plan`
+    ? `Put ${countOf(review.lines.length, "line")} on the plan`
     : `Imported ${countOf(recipesToSave(review, answers).length, "recipe")}`

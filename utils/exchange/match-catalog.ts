@@ -2,8 +2,9 @@ import { STARTER_CATEGORIES } from "@/constants/starter-categories"
 import type { Amount, Catalog, Category } from "@/types/catalog"
 import type { FileCatalog } from "@/types/exchange"
 import type { Matches } from "@/types/import"
+import { conversionFactor } from "@/utils/amounts/units"
 import { findByName, findProduct } from "@/utils/catalog/lookup"
-import { matchUnits } from "./match-units"
+import { isSameNumber, matchUnits } from "./match-units"
 
 const starterIds = new Set(Object.keys(STARTER_CATEGORIES))
 
@@ -48,4 +49,14 @@ export function convertAmount(
     quantity: quantity === null ? null : quantity * (match?.factor ?? 1),
     unitId: match?.unit.id ?? null,
   }
+}
+
+/** Whether a file's amount is one of this device's. Null if their units don't convert. */
+export function isSameAmount(theirs: Amount, mine: Amount, matches: Matches) {
+  const { quantity, unitId } = convertAmount(theirs, matches)
+  const factor = conversionFactor(unitId, mine.unitId, matches.catalog.units)
+  if (factor === null) return null
+  return quantity === null || mine.quantity === null
+    ? quantity === mine.quantity
+    : isSameNumber(quantity * factor, mine.quantity)
 }

@@ -120,6 +120,20 @@ test("a changed recipe is replaced only when asked", async () => {
   expect(await recipesHere()).toMatchObject([{ servings: 6 }])
 })
 
+test("leaving asks first, once a choice has been made", async () => {
+  await openFile(await fileWith(item(5, "g", "sumac")))
+  await tap(/^sumac, Add as new/)
+  await tap("Rename and add")
+  await enter("Name", "red sumac")
+  await tap("Back")
+  await tap("Stay")
+  await control(/^sumac, Add as “red sumac”/)
+  await tap("Back")
+  await tap("Leave")
+  await control("Open a cookbook file")
+  expect(await recipesHere()).toEqual([])
+})
+
 test("a wrong file that starts the app is refused, and another can be chosen", async () => {
   const json = await fileWith()
   disk.put("file:///cache/wrong", "{}")

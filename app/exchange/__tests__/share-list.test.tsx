@@ -87,7 +87,7 @@ test("a list file joins another device's plan, all of it or none", async () => {
     expect(await dumpDatabase()).toEqual(before)
   }
   await tap("Add to plan")
-  await see("Added 4 lines to the plan")
+  await see("Put 4 lines on the plan")
   expect((await ok(loadPlan())).items).toHaveLength(5)
   await perform(buildList)
   expect([lineOf("eggs").requiredQty, productNamed("bread")]).toEqual([
