@@ -13,14 +13,15 @@ import { convertAmount } from "@/utils/exchange/match-catalog"
 import { nameKey } from "@/utils/text/names"
 import { catalogIn } from "../catalog-state"
 import { refuse } from "../common/actions"
-import { newId } from "../common/ids"
 import { saveProductChoices } from "../product-choices"
+import { risingIds } from "./rising-ids"
 
 export function planCatalog(review: Review, answers: Answers) {
   const { matches } = review
   const productIds = new Map(
     [...matches.products].map(([id, { mine }]) => [id, mine.id])
   )
+  const nextId = risingIds()
   const added = new Map<string, Product>()
   const synonyms: ItemDraft[] = []
   for (const question of openQuestions(review, answers)) {
@@ -41,7 +42,7 @@ export function planCatalog(review: Review, answers: Answers) {
     if (added.has(key))
       refuse(`Two products would be called “${choice.name}”. Rename one.`)
     const product = {
-      id: newId(),
+      id: nextId(),
       name: choice.name,
       categoryId: category.id,
       defaultUnitId:

@@ -13,13 +13,14 @@ import type { Recipe } from "@/types/recipe"
 import { recipesToSave, replacements } from "@/utils/exchange/answers"
 import { htmlWith } from "@/utils/exchange/compare-recipes"
 import { originOf } from "@/utils/exchange/pack"
+import { idsOf } from "../catalog-uses"
 import { attempt, change, NOT_SAVED, refuse, unwrap } from "../common/actions"
-import { newId } from "../common/ids"
 import { insertCookbook, saveCookbookChoice } from "../cookbook-service"
 import { deleteImages, removeUnusedImages, storeImage } from "../image-service"
 import { planCatalog } from "./import-catalog"
 import { importList } from "./list-import"
 import { mapPaced, stretch } from "./pace"
+import { risingIds } from "./rising-ids"
 
 type ReceivedCookbook = ReceivedFile & { kind: "cookbook" }
 
@@ -57,13 +58,14 @@ async function saveCookbook(
   const replaced = new Map(
     replacements(review, answers).map(({ theirs, mine }) => [theirs, mine])
   )
+  const nextId = risingIds()
   function rowsFor(theirs: ReceivedRecipe) {
     const { ingredients, ...content } = theirs
     const mine = replaced.get(theirs)
     const recipe: Recipe = {
       ...content,
       // A replaced recipe keeps its id, and so its place on the plan.
-      id: mine?.id ?? newId(),
+      id: mine?.id ?? nextId(),
       cookbookId: mine?.cookbookId ?? "",
       originId: mine ? mine.originId : theirs.originId,
       instructionsHtml: htmlWith(theirs, imageNames),
@@ -74,7 +76,7 @@ async function saveCookbook(
     }
     const items = ingredients.map((item, position) => ({
       ...catalog.localise(item),
-      id: newId(),
+      id: nextId(),
       recipeId: recipe.id,
       position,
     }))
@@ -90,12 +92,9 @@ async function saveCookbook(
     await checkStillFresh(tx, review)
     await catalog.save(tx)
     const cookbookId = await saveDestination(tx, file, review, answers)
-    const replacedIds = [...replaced.values()].map(({ id }) => id)
+    const replacedIds = idsOf([...replaced.values()])
     const old = await ingredientTable.having(tx, "recipeId", replacedIds)
-    await ingredientTable.remove(
-      tx,
-      old.map(({ id }) => id)
-    )
+    await ingredientTable.remove(tx, idsOf(old))
     for (let done = 0; done < rows.length; done += RECIPES_A_STEP) {
       onProgress(0.4 + (0.6 * done) / rows.length)
       const step = rows.slice(done, done + RECIPES_A_STEP)

@@ -11,7 +11,9 @@ export async function mapPaced<T, R>(
   const results: R[] = []
   let sliceStart = performance.now()
   for (const item of items) {
-    results.push(await work(item))
+    const result = work(item)
+    // Waiting for a plain value would cost more than most of the work does.
+    results.push(result instanceof Promise ? await result : result)
     if (performance.now() - sliceStart < SLICE_MS) continue
     onProgress(results.length / items.length)
     await new Promise((resolve) => setTimeout(resolve))

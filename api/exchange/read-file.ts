@@ -7,12 +7,13 @@ import {
   checkHeader,
   checkImage,
   checkItem,
-  checkListLines,
   checkProduct,
   checkRecipe,
   checkReferences,
   checkUnit,
+  listOf,
 } from "@/utils/exchange/check-file"
+import { MARKER } from "@/utils/exchange/pack"
 import { attempt, refuse, unwrap } from "../common/actions"
 import { readDocument } from "../device/read-document"
 import { mapPaced, stretch } from "./pace"
@@ -23,32 +24,30 @@ const UNREADABLE = "Couldn't read this file"
 
 async function check(json: string, onProgress: OnProgress) {
   const each = <T>(
-    rows: unknown[],
+    rows: unknown,
     checkRow: (row: unknown) => T,
     from: number,
     to: number
-  ) => mapPaced(rows, stretch(onProgress, from, to), checkRow)
+  ) => mapPaced(listOf(rows), stretch(onProgress, from, to), checkRow)
 
   const header = checkHeader(json)
   const base = {
-    format: header.format,
-    version: header.version,
+    ...MARKER,
     categories: await each(header.categories, checkCategory, 0, 0.01),
     units: await each(header.units, checkUnit, 0.01, 0.02),
     products: await each(header.products, checkProduct, 0.02, 0.1),
   }
   let file: ReceivedFile
   if (header.kind === "list") {
-    const lines = await each(checkListLines(header), checkItem, 0.1, 1)
+    const lines = await each(header.lines, checkItem, 0.1, 1)
     file = { ...base, kind: "list", lines }
   } else {
-    const { cookbook, recipes, images } = checkCookbook(header)
     file = {
       ...base,
       kind: "cookbook",
-      cookbook,
-      recipes: await each(recipes, checkRecipe, 0.1, 0.9),
-      images: await each(images, checkImage, 0.9, 1),
+      cookbook: checkCookbook(header.cookbook),
+      recipes: await each(header.recipes, checkRecipe, 0.1, 0.9),
+      images: await each(header.images, checkImage, 0.9, 1),
     }
   }
   checkReferences(file)

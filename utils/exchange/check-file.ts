@@ -1,69 +1,57 @@
 // A received file is untrusted. Each check gives its part in tidy form, or throws.
-import { array, number, object, string } from "yup"
+// Shapes are tested by hand, since a schema for each ingredient took seconds.
 import { LIMITS } from "@/constants/limits"
 import type { Item } from "@/types/exchange"
 import type { ReceivedFile, ReceivedRecipe } from "@/types/import"
-import { imageNamesIn } from "@/utils/instructions/images"
-import { sanitiseInstructions } from "@/utils/instructions/sanitise"
+import { imagesAmong } from "@/utils/instructions/images"
+import { readBlocks } from "@/utils/instructions/read-blocks"
+import { toStoredHtml } from "@/utils/instructions/sanitise"
 import { nameKey, tidyName } from "@/utils/text/names"
 import { nameField, servingsField } from "@/utils/validation/fields"
 import { sourceSchema } from "@/utils/validation/source"
 import { MARKER } from "./pack"
 
-const AS_IS = { strict: true }
-
-const id = string().required().max(LIMITS.nameLength)
-const text = string().defined()
-const positive = number().positive().max(Number.MAX_VALUE).required()
-const parts = array().required()
-
-const headerSchema = object({
-  format: string().required().oneOf([MARKER.format]),
-  version: number().required().oneOf([MARKER.version]),
-  kind: string<"cookbook" | "list">().required().oneOf(["cookbook", "list"]),
-  categories: parts,
-  units: parts,
-  products: parts,
-}).required()
-
-const cookbookSchema = object({
-  cookbook: object({ originId: id, name: text }).required(),
-  recipes: parts,
-  images: parts,
-})
-
-const categorySchema = object({ id, name: text }).required()
-const unitSchema = categorySchema.shape({
-  baseUnitId: id.nullable(),
-  factorToBase: positive,
-})
-const productSchema = categorySchema.shape({
-  categoryId: id,
-  defaultUnitId: id.nullable(),
-})
-const itemSchema = object({
-  productId: id,
-  quantity: positive.nullable(),
-  unitId: id.nullable(),
-  note: text,
-}).required()
-const imageSchema = object({ name: id, base64: text }).required()
-const recipeSchema = object({
-  originId: id,
-  name: text,
-  servings: servingsField,
-  ingredients: parts.max(LIMITS.pasteRows),
-  instructionsHtml: text,
-  sourceType: text,
-  sourceText: text,
-  sourceUrl: text.nullable(),
-  sourcePhoto: id.nullable(),
-  updatedAt: number().required().integer().min(0).max(Number.MAX_SAFE_INTEGER),
-}).required()
+// Two chained factors at their limit. Far beyond it, a list's sums overflow.
+const MOST_FACTOR = LIMITS.quantity ** 2
 
 function need(isTrue: boolean, fault: string): asserts isTrue {
   if (!isTrue) throw new Error(fault)
 }
+
+function fieldsOf(value: unknown) {
+  need(typeof value === "object" && value !== null, "Not an object")
+  return value as Record<string, unknown>
+}
+
+export function listOf(value: unknown, most = Infinity): unknown[] {
+  need(Array.isArray(value) && value.length <= most, "Not a list, or too long")
+  return value
+}
+
+function textOf(value: unknown, most = Infinity) {
+  need(
+    typeof value === "string" && value.length <= most,
+    "Not text, or too long"
+  )
+  return value
+}
+
+function numberOf(value: unknown, least: number, most: number) {
+  need(
+    typeof value === "number" && value >= least && value <= most,
+    "Not a number in range"
+  )
+  return value
+}
+
+function idOf(value: unknown) {
+  need(value !== "", "An empty id")
+  return textOf(value, LIMITS.nameLength)
+}
+
+const idOrNull = (value: unknown) => (value === null ? null : idOf(value))
+
+const nameOf = (value: unknown) => nameField.validateSync(textOf(value))
 
 function distinct(values: string[]) {
   const set = new Set(values)
@@ -71,42 +59,62 @@ function distinct(values: string[]) {
   return set
 }
 
-const named = <T extends { name: string }>(row: T): T => ({
-  ...row,
-  name: nameField.validateSync(row.name),
-})
-
-export const checkHeader = (json: string) =>
-  headerSchema.validateSync(JSON.parse(json.trimStart()), AS_IS)
-
-export function checkCookbook(header: unknown) {
-  const body = cookbookSchema.validateSync(header, AS_IS)
-  return { ...body, cookbook: named(body.cookbook) }
-}
-
-export const checkListLines = (header: unknown): unknown[] =>
-  object({ lines: parts }).validateSync(header, AS_IS).lines
-
-export const checkCategory = (row: unknown) =>
-  named(categorySchema.validateSync(row, AS_IS))
-
-export const checkUnit = (row: unknown) =>
-  named(unitSchema.validateSync(row, AS_IS))
-
-export const checkProduct = (row: unknown) =>
-  named(productSchema.validateSync(row, AS_IS))
-
-export function checkItem(row: unknown): Item {
-  const { productId, quantity, unitId, note } = itemSchema.validateSync(
-    row,
-    AS_IS
+export function checkHeader(json: string) {
+  const header = fieldsOf(JSON.parse(json.trimStart()))
+  need(
+    header.format === MARKER.format && header.version === MARKER.version,
+    "Another marker or version"
   )
-  return { productId, quantity, unitId, note: tidyName(note) }
+  need(header.kind === "cookbook" || header.kind === "list", "Another kind")
+  return header
 }
 
-export function checkImage(row: unknown) {
-  const image = imageSchema.validateSync(row, AS_IS)
-  const { base64 } = image
+export function checkCookbook(value: unknown) {
+  const row = fieldsOf(value)
+  return { originId: idOf(row.originId), name: nameOf(row.name) }
+}
+
+export function checkCategory(value: unknown) {
+  const row = fieldsOf(value)
+  return { id: idOf(row.id), name: nameOf(row.name) }
+}
+
+export function checkUnit(value: unknown) {
+  const row = fieldsOf(value)
+  return {
+    id: idOf(row.id),
+    name: nameOf(row.name),
+    baseUnitId: idOrNull(row.baseUnitId),
+    factorToBase: numberOf(row.factorToBase, 1 / MOST_FACTOR, MOST_FACTOR),
+  }
+}
+
+export function checkProduct(value: unknown) {
+  const row = fieldsOf(value)
+  return {
+    id: idOf(row.id),
+    name: nameOf(row.name),
+    categoryId: idOf(row.categoryId),
+    defaultUnitId: idOrNull(row.defaultUnitId),
+  }
+}
+
+export function checkItem(value: unknown): Item {
+  const { productId, quantity, unitId, note } = fieldsOf(value)
+  return {
+    productId: idOf(productId),
+    quantity:
+      quantity === null
+        ? null
+        : numberOf(quantity, Number.MIN_VALUE, Number.MAX_VALUE),
+    unitId: idOrNull(unitId),
+    note: note === "" ? note : tidyName(textOf(note, LIMITS.pasteLength)),
+  }
+}
+
+export function checkImage(value: unknown) {
+  const row = fieldsOf(value)
+  const base64 = textOf(row.base64)
   need(/^(?:\/9j\/|iVBORw0KGg)/.test(base64), "An image is no JPEG or PNG")
   need(
     base64.length % 4 === 0 &&
@@ -114,27 +122,27 @@ export function checkImage(row: unknown) {
       /^(?:[A-Za-z0-9+/]{1,2}=?|==)$/.test(base64.slice(-2)),
     "An image is not base64"
   )
-  return image
+  return { name: idOf(row.name), base64 }
 }
 
-export function checkRecipe(row: unknown): ReceivedRecipe {
-  const recipe = named(recipeSchema.validateSync(row, AS_IS))
-  const { sourceType, sourceText, sourceUrl, sourcePhoto } = recipe
-  const instructionsHtml = sanitiseInstructions(recipe.instructionsHtml)
+export function checkRecipe(value: unknown): ReceivedRecipe {
+  const row = fieldsOf(value)
+  const blocks = readBlocks(textOf(row.instructionsHtml))
+  need(Number.isSafeInteger(row.updatedAt), "Not a time")
   return {
     ...sourceSchema.validateSync({
-      sourceType,
-      sourceText,
-      sourceUrl,
-      sourcePhoto,
+      sourceType: textOf(row.sourceType),
+      sourceText: textOf(row.sourceText),
+      sourceUrl: row.sourceUrl === null ? null : textOf(row.sourceUrl),
+      sourcePhoto: idOrNull(row.sourcePhoto),
     }),
-    originId: recipe.originId,
-    name: recipe.name,
-    servings: recipe.servings,
-    ingredients: recipe.ingredients.map(checkItem),
-    instructionsHtml,
-    instructionImages: imageNamesIn(instructionsHtml),
-    updatedAt: recipe.updatedAt,
+    originId: idOf(row.originId),
+    name: nameOf(row.name),
+    servings: servingsField.validateSync(row.servings, { strict: true }),
+    ingredients: listOf(row.ingredients, LIMITS.pasteRows).map(checkItem),
+    instructionsHtml: toStoredHtml(blocks),
+    instructionImages: imagesAmong(blocks),
+    updatedAt: numberOf(row.updatedAt, 0, Infinity),
   }
 }
 

@@ -112,6 +112,11 @@ test.each([
     "a unit built on itself": ({ units: [unit] }) =>
       (unit.baseUnitId = unit.id),
     "a factor of 0": (file) => (file.units[0].factorToBase = 0),
+    "an endless factor": (file) => (file.units[0].factorToBase = 1e308),
+    "an endless note": (file) =>
+      (file.recipes[0].ingredients[0].note = "a".repeat(
+        LIMITS.pasteLength + 1
+      )),
     "51 servings": (file) => (file.recipes[4].servings = 51),
     "a blank name": (file) => (file.products[0].name = " "),
     "a negative amount": (file) =>
@@ -127,6 +132,27 @@ test.each([
     "This file isn't a cookbook from this app"
   )
   expect([await dumpDatabase(), storedImages()]).toEqual([before, []])
+})
+
+test("no field may be missing or of another type", async () => {
+  const pathsIn = (value, path = []) =>
+    Object.entries(value).flatMap(([key, inner]) => [
+      [...path, key],
+      ...(inner && typeof inner === "object"
+        ? pathsIn(inner, [...path, key])
+        : []),
+    ])
+  const accepted = []
+  for (const path of pathsIn(JSON.parse(V1))) {
+    for (const wrong of [undefined, true, [[]]]) {
+      const json = altered((file) => {
+        path.slice(0, -1).reduce((part, key) => part[key], file)[path.at(-1)] =
+          wrong
+      })
+      if ((await review(json)).ok) accepted.push([path.join("."), wrong])
+    }
+  }
+  expect(accepted).toEqual([])
 })
 
 test("markup is cleaned, and no name in the file reaches the file system", async () => {
