@@ -153,9 +153,9 @@ export const repeatLastPlan = () =>
     await appendEntries(tx, planId, await findEntries(tx, last.id))
   })
 
-export const loadPlan = () =>
+export const loadPlan = (planId = getTrip().plan.id) =>
   query(async (db) => {
-    const items = await findPlannedItems(db, getTrip().plan.id)
+    const items = await findPlannedItems(db, planId)
     // The rest is what an empty plan offers.
     if (items.length > 0) return { items, canRepeat: false, hasRecipes: true }
     const last = await findLastFinishedPlan(db)

@@ -13,13 +13,19 @@ import { SheetHost } from "@/components/sheets/SheetHost"
 import { TapShield } from "@/components/TapShield"
 import { Toast } from "@/components/Toast"
 import { useLaunch } from "@/hooks/useLaunch"
-import { useIsDark, useTheme } from "@/hooks/useTheme"
+import {
+  ThemeContext,
+  useIsDark,
+  useSystemTheme,
+  useTheme,
+} from "@/hooks/useTheme"
 import { IncomingFiles } from "./exchange/IncomingFiles"
 import { navigationRef } from "./navigation/navigation-ref"
 import { Navigator } from "./navigation/Navigator"
 import { ReminderWatcher } from "./reminders/ReminderWatcher"
 
-function Launched() {
+/** It mounts while the database opens, and shows screens once `isOpen`. */
+function Shell({ isOpen }: { isOpen: boolean }) {
   const { page } = useTheme()
   const dark = useIsDark()
   const theme = useMemo(
@@ -39,32 +45,36 @@ function Launched() {
       onReady={() => setCanNavigate(true)}
     >
       <SheetHost>
-        <Navigator />
+        <Navigator isOpen={isOpen} />
       </SheetHost>
       <Toast />
       <TapShield />
-      {canNavigate && <ReminderWatcher />}
-      {canNavigate && <IncomingFiles />}
+      {isOpen && canNavigate && <ReminderWatcher />}
+      {isOpen && canNavigate && <IncomingFiles />}
     </NavigationContainer>
   )
 }
 
 export function PlannerApp() {
   const { result, retry } = useLaunch()
+  const theme = useSystemTheme()
   return (
-    <View style={[styles.app, { backgroundColor: useTheme().page }]}>
-      <StatusBar style="auto" />
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <CrashGuard>
-            {result?.ok && <Launched />}
-            {result?.ok === false && (
-              <Failure message={result.problem.message} onRetry={retry} />
-            )}
-          </CrashGuard>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </View>
+    <ThemeContext value={theme}>
+      <View style={[styles.app, { backgroundColor: theme.page }]}>
+        <StatusBar style="auto" />
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <CrashGuard>
+              {result?.ok === false ? (
+                <Failure message={result.problem.message} onRetry={retry} />
+              ) : (
+                <Shell isOpen={!!result} />
+              )}
+            </CrashGuard>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </View>
+    </ThemeContext>
   )
 }
 

@@ -1,3 +1,4 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons"
 import { hide } from "expo-splash-screen"
 import { useEffect, useState } from "react"
 import { launch, relaunch } from "@/api/launch"
@@ -7,6 +8,8 @@ import type { Result } from "@/types/result"
 export function useLaunch() {
   const [result, setResult] = useState<Result>()
   useEffect(() => {
+    // Otherwise each icon is drawn twice. If this fails, each asks again.
+    MaterialIcons.loadFont().catch(() => undefined)
     void launch().then(setResult).then(hide)
   }, [])
   return { result, retry: () => relaunch().then(setResult) }

@@ -15,12 +15,16 @@ export type ShelfRow = { id: string; heading?: string }
 export function useShelfRows(isShown: (line: ListLine) => boolean) {
   const catalog = useCatalog()
   const store = useActiveStore()
+  // One string, which is far quicker to compare on each tick than an array.
   const ids = useTrip((trip) =>
-    [...trip.lines.values()].filter(isShown).map((line) => line.id)
+    [...trip.lines.values()]
+      .filter(isShown)
+      .map((line) => line.id)
+      .join()
   )
   return useMemo(() => {
     const { lines } = getTrip()
-    const shown = ids.flatMap((id) => lines.get(id) ?? [])
+    const shown = ids.split(",").flatMap((id) => lines.get(id) ?? [])
     const rows = groupByShelf(shown, catalog, store).flatMap<ShelfRow>(
       ({ category, lines }) => [
         { id: category.id, heading: category.name },

@@ -1,17 +1,22 @@
+import { createContext, use, useSyncExternalStore } from "react"
 import { Appearance } from "react-native"
-import { create } from "zustand"
 import { THEMES } from "@/constants/theme"
 
-const themeFor = (scheme: unknown) =>
-  scheme === "dark" ? THEMES.dark : THEMES.light
+const systemTheme = () =>
+  Appearance.getColorScheme() === "dark" ? THEMES.dark : THEMES.light
 
-// One listener for the app. The web's useColorScheme subscribes anew on each
-// render, and some components then miss the change.
-const useThemeStore = create(() => themeFor(Appearance.getColorScheme()))
-Appearance.addChangeListener(({ colorScheme }) =>
-  useThemeStore.setState(themeFor(colorScheme), true)
-)
+function watchSystem(onChange: () => void) {
+  const listener = Appearance.addChangeListener(onChange)
+  return () => listener.remove()
+}
 
-export const useTheme = () => useThemeStore()
+/** For the root. The web's useColorScheme subscribes anew on each render, and can miss a change. */
+export const useSystemTheme = () =>
+  useSyncExternalStore(watchSystem, systemTheme)
+
+// Nearly every view reads it, and a context costs them no subscription.
+export const ThemeContext = createContext(systemTheme())
+
+export const useTheme = () => use(ThemeContext)
 
 export const useIsDark = () => useTheme() === THEMES.dark

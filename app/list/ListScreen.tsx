@@ -9,7 +9,7 @@ import { IconButton } from "@/components/IconButton"
 import { Screen } from "@/components/Screen"
 import type { SaveGoods } from "@/hooks/useGoodEntry"
 import { useShelfRows } from "@/hooks/useShelfRows"
-import { useTrip } from "@/hooks/useTrip"
+import { useActiveStore, useTrip } from "@/hooks/useTrip"
 import { isOnList, isStillToBuy } from "@/utils/list/line"
 import { succeed } from "@/utils/result"
 import { goToTab } from "../navigation/navigation-ref"
@@ -51,6 +51,7 @@ const NOTHING_LEFT = (
 export function ListScreen() {
   const navigation = useNavigation()
   const hasList = useTrip((trip) => trip.plan.status !== "draft")
+  const storeId = useActiveStore()?.id
   const { rows, productIds } = useShelfRows(isOnList)
   const isShopping = rows.length > 0
   useFocusEffect(
@@ -78,6 +79,8 @@ export function ListScreen() {
       <StaleNotice />
       <DueReminders />
       <ShelfList
+        // Another store starts at its entrance, with one screenful to draw.
+        key={storeId}
         data={rows}
         Line={LineRow}
         ListEmptyComponent={hasList ? NOTHING_LEFT : NO_LIST}

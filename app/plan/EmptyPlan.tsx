@@ -4,9 +4,9 @@ import { EmptyState } from "@/components/EmptyState"
 import { shieldTaps } from "@/hooks/useTapShield"
 import { report } from "@/hooks/useToast"
 import type { Result } from "@/types/result"
+import { loadDeferred } from "../deferred/load"
 
-const addSample = async () =>
-  (await import("@/api/sample-cookbook")).addSampleCookbook()
+const addSample = async () => (await loadDeferred()).addSampleCookbook()
 
 const fillWith = (action: () => Promise<Result<unknown>>) => async () => {
   await report(action())

@@ -1,4 +1,4 @@
-import { lazy, memo, Suspense } from "react"
+import { memo } from "react"
 import { StyleSheet } from "react-native"
 import { shallow } from "zustand/shallow"
 import { stepServings } from "@/api/plan-service"
@@ -11,14 +11,12 @@ import { report } from "@/hooks/useToast"
 import type { PlannedItem } from "@/types/plan"
 import { formatAmount } from "@/utils/amounts/format"
 import { countOf } from "@/utils/text/names"
+import { useDeferred } from "../deferred/load"
 import { openEntrySheet, removeEntry } from "./entry-actions"
 
-// The gesture libraries are large, and the rows work without them meanwhile.
-const SwipeToRemove = lazy(async () => ({
-  default: (await import("@/components/SwipeToRemove")).SwipeToRemove,
-}))
-
 function PlanRowView({ item }: { item: PlannedItem }) {
+  // The gesture libraries are large, and the rows work without them meanwhile.
+  const SwipeToRemove = useDeferred()?.SwipeToRemove
   const units = useUnits()
   const productName = useProductName(item.productId ?? "")
   const name = item.kind === "recipe" ? item.recipeName : productName
@@ -51,12 +49,11 @@ function PlanRowView({ item }: { item: PlannedItem }) {
         }
       />
     )
+  if (!SwipeToRemove) return row
   return (
-    <Suspense fallback={row}>
-      <SwipeToRemove onRemove={() => removeEntry(item, name)}>
-        {row}
-      </SwipeToRemove>
-    </Suspense>
+    <SwipeToRemove onRemove={() => removeEntry(item, name)}>
+      {row}
+    </SwipeToRemove>
   )
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { useMemo } from "react"
+import { useCallback, useMemo } from "react"
 import { buildList } from "@/api/list-service"
 import { addGoodsToPlan, loadPlan } from "@/api/plan-service"
 import { Band } from "@/components/Band"
@@ -33,14 +33,14 @@ const renderItem = ({ item }: { item: ReturnType<typeof section>[number] }) =>
 
 export function PlanScreen() {
   const navigation = useNavigation()
-  const query = useQuery(loadPlan, [
-    "plans",
-    "planEntries",
-    "recipes",
-    "cookbooks",
-  ])
+  // By its id, so that building the list does not read the plan again.
+  const planId = useTrip((trip) => trip.plan.id)
+  const query = useQuery(
+    useCallback(() => loadPlan(planId), [planId]),
+    ["planEntries", "recipes", "cookbooks"]
+  )
   const items = query.result?.ok ? query.result.value.items : undefined
-  const hasList = useTrip((trip) => trip.lines.size > 0)
+  const canBuild = useTrip((trip) => !!items?.length || trip.lines.size > 0)
   const wantedIds = useMemo(
     () => new Set(items?.flatMap((item) => item.productId ?? [])),
     [items]
@@ -54,7 +54,7 @@ export function PlanScreen() {
     <Screen
       title="Plan"
       footer={
-        (!!items?.length || hasList) && (
+        canBuild && (
           <Button
             label="Build list"
             icon="playlist-add-check"

@@ -8,7 +8,7 @@ const LARGE_TEXT = `
   html { text-size-adjust: 160% }
   h1 { text-size-adjust: 140% }
   [role="tab"] { text-size-adjust: 130% }
-  [dir="auto"][aria-hidden="true"] { text-size-adjust: 100% }`
+  [style*="font-family: material"] { text-size-adjust: 100% }`
 
 const LOOKS = [
   { label: "light", colorScheme: "light", css: "" },

@@ -30,8 +30,18 @@ export function patchLookup<T extends Named>(
   return { byId, byKey }
 }
 
-export const lookupOf = <T extends Named>(rows: readonly T[]) =>
-  patchLookup<T>(EMPTY_LOOKUP, rows)
+/** Names are folded when first asked for, since drawing the list needs only ids. */
+export function lookupOf<T extends Named>(rows: readonly T[]): Lookup<T> {
+  let byKey: Map<string, T> | undefined
+  return {
+    byId: new Map(rows.map((row) => [row.id, row])),
+    get byKey() {
+      return (byKey ??= new Map(
+        rows.map((row) => [nameKey(labelOf(row)), row])
+      ))
+    },
+  }
+}
 
 export const rowsOf = <T>(lookup: Lookup<T>) => [...lookup.byId.values()]
 
