@@ -69,37 +69,36 @@ function PartButton({
   }, [part, text, catalog])
   const label = `Use as ${part}`
   return (
-    <View style={styles.part}>
-      <Tappable
-        aria-label={label}
-        style={[styles.button, { borderColor: theme.accent }]}
-        onPress={() => takeCopied(part, page)}
-      >
-        <AppText size="caption" tone="accent" bold style={styles.centred}>
-          {label}
-        </AppText>
-      </Tappable>
+    <Tappable
+      aria-label={label}
+      accessibilityHint={taken ? `Has ${taken}` : undefined}
+      style={[styles.button, { borderColor: theme.accent }]}
+      onPress={() => takeCopied(part, page)}
+    >
+      <AppText size="caption" tone="accent" bold style={styles.centred}>
+        {label}
+      </AppText>
+      {/* Inside the button, to leave the page all the height there is. */}
       <View aria-live="polite">
         {taken && (
-          <AppText size="caption" bold style={[styles.centred, styles.taken]}>
+          <AppText size="caption" style={styles.centred}>
             {taken}
           </AppText>
         )}
       </View>
-    </View>
+    </Tappable>
   )
 }
 
 const styles = StyleSheet.create({
   bar: { gap: 6 },
   row: { flexDirection: "row", gap: 8 },
-  part: { flex: 1 },
   button: {
+    flex: 1,
     justifyContent: "center",
     paddingHorizontal: 2,
     borderWidth: 1,
     borderRadius: SIZES.buttonRadius,
   },
   centred: { textAlign: "center" },
-  taken: { paddingTop: 4 },
 })

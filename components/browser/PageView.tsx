@@ -93,6 +93,8 @@ export function PageView({
   }: WebViewNavigation) {
     if (!isWebAddress(url)) return
     isOnEarlierPage.current = false
+    // The page may load well on another visit.
+    setHttpError((error) => (error?.key === pageKey(url) ? error : undefined))
     onChange({
       url,
       title,

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { SIZES, THEMES } from "@/constants/theme"
+import { useCapture } from "@/hooks/useCapture"
 import type { PageViewProps } from "@/types/browser"
 import { AppText } from "../AppText"
 import { Button } from "../Button"
@@ -17,6 +18,8 @@ export function PageView({ ref, page, onChange }: PageViewProps) {
   const [trail, setTrail] = useState({ urls: [page.url], at: 0, mounts: 0 })
   const loads = useRef(0)
   const { urls, at } = trail
+  // Whoever has copied from the page has found a way to see it.
+  const needsHint = useCapture((capture) => !capture)
 
   function show(to: number, among = urls) {
     loads.current = 0
@@ -56,22 +59,26 @@ export function PageView({ ref, page, onChange }: PageViewProps) {
         onLoad={onLoad}
         style={FRAME}
       />
-      <View style={styles.strip}>
-        <AppText
-          size="caption"
-          tone={page.unseenMoves ? "attention" : "muted"}
-          style={styles.hint}
-        >
-          {page.unseenMoves
-            ? "The source stays the address above."
-            : "Page not showing?"}
-        </AppText>
-        <Button
-          kind="plain"
-          label="Open in a new tab"
-          onPress={() => window.open(page.url, "_blank", "noopener,noreferrer")}
-        />
-      </View>
+      {needsHint && (
+        <View style={styles.strip}>
+          <AppText
+            size="caption"
+            tone={page.unseenMoves ? "attention" : "muted"}
+            style={styles.hint}
+          >
+            {page.unseenMoves
+              ? "The source stays the address above."
+              : "Page not showing?"}
+          </AppText>
+          <Button
+            kind="plain"
+            label="Open in a new tab"
+            onPress={() =>
+              window.open(page.url, "_blank", "noopener,noreferrer")
+            }
+          />
+        </View>
+      )}
     </>
   )
 }

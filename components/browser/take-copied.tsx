@@ -3,6 +3,7 @@ import { string } from "yup"
 import { getCatalog } from "@/api/catalog-state"
 import { readClipboard } from "@/api/device/clipboard"
 import { keepCapture, textJustUsed, useCapture } from "@/hooks/useCapture"
+import { shieldTaps } from "@/hooks/useTapShield"
 import { report } from "@/hooks/useToast"
 import type { CapturePart, OpenPage } from "@/types/browser"
 import {
@@ -62,11 +63,14 @@ async function obtain(part: CapturePart): Promise<Copy | undefined> {
 export async function takeCopied(part: CapturePart, page: OpenPage | null) {
   const copy = await obtain(part)
   if (!copy) return
-  const keep = (clip: Clip, isAppended = false) =>
+  const keep = (clip: Clip, isAppended = false) => {
+    // "Review import" appears where the finger is.
+    shieldTaps()
     keepCapture(
       withClip(useCapture.getState(), clip, page, isAppended),
       copy.copied
     )
+  }
 
   const earlier = readClip(
     part,

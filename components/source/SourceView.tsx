@@ -13,7 +13,6 @@ const openPage = (url: string) =>
 
 export function SourceView({ source }: { source: RecipeSource }) {
   const { sourceType, sourceText, sourceUrl, sourcePhoto } = source
-  if (sourceType === "none") return null
   return (
     <View style={styles.frame}>
       <AppText size="caption" tone="muted">

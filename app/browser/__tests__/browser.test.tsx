@@ -1,12 +1,14 @@
 import { network } from "@react-native-community/netinfo"
 import { screen } from "@testing-library/react-native"
 import { systemClipboard } from "expo-clipboard"
+import { BackHandler } from "react-native"
 import { fakeWeb } from "react-native-webview"
-import { loadSites, setAutoRecognise } from "@/api/site-service"
+import { loadSites } from "@/api/site-service"
 import { clearCapture, useCapture } from "@/hooks/useCapture"
 import { failWrite, install, ok } from "@/testing/install"
 import { savedRecipe } from "@/testing/recipes"
 import {
+  control,
   enter,
   fill,
   namesOf,
@@ -215,8 +217,89 @@ test("a page that failed loads on Retry", async () => {
   expect(screen.queryByText("Couldn't open this page")).toBeNull()
 })
 
+test("the back key closes a sheet, then goes back a page, then to the start", async () => {
+  const handlers = new Set()
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_, one) => {
+    handlers.add(one)
+    return { remove: () => handlers.delete(one) }
+  })
+  const pressBack = () =>
+    perform(() => [...handlers].reverse().some((handler) => handler()))
+  await open(SOUP)
+  await follow(STEW)
+  await take("ingredients", "")
+  await pressBack()
+  expect(screen.queryByText("Paste the ingredients")).toBeNull()
+  expect(address()).toBe(STEW)
+
+  await openTab("Plan")
+  expect(handlers.size).toBe(0)
+  await openTab("Browser")
+  await pressBack()
+  expect(address()).toBe(SOUP)
+  await pressBack()
+  await see("Supported sites")
+  expect(handlers.size).toBe(0)
+})
+
+test.each([
+  ["Retry", () => tap("Retry")],
+  ["another visit", () => follow(STEW).then(() => tap("Go back"))],
+])("an HTTP error is named until %s loads the page", async (_, loadAgain) => {
+  fakeWeb.pages[SOUP] = { status: 500 }
+  await open(SOUP)
+  await see("The site answered with error 500.")
+  fakeWeb.pages[SOUP] = {}
+  await loadAgain()
+  expect(address()).toBe(SOUP)
+  expect(screen.queryByText(/answered with error/)).toBeNull()
+})
+
+test("a sign-in page is shown without its status", async () => {
+  fakeWeb.pages[SOUP] = { status: 403 }
+  await open(SOUP)
+  expect(screen.queryByRole("alert")).toBeNull()
+})
+
+test.each(["onRenderProcessGone", "onContentProcessDidTerminate"])(
+  "after %s, Retry opens the same page in a new view and keeps the capture",
+  async (event) => {
+    await open(SOUP)
+    await follow(STEW)
+    await take("ingredients", "2 leeks")
+    const crashed = fakeWeb.view
+    await perform(() => crashed.raise(event))
+    await see("The page stopped working.")
+    await tap("Retry")
+    expect(fakeWeb.view).not.toBe(crashed)
+    expect(fakeWeb.view.url).toBe(STEW)
+    expect(screen.queryByText("The page stopped working.")).toBeNull()
+    await see("1 ingredient")
+  }
+)
+
+test("a link to a new window opens in the same view, if it is a web address", async () => {
+  await open(SOUP)
+  for (const targetUrl of ["mailto:cook@pot.example", "about:blank", STEW])
+    await perform(() => fakeWeb.view.raise("onOpenWindow", { targetUrl }))
+  expect(fakeWeb.requests).toEqual([SOUP, STEW])
+  await tap("Go back")
+  expect(address()).toBe(SOUP)
+})
+
+test("a site that sends https back to http is not followed round", async () => {
+  fakeWeb.pages[SOUP] = { redirect: "http://pot.example/leek-soup" }
+  await open(STEW)
+  await open(SOUP)
+  await see("This site has no secure (https) version.")
+  expect(fakeWeb.requests.length).toBeLessThan(5)
+})
+
 test.each([1, 2])("a switch stays on when write %i fails", async (nth) => {
   failWrite(nth)
-  expect((await setAutoRecognise("food.com", false)).ok).toBe(false)
+  await tap("Site Settings")
+  await tap("food.com", "switch")
+  await see(/^Couldn't save/)
+  expect(await control("food.com", "switch")).toBeChecked()
   expect((await ok(loadSites())).every((site) => site.autoRecognise)).toBe(true)
 })
