@@ -18,7 +18,7 @@ export function AppText({
   const color = useTheme()[tone]
   return (
     <Text
-      style={[sizes[size], bold && styles.bold, { color }, style]}
+      style={[styles.text, sizes[size], bold && styles.bold, { color }, style]}
       {...rest}
     />
   )
@@ -31,4 +31,8 @@ const sizes = {
   title: { fontSize: 21, lineHeight: 27 },
 }
 
-const styles = StyleSheet.create({ bold: { fontWeight: "700" } })
+const styles = StyleSheet.create({
+  // In a browser, a long word would otherwise push its neighbours off the screen.
+  text: { minWidth: 0 },
+  bold: { fontWeight: "700" },
+})
