@@ -28,7 +28,7 @@ export type ProductQuestion = {
   kind: "category" | "synonym" | "spelling" | "unknown"
   theirs: Product
   category: Category
-  /** Known products that it may be, likeliest first. */
+  /** What its name or spelling matches here, then what a past import made of it. */
   candidates: Product[]
   /** What is saved unless the user chooses otherwise. */
   suggested: ProductChoice

@@ -19,7 +19,7 @@ import { renameImages } from "@/utils/instructions/images"
 import { getCatalog } from "../catalog-state"
 import { attempt, query, refuse, unwrap } from "../common/actions"
 import { readImage } from "../image-service"
-import { mapPaced, stretch } from "./pace"
+import { inSteps, mapPaced, stretch } from "./pace"
 
 export type ExportedFile = { name: string; json: string }
 
@@ -27,12 +27,21 @@ const NOT_EXPORTED = "Couldn't prepare the file. Try again."
 const TOO_LARGE = `This would make a file of over ${LIMITS.fileBytes / 1e6} MB, which the app can't open. Move some recipes to another cookbook first.`
 export const RECIPE_GONE = "That recipe no longer exists."
 
-async function gather(db: Reader, cookbookId: string, recipes: Recipe[]) {
+const unseen: OnProgress = () => undefined
+
+async function gather(
+  db: Reader,
+  cookbookId: string,
+  recipes: Recipe[],
+  onProgress: OnProgress
+) {
   const cookbook =
     (await cookbookTable.get(db, cookbookId)) ??
     refuse("That cookbook no longer exists.")
-  const full = await withIngredients(db, recipes)
-  return { cookbook, recipes: full, catalog: getCatalog() }
+  const steps = await inSteps(recipes, stretch(onProgress, 0.05, 0.5), (step) =>
+    withIngredients(db, step)
+  )
+  return { cookbook, recipes: steps.flat(), catalog: getCatalog() }
 }
 
 /** A file that names an image it lacks would be refused as damaged. */
@@ -74,7 +83,7 @@ async function toJson(
   const images: string[] = []
   const kept = new Map<string, string>()
   const names = [...new Set(recipes.flatMap(imagesOf))]
-  await mapPaced(names, stretch(onProgress, 0.2, 0.8), async (name) => {
+  await mapPaced(names, stretch(onProgress, 0.5, 0.8), async (name) => {
     const base64 = await readImage(name)
     if (!base64) return
     append(images, { name, base64 })
@@ -93,7 +102,7 @@ export const exportCookbook = (cookbookId: string, onProgress: OnProgress) =>
     const found = unwrap(
       await query(async (db) => {
         const recipes = await recipeTable.having(db, "cookbookId", [cookbookId])
-        return gather(db, cookbookId, recipes)
+        return gather(db, cookbookId, recipes, onProgress)
       })
     )
     const json = await toJson(found, onProgress)
@@ -107,10 +116,10 @@ export const exportRecipe = (recipeId: string) =>
       await query(async (db) => {
         const recipe =
           (await recipeTable.get(db, recipeId)) ?? refuse(RECIPE_GONE)
-        const gathered = await gather(db, recipe.cookbookId, [recipe])
+        const gathered = await gather(db, recipe.cookbookId, [recipe], unseen)
         return { ...gathered, title: recipe.name }
       })
     )
-    const json = await toJson(found, () => undefined)
+    const json = await toJson(found, unseen)
     return { name: fileNameFor(title), json }
   })

@@ -19,13 +19,10 @@ import { insertCookbook, saveCookbookChoice } from "../cookbook-service"
 import { deleteImages, removeUnusedImages, storeImage } from "../image-service"
 import { planCatalog } from "./import-catalog"
 import { importList } from "./list-import"
-import { mapPaced, stretch } from "./pace"
+import { inSteps, mapPaced, stretch } from "./pace"
 import { risingIds } from "./rising-ids"
 
 type ReceivedCookbook = ReceivedFile & { kind: "cookbook" }
-
-// Saved a few at a time, so that the progress shown moves.
-const RECIPES_A_STEP = 100
 
 async function saveDestination(
   tx: Transaction,
@@ -84,7 +81,7 @@ async function saveCookbook(
   }
   const rows = await mapPaced(
     recipesToSave(review, answers),
-    stretch(onProgress, 0, 0.4),
+    stretch(onProgress, 0, 0.1),
     rowsFor
   )
 
@@ -95,9 +92,7 @@ async function saveCookbook(
     const replacedIds = idsOf([...replaced.values()])
     const old = await ingredientTable.having(tx, "recipeId", replacedIds)
     await ingredientTable.remove(tx, idsOf(old))
-    for (let done = 0; done < rows.length; done += RECIPES_A_STEP) {
-      onProgress(0.4 + (0.6 * done) / rows.length)
-      const step = rows.slice(done, done + RECIPES_A_STEP)
+    await inSteps(rows, stretch(onProgress, 0.2, 1), async (step) => {
       await recipeTable.save(
         tx,
         step.map(({ recipe }) => ({
@@ -109,7 +104,7 @@ async function saveCookbook(
         tx,
         step.flatMap(({ items }) => items)
       )
-    }
+    })
   })
 }
 

@@ -1,6 +1,7 @@
 import type { OnProgress } from "@/types/exchange"
 
-const SLICE_MS = 30
+const SLICE_MS = 50
+const RECIPES_A_STEP = 200
 
 /** Maps in order, pausing now and then so that the screen can draw and answer. */
 export async function mapPaced<T, R>(
@@ -20,6 +21,20 @@ export async function mapPaced<T, R>(
     sliceStart = performance.now()
   }
   onProgress(1)
+  return results
+}
+
+/** Reads or writes recipes some at a time, so that the progress shown moves. */
+export async function inSteps<T, R>(
+  recipes: readonly T[],
+  onProgress: OnProgress,
+  work: (step: T[]) => Promise<R>
+) {
+  const results: R[] = []
+  for (let done = 0; done < recipes.length; done += RECIPES_A_STEP) {
+    onProgress(done / recipes.length)
+    results.push(await work(recipes.slice(done, done + RECIPES_A_STEP)))
+  }
   return results
 }
 

@@ -21,25 +21,24 @@ import { attempt, query, unwrap } from "../common/actions"
 import { newId } from "../common/ids"
 import { readImage } from "../image-service"
 import { compareList } from "./list-import"
-import { mapPaced, stretch } from "./pace"
+import { inSteps, mapPaced, stretch } from "./pace"
 import { readExchangeFile } from "./read-file"
 
 const NO_WORK = { fresh: [], changed: [], lines: [], destination: null }
 
 /** This device's cookbooks, and its copies of these recipes by origin id. */
-const loadOwn = (recipes: ReceivedRecipe[]) =>
+const loadOwn = (recipes: ReceivedRecipe[], onProgress: OnProgress) =>
   query(async (db) => {
     const wanted = new Set(recipes.map(({ originId }) => originId))
     const ids = (await findRecipeOrigins(db))
       .filter((row) => wanted.has(originOf(row)))
       .map(({ id }) => id)
-    const own = await withIngredients(
-      db,
-      await recipeTable.having(db, "id", ids)
+    const own = await inSteps(ids, onProgress, async (step) =>
+      withIngredients(db, await recipeTable.having(db, "id", step))
     )
     return {
       cookbooks: await cookbookTable.select(db),
-      copies: new Map(own.map((recipe) => [originOf(recipe), recipe])),
+      copies: new Map(own.flat().map((recipe) => [originOf(recipe), recipe])),
     }
   })
 
@@ -48,7 +47,9 @@ async function compareCookbook(
   matches: Matches,
   onProgress: OnProgress
 ) {
-  const { cookbooks, copies } = unwrap(await loadOwn(file.recipes))
+  const { cookbooks, copies } = unwrap(
+    await loadOwn(file.recipes, stretch(onProgress, 0, 0.7))
+  )
   const images = new Map(file.images.map(({ name, base64 }) => [name, base64]))
   async function isSame(theirs: ReceivedRecipe, mine: FullRecipe) {
     if (!readsTheSame(theirs, mine, matches)) return false
@@ -61,7 +62,7 @@ async function compareCookbook(
   const fresh: ReceivedRecipe[] = []
   const changed: ChangedRecipe[] = []
   const earlier = new Map<string, string | undefined>()
-  await mapPaced(file.recipes, onProgress, async (theirs) => {
+  await mapPaced(file.recipes, stretch(onProgress, 0.7, 1), async (theirs) => {
     const mine = copies.get(theirs.originId)
     if (!mine) fresh.push(theirs)
     else if (!(await isSame(theirs, mine))) changed.push({ theirs, mine })

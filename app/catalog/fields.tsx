@@ -67,7 +67,7 @@ export function LinkField<Typed extends FieldValues, Checked>(
   const { field, fieldState } = useController({ control: form.control, name })
   async function choose() {
     const id = await pick(label, field.value)
-    if (id === undefined) return
+    if (id === undefined || id === field.value) return
     field.onChange(id)
     onPicked?.(id)
   }

@@ -26,7 +26,7 @@ import {
   KEEP_MINE,
   TAKE_THEIRS,
 } from "@/utils/exchange/describe-import"
-import { nameToAdd } from "@/utils/exchange/questions"
+import { nameToAdd, productsToOffer } from "@/utils/exchange/questions"
 import { fail, succeed } from "@/utils/result"
 import { nameKey } from "@/utils/text/names"
 
@@ -52,7 +52,7 @@ function ProductChoices({
   answers,
   onChoose,
 }: Asking & { onChoose: (choice: ProductChoice) => void }) {
-  const { theirs, category, candidates } = question
+  const { theirs, category } = question
   const { catalog, products } = review.matches
   const current = choiceFor(question, answers)
   const currentId = current.kind === "known" ? current.productId : undefined
@@ -71,7 +71,8 @@ function ProductChoices({
       synonym: remembers ? theirs.name : undefined,
     }) as const
 
-  const knownIds = new Set(candidates.map(({ id }) => id))
+  const [offered] = useState(() => productsToOffer(question, catalog))
+  const knownIds = new Set(offered.map(({ id }) => id))
   if (currentId) knownIds.add(currentId)
   const options: ProductChoice[] = [...knownIds].map(asKnown)
   if (!isConflict || current.kind === "new") options.unshift(asNew(newName))

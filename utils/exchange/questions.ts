@@ -9,7 +9,7 @@ import { nameKey } from "@/utils/text/names"
 import { freeName } from "./free-name"
 import { originOf } from "./pack"
 
-export const keep = ({ id }: Product): ProductChoice => ({
+const keep = ({ id }: Product): ProductChoice => ({
   kind: "known",
   productId: id,
 })
@@ -26,6 +26,12 @@ export function nameToAdd(
     : name
 }
 
+function findLikely(name: string, catalog: Catalog) {
+  if (catalog.products.byId.size === 0) return undefined
+  const match = matchProduct(name, catalog)
+  return match.kind === "unknown" ? undefined : match.product
+}
+
 function whatItMayBe(theirs: Product, { catalog, products }: Matches) {
   const mine = products.get(theirs.id)?.mine
   if (mine) {
@@ -33,11 +39,21 @@ function whatItMayBe(theirs: Product, { catalog, products }: Matches) {
     const kind = isSameName ? "category" : "synonym"
     return { kind, candidates: [mine] } as const
   }
+  const likely = findLikely(theirs.name, catalog)
+  return likely
+    ? ({ kind: "spelling", candidates: [likely] } as const)
+    : ({ kind: "unknown", candidates: [] } as const)
+}
+
+/** The known products that its picker offers. Slow, so worked out as that opens. */
+export function productsToOffer(
+  { theirs, candidates }: ProductQuestion,
+  catalog: Catalog
+) {
   const match = matchProduct(theirs.name, catalog)
-  const others = match.kind === "exact" ? [] : match.suggestions
-  return match.kind === "unknown"
-    ? ({ kind: "unknown", candidates: others } as const)
-    : ({ kind: "spelling", candidates: [match.product, ...others] } as const)
+  return match.kind === "exact"
+    ? candidates
+    : [...candidates, ...match.suggestions]
 }
 
 /**
@@ -53,7 +69,7 @@ export function questionAbout(
   if (!category || matches.products.get(theirs.id)?.isConflict === false)
     return undefined
   const { kind, candidates } = whatItMayBe(theirs, matches)
-  const likeliest = earlier ?? (kind === "unknown" ? undefined : candidates[0])
+  const likeliest = earlier ?? candidates[0]
   return {
     kind: kind === "unknown" && earlier ? "spelling" : kind,
     theirs,
