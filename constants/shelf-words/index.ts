@@ -7,7 +7,7 @@ import { DRINKS, SNACKS } from "./snacks-and-drinks"
 
 /** The state in which a food is sold, which may move it to another shelf. */
 export type SoldAs =
-  "fresh" | "dried" | "ground" | "tinned" | "frozen" | "spoonful"
+  "fresh" | "dried" | "ground" | "tinned" | "frozen" | "spoonful" | "counted"
 
 export type WordGroup = {
   /**
@@ -46,7 +46,10 @@ export const SHELF_WORDS: WordGroup[] = [
     tinned: "spices",
     spoonful: "spices",
   }),
-  on("produce", "ginger", { ...SEASONING, spoonful: "spices" }),
+  on("produce", "ginger, ginger root, gingerroot", {
+    ...SEASONING,
+    spoonful: "spices",
+  }),
   on("produce", produce.OTHER_PRODUCE),
   on("bakery", fresh.BAKERY, { frozen: "frozen" }),
   on("dairy", fresh.DAIRY, { dried: "baking", ground: "baking" }),
@@ -71,6 +74,8 @@ export const SHELF_WORDS: WordGroup[] = [
   on("sauces", "mustard", { dried: "spices", ground: "spices" }),
   on("spices", pantry.DRIED_HERBS, { fresh: "produce" }),
   on("spices", pantry.SPICES),
+  on("spices", "pepper", { counted: "produce" }),
+  on("spices", pantry.SALT_AND_PEPPER_ABROAD),
   on("baking", pantry.BAKING),
   on("snacks", SNACKS),
   on("drinks", DRINKS),

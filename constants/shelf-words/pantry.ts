@@ -84,7 +84,7 @@ guajillo chile, hawaij, herbes de provence, herbs de provence, hing,
 italian herb, jerk, juniper, juniper berry, kala namak, kalonji, kashmiri,
 katsuobushi, kelp, kombu, mace, mahlab, mahleb, maldon, masala, meat tenderizer,
 methi, msg, nigella, nori, nutmeg, old bay, onion flake, panch phoron, paprika,
-pasilla, pasilla chile, pepper, pepper flake, peppercorn, piment, pimenton,
+pasilla, pasilla chile, pepper flake, peppercorn, piment, pimenton,
 pollen, quatre epices, ras el hanout, rub, saffron, salt, sansho, sazon,
 seasoning, seaweed, seed, sel, sesame, shichimi, sichuan, spice, sumac,
 szechuan, taco mix, tajin, togarashi, urfa, vadouvan, wakame, zaatar`
@@ -117,3 +117,7 @@ stevia, suet, sugar, sugar paste, sultana, sunflower seed, sweetener, syrup,
 tapioca, toffee bit, treacle, turbinado, unsweetened chocolate, vanilla,
 vanilla bean, vanilla bean paste, vanilla paste, waffle mix, walnut,
 wheat gluten, white chocolate, xanthan, xanthan gum, xylitol, yeast`
+
+/** Known so that "Salz und Pfeffer" makes two rows, as "salt and pepper" does. */
+export const SALT_AND_PEPPER_ABROAD = `
+pepe, pfeffer, pimienta, poivre, sal, sale, salz, zout`

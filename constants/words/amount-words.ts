@@ -38,6 +38,19 @@ export const NUMBER_WORDS: Record<string, number> = {
   une: 1,
   una: 1,
   uno: 1,
+  zwei: 2,
+  twee: 2,
+  deux: 2,
+  dos: 2,
+  due: 2,
+  drei: 3,
+  drie: 3,
+  trois: 3,
+  tres: 3,
+  tre: 3,
+  vier: 4,
+  quatre: 4,
+  cuatro: 4,
 }
 
 /** Words that multiply the count before them, or stand alone. */
@@ -56,6 +69,8 @@ export const FACTOR_WORDS: Record<string, number> = {
   halber: 1 / 2,
   halve: 1 / 2,
   demi: 1 / 2,
+  medio: 1 / 2,
+  media: 1 / 2,
   mezzo: 1 / 2,
   mezza: 1 / 2,
 }
@@ -71,17 +86,21 @@ export const LEAD_INS = `
   about, approx, approximately, around, roughly, up to, at least, just over,
   just under, ~, ±, ca, circa, etwa, environ, ongeveer, unos, unas, scant,
   a scant, generous, a generous, a good, heaping, heaped, optional, optionally,
+  another, additional, an additional, extra, an extra, a further, qty, buy, get,
   plus, and, serve with, garnish with, top with, evtl, eventueel`
 
 /** They follow a number or its unit and do not change it. */
 export const HEDGES = `or more, or less, or so, more or less, ish, weight, + q.b.`
 
+/** They follow a count and only say that it is one: "12 ct eggs". */
+export const COUNT_WORDS = `ct, count, ea, nos, pk, unit, units, ish`
+
 /** An amount that is no number. */
 export const VAGUE_AMOUNTS = `
   a few, few, several, some, a little, a little bit, a bit, a touch, a drizzle,
   drizzle of, a sprinkle, a sprinkling, sprinkle of, sprinkling of, a squeeze,
-  squeeze of, a glug, glug of, a dollop, dollop of, a dusting, a grating,
-  a grinding, a grind, a few grinds, lots, plenty, a lot, enough, etwas, einige,
+  squeeze of, a glug, glug of, good glug, a good glug, a dollop, dollop of, a dusting, a grating,
+  a grinding, a grind, a few grinds, lots, loads, plenty, a lot, enough, etwas, einige,
   ein paar, ein wenig, n. B., nach Belieben, un peu, quelques, un poco, q.b.,
   as required, as needed, een beetje, beetje, een paar`
 
@@ -118,7 +137,8 @@ export const PACK_UNITS = `
 
 /** Ids of units that need neither a number nor "of": "pinch salt". */
 export const BARE_UNITS = `
-  pinch, dash, splash, handful, bunch, knob, sprig, can, jar, tsp, tbsp`
+  pinch, dash, splash, handful, bunch, knob, sprig, can, jar, package, punnet,
+  carton, tsp, tbsp`
 
 /** Ids of units that add up with no "plus": "1 lb 2 oz". */
 export const UNIT_PAIRS = `lb oz, kg g, l ml, l dl, cup tbsp, tbsp tsp, pint fl oz`
@@ -126,7 +146,7 @@ export const UNIT_PAIRS = `lb oz, kg g, l ml, l dl, cup tbsp, tbsp tsp, pint fl 
 /** Unit words that are the product when no other follows: "4 cloves". */
 export const UNITS_ALSO_GOODS = `
   clove, cloves, rib, ribs, roll, rolls, wedges, leaves, bags, bars, pots,
-  rashers, envelopes, jars`
+  rashers, envelopes, jars, loaf, loaves`
 
 /** Ids of units that may follow the product, and after which ("" for any). */
 export const TRAILING_UNITS: Record<string, string> = {
@@ -153,7 +173,8 @@ export const UNIT_LIKE_WORDS = `
 /** Names that open like an amount or a unit. Singular stands for plural too. */
 export const NAMES_LIKE_AMOUNTS = `
   7 up, seven up, 5 spice, five spice, 7 spice, seven spice, four spice,
-  4 épices, 5 épices, 1000 island, 10 x sugar, 10 x powdered sugar,
+  4 épices, 5 épices, quatre épices, tres leches, dos equis,
+  1000 island, 10 x sugar, 10 x powdered sugar,
   3 musketeer, 7 grain, 9 grain, 12 grain, seven grain, three bean,
   three cheese, four cheese, 3 in 1, 2 in 1, a 1 sauce, a 1 steak sauce,
   half and half, half & half, half n half, half fat, half cream,
@@ -161,12 +182,12 @@ export const NAMES_LIKE_AMOUNTS = `
   can opener, bottle opener, bottle gourd, pot roast, pot sticker, pot noodle,
   pot barley, rib eye, rib roast, rib steak, rib chop, rib lamb, rib pork,
   rib of beef, strip steak, strip loin, cube steak, sheet pan, leaf lettuce,
-  leaf spinach, pot pie, shot glass,  ear bud, ear plug, bag clip, el paso, t bone`
+  leaf spinach, pot pie, shot glass, ear bud, ear plug, bag clip, el paso, t bone`
 
 /** A number after one of these is part of the name: "nappies size 4". */
 export const NUMBER_LABELS = `
   size, type, typ, tipo, no, nr, number, #, omega, spf, factor, stage, grade,
-  step, vitamin, formula, heinz, serves, makes`
+  step, layer, part, day, option, page, vitamin, formula, heinz, serves, makes`
 
 /** What is taken from a product: "juice of 1 lemon". */
 export const PARTS = `

@@ -37,15 +37,14 @@ export const SIZES = `
   good size, good sized, thumb size, thumb sized, bite size, bite sized, largish,
   smallish, plump, heaped, heaping, level, scant, generous, rounded, kleine, kleiner,
   kleines, kl, große, großer, großes, grosse, mittelgroße, mittelgroß, grote,
-  middelgrote, petit, petite, petits, petites, gros, grosses, grande, grandes,
+  m.-große, middelgrote, petit, petite, petits, petites, gros, grosses, grande, grandes,
   mediana, mediano, pequeña, pequeño`
 
 /** Advice that makes no other product. */
 export const ADVICE = `
   good quality, best quality, top quality, high quality, quality, good,
   your favorite, your favourite, any, any kind of, any type of, your choice of,
-  additional, more, optional, cold, warm,
-  purchased`
+  additional, more, optional, cold, warm, purchased, buy, kalte, kaltes, kalter`
 
 /** Shapes that follow a size or a preparation: "1-inch pieces green beans". */
 export const CUTS = `pieces, cubes, chunks, slices, strips, lengths, dice`
@@ -83,7 +82,7 @@ export const VARIETIES = `
 
 /** With the varieties, words that describe a product but never are one. */
 export const DESCRIPTORS = `
-  fresh, dry, raw, ripe, firm, soft, hard, whole, lean, boneless, skinless,
+  fresh, dry, raw, ripe, crisp, juicy, tart, firm, soft, hard, whole, lean, boneless, skinless,
   bone-in, skin-on, boned, skinned, seedless, pitted, unpeeled, roasted,
   blanched, organic, free-range, natural, pure, unbleached, all-purpose, regular,
   full-fat, low-fat, reduced-fat, nonfat, non-fat, fat-free, low-sodium,
@@ -118,6 +117,7 @@ export const NOTE_OPENERS = `
   leaves only, leaves picked, white part, white parts, green part, green parts,
   juice only, zest only, zest and juice, juice and zest,
   contains, substitute, sub, aka, also, can be, can use, can sub, adjust, omit,
+  please, reserve, do not, ca, circa, di circa, alternativ, evt, evtl,
   oder, für, zum, zur, nach, z.B., ou, pour, selon, facultatif, para, al gusto,
   opcional, oppure, q.b., qb, a piacere, voor, naar, bijv, om, optioneel, eller, efter,
   etter, til, till`

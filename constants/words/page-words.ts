@@ -3,17 +3,16 @@
 
 export const INGREDIENT_HEADINGS = `
   ingredients, ingredient, ingredient list, what you need, what you'll need,
-  you will need, you'll need, Zutaten, ingredientes, ingredienti, ingrediënten,
+  you will need, you'll need, wat heb je nodig, dit heb je nodig, Zutaten, ingredientes, ingredienti, ingrediënten,
   ingredienser, składniki, hozzávalók, suroviny, ainekset, 材料`
 
-/** What follows one of these is not an ingredient. */
+/** What follows one of these, or a method's heading, is not an ingredient. */
 export const CLOSING_HEADINGS = `
-  instructions, directions, method, preparation, steps, how to make it, notes,
-  recipe notes, tips, nutrition, nutrition facts, nutritional information,
-  nutrition information, equipment, special equipment, tools, utensils,
-  Zubereitung, Nährwerte, étapes, ustensiles, preparación, elaboración,
-  preparazione, procedimento, bereiding, bereidingswijze, gör så här,
-  fremgangsmåde, fremgangsmåte`
+  how to make it, notes, recipe notes, tips, nutrition, nutrition facts,
+  nutritional information, nutrition information, nutrition per serving,
+  each serving contains, equipment, special equipment, tools, utensils,
+  Utensilien, Nährwerte, Nährwerte pro Portion, étapes, ustensiles, utensilios,
+  keukenspullen, voedingswaarden, gör så här, fremgangsmåde, fremgangsmåte`
 
 /** Beside a number, they say how many the recipe feeds. */
 export const SERVING_WORDS = `
@@ -37,7 +36,8 @@ export const CONTROL_WORDS = `
   total, active, rest, resting, time, ready, min, mins, minute, minutes, hr, hrs,
   h, hour, hours, calories, calorie, Kalorien, calorías, porzione, kcal, kj, cal, easy, difficulty, advertisement, ad, ads,
   sponsored, skip, continue, close, substitutions, swaps, info, instacart,
-  walmart, amazon, für, Menge, Einkaufsliste, auf, die, Anzeige, Werbung,
+  walmart, amazon, page, tap, day, part, option, enjoy,
+  für, Menge, Einkaufsliste, auf, die, Anzeige, Werbung,
   drucken, Minuten, pour, ajouter, liste, courses, publicité, para, publicidad,
   dosi, voor, aantal, advertentie`
 
@@ -53,24 +53,36 @@ export const CHATTER = `
   author, course :, cuisine :, category, keyword, prep time, cook time,
   total time, preparation time, cooking time, ready in, yield, yields, makes,
   serves, servings, note, notes, tip :, nb, email, want to save, enter your,
-  check off, continue reading, step, special equipment, equipment :, http, https, www, auf die,
+  can you, did you, have you, if you, in a, once, when, while, meanwhile,
+  how to, follow, published, updated, posted, allergens, allergy, difficulty,
+  dificultad, difficoltà, difficulté, Schwierigkeit, tiempo, tempo, temps,
+  Arbeitszeit, Gesamtzeit, bereidingstijd, cómo,
+  check off, continue reading, step, special equipment, equipment :, www, auf die,
   in den, ajouter à, aggiungi, añadir a, añade a, lägg till, tilføj, legg til, voeg toe, zet op`
 
 /** A sentence that opens so is a step of the method. */
 export const COOKING_VERBS = `
   preheat, heat, mix, stir, whisk, beat, combine, add, pour, bake, cook, simmer,
   bring, place, put, remove, transfer, let, leave, melt, chop, slice, drain,
-  season, fold, knead, cover, serve, make, line, grease, meanwhile, repeat`
+  season, fold, knead, cover, serve, make, line, grease, repeat`
+
+/** They open like a step, but name goods. */
+export const NOT_STEPS = `
+  serve with, season with, season salt, stir fry, line caught`
 
 /** They open a note on a line of its own: "leaves picked, stalks chopped". */
 export const TRIMMINGS = `
   leaves, stalks, stems, skin, skins, seeds, ends, tops, roots, crusts, fat,
   bones, flesh, core, stones, zest, juice, rind, shells, half`
 
+/** In lower case, they go on from the line above: "in thin strips". */
+export const NOTE_LINE_OPENERS = `in, with, mit, ohne, zzgl, avec, con, met`
+
 /** Followed by a number, they open a nutrition figure. */
 export const NUTRIENTS = `
   fat, total fat, saturated fat, saturates, protein, carbs, carbohydrate,
-  carbohydrates, sugars, fibre, fiber, sodium, cholesterol, energy`
+  carbohydrates, sugars, fibre, fiber, sodium, cholesterol, energy, calories,
+  Energie, Kalorien, Kohlenhydrate`
 
 /** A line that opens so heads a group. */
 export const HEADING_OPENERS = `
@@ -90,6 +102,10 @@ export const DISH_PARTS = `
   protein, products, goods, pantry, produce, options, suggestions, Teig, Füllung, Belag, Soße,
   Guss, garniture, relleno, impasto, ripieno, deeg, vulling, saus, garnering,
   fyllning, tilbehør, servering`
+
+/** German and Dutch write these as a word's end: "Hefeteig". No accents here. */
+export const DISH_PART_ENDINGS = `
+  teig, fullung, belag, guss, boden, marinade, dressing, deeg, vulling, bodem`
 
 /** What a title on top ends in, besides those. */
 export const DISHES = `

@@ -12,7 +12,7 @@ export function answer({ text }: { text: string }) {
     rows: paste.value.rows.map(({ quantity, unitId, name, note }) => {
       const choice = acceptMatch(
         name,
-        matchProduct(name, catalog, { unitId, note })
+        matchProduct(name, catalog, { quantity, unitId, note })
       )
       const categoryId = choice.kind === "new" ? choice.categoryId : null
       return {

@@ -19,7 +19,7 @@ export const plainDigits = (text: string) =>
     )
     .replace(/[⁄∕]/g, "/")
 
-const FRACTION = /^(?:(\d+)(?: | ?[-‐‑–+&] ?| and ))?(\d+) ?\/ ?(\d+)/
+const FRACTION = /^(?:(\d+)(?: | ?[-‐‑–+&] ?| and ))?(\d+) ?\/ ?(\d+)/i
 const GROUPED = /^[1-9]\d{0,2}([.,])\d{3}(?:(?:\1\d{3})+|(?!\1)[.,]\d+)(?!\d)/
 const DECIMAL = /^(?:\d+(?:[.,]\d+)?|[.,]\d+)/
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/

@@ -32,8 +32,10 @@ function readDigits({ text, numeral }: Token, end: number): Count | null {
   const [top = 0, bottom = 0] = /^\d+\/\d+$/.test(text)
     ? text.split("/").map(Number)
     : []
-  // "200/250 g" is a range.
-  if (top >= 10 && bottom > MAX_DENOMINATOR) {
+  // "80/20 mince"
+  if (top + bottom === 100) return null
+  // "200/250 g" and "8/10 olives" are ranges, unlike "7/8 cup".
+  if (top > 5 && (bottom > MAX_DENOMINATOR || (bottom > top && bottom % 8))) {
     return plain(Math.max(top, bottom), end)
   }
   const lastDigit = top % 10
@@ -65,7 +67,7 @@ export function readAddedPart(tokens: Token[], start: number) {
     : null
 }
 
-/** "2 and a half", "half a dozen", "three quarters". */
+/** "2 and a half", "half a dozen", "three quarters", "a hundred and ten". */
 function withFactors(tokens: Token[], count: Count): Count {
   const factorAt = (at: number) =>
     namesLikeAmounts.end(tokens, at)
@@ -83,6 +85,10 @@ function withFactors(tokens: Token[], count: Count): Count {
     if (!factor) break
     value *= factor
     end = at + 1
+  }
+  if (isOneOf(tokens[end - 1], "hundred")) {
+    const rest = readWords(tokens, isOneOf(tokens[end], "and") ? end + 1 : end)
+    if (rest) return plain(value + rest.value, rest.end)
   }
   return end === count.end ? count : plain(value, end)
 }
@@ -112,7 +118,9 @@ export function rangeSignEnd(tokens: Token[], start: number) {
 export function readCount(tokens: Token[], start: number): Count | null {
   const low = readSingle(tokens, start)
   if (!low) return null
-  const signEnd = rangeSignEnd(tokens, low.end)
+  // "2 à 3" is a range, but "half a 400 g tin" is not.
+  const isPartOf = low.value < 1 && isOneOf(tokens[low.end], "a")
+  const signEnd = isPartOf ? 0 : rangeSignEnd(tokens, low.end)
   const high = signEnd ? readSingle(tokens, signEnd) : null
   if (high && !(high.value < low.value)) return high
   // "2/3 + 1/4 cup"

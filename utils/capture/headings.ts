@@ -1,6 +1,7 @@
 // A line with no amount may be an ingredient or a heading. The rest of the
 // paste decides, and in doubt it is an ingredient.
 import {
+  DISH_PART_ENDINGS,
   DISH_PARTS,
   DISHES,
   HEADING_OPENERS,
@@ -9,16 +10,20 @@ import {
   UNCOUNTED,
 } from "@/constants/words/page-words"
 import type { Catalog } from "@/types/catalog"
+import { findProduct } from "@/utils/catalog/lookup"
 import { stemsOf } from "@/utils/text/words"
-import { findExact, isListedGood, namesGoods } from "./known-goods"
+import { readOpening } from "./asides"
+import { isListedGood, namesGoods } from "./known-goods"
+import type { PageLine } from "./page-lines"
 import {
+  hasKnownGoods,
   isInCapitals,
   isInTitleCase,
   startsLow,
   type PageStyle,
   type ReadLine,
 } from "./page-style"
-import { withPlurals, wordList } from "./phrases"
+import { splitList, withPlurals, wordList } from "./phrases"
 import { isOneOf, textOf } from "./tokens"
 import { articles } from "./vocabulary"
 
@@ -29,6 +34,9 @@ const dishParts = wordList(withPlurals(DISH_PARTS))
 const dishes = wordList(withPlurals(DISH_PARTS), withPlurals(DISHES))
 const readyMade = wordList(READY_MADE)
 const staples = wordList(STAPLES, UNCOUNTED)
+const COMPOUND_PART = new RegExp(
+  `(?:${splitList(DISH_PART_ENDINGS).join("|")})$`
+)
 const LONGEST_HEADING = 10
 const LONGEST_NAME = 9
 const LONGEST_NAME_IN_SENTENCE = 5
@@ -38,7 +46,7 @@ const plainWordsOf = ({ tokens }: ReadLine) =>
   tokens.filter(({ kind }) => kind === "word")
 
 /** "For the sauce" or "Dressing:", unlike "for frying" under "oil". */
-export function isMarkedHeading(line: ReadLine) {
+export function isMarkedHeading(line: PageLine) {
   const { tokens } = line
   if (isOneOf(tokens.at(-1), ":")) return true
   return (
@@ -56,10 +64,19 @@ export function isDishPart(line: ReadLine) {
 }
 
 function isProse({ readings, tokens }: ReadLine) {
-  const isSentence = /[.!?]$/.test(tokens.at(-1)?.text ?? "")
-  const words = readings[0]?.name.split(" ").length ?? 0
-  return words > (isSentence ? LONGEST_NAME_IN_SENTENCE : LONGEST_NAME)
+  const words = readings[0]?.name.split(" ") ?? []
+  return /[.!?]$/.test(tokens.at(-1)?.text ?? "")
+    ? words.length > LONGEST_NAME_IN_SENTENCE || words[1] === "the"
+    : words.length > LONGEST_NAME
 }
+
+/** Several words, none of them a good, among goods that are known: "By Sam Lee". */
+const isPageTalk = (line: ReadLine, { style, catalog }: Page) =>
+  style.givesAmounts &&
+  !(style.usesBullets && line.bullet) &&
+  line.readings.every(({ name, note }) => name.includes(" ") && !note) &&
+  !hasKnownGoods(line, catalog) &&
+  style.namesKnownGoods()
 
 /** "Chicken", above "2 chicken breasts". */
 function isNamedBelow(line: ReadLine, next: ReadLine) {
@@ -70,20 +87,30 @@ function isNamedBelow(line: ReadLine, next: ReadLine) {
   )
 }
 
+const standsOut = (line: ReadLine, { style }: Page) =>
+  isInTitleCase(line) && !style.usesTitleCase
+
 /** "Peanut sauce" heads its ingredients; "Soy sauce" is one. */
-function isHomeMade(line: ReadLine, { style }: Page) {
+function isHomeMade(line: ReadLine, page: Page) {
   const words = plainWordsOf(line)
-  const standsOut = isInTitleCase(line) && !style.usesTitleCase
-  return (
-    dishParts.closes(words) && (standsOut || !readyMade.has(words.at(-2)?.key))
-  )
+  return dishParts.closes(words)
+    ? standsOut(line, page) || !readyMade.has(words.at(-2)?.key)
+    : COMPOUND_PART.test(words.at(-1)?.key ?? "")
 }
 
-function isTitle(line: ReadLine, { style, catalog }: Page) {
+/** "Quick Garlic Rice", but not "Fresh Thai Basil" or "Pecorino Romano". */
+const isNamedLikeDish = (line: ReadLine, page: Page) =>
+  standsOut(line, page) &&
+  line.tokens.length > 2 &&
+  readOpening(line.tokens).end === 0 &&
+  page.style.namesKnownGoods()
+
+function isTitle(line: ReadLine, page: Page) {
+  const { catalog } = page
   return (
     (dishes.closes(plainWordsOf(line)) &&
       !readyMade.has(line.tokens.at(-2)?.key)) ||
-    (isInTitleCase(line) && !style.usesTitleCase) ||
+    standsOut(line, page) ||
     !namesGoods(textOf(line.tokens), catalog)
   )
 }
@@ -100,7 +127,7 @@ function isUnmarkedHeading(at: number, next: ReadLine, page: Page) {
     !isBare ||
     startsLow(line) ||
     staples.closes(line.tokens) ||
-    findExact(text, catalog)
+    findProduct(catalog, text)
   )
     return false
   const opensGroup =
@@ -111,6 +138,7 @@ function isUnmarkedHeading(at: number, next: ReadLine, page: Page) {
       /^\p{Ll}/u.test(line.tokens[1]?.text ?? "")) ||
     isNamedBelow(line, next) ||
     isHomeMade(line, page) ||
+    (next.hasAmount && isNamedLikeDish(line, page)) ||
     (at === 0 && isTitle(line, page))
   )
 }
@@ -119,7 +147,8 @@ function isUnmarkedHeading(at: number, next: ReadLine, page: Page) {
 export function isHeading(at: number, page: Page) {
   const { lines, style, catalog } = page
   const line = lines[at] as ReadLine
-  if (isMarkedHeading(line) || isProse(line)) return true
+  if (isMarkedHeading(line) || isProse(line) || isPageTalk(line, page))
+    return true
   const [next, second] = lines
     .slice(at + 1, at + 1 + LOOK_AHEAD)
     .filter(({ kind }) => kind === "text")

@@ -1,6 +1,7 @@
 // Tables and flex layouts reach the clipboard with each cell on its own line.
 import { UNCOUNTED } from "@/constants/words/page-words"
 import type { Catalog } from "@/types/catalog"
+import { isMarkedHeading } from "./headings"
 import { readAmount } from "./leading-amount"
 import type { PageLine } from "./page-lines"
 import { wordList } from "./phrases"
@@ -84,7 +85,7 @@ function isAmountOf(
   catalog: Catalog
 ) {
   if (amount?.kind !== "amount" || line?.kind !== "text") return false
-  if (isOneOf(line.tokens.at(-1), ":")) return false
+  if (isMarkedHeading(line)) return false
   const own =
     line.tokens[0]?.kind === "number"
       ? readAmount(line.tokens, 0, catalog)

@@ -1,10 +1,10 @@
 import { OPTIONAL_WORDS } from "@/constants/words/name-words"
 import type { ProductMatch } from "@/types/capture"
 import type { Catalog, ProductChoice } from "@/types/catalog"
+import { findProduct } from "@/utils/catalog/lookup"
 import type { ShelfHints } from "@/utils/shelf-guide/sold-as"
 import { suggestCategory } from "@/utils/shelf-guide/suggest-category"
 import { nameKey } from "@/utils/text/names"
-import { findExact } from "./known-goods"
 import { wordList } from "./phrases"
 import {
   areLookalikes,
@@ -43,7 +43,7 @@ export function matchProduct(
   catalog: Catalog,
   hints?: ShelfHints
 ): ProductMatch {
-  const exact = findExact(name, catalog)
+  const exact = findProduct(catalog, name)
   if (exact) return { kind: "exact", product: exact }
 
   const key = nameKey(name)

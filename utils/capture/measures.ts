@@ -8,10 +8,10 @@ import {
 } from "@/constants/words/amount-words"
 import { MANNERS, PREPARATIONS, SIZES } from "@/constants/words/name-words"
 import type { Catalog } from "@/types/catalog"
+import { findProduct } from "@/utils/catalog/lookup"
 import { readingsOf } from "@/utils/amounts/read-number"
 import { conversionFactor } from "@/utils/amounts/units"
 import { rangeSignEnd, readAddedPart, readCount } from "./counts"
-import { findExact } from "./known-goods"
 import { wordList } from "./phrases"
 import { isDash, isOneOf, textOf, type Token } from "./tokens"
 import { readUnit } from "./unit-words"
@@ -61,7 +61,7 @@ export function readSizedUnit(
   if (!unit || namesLikeAmounts.end(tokens, at)) return null
   const opensKnownName =
     tokens[unit.end]?.kind === "word" &&
-    findExact(textOf(tokens.slice(at, at + LONGEST_NAME)), catalog)
+    findProduct(catalog, textOf(tokens.slice(at, at + LONGEST_NAME)))
   return opensKnownName
     ? null
     : { ...unit, start: at, remark: textOf(tokens.slice(start, at)) }
@@ -168,7 +168,10 @@ export function lengthEnd(tokens: Token[], start: number) {
   return end && dimensions.skip(tokens, end)
 }
 
-/** The index after what only restates an amount: "/7oz", "(120 g)", "or so". */
+/**
+ * The index after what restates an amount, or cannot be added to it: "/7oz",
+ * "(120 g)", "or so", "plus 2 tbsp" after grams.
+ */
 export function restatementsEnd(
   tokens: Token[],
   start: number,
@@ -177,7 +180,7 @@ export function restatementsEnd(
   let at = start
   for (let terms = 0; terms < MOST_TERMS; terms++) {
     const token = tokens[at]
-    const from = isOneOf(token, "/", "or") ? at + 1 : at
+    const from = isOneOf(token, "/", "or", "plus", "+") ? at + 1 : at
     const again =
       tokens[from]?.kind === "number" && !lengthEnd(tokens, from)
         ? readMeasure(tokens, from, catalog)

@@ -1,5 +1,5 @@
 // Some pages put an ingredient's note on a line of its own.
-import { TRIMMINGS } from "@/constants/words/page-words"
+import { NOTE_LINE_OPENERS, TRIMMINGS } from "@/constants/words/page-words"
 import type { Catalog } from "@/types/catalog"
 import { isRemark, preparationEnd } from "./asides"
 import { isDishPart, isMarkedHeading, type Page } from "./headings"
@@ -10,6 +10,7 @@ import { wordList } from "./phrases"
 import { isOneOf, textOf, type Token } from "./tokens"
 import { linkingWords, orWords } from "./vocabulary"
 
+const noteLineOpeners = wordList(NOTE_LINE_OPENERS)
 const trimmings = wordList(TRIMMINGS)
 
 /** "Sliced on the diagonal", "stalks chopped", "butterflied". */
@@ -50,6 +51,7 @@ export function isNoteLine(line: ReadLine, above: ReadLine, page: Page) {
   if (!startsLow(line)) return isRemark(tokens) && !isDishPart(line)
   return (
     isRemark(tokens) ||
+    noteLineOpeners.has(tokens[0]?.key) ||
     isInstruction(tokens, page.catalog) ||
     (marksNames(above, page) &&
       !line.followsBlank &&

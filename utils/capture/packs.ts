@@ -1,5 +1,5 @@
 // Counts of things that have a size: "2 x 400 g cans", "4 (6 oz) fillets".
-import { PACK_UNITS } from "@/constants/words/amount-words"
+import { COUNT_WORDS, PACK_UNITS } from "@/constants/words/amount-words"
 import type { Amount, Catalog } from "@/types/catalog"
 import {
   fillerEnd,
@@ -30,6 +30,7 @@ export type AmountReading = Amount & {
   end: number
 }
 
+const countWords = wordList(COUNT_WORDS)
 const packUnits = wordList(PACK_UNITS)
 /** A size this many times the count before it is not the end of a range. */
 const BEYOND_RANGE = 2.5
@@ -90,7 +91,9 @@ export function readCounted(
 ): AmountReading | null {
   const isTimes = isOneOf(tokens[count.end], "x")
   const hasSign = isTimes || isDash(tokens[count.end])
-  const at = hasSign ? count.end + 1 : fillerEnd(tokens, count.end)
+  const at = hasSign
+    ? count.end + 1
+    : countWords.end(tokens, count.end) || fillerEnd(tokens, count.end)
   // "3-cheese blend"
   if (tokens[at]?.gap === "-" && !isTimes) return null
 
@@ -127,21 +130,25 @@ export function readCounted(
   }
 }
 
-/** A measure with a unit, then perhaps its pack: "400g/14oz tin". */
+/** A measure with a unit, then perhaps its packs: "400g/14oz tin", "400g x 2". */
 export function readMeasured(
   tokens: Token[],
   measure: Measure,
   catalog: Catalog
 ): AmountReading {
-  const restated = restatementsEnd(tokens, measure.end, catalog)
+  const sign = restatementsEnd(tokens, measure.end, catalog)
+  const count = isOneOf(tokens[sign], "x") ? tokens[sign + 1]?.numeral : null
+  const restated = count ? sign + 2 : sign
   const next = readSizedUnit(tokens, restated, catalog)
   const isPack = next && isWeightOrVolume(measure) && packUnits.has(next.unitId)
-  // "2 tsp teaspoons"
-  const isEcho = next?.unitId === measure.unitId
+  // "2 tsp teaspoons", but not "200 g gram flour".
+  const isEcho = next?.unitId === measure.unitId && next.unitId !== "g"
   const hasName = next && (tokens[next.end]?.kind ?? "mark") !== "mark"
   const end = hasName && (isPack || isEcho) ? next.end : restated
   return {
     ...measure,
+    quantity: measure.quantity * (count?.value ?? 1),
+    otherQuantity: times(measure.otherQuantity, count?.value ?? 1),
     packId: isPack ? next.unitId : undefined,
     notes: [measure.remark, noteOf(tokens.slice(measure.end, end))],
     end,

@@ -5,13 +5,15 @@ import {
   CONTROL_WORDS,
   COOKING_VERBS,
   INGREDIENT_HEADINGS,
+  NOT_STEPS,
   NUTRIENTS,
   SERVING_WORDS,
 } from "@/constants/words/page-words"
+import { METHOD_HEADINGS } from "@/constants/words/step-words"
 import type { Catalog } from "@/types/catalog"
+import { findProduct } from "@/utils/catalog/lookup"
 import { isRemark } from "./asides"
 import { cleanLine } from "./clean-line"
-import { findExact } from "./known-goods"
 import { readAmount } from "./leading-amount"
 import { wordList } from "./phrases"
 import {
@@ -46,14 +48,16 @@ export type PageLine = {
 }
 
 const openings = wordList(INGREDIENT_HEADINGS)
-const closings = wordList(CLOSING_HEADINGS)
+const closings = wordList(METHOD_HEADINGS, CLOSING_HEADINGS)
 const chatter = wordList(CHATTER)
 const cookingVerbs = wordList(COOKING_VERBS)
+const notSteps = wordList(NOT_STEPS)
 const nutrients = wordList(NUTRIENTS)
 const controls = wordList(
   CONTROL_WORDS,
   SERVING_WORDS,
   INGREDIENT_HEADINGS,
+  METHOD_HEADINGS,
   CLOSING_HEADINGS
 )
 const LONGEST_HEADING = 8
@@ -107,7 +111,8 @@ function isStep(words: Token[]) {
   const start = words[0]?.kind === "number" ? 1 : 0
   return (
     cookingVerbs.has(words[start]?.key) &&
-    !isOneOf(words[start + 1], "of", "with", "fry", "caught") &&
+    !isOneOf(words[start + 1], "of") &&
+    !notSteps.end(words, start) &&
     words
       .slice(start + 1)
       .some(({ kind, key }) => kind === "number" || linkingWords.has(key)) &&
@@ -120,7 +125,7 @@ const isNutrition = (words: Token[]) =>
   words[nutrients.end(words, 0)]?.kind === "number"
 
 function kindOf(tokens: Token[], text: string, catalog: Catalog): LineKind {
-  if (findExact(text, catalog)) return "text"
+  if (findProduct(catalog, text)) return "text"
   if (isAmountAlone(tokens, catalog)) return "amount"
   const words = wordsOf(tokens)
   if (words.length && closings.end(words, 0) === words.length) return "closing"
@@ -135,19 +140,22 @@ function kindOf(tokens: Token[], text: string, catalog: Catalog): LineKind {
 }
 
 // Some pages run their lines together, and only the bullets tell them apart.
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]|(?<=\S ?)(?=[▢☐□•])/
+const LINE_BREAK =
+  /\r\n|[\n\r\v\f\u0085\u2028\u2029]|(?<=\S ?)(?=[▢☐□•]|(?<= )· )/
 
-export function pageLinesOf(paste: string, catalog: Catalog): PageLine[] {
+export const splitLines = (paste: string) =>
+  paste.split(LINE_BREAK).map((line) => line.trim())
+
+export function pageLinesOf(sources: string[], catalog: Catalog): PageLine[] {
   const lines: PageLine[] = []
   let followsBlank = false
   let looseBullet = ""
-  for (const raw of paste.split(LINE_BREAK)) {
-    const source = raw.trim()
+  for (const source of sources) {
     if (!source) {
       followsBlank = true
       continue
     }
-    const { text, bullet } = cleanLine(source)
+    const { text, bullet } = cleanLine(source, catalog)
     const tokens = tokenise(text)
     const kind = kindOf(tokens, text, catalog)
     lines.push({

@@ -1,11 +1,11 @@
 import { LIMITS } from "@/constants/limits"
 import type { ParsedRow } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
+import { findProduct } from "@/utils/catalog/lookup"
 import { plainDigits } from "@/utils/amounts/read-number"
 import { starterCatalog } from "@/utils/catalog/starter-catalog"
 import { tidyName } from "@/utils/text/names"
 import { cleanLine } from "./clean-line"
-import { findExact } from "./known-goods"
 import { joinNotes, nameAlone, type RowReading } from "./read-row"
 import { readGoods } from "./split-goods"
 import { noteOf, tokenise } from "./tokens"
@@ -35,8 +35,8 @@ export function rowOf(
 
 function readTyped(source: string, catalog: Catalog): RowReading[] {
   // Cleaning would take the start off a product such as "#2 pencils".
-  if (findExact(source, catalog)) return [nameAlone(tidyName(source))]
-  const tokens = tokenise(cleanLine(source).text)
+  if (findProduct(catalog, source)) return [nameAlone(tidyName(source))]
+  const tokens = tokenise(cleanLine(source, catalog).text)
   const readings = readGoods(tokens, catalog)
   if (readings.some(({ name, amountText }) => name || amountText))
     return readings

@@ -6,13 +6,16 @@ import { fail, succeed } from "@/utils/result"
 import { isHeading } from "./headings"
 import { joinCells } from "./join-cells"
 import { isNoteLine } from "./note-lines"
-import { pageLinesOf, type PageLine } from "./page-lines"
+import { pageLinesOf, splitLines, type PageLine } from "./page-lines"
 import { styleOf, type ReadLine } from "./page-style"
 import { rowOf } from "./parse-line"
 import { joinNotes } from "./read-row"
 import { servingsIn } from "./servings"
 import { readGoods } from "./split-goods"
 import { noteOf } from "./tokens"
+
+/** A page may give each ingredient a line for its bullet, number, unit, name and note. */
+const MOST_LINES = 6 * LIMITS.pasteRows
 
 const tooMuch = () =>
   fail(
@@ -60,12 +63,14 @@ export function parsePaste(
   catalog: Catalog
 ): Result<ParsedPaste> {
   if (text.length > LIMITS.pasteLength) return tooMuch()
+  const sources = splitLines(text)
+  if (sources.filter(Boolean).length > MOST_LINES) return tooMuch()
   const lines = withinList(
-    joinCells(pageLinesOf(text, catalog), catalog).map((line) =>
+    joinCells(pageLinesOf(sources, catalog), catalog).map((line) =>
       readLine(line, catalog)
     )
   )
-  const page = { lines, style: styleOf(lines), catalog }
+  const page = { lines, style: styleOf(lines, catalog), catalog }
   const paste: ParsedPaste = { rows: [], skipped: [], servings: null }
   const { rows, skipped } = paste
   let above: ReadLine | null = null

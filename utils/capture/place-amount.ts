@@ -27,7 +27,7 @@ export function labelEnd(tokens: Token[], catalog: Catalog) {
 }
 
 /** The index after "the finely grated zest and juice", or 0. */
-function partsEnd(tokens: Token[]) {
+export function partsEnd(tokens: Token[]) {
   let hasPart = false
   let at = 0
   for (let token = tokens[0]; token; token = tokens[at]) {

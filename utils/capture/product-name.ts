@@ -1,4 +1,5 @@
 import type { Catalog } from "@/types/catalog"
+import { findProduct } from "@/utils/catalog/lookup"
 import { firstOfDescriptors, sharedNoun } from "./alternatives"
 import {
   isAsideBracket,
@@ -7,7 +8,6 @@ import {
   preparationEnd,
   readOpening,
 } from "./asides"
-import { findExact } from "./known-goods"
 import { nameEnd } from "./name-end"
 import { noteOf, textOf, type Token } from "./tokens"
 
@@ -42,7 +42,7 @@ function knownSpan(tokens: Token[], name: Span, catalog: Catalog): Span | null {
     if (!mayEndAt(end)) continue
     for (let start = first; start <= name.start; start++) {
       const text = textOf(tokens.slice(start, end))
-      if (findExact(text, catalog)) return { start, end }
+      if (findProduct(catalog, text)) return { start, end }
     }
   }
   return null
@@ -54,7 +54,7 @@ export function readName(
   catalog: Catalog,
   isCanned: boolean
 ): NameReading {
-  if (findExact(textOf(tokens), catalog)) {
+  if (findProduct(catalog, textOf(tokens))) {
     return { name: tokens, notes: [], tail: [], isKnown: true }
   }
   const opening = readOpening(tokens, isCanned)

@@ -3,8 +3,9 @@ import { STARTER_UNITS } from "@/constants/starter-units"
 import { UNIT_LIKE_WORDS } from "@/constants/words/amount-words"
 import type { ParsedRow } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
+import { findProduct } from "@/utils/catalog/lookup"
 import { isRemark } from "./asides"
-import { findExact, isListedGood } from "./known-goods"
+import { isListedGood } from "./known-goods"
 import { withPlurals, wordList } from "./phrases"
 import { labelEnd, placeAmount } from "./place-amount"
 import { readName } from "./product-name"
@@ -35,6 +36,8 @@ const unitLikeWords = wordList(
   withPlurals(UNIT_LIKE_WORDS),
   withPlurals(STARTER_UNITS.map(({ name }) => name).join(", "))
 )
+
+const tinned = wordList("chopped tomatoes")
 
 export const joinNotes = (notes: string[]) => notes.filter(Boolean).join(", ")
 
@@ -83,12 +86,16 @@ function fitName(tokens: Token[]): [name: string, overflow: string] {
 
 /** Reads the tokens as one product. The name is "" where they hold none. */
 export function readRow(line: Token[], catalog: Catalog): RowReading {
-  if (findExact(textOf(line), catalog)) return nameAlone(textOf(line))
+  if (findProduct(catalog, textOf(line))) return nameAlone(textOf(line))
   const start = labelEnd(line, catalog)
   const { times, rest: tokens } = splitMultiplier(line.slice(start))
   const { amount, rest } = placeAmount(tokens, catalog)
-  const isCanned = (amount.packId ?? amount.unitId) === "can"
-  const reading = readName(nameTokens(rest), catalog, isCanned)
+  const words = nameTokens(rest)
+  // Cups of chopped tomatoes are cut at home, and grams of them come in a tin.
+  const isCanned =
+    (amount.packId ?? amount.unitId) === "can" ||
+    ((amount.unitId === "g" || !amount.quantity) && tinned.end(words, 0) > 0)
+  const reading = readName(words, catalog, isCanned)
 
   const isCounted = !amount.unitId && !reading.isKnown
   const trailing = isCounted ? splitTrailingUnit(reading.name, catalog) : null

@@ -6,14 +6,24 @@ import {
   KINDS_OF_GOODS,
 } from "@/constants/words/name-words"
 import type { Catalog } from "@/types/catalog"
+import { findProduct } from "@/utils/catalog/lookup"
 import { stemsOf } from "@/utils/text/words"
 import { isBoundary, isRemark, readOpening } from "./asides"
-import { findExact, isListedGood, namesGoods } from "./known-goods"
+import { isListedGood, namesGoods } from "./known-goods"
 import { readAmount } from "./leading-amount"
 import { withPlurals, wordList } from "./phrases"
+import { labelEnd, partsEnd } from "./place-amount"
 import { joinNotes, readRow, type RowReading } from "./read-row"
 import { isOneOf, tokenise, type Token } from "./tokens"
-import { andWords, linkingWords, orWords, parts } from "./vocabulary"
+import {
+  andWords,
+  linkingWords,
+  noteOpeners,
+  ofWords,
+  orWords,
+  parts,
+  varieties,
+} from "./vocabulary"
 
 const joinedNames = wordList(JOINED_NAMES, JOINED_NAMES.replaceAll("and", "&"))
 const flavouredGoods = wordList(withPlurals(FLAVOURED_GOODS))
@@ -27,14 +37,29 @@ type ReadStretch = Stretch & { row: RowReading }
 const isSign = (token: Token) =>
   isOneOf(token, ",", ";") || (andWords.has(token.key) && token.gap === " ")
 
+/** A second amount straight after a name, as when a list loses its line breaks. */
+function runsOn(tokens: Token[], at: number, catalog: Catalog) {
+  const [before, token] = [tokens[at - 1], tokens[at]]
+  return (
+    token?.kind === "number" &&
+    token.gap === " " &&
+    tokens[0]?.kind === "number" &&
+    before?.kind === "word" &&
+    !noteOpeners.has(before.key) &&
+    isListedGood(before.text, catalog)
+  )
+}
+
 /** No sign before the first noun counts: "peeled and diced", "1 and 1/2". */
-function stretchesOf(tokens: Token[], nounStart: number) {
+function stretchesOf(tokens: Token[], nounStart: number, catalog: Catalog) {
   let last: Stretch = { signs: [], tokens: [] }
   const stretches = [last]
   let joinedUntil = nounStart
   tokens.forEach((token, at) => {
     joinedUntil = Math.max(joinedUntil, joinedNames.end(tokens, at))
-    if (at < joinedUntil || !isSign(token)) last.tokens.push(token)
+    if (at > joinedUntil && runsOn(tokens, at, catalog))
+      stretches.push((last = { signs: [], tokens: [token] }))
+    else if (at < joinedUntil || !isSign(token)) last.tokens.push(token)
     else if (!last.tokens.length) last.signs.push(token)
     else stretches.push((last = { signs: [token], tokens: [] }))
   })
@@ -43,12 +68,15 @@ function stretchesOf(tokens: Token[], nounStart: number) {
 
 /** A short name of something sold, not a remark that mentions food. */
 function isPlainGood(stretch: ReadStretch | undefined, catalog: Catalog) {
-  if (!stretch || isRemark(stretch.tokens)) return false
+  if (!stretch) return false
+  const { tokens } = stretch
+  if (isRemark(tokens.slice(labelEnd(tokens, catalog)))) return false
   const words = tokenise(stretch.row.name)
   const noun = words.slice(readOpening(words).end)
   return (
     noun.length <= LONGEST_GOOD &&
-    !parts.has(noun[0]?.key) &&
+    !ofWords.has(noun[0]?.key) &&
+    (!parts.has(noun[0]?.key) || isOneOf(noun[0], "yolk", "yolks")) &&
     (joinedNames.end(noun, 0) > 0 ||
       !noun.some(({ key }) => linkingWords.has(key))) &&
     namesGoods(stretch.row.name, catalog)
@@ -79,6 +107,14 @@ function isKindAfterComma(
   )
 }
 
+/** "3 cups apples, 2 large apples" says the same thing twice. */
+function isRestated(first: string, second: string) {
+  const [a, b] = [stemsOf(first), stemsOf(second)]
+  return (
+    a.every((stem) => b.includes(stem)) || b.every((stem) => a.includes(stem))
+  )
+}
+
 /** Whether a stretch has turned into a note: "butter for the tin". */
 const turnsToNote = ({ tokens }: Stretch, start: number) =>
   tokens.some(
@@ -98,20 +134,26 @@ function groupStretches(
   const groups: Token[][] = []
   let head: ReadStretch | undefined
   let isListing = false
+  // "Honey, syrup, or sugar" offers a choice.
+  const lastChoice = stretches.findLastIndex(({ tokens }) =>
+    orWords.has(tokens[0]?.key)
+  )
 
   function opensGroup(last: ReadStretch, next: ReadStretch, at: number) {
     if (!isPlainGood(next, catalog)) return false
     const hasAnd = next.signs.some(({ key }) => andWords.has(key))
     if (next.row.quantity !== null) {
-      // "3 cups apples, 2 large apples" says the same thing twice.
-      const isRepeat =
-        stemsOf(last.row.name).at(-1) === stemsOf(next.row.name).at(-1)
-      return (isListing || hasAnd) && !isRepeat
+      return hasAnd || (isListing && !isRestated(last.row.name, next.row.name))
     }
     const isMore = next.signs.some(({ key }) => key === "plus")
     if (!isListing || isMore || !isPlainGood(last, catalog)) return false
     if (hasAnd) return !isJoinedByAnd(last.row.name, next.row.name, catalog)
-    const isList = groups.length > 1 || isPlainGood(stretches[at + 1], catalog)
+    if (at < lastChoice) return false
+    const third = stretches[at + 1]
+    // "1 crab, claws cracked and meat picked" tells of the crab.
+    const isTrimming = last.row.amountText && /ed\b/.test(third?.row.note ?? "")
+    const isList =
+      groups.length > 1 || (isPlainGood(third, catalog) && !isTrimming)
     return !isKindAfterComma(last.row, next, isList, catalog)
   }
 
@@ -141,13 +183,33 @@ function shareClosingNote(rows: RowReading[]) {
   )
 }
 
-function splitGoods(tokens: Token[], amountEnd: number, catalog: Catalog) {
+/** "1 red and 1 green pepper" names the pepper once. */
+const shareNoun = (rows: RowReading[]) =>
+  rows.map((row, at) => {
+    const [variety, ...noun] = rows[at + 1]?.name.split(" ") ?? []
+    return varieties.has(row.name.toLowerCase()) &&
+      varieties.has(variety?.toLowerCase())
+      ? { ...row, name: [row.name, ...noun].join(" ") }
+      : row
+  })
+
+/** The index after a label, "zest and juice of", the amount and opening words. */
+function nounStartOf(tokens: Token[], catalog: Catalog) {
+  let at = labelEnd(tokens, catalog)
+  at = readAmount(tokens, at, catalog)?.end ?? at
+  const partEnd = at + partsEnd(tokens.slice(at))
+  if (ofWords.has(tokens[partEnd]?.key) || readAmount(tokens, partEnd, catalog))
+    at = partEnd
+  return at + readOpening(tokens.slice(at)).end
+}
+
+function splitGoods(tokens: Token[], catalog: Catalog) {
   const whole = readRow(tokens, catalog)
-  const nounStart = amountEnd + readOpening(tokens.slice(amountEnd)).end
-  const stretches = stretchesOf(tokens, nounStart)
-  const isOneName =
-    findExact(whole.name, catalog) && tokenise(whole.name).some(isSign)
-  if (stretches.length === 1 || isOneName || !whole.name) return [whole]
+  const nounStart = nounStartOf(tokens, catalog)
+  const stretches = stretchesOf(tokens, nounStart, catalog)
+  if (stretches.length === 1 || !whole.name) return [whole]
+  if (findProduct(catalog, whole.name) && tokenise(whole.name).some(isSign))
+    return [whole]
   const groups = groupStretches(
     stretches.map((one) => ({ ...one, row: readRow(one.tokens, catalog) })),
     nounStart,
@@ -155,14 +217,15 @@ function splitGoods(tokens: Token[], amountEnd: number, catalog: Catalog) {
   )
   return groups.length === 1
     ? [whole]
-    : shareClosingNote(groups.map((group) => readRow(group, catalog)))
+    : shareClosingNote(
+        shareNoun(groups.map((group) => readRow(group, catalog)))
+      )
 }
 
 /** One reading for each product: "salt and pepper", "2 eggs, 1 l milk". */
 export function readGoods(tokens: Token[], catalog: Catalog): RowReading[] {
   const end = readAmount(tokens, 0, catalog)?.end ?? 0
-  if (!end || !isOneOf(tokens[end], "each"))
-    return splitGoods(tokens, end, catalog)
+  if (!end || !isOneOf(tokens[end], "each")) return splitGoods(tokens, catalog)
 
   // "1 tsp each cumin and coriander" is read as if it said "1 tsp" twice.
   const amount = tokens.slice(0, end)
@@ -173,7 +236,7 @@ export function readGoods(tokens: Token[], catalog: Catalog): RowReading[] {
     amount,
     catalog
   )
-  return splitGoods(goods, 0, catalog).map((row) =>
+  return splitGoods(goods, catalog).map((row) =>
     row.amountText
       ? row
       : { ...row, quantity, otherQuantity, unitId, amountText }

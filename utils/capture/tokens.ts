@@ -15,8 +15,11 @@ export type Token = {
 }
 
 const WORD =
-  /[dlDL]['’](?=[\p{L}\d])|\p{L}[\p{L}\p{M}®™]{0,60}(?:['’-][\p{L}\p{M}®™]{1,60}){0,6}['’.]?/uy
+  /[dlDL]['’](?=[\p{L}\d])|\p{L}[\p{L}\p{M}®™]{0,60}(?:(?:['’-]|\.-)[\p{L}\p{M}®™]{1,60}){0,6}['’.]?/uy
 const NUMBER_START = /\d|(?<![\wÀ-ž])[.,]\d/y
+// Ordinals, volts, watts, oven heats and ratios count nothing.
+const NUMBERED_WORD =
+  /(?:\d?(?:1st|2nd|3rd|\dth)|\d{1,3}[vVwW]|\d{3}[CF]|\d\d?:\d\d?)(?![\wÀ-ž])/y
 const NUMBER_RUN = /[.,]?\d+(?:[.,/]+\d+|[eE][+-]?\d+)*/y
 const RUNS_ON = /^(?:[.,/]*|[eE][+-]?)\d/
 const LONGEST_NUMBER = 32
@@ -57,6 +60,8 @@ function bracketAt(text: string, start: number): Piece | undefined {
 
 function numberAt(text: string, start: number): Piece | undefined {
   if (!matchAt(NUMBER_START, text, start)) return
+  const word = matchAt(NUMBERED_WORD, text, start)
+  if (word) return { kind: "word", text: word }
   const window = text.slice(start, start + LONGEST_NUMBER)
   const found = leadingNumeral(window)
   const fillsWindow = !found?.rest && window.length === LONGEST_NUMBER

@@ -7,7 +7,7 @@ import {
 import type { Catalog } from "@/types/catalog"
 import { isBoundary, isRemark } from "./asides"
 import { readAmount, readUnitFirst } from "./leading-amount"
-import { inUnit, lengthEnd, readMeasure } from "./measures"
+import { inUnit, lengthEnd, readMeasure, restatementsEnd } from "./measures"
 import type { AmountReading } from "./packs"
 import { wordList } from "./phrases"
 import {
@@ -73,11 +73,15 @@ function readBracketed(tokens: Token[], at: number, catalog: Catalog) {
 function readAfterName(tokens: Token[], at: number, catalog: Catalog) {
   const [before, token] = [tokens[at - 1], tokens[at]]
   if (token?.kind === "bracket") return readBracketed(tokens, at, catalog)
-  const isSetOff = isBreak(before)
+  const isSetOff =
+    isBreak(before) ||
+    (isOneOf(token, "x", "qty") && tokens[at + 1]?.kind === "number")
   if (token?.kind !== "number" && !isSetOff)
     return readClosingUnitFirst(tokens, at, catalog)
   if (numberLabels.has(before?.key) || lengthEnd(tokens, at)) return null
   const amount = readAmount(tokens, at, catalog)
+  // "Aspirin 300 mg" gives a strength.
+  if (amount?.unitId === "mg") return null
   if (!amount || amount.unitId) return amount
   // "Vitamin B12", "omega-3" and "coke 0" hold no count.
   const { quantity } = amount
@@ -128,7 +132,8 @@ export function readAddition(
     ? readMeasure(tail, at + 1, catalog)
     : null
   if (!more) return null
-  const next = sizes.skip(tail, ofWords.skip(tail, more.end))
+  const end = restatementsEnd(tail, more.end, catalog)
+  const next = sizes.skip(tail, ofWords.skip(tail, end))
   const isSame =
     isBoundary(tail, next) || isOneOf(tail[next], "extra", "additional")
   const quantity = isSame ? inUnit(more, unitId, catalog) : null

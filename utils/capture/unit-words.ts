@@ -79,3 +79,9 @@ export function readUnit(
   const spoon = spoonLetter(tokens[start], catalog)
   return spoon ? { ...spoon, end: start + 1 } : null
 }
+
+/** Whether the whole text is a unit. */
+export function isUnitWord(text: string, catalog: Catalog) {
+  const tokens = tokenise(text)
+  return readUnit(tokens, 0, catalog)?.end === tokens.length
+}

@@ -1,7 +1,11 @@
 import type { SoldAs } from "@/constants/shelf-words"
 import { searchKey } from "@/utils/text/names"
 
-export type ShelfHints = { unitId: string | null; note: string }
+export type ShelfHints = {
+  quantity?: number | null
+  unitId: string | null
+  note: string
+}
 
 // "Fresh" comes last, since "fresh ground coriander" is ground.
 const CUES: [SoldAs, RegExp][] = [
@@ -46,11 +50,14 @@ export const soldAsByName = (name: string): SoldAs[] =>
 /** The states that the unit and the note give, surest first. */
 export function soldAsByHints(
   name: string,
-  { unitId, note }: ShelfHints
+  { quantity, unitId, note }: ShelfHints
 ): SoldAs[] {
   // "1 tsp thyme" means the jar, while "1 tsp thyme leaves, chopped" does not.
-  const isBare = !note && !/\s/.test(name.trim())
-  if (isBare && (unitId === "tsp" || unitId === "pinch")) return ["spoonful"]
-  const byUnit = BY_UNIT.get(unitId)
+  const isOneWord = !/\s/.test(name.trim())
+  if (isOneWord && !note && (unitId === "tsp" || unitId === "pinch"))
+    return ["spoonful"]
+  // "1 pepper" is the vegetable.
+  const isCounted = isOneWord && quantity && !unitId
+  const byUnit = isCounted ? "counted" : BY_UNIT.get(unitId)
   return byUnit ? [byUnit, ...cuesIn(note)] : cuesIn(note)
 }

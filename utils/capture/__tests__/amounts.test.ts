@@ -14,6 +14,35 @@ const briefOf = (text, catalog = starter) => {
 }
 
 const KINDS = {
+  "numbers that count nothing": [
+    ["85/15 minced lamb", null, null, "85/15 minced lamb"],
+    ["2nd class envelopes x6", 6, null, "2nd class envelopes"],
+    ["12v fuse", null, null, "12v fuse"],
+    ["1:1 baking blend", null, null, "1:1 baking blend"],
+    ["aspirin 300 mg x2", 2, null, "aspirin"],
+  ],
+  "amounts that are easy to misread": [
+    ["three hundred and twenty grams spelt", 320, "g", "spelt"],
+    ["half a 300 g jar of tahini", 150, "g", "tahini"],
+    ["2 à 3 navets", 3, null, "navets"],
+    ["8/10 radishes", 10, null, "radishes"],
+    ["7/8 cup kefir", 0.875, "cup", "kefir"],
+    ["2/3rds cup kefir", 0.667, "cup", "kefir"],
+    ["2 AND 1/4 CUPS SPELT", 2.25, "cup", "SPELT"],
+    ["...3 turnips", 3, null, "turnips"],
+    ["300g x 3 tins hominy", 900, "g", "hominy"],
+    ["80 g plus 1 tbsp ghee", 80, "g", "ghee"],
+    ["90g/3oz lard, plus 30g/1oz for the tin", 120, "g", "lard"],
+    ["quail eggs x 12 small", 12, null, "quail eggs"],
+    ["18 ct quail eggs", 18, null, "quail eggs"],
+    ["drei Quitten", 3, null, "Quitten"],
+    ["350,swede,g", 350, "g", "swede"],
+    ["350\tswede\tg", 350, "g", "swede"],
+    ["350gswede", 350, "g", "swede"],
+    ["2grapefruits", 2, null, "grapefruits"],
+    ["150 g gram flour", 150, "g", "gram flour"],
+    ["Juice and grated zest of 3 limes", 3, null, "limes"],
+  ],
   numbers: [
     ["2 ¼ kg quinces", 2.25, "kg", "quinces"],
     ["2⅝ cups spelt", 2.625, "cup", "spelt"],

@@ -21,6 +21,8 @@ const KINDS = {
     ["1 cup 2-inch lengths runner beans", "runner beans", "2-inch lengths"],
   ],
   "words that make another product": [
+    ["800 g chopped tomatoes", "chopped tomatoes", ""],
+    ["2 cups chopped tomatoes", "tomatoes", "chopped"],
     ["300 g minced lamb", "minced lamb", ""],
     ["300 g freshly ground pork", "ground pork", "freshly"],
     ["1 tin chopped tomatoes", "chopped tomatoes", ""],
@@ -144,4 +146,24 @@ describe("a typed line", () => {
     expect(name).toHaveLength(199)
     expect(`${name} ${note} `).toBe("plum ".repeat(50))
   })
+})
+
+it.each([
+  ["Optional: capers and finely sliced radishes", ["capers", "radishes"]],
+  ["to serve: kefir, dill, radishes", ["kefir", "dill", "radishes"]],
+  ["50 g rye flour and 90 g oat flour", ["50 rye flour", "90 oat flour"]],
+  ["2 red onions, 3 spring onions", ["2 red onions", "3 spring onions"]],
+  ["2 red and 3 white onions", ["2 red onions", "3 white onions"]],
+  ["3 eggs + 2 yolks", ["3 eggs", "2 yolks"]],
+  ["300g spelt 80g lard 2 leeks", ["300 spelt", "80 lard", "2 leeks"]],
+  ["3 tbsp lime juice 2 limes", ["3 lime juice 2 limes"]],
+  ["kefir, yoghurt, quark, or cream", ["kefir"]],
+  ["2 ducks, legs boned and fat reserved", ["2 ducks"]],
+  ["Pfeffer und Salz", ["Pfeffer", "Salz"]],
+])("buys each good of %j once", (text, goods) => {
+  expect(
+    parseLine(text, starter).map(({ quantity, name }) =>
+      [quantity, name].filter(Boolean).join(" ")
+    )
+  ).toEqual(goods)
 })

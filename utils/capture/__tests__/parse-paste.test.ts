@@ -68,6 +68,33 @@ describe("what a page puts around a list", () => {
       "tabs above the list",
       "Ingredients\nMethod\n250 g spelt\n2 quinces\nSalt",
     ],
+    ["dots on one line", "250 g spelt · 2 quinces · Salt"],
+    [
+      "links",
+      "250 g [spelt](https://example.com/a)\n2 quinces https://example.com/b\nSalt\n#autumn #baking",
+    ],
+    [
+      "a chat",
+      "[3/11/26, 09:15] Jo: can you bring\n[3/11/26, 09:15] Jo: 250 g spelt\n2 quinces\nSalt",
+    ],
+    [
+      "a stray number above a heading",
+      "4\nFür den Teig\n250 g spelt\nPour la sauce\n2 quinces\nSalt",
+    ],
+    ["numbered headings", "Day 1\n250 g spelt\nLayer 2:\n2 quinces\nSalt"],
+    ["a compound heading", "250 g spelt\nQuittenfüllung\n2 quinces\nSalt"],
+    [
+      "a dish's name as a heading",
+      "250 g spelt\nSlow Baked Quinces\n2 quinces\nSalt",
+    ],
+    [
+      "buttons that no list has",
+      "250 g spelt\n2 quinces\nSalt\nCompare nearby retailers",
+    ],
+    [
+      "steps that open with any verb",
+      "250 g spelt\n2 quinces\nSalt\nRinse the quinces well.\nCover with 2 cups water.",
+    ],
     ["table rows", "Qty\tUnit\tItem\n250\tg\tspelt\n2\t\tquinces\n\t\tSalt"],
     ["table rows with the name first", "spelt\t250\tg\nquinces\t2\nSalt"],
     ["spreadsheet rows", "250,g,spelt\n,2,quinces\nSalt"],
@@ -115,6 +142,7 @@ describe("an ingredient over several lines", () => {
     "stalks sliced, leaves torn",
     "sliced on the slant",
     "spatchcocked",
+    "in feinen Streifen",
   ])("takes %j for a note", (note) => {
     expect(read(`200 g chard\n${note}`).rows).toMatchObject([
       { name: "chard", note },
@@ -159,6 +187,7 @@ it("refuses a paste past the limits, and names them", () => {
   )
   for (const text of [
     "1 leek\n".repeat(LIMITS.pasteRows + 1),
+    "g\n".repeat(LIMITS.pasteLength / 2),
     "x".repeat(LIMITS.pasteLength + 1),
   ]) {
     expect(parsePaste(text, catalog)).toMatchObject({ ok: false, problem })

@@ -58,3 +58,9 @@ test("only the app's own message from the open page counts", () => {
   expect(from({ blocks: [1] })).toBeNull()
   expect(from({ blocks: ["x".repeat(600_000)] })).toBeNull()
 })
+
+test("gives up on markup that is nested without end", () => {
+  const nested = (depth) => [`${"<b>".repeat(depth)}1 leek`]
+  expect(read(recipe({ recipeIngredient: nested(20) }))).not.toBeNull()
+  expect(read(recipe({ recipeIngredient: nested(100_000) }))).toBeNull()
+})

@@ -200,3 +200,14 @@ test("any text gives an existing category or nothing", () => {
     })
   )
 })
+
+test.each([
+  ["pepper", 2, null, "produce"],
+  ["pepper", 2, "tsp", "spices"],
+  ["pepper", null, null, "spices"],
+  ["white pepper", 1, null, "spices"],
+  ["gingerroot", 1, "tbsp", "produce"],
+])("%s with the amount %s %s", (name, quantity, unitId, shelf) => {
+  const hints = { quantity, unitId, note: "" }
+  expect(suggestCategory(name, catalog, hints)).toBe(shelf)
+})
