@@ -2,6 +2,7 @@ import type { Catalog } from "@/types/catalog"
 import { plainDigits } from "@/utils/amounts/read-number"
 import { tidyName } from "@/utils/text/names"
 import { isListedGood } from "./known-goods"
+import { LETTERS } from "./letters"
 import { isUnitWord } from "./unit-words"
 
 // Joiners stay, since emoji and some scripts need them.
@@ -14,9 +15,12 @@ const ADDRESS = /\(?https?:\/\/[^\s)]*\)?|(?:#[a-z]\w* ?){2,}/g
 const FRACTION_ENDING = /(?<=\/\d)(?:rd|th)s?\b/g
 const GLUED_WORDS = /^([\d ./,-]*\d)([a-zA-Z]{4,30})/
 // Anything before the text that cannot open a name, an amount or a note.
-const BULLET = /^(?:[^\p{L}\p{N}(["“‘'~±$€£.,]|\.{2,}|\.(?!\d)|o (?=\d))+/u
+const BULLET = new RegExp(
+  `^(?:[^${LETTERS}\\d(["“‘'~±$€£.,]|\\.{2,}|\\.(?!\\d)|o (?=\\d))+`,
+  "u"
+)
 const PRICE = /\(? ?(?:[$€£] ?\d[\d.,]{0,8}|\b\d{1,4}[.,]\d\d ?€)\*{0,3} ?\)?/g
-const PLURAL_ENDING = /(?<=\p{L})(?:\((?:e?[snr]?|x|nen)\)|\/e?n\b)/gu
+const PLURAL_ENDING = /(?<=[a-zA-ZÀ-ž])(?:\((?:e?[snr]?|x|nen)\)|\/e?n\b)/g
 const FOOTNOTE = /[*†‡]+(?!\d)|[¹²³]/g
 const TIMES = /(?<=\d) ?[×*] ?|×/g
 const CELL_SEPARATOR = /[;\t|]|,(?!\d)|(?<!\d),/

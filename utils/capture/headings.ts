@@ -14,6 +14,7 @@ import { findProduct } from "@/utils/catalog/lookup"
 import { stemsOf } from "@/utils/text/words"
 import { readOpening } from "./asides"
 import { isListedGood, namesGoods } from "./known-goods"
+import { hasLowerCase } from "./letters"
 import type { PageLine } from "./page-lines"
 import {
   hasKnownGoods,
@@ -135,7 +136,7 @@ function isUnmarkedHeading(at: number, next: ReadLine, page: Page) {
   return (
     (opensGroup && !isListedGood(text, catalog)) ||
     (articles.has(line.tokens[0]?.key) &&
-      /^\p{Ll}/u.test(line.tokens[1]?.text ?? "")) ||
+      hasLowerCase(line.tokens[1]?.text[0])) ||
     isNamedBelow(line, next) ||
     isHomeMade(line, page) ||
     (next.hasAmount && isNamedLikeDish(line, page)) ||

@@ -4,6 +4,7 @@ import type { Catalog } from "@/types/catalog"
 import { isRemark, preparationEnd } from "./asides"
 import { isDishPart, isMarkedHeading, type Page } from "./headings"
 import { namesGoods } from "./known-goods"
+import { hasCapital } from "./letters"
 import { looksLikePreparation } from "./name-end"
 import { startsLow, type ReadLine } from "./page-style"
 import { wordList } from "./phrases"
@@ -32,7 +33,7 @@ function isInstruction(tokens: Token[], catalog: Catalog) {
 
 /** Whether the page would have given a name a capital or a bullet. */
 const marksNames = (above: ReadLine, { style }: Page) =>
-  (above.isFromCells && /^\p{Lu}/u.test(above.readings[0]?.name ?? "")) ||
+  (above.isFromCells && hasCapital(above.readings[0]?.name[0])) ||
   (style.usesBullets && above.bullet !== "")
 
 /** Whether the line goes on from the one above: "thinly sliced", "(optional)". */

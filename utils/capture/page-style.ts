@@ -1,5 +1,6 @@
 import type { Catalog } from "@/types/catalog"
 import { namesGoods } from "./known-goods"
+import { hasCapital, hasLowerCase } from "./letters"
 import type { PageLine } from "./page-lines"
 import type { RowReading } from "./read-row"
 
@@ -19,14 +20,14 @@ export type PageStyle = {
 }
 
 export const isInCapitals = ({ source }: PageLine) =>
-  /\p{Lu}{3}/u.test(source) && !/\p{Ll}/u.test(source.split("(")[0] ?? "")
+  /[A-ZÀ-ÞΑ-ΩА-Я]{3}/.test(source) && !hasLowerCase(source.split("(")[0])
 
 export const startsLow = ({ tokens }: PageLine) =>
-  /^\p{Ll}/u.test(tokens[0]?.text ?? "")
+  hasLowerCase(tokens[0]?.text[0])
 
 /** Whether the last of several words has a capital too. */
 export const isInTitleCase = ({ readings }: ReadLine) =>
-  / \p{Lu}\S*$/u.test(readings[0]?.name ?? "")
+  hasCapital(readings[0]?.name.split(" ").slice(1).at(-1)?.[0])
 
 export const hasKnownGoods = ({ readings }: ReadLine, catalog: Catalog) =>
   readings.some(({ name }) => namesGoods(name, catalog))

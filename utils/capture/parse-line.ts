@@ -3,9 +3,9 @@ import type { ParsedRow } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
 import { plainDigits } from "@/utils/amounts/read-number"
-import { starterCatalog } from "@/utils/catalog/starter-catalog"
 import { tidyName } from "@/utils/text/names"
 import { cleanLine } from "./clean-line"
+import { hasLetter } from "./letters"
 import { joinNotes, nameAlone, type RowReading } from "./read-row"
 import { readGoods } from "./split-goods"
 import { noteOf, tokenise } from "./tokens"
@@ -42,7 +42,7 @@ function readTyped(source: string, catalog: Catalog): RowReading[] {
     return readings
   // The user asked for this line, so even "For the sauce" is a name.
   const name = noteOf(tokens)
-  return /\p{L}/u.test(name) && name.length <= LIMITS.nameLength
+  return hasLetter(name) && name.length <= LIMITS.nameLength
     ? [nameAlone(name)]
     : []
 }
@@ -58,17 +58,15 @@ export const parseLine = (text: string, catalog: Catalog): ParsedRow[] =>
 
 // A minus sign touches its number, and follows no other number as a range does.
 const NEGATIVE = /(?:^|[^\d ] )[-−–][.,]?\d/
-let starterUnits: Catalog | undefined
 
 /** Why typed text must be refused rather than read, or null. */
-export function checkTypedLine(text: string): string | null {
+export function checkTypedLine(text: string, catalog: Catalog): string | null {
   if (tidyName(text).length > LIMITS.nameLength) {
     return `Use at most ${LIMITS.nameLength} characters.`
   }
-  const quantities = readTyped(
-    text,
-    (starterUnits ??= starterCatalog())
-  ).flatMap(({ quantity }) => quantity ?? [])
+  const quantities = readTyped(text.trim(), catalog).flatMap(
+    ({ quantity }) => quantity ?? []
+  )
   const isNegative = NEGATIVE.test(tidyName(plainDigits(text)))
   if (isNegative || quantities.some((quantity) => quantity <= 0)) {
     return "The amount must be above 0."

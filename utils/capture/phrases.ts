@@ -3,18 +3,14 @@ import { foldWords, type Token } from "./tokens"
 /** Phrases and their meanings. A phrase's opening words map to undefined. */
 export type PhraseTable<T> = Map<string, T | undefined>
 
-/** Of two equal phrases, the first wins. */
-export function phraseTable<T>(pairs: [string, T][]): PhraseTable<T> {
-  const table: PhraseTable<T> = new Map()
-  for (const [phrase, value] of pairs) {
-    let key = ""
-    for (const word of foldWords(phrase).split(" ")) {
-      key = key ? `${key} ${word}` : word
-      if (!table.has(key)) table.set(key, undefined)
-    }
-    if (table.get(key) === undefined) table.set(key, value)
+/** Adds a folded phrase. Of two equal phrases, the first wins. */
+export function addPhrase<T>(table: PhraseTable<T>, phrase: string, value: T) {
+  if (table.get(phrase) !== undefined) return
+  table.set(phrase, value)
+  for (let at = phrase.indexOf(" "); at > 0; at = phrase.indexOf(" ", at + 1)) {
+    const opening = phrase.slice(0, at)
+    if (!table.has(opening)) table.set(opening, undefined)
   }
-  return table
 }
 
 /** The longest phrase that starts at a token, and the index after it. */
@@ -46,13 +42,18 @@ type WordList = {
   has: (key: string | null | undefined) => boolean
 }
 
+// One fold of the whole text is far quicker than one for each phrase.
+function tableOf(lists: string[]) {
+  const table: PhraseTable<true> = new Map()
+  const text = foldWords(lists.join(",").replace(/\s+/g, " "))
+  for (const phrase of text.split(",")) addPhrase(table, phrase.trim(), true)
+  return table
+}
+
 /** Lists from constants/words, indexed on first use to keep the launch short. */
 export function wordList(...lists: string[]): WordList {
   let built: PhraseTable<true> | undefined
-  const table = () =>
-    (built ??= phraseTable(
-      lists.flatMap(splitList).map((phrase) => [phrase, true])
-    ))
+  const table = () => (built ??= tableOf(lists))
   const end = (tokens: Token[], start: number) =>
     findPhrase(table(), tokens, start)?.end ?? 0
   return {
@@ -72,6 +73,7 @@ export function wordList(...lists: string[]): WordList {
 
 /** A list's phrases, each with its regular plurals. */
 export const withPlurals = (list: string) =>
-  splitList(list)
-    .map((phrase) => `${phrase}, ${phrase}s, ${phrase}es`)
-    .join(", ")
+  [
+    list,
+    ...["s", "es"].map((ending) => list.replace(/,|$/g, `${ending}$&`)),
+  ].join(",")

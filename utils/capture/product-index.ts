@@ -12,8 +12,9 @@ export type IndexedName = { key: string; words: string[]; productId: string }
 // letters, and only what is left is stemmed.
 type NameIndex = {
   byInitials: Map<string, IndexedName[]>
-  byWordStart: Map<string, IndexedName[]>
+  byWord: Map<string, IndexedName[]>
   bySquashed: Map<string, IndexedName[]>
+  wordsByStart: Map<string, string[]>
 }
 
 type NameRow = { id: string; productId?: string }
@@ -37,10 +38,10 @@ function initialsOf(words: string[]) {
 const startOf = (word: string) => word.slice(0, 3)
 const squashed = (words: string[]) => words.join("").replace(/s$/, "")
 
-function file(map: Map<string, IndexedName[]>, key: string, name: IndexedName) {
-  const names = map.get(key)
-  if (names) names.push(name)
-  else map.set(key, [name])
+function file<T>(map: Map<string, T[]>, key: string, value: T) {
+  const values = map.get(key)
+  if (values) values.push(value)
+  else map.set(key, [value])
 }
 
 function indexOf(lookup: Lookup<NameRow>) {
@@ -48,36 +49,45 @@ function indexOf(lookup: Lookup<NameRow>) {
   if (cached) return cached
   const index: NameIndex = {
     byInitials: new Map(),
-    byWordStart: new Map(),
+    byWord: new Map(),
     bySquashed: new Map(),
+    wordsByStart: new Map(),
   }
   lookup.byKey.forEach((row, key) => {
     const words = plainWords(key)
     const name = { key, words, productId: row.productId ?? row.id }
     file(index.byInitials, initialsOf(words), name)
     file(index.bySquashed, squashed(words), name)
-    for (const word of words) file(index.byWordStart, startOf(word), name)
+    for (const word of words) file(index.byWord, word, name)
   })
+  for (const word of index.byWord.keys())
+    file(index.wordsByStart, startOf(word), word)
   indexes.set(lookup, index)
   return index
 }
 
-const filedUnder = (catalog: Catalog, map: keyof NameIndex, key: string) =>
-  (indexOf(catalog.products)[map].get(key) ?? []).concat(
-    indexOf(catalog.productSynonyms)[map].get(key) ?? []
+const filedUnder = <T>(
+  catalog: Catalog,
+  find: (index: NameIndex) => T[] | undefined
+) =>
+  (find(indexOf(catalog.products)) ?? []).concat(
+    find(indexOf(catalog.productSynonyms)) ?? []
   )
 
 /** Names of as many words with the same first letters. */
 export const withSameInitials = (words: string[], catalog: Catalog) =>
-  filedUnder(catalog, "byInitials", initialsOf(words))
+  filedUnder(catalog, ({ byInitials }) => byInitials.get(initialsOf(words)))
 
 /** Names that differ only in spaces: "corn flour" and "cornflour". */
 export const withSameLetters = (words: string[], catalog: Catalog) =>
-  filedUnder(catalog, "bySquashed", squashed(words))
+  filedUnder(catalog, ({ bySquashed }) => bySquashed.get(squashed(words)))
 
-/** Names with a word that starts as this one does. */
-export const withWordLike = (word: string, catalog: Catalog) =>
-  filedUnder(catalog, "byWordStart", startOf(word))
+export const withWord = (word: string, catalog: Catalog) =>
+  filedUnder(catalog, ({ byWord }) => byWord.get(word))
+
+/** The words in names that start as this one does. */
+export const wordsStartingLike = (word: string, catalog: Catalog) =>
+  filedUnder(catalog, ({ wordsByStart }) => wordsByStart.get(startOf(word)))
 
 const isListed = (a: string, b: string) =>
   lookalikes.has(`${a}/${b}`) || lookalikes.has(`${b}/${a}`)

@@ -6,6 +6,7 @@ import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
 import { isRemark } from "./asides"
 import { isListedGood } from "./known-goods"
+import { hasLetter } from "./letters"
 import { withPlurals, wordList } from "./phrases"
 import { labelEnd, placeAmount } from "./place-amount"
 import { readName } from "./product-name"
@@ -65,7 +66,7 @@ function possibleUnitOf(name: Token[], catalog: Catalog) {
   const [word, next] = name
   if (word?.kind !== "word" || next?.kind !== "word") return null
   if (namesLikeAmounts.end(name, 0)) return null
-  const isAbbreviation = /^\p{Ll}{1,2}$|\.$/u.test(word.text)
+  const isAbbreviation = /^[a-zß-ÿ]{1,2}$|\.$/.test(word.text)
   const looksLikeUnit =
     (isAbbreviation || isOneOf(next, "of")) && !isListedGood(word.text, catalog)
   return looksLikeUnit || unitLikeWords.has(word.key) ? word.text : null
@@ -77,7 +78,7 @@ function fitName(tokens: Token[]): [name: string, overflow: string] {
     /[.,]$/,
     ""
   )
-  if (!/[\p{L}\p{So}]/u.test(text)) return ["", text]
+  if (!hasLetter(text) && !/\p{So}/u.test(text)) return ["", text]
   if (text.length <= LIMITS.nameLength) return [text, ""]
   const space = text.lastIndexOf(" ", LIMITS.nameLength)
   const cut = space > 0 ? space : LIMITS.nameLength

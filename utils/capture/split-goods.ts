@@ -224,7 +224,8 @@ function splitGoods(tokens: Token[], catalog: Catalog) {
 
 /** One reading for each product: "salt and pepper", "2 eggs, 1 l milk". */
 export function readGoods(tokens: Token[], catalog: Catalog): RowReading[] {
-  const end = readAmount(tokens, 0, catalog)?.end ?? 0
+  const hasEach = tokens.some(({ key }) => key === "each")
+  const end = hasEach && readAmount(tokens, 0, catalog)?.end
   if (!end || !isOneOf(tokens[end], "each")) return splitGoods(tokens, catalog)
 
   // "1 tsp each cumin and coriander" is read as if it said "1 tsp" twice.

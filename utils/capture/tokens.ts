@@ -1,6 +1,7 @@
 import { FACTOR_WORDS, NUMBER_WORDS } from "@/constants/words/amount-words"
 import { leadingNumeral, type Numeral } from "@/utils/amounts/read-number"
 import { searchKey } from "@/utils/text/names"
+import { hasLetter, LETTERS } from "./letters"
 
 export type Token = {
   /** A bracket holds all that is inside it. */
@@ -14,8 +15,10 @@ export type Token = {
   numeral?: Numeral
 }
 
-const WORD =
-  /[dlDL]['’](?=[\p{L}\d])|\p{L}[\p{L}\p{M}®™]{0,60}(?:(?:['’-]|\.-)[\p{L}\p{M}®™]{1,60}){0,6}['’.]?/uy
+const WORD = new RegExp(
+  `[dlDL]['’](?=[${LETTERS}\\d])|[${LETTERS}][${LETTERS}®™]{0,60}(?:(?:['’-]|\\.-)[${LETTERS}®™]{1,60}){0,6}['’.]?`,
+  "uy"
+)
 const NUMBER_START = /\d|(?<![\wÀ-ž])[.,]\d/y
 // Ordinals, volts, watts, oven heats and ratios count nothing.
 const NUMBERED_WORD =
@@ -75,7 +78,7 @@ function numberAt(text: string, start: number): Piece | undefined {
 function wordAt(text: string, start: number): Piece | undefined {
   const word = matchAt(WORD, text, start)
   if (!word) return
-  const [first = word] = word.split("-")
+  const first = word.slice(0, Math.max(word.indexOf("-"), 0))
   return {
     kind: "word",
     text: endsAtHyphen.has(first.toLowerCase()) ? first : word,
@@ -89,7 +92,7 @@ function isTie(text: string, at: number, last: Token | undefined) {
   const next = isGlued && text.charAt(at + 1) === " " ? at + 2 : at + 1
   return (
     (last.kind === "number" || endsAtHyphen.has(last.key)) &&
-    /\p{L}/u.test(text.charAt(next))
+    hasLetter(text.charAt(next))
   )
 }
 

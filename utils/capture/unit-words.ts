@@ -1,7 +1,7 @@
 import type { Catalog } from "@/types/catalog"
 import { rowsOf } from "@/utils/catalog/lookup"
-import { findPhrase, phraseTable, type PhraseTable } from "./phrases"
-import { tokenise, type Token } from "./tokens"
+import { addPhrase, findPhrase, type PhraseTable } from "./phrases"
+import { foldWords, tokenise, type Token } from "./tokens"
 
 /** A value in the written word times `factor` is the value in the unit. */
 type UnitWord = { unitId: string; factor: number; isPlural: boolean }
@@ -9,16 +9,13 @@ type UnitWord = { unitId: string; factor: number; isPlural: boolean }
 type Built = { units: Catalog["units"]; table: PhraseTable<UnitWord> }
 const tables = new WeakMap<Catalog["unitSynonyms"], Built>()
 
-const SPOON_LETTERS = new Map([
-  ["T", "tbsp"],
-  ["t", "tsp"],
-])
-
 // A name such as "m2" is several tokens, so it is listed as they will come.
 const asPhrase = (text: string) =>
-  tokenise(text)
-    .map((token) => token.key)
-    .join(" ")
+  /^[a-zA-ZÀ-ž ]+$/.test(text)
+    ? foldWords(text)
+    : tokenise(text)
+        .map((token) => token.key)
+        .join(" ")
 
 // French puts the ending on the first word: "cuillères à soupe".
 const pluralsOf = (phrase: string) =>
@@ -31,6 +28,7 @@ const pluralsOf = (phrase: string) =>
       ]
 
 function buildTable({ units, unitSynonyms }: Catalog) {
+  const table: PhraseTable<UnitWord> = new Map()
   const words = [
     ...rowsOf(units).map(({ id, name }) => ({
       text: name,
@@ -38,16 +36,15 @@ function buildTable({ units, unitSynonyms }: Catalog) {
       factor: 1,
     })),
     ...rowsOf(unitSynonyms).filter(({ unitId }) => units.byId.has(unitId)),
-  ].map((word) => ({ ...word, text: asPhrase(word.text) }))
-  return phraseTable<UnitWord>(
-    [false, true].flatMap((isPlural) =>
-      words.flatMap(({ text, unitId, factor }) =>
-        (isPlural ? pluralsOf(text) : [text]).map(
-          (form): [string, UnitWord] => [form, { unitId, factor, isPlural }]
-        )
-      )
-    )
-  )
+  ].map(({ text, unitId, factor }) => {
+    const phrase = asPhrase(text)
+    addPhrase(table, phrase, { unitId, factor, isPlural: false })
+    return { phrase, plural: { unitId, factor, isPlural: true } }
+  })
+  // Plurals come last, so that none hides a word of the catalog.
+  for (const { phrase, plural } of words)
+    for (const form of pluralsOf(phrase)) addPhrase(table, form, plural)
+  return table
 }
 
 function tableOf(catalog: Catalog) {
@@ -61,8 +58,8 @@ function tableOf(catalog: Catalog) {
 
 /** T and t mean whatever the catalog now makes of tbsp and tsp. */
 function spoonLetter(token: Token | undefined, catalog: Catalog) {
-  const name = SPOON_LETTERS.get(token?.text.replace(".", "") ?? "")
-  if (!name) return undefined
+  if (token?.key !== "t") return undefined
+  const name = token.text.startsWith("T") ? "tbsp" : "tsp"
   return catalog.units.byId.has(name)
     ? { unitId: name, factor: 1, isPlural: false }
     : tableOf(catalog).get(name)

@@ -50,10 +50,11 @@ export const findByName = <T>(lookup: Lookup<T>, name: string) =>
 
 /** The product with this name, or the one that it is a synonym of. */
 export function findProduct(catalog: Catalog, name: string) {
-  const synonym = findByName(catalog.productSynonyms, name)
+  const key = nameKey(name)
+  const synonym = catalog.productSynonyms.byKey.get(key)
   return synonym
     ? catalog.products.byId.get(synonym.productId)
-    : findByName(catalog.products, name)
+    : catalog.products.byKey.get(key)
 }
 
 export const productName = (catalog: Catalog, productId: string) =>

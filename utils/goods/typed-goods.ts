@@ -63,7 +63,7 @@ export function readTypedGoods(
   const goods: TypedGood[] = []
   for (const part of splitAtGoods(text, catalog).filter((one) => one.trim())) {
     const rows = parseLine(part, catalog)
-    const problem = checkTypedLine(part)
+    const problem = checkTypedLine(part, catalog)
     if (problem || rows.length === 0)
       return fail(problem ?? "Add what to buy, such as 2 l milk.")
     goods.push(...rows.map((row) => goodOf(row, catalog)))

@@ -146,7 +146,7 @@ export function withText(
     const paste = parsePaste(typed, catalog)
     return paste.ok ? withPaste(review, paste.value, catalog) : paste
   }
-  const problem = checkTypedLine(text)
+  const problem = checkTypedLine(text, catalog)
   if (problem) return fail(problem)
   const rows = parseLine(text, catalog)
   return rows.length > 0

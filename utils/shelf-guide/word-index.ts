@@ -33,9 +33,11 @@ export function groupOfPhrase(stems: string[]) {
   return index.get(fold(stems.join(" ")))
 }
 
+const endings = WORD_ENDINGS.map(fold)
+
 /** The group of an unlisted compound, by its last part. */
 export function groupOfCompound(stem: string) {
   const key = fold(stem)
-  const ending = WORD_ENDINGS.find((word) => key.endsWith(fold(word)))
+  const ending = WORD_ENDINGS[endings.findIndex((end) => key.endsWith(end))]
   return ending ? groupOfPhrase([ending]) : undefined
 }

@@ -258,7 +258,7 @@ describe("checkTypedLine", () => {
     ["1/0 cup rice", /cannot be read/],
     ["a".repeat(201), /200 characters/],
   ])("refuses %#", (text, message) =>
-    expect(checkTypedLine(text)).toMatch(message)
+    expect(checkTypedLine(text, starter)).toMatch(message)
   )
 
   it.each([
@@ -268,5 +268,5 @@ describe("checkTypedLine", () => {
     "00 flour",
     "0% yoghurt",
     "WD-40",
-  ])("accepts %j", (text) => expect(checkTypedLine(text)).toBeNull())
+  ])("accepts %j", (text) => expect(checkTypedLine(text, starter)).toBeNull())
 })
