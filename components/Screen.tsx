@@ -37,6 +37,7 @@ export function Screen({ title, actions, footer, children }: Props) {
     () => ({ top: insets.top + TITLE_BAR, footer: footerHeight }),
     [insets.top, footerHeight]
   )
+  const isOneWord = !title.includes(" ")
   const footerBar = (
     <Stack padded style={[bar, styles.footer]}>
       {footer}
@@ -65,7 +66,9 @@ export function Screen({ title, actions, footer, children }: Props) {
             aria-level={1}
             size="title"
             bold
-            numberOfLines={2}
+            // One word shrinks, where it would otherwise be cut in two.
+            numberOfLines={isOneWord ? 1 : 2}
+            adjustsFontSizeToFit={isOneWord}
             maxFontSizeMultiplier={1.4}
             style={styles.grow}
           >

@@ -128,3 +128,15 @@ test("a photo added after a long text scrolls into view", async ({ page }) => {
   await addPhoto(page)
   await expect(editorOf(page).getByRole("img")).toBeInViewport()
 })
+
+test("on a short screen the editor moves to the top when it is entered", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 400 })
+  await field(page, "Recipe name").focus()
+  await editorOf(page).focus()
+  await expect
+    .poll(async () => (await control(page, "Font").boundingBox()).y)
+    .toBeLessThan(64)
+  await expect(editorOf(page)).toBeInViewport({ ratio: 1 })
+})

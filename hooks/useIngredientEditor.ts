@@ -46,8 +46,11 @@ function createEditor(initial: Review) {
   /** With `done`, says so and offers Undo until the next change. */
   function update(edit: (review: Review) => Review, done?: string) {
     const before = current()
+    const review = edit(before)
+    // The second half of a double tap must not take the first one's Undo.
+    if (review === before) return
     withdrawUndo()
-    state.setState({ review: edit(before) })
+    state.setState({ review })
     if (!done) return
     showToast(done, { label: "Undo", run: () => update(() => before) })
     undoToast = useToast.getState()
@@ -58,8 +61,7 @@ function createEditor(initial: Review) {
     done?: string
   ) {
     const result = edit(current(), catalog())
-    if (result.ok && result.value !== current())
-      update(() => result.value, done)
+    if (result.ok) update(() => result.value, done)
     return result
   }
 

@@ -1,3 +1,4 @@
+import { Image } from "react-native"
 import { getCatalog } from "@/api/catalog-state"
 import { loadRecipe, loadSearchData } from "@/api/recipe-service"
 import { formatItem } from "@/utils/amounts/format"
@@ -15,3 +16,7 @@ export async function savedRecipe(name) {
   )
   return { ...recipe, lines }
 }
+
+/** Lets photos be drawn. The preset's image loader predates the promise that React Native expects. */
+export const sizePhotos = () =>
+  jest.spyOn(Image, "getSize").mockImplementation((_, found) => found(400, 300))

@@ -10,6 +10,7 @@ import { IngredientRows } from "@/components/ingredients/IngredientRows"
 import { Screen } from "@/components/Screen"
 import { askToConfirm } from "@/components/sheets/confirm"
 import { Stack } from "@/components/Stack"
+import { LIMITS } from "@/constants/limits"
 import { useCheckedForm } from "@/hooks/useCheckedForm"
 import type { IngredientEditor } from "@/hooks/useIngredientEditor"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
@@ -101,7 +102,7 @@ export function RecipeForm(props: Props) {
           control={form.control}
           name="servings"
           label="Servings"
-          placeholder="1 to 50"
+          placeholder={`${LIMITS.minServings}–${LIMITS.maxServings}`}
           keyboardType="number-pad"
           returnKeyType="done"
           selectTextOnFocus

@@ -94,9 +94,10 @@ const FRAME = {
 const styles = StyleSheet.create({
   strip: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     paddingLeft: SIZES.gutter,
     paddingRight: 6,
   },
-  hint: { flex: 1 },
+  hint: { flexGrow: 1, flexBasis: 120 },
 })

@@ -25,7 +25,11 @@ export function PickerField({
         onPress={onPress}
         style={[useInputStyle(frame.error), styles.box]}
       >
-        <AppText tone={value ? "text" : "muted"} style={styles.value}>
+        <AppText
+          tone={value ? "text" : "muted"}
+          numberOfLines={2}
+          style={styles.value}
+        >
           {shown}
         </AppText>
         <Icon name="arrow-drop-down" />

@@ -34,7 +34,7 @@ export function AddField({ editor }: { editor: IngredientEditor }) {
         <Field
           ref={input}
           label="Add ingredients"
-          placeholder="200 g spaghetti, or paste a list"
+          placeholder="2 eggs, or paste a list"
           // A one-line field would flatten a pasted block.
           multiline
           submitBehavior="submit"

@@ -1,6 +1,6 @@
 import type { Ref } from "react"
 
-export type EditCommand = "fontName" | "fontSize" | "foreColor" | "insertHTML"
+type EditCommand = "fontName" | "fontSize" | "foreColor" | "insertHTML"
 
 export type SurfaceHandle = {
   /** Applies to the selection, or to the end of the text if there has been none. */

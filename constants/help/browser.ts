@@ -9,7 +9,7 @@ export const BROWSER_HELP = {
       "Web address":
         "Type or paste an address, then press Go. It doesn't search for words.",
       "Go back":
-        "Returns to the page before, and from the first page to the start page.",
+        "Returns to the page before, and from the first page to the start page. Android's back key does the same.",
       "Go forward": "Returns to the page that you went back from.",
       "Start page": "Closes the page and shows the supported sites.",
       Reload: "Loads the page again, and keeps what you captured.",
@@ -17,7 +17,7 @@ export const BROWSER_HELP = {
       "Supported sites": "Tap a site on the start page to open it.",
       "Site Settings": "Switches automatic reading on or off for each site.",
       "Open in a new tab":
-        "In a web browser only, for a site that refuses to show inside the app. Copy there, then come back and tap. Links followed inside a page can't be seen there, so enter the recipe's own address to keep it as the source.",
+        "In a web browser only, for a site that refuses to show inside the app. It is offered until you capture something. Copy there, then come back and tap. Links followed inside a page can't be seen there, so enter the recipe's own address to keep it as the source.",
       "Use as ingredients":
         "Takes the text that you copied as the ingredients, and shows how many it found. The app reads the clipboard only when you tap.",
       "Use as instructions":

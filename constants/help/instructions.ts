@@ -18,6 +18,8 @@ export const INSTRUCTIONS_HELP = {
       "Choose a photo": "Uses a smaller copy of a photo from your library.",
       "Take a photo":
         "Opens the camera. The first time, the phone asks for permission.",
+      Settings:
+        "If the camera isn't allowed, opens the phone's settings to allow it.",
       Source:
         "None, Web, Book, Magazine or Photo. Saving keeps only the chosen kind's fields.",
       "Web address":

@@ -33,7 +33,7 @@ const RECIPE_FORM = {
   "It is a unit, Not a unit":
     "Says whether the word after the number is a unit. For any other word, open the row and tap “Mark … as a unit”.",
   "Unit word":
-    "“So much of a unit” converts it: one glug is 15 ml. “A unit of its own” is counted, like a can. Either is remembered.",
+    "“So much of a unit” converts it: for a glug of 15 ml, enter 15 under “One of it is” and choose ml. “A unit of its own” is counted, like a can. Either is remembered.",
   "Two amounts":
     "1,200 can mean twelve hundred or 1.2. Tap the one that is meant.",
   "Skipped lines":
@@ -69,6 +69,7 @@ export const RECIPES_HELP = {
         "Plans it at its own servings. You can change those on the plan.",
       "Add again": "Plans it once more, to cook it twice.",
       "View plan": "Goes to the plan.",
+      "Source address": "Opens the recipe's page in your web browser.",
       Edit: "Changes any part of the recipe, or moves it to another cookbook.",
       Share: "Sends it as text, or as a file for someone who has this app.",
       Delete:
@@ -95,7 +96,7 @@ export const RECIPES_HELP = {
       Name: "Finds recipes whose name holds what you typed.",
       Ingredient:
         "Finds recipes that have all you typed, with commas between: “eggs, spinach”. It matches whole words and synonyms, singular or plural.",
-      Suggestions: "Tap a product to finish a half-typed ingredient.",
+      "Did you mean": "Tap a product to finish a half-typed ingredient.",
       "A recipe": "Tap it to plan it at its own servings.",
       "New recipe": "Starts a recipe when none is found.",
     },

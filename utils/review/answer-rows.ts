@@ -27,10 +27,10 @@ const at = (target: ReviewRow) => (row: ReviewRow) => row.place === target.place
 const withFollowers = (target: ReviewRow) => (row: ReviewRow) =>
   row.place === target.place || followsRow(row, target)
 
-export const withoutRow = (review: Review, target: ReviewRow): Review => ({
-  ...review,
-  rows: review.rows.filter((row) => row.place !== target.place),
-})
+export function withoutRow(review: Review, target: ReviewRow): Review {
+  const rows = review.rows.filter((row) => row.place !== target.place)
+  return rows.length < review.rows.length ? { ...review, rows } : review
+}
 
 /** Also settles which reading of the number was meant. */
 export const withAmount = (
@@ -88,7 +88,7 @@ export function markableWord(row: ReviewRow) {
 }
 
 /** A unit of its own, or with `means`, a synonym for so much of another. */
-export type UnitWordAnswer = {
+type UnitWordAnswer = {
   id: string
   word: string
   means: { unitId: string; factor: number } | null

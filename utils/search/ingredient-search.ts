@@ -3,12 +3,12 @@ import { byName, searchKey } from "@/utils/text/names"
 import { stemKey } from "@/utils/text/words"
 
 /** By product id, the ids of the recipes that use it, joined by commas. */
-export type ProductUses = ReadonlyMap<string, string>
+type ProductUses = ReadonlyMap<string, string>
 
 /** The name or a synonym of a product that some recipe uses. */
 type UsedName = { key: string; product: Product; stems?: string[] }
 
-export type IngredientIndex = { names: UsedName[]; uses: ProductUses }
+type IngredientIndex = { names: UsedName[]; uses: ProductUses }
 
 const MOST_SUGGESTIONS = 8
 

@@ -1,10 +1,9 @@
 import { act, screen } from "@testing-library/react-native"
-import { Image } from "react-native"
 import { createCookbook } from "@/api/cookbook-service"
 import { readImage, storeImage } from "@/api/image-service"
 import { saveRecipe } from "@/api/recipe-service"
 import { dumpDatabase, install, ok } from "@/testing/install"
-import { savedRecipe } from "@/testing/recipes"
+import { savedRecipe, sizePhotos } from "@/testing/recipes"
 import {
   control,
   enter,
@@ -153,8 +152,7 @@ test("a bad web address is named at its field", async () => {
 })
 
 test("a formatted recipe with an image survives save, restart and edit", async () => {
-  // The preset's image loader predates the promise that React Native expects.
-  jest.spyOn(Image, "getSize").mockResolvedValue({ width: 4, height: 3 })
+  sizePhotos()
   const image = await ok(storeImage("AAAA"))
   const before = await act(() =>
     ok(

@@ -1,22 +1,22 @@
 import { screen } from "@testing-library/react-native"
+import { disk } from "expo-file-system"
 import { picker } from "expo-image-picker"
-import { Image, Linking } from "react-native"
-import { deleteImageFile, listImageFiles } from "@/api/device/image-files"
-import { install } from "@/testing/install"
-import { savedRecipe } from "@/testing/recipes"
+import { Linking } from "react-native"
+import { listImageFiles } from "@/api/device/image-files"
+import { failWrite, install } from "@/testing/install"
+import { savedRecipe, sizePhotos } from "@/testing/recipes"
 import { control, fill, goTo, openApp, see, tap } from "@/testing/screens"
 import { seedRecipe } from "@/testing/seed"
 
 beforeEach(async () => {
-  // The preset's image loader predates the promise that React Native expects.
-  jest.spyOn(Image, "getSize").mockImplementation((_, found) => found(400, 300))
+  sizePhotos()
+  disk.erase()
   Object.assign(picker, {
     photo: "file:///photos/400x300.heic",
     allowsCamera: true,
     permissionRequests: 0,
   })
   await install()
-  for (const name of await listImageFiles()) await deleteImageFile(name)
   const { id } = await seedRecipe("Bread", 4, [])
   await openApp()
   await goTo("Recipe", { recipeId: id })
@@ -96,6 +96,29 @@ test("a refused camera is explained, with the way to Settings", async () => {
   expect(await listImageFiles()).toEqual([])
   await tap("Choose a photo")
   await control("Source photo", "img")
+})
+
+test("a photo that can't be written is reported, and leaves no file", async () => {
+  jest.spyOn(console, "warn").mockImplementation(() => undefined)
+  disk.interceptWrites(() => {
+    throw new Error("No space left on device")
+  })
+  await tap("Photo")
+  await tap("Choose a photo")
+  await see(/^Couldn't save/)
+  expect(screen.queryByLabelText("Source photo")).toBeNull()
+  expect(await listImageFiles()).toEqual([])
+})
+
+test("a photo outlasts a failed save, and is saved by the next", async () => {
+  await tap("Photo")
+  await tap("Choose a photo")
+  failWrite(2)
+  await tap("Save")
+  await see(/^Couldn't save/)
+  await tap("Save")
+  const { sourcePhoto } = await savedRecipe("Bread")
+  expect(await listImageFiles()).toEqual([sourcePhoto])
 })
 
 test("a cancelled picker changes nothing and says nothing", async () => {
