@@ -1,16 +1,10 @@
 import { readFileSync } from "node:fs"
 import { expect, test, type Page } from "@playwright/test"
-import { control, openTab, tap } from "./support/app"
+import { control, tap } from "./support/app"
 import { PHONE } from "./support/browser"
+import { openFile } from "./support/files"
 
 const FIXTURE = "testing/fixtures/cookbook-v1.json"
-
-async function openFile(page: Page, path: string) {
-  await openTab(page, "Cookbooks")
-  const chooser = page.waitForEvent("filechooser")
-  await tap(page, "Open a cookbook file")
-  await (await chooser).setFiles(path)
-}
 
 async function importAll(page: Page, path: string) {
   await page.goto("/")

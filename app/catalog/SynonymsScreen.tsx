@@ -7,8 +7,8 @@ import { editorFor } from "./RowForm"
 import { ProductSynonymForm, UnitSynonymForm } from "./synonym-forms"
 
 const KINDS = [
-  { value: "products", label: "For products" },
-  { value: "units", label: "For units" },
+  { value: "products", label: "Products" },
+  { value: "units", label: "Units" },
 ]
 
 export function SynonymsScreen() {

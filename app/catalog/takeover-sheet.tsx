@@ -51,7 +51,7 @@ function TakeoverForm({ unit, onDone }: { unit: Unit; onDone: () => void }) {
 
 /** Resolves to undefined if the unit was kept. */
 export const askToTurnIntoSynonym = (unit: Unit) =>
-  openSheet<Result>(`Turn “${unit.name}” into a synonym`, (close) => (
+  openSheet<Result>("Turn into a synonym", (close) => (
     <TakeoverForm
       unit={unit}
       onDone={() => {

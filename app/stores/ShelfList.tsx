@@ -41,7 +41,7 @@ export function ShelfList({ store }: { store: Store }) {
         renderItem={({ item, drag, isActive }) => (
           <ShelfRow
             name={item.name}
-            place={shelves.indexOf(item) + 1}
+            isFirst={item === shelves[0]}
             isLast={item === shelves.at(-1)}
             isDragged={isActive}
             onGrab={drag}

@@ -1,5 +1,4 @@
 import { Platform, Pressable, StyleSheet, View } from "react-native"
-import { AppText } from "@/components/AppText"
 import { Icon } from "@/components/Icon"
 import { IconButton } from "@/components/IconButton"
 import { Row } from "@/components/Row"
@@ -9,8 +8,7 @@ export const HANDLE_WIDTH = 48
 
 type Props = {
   name: string
-  /** From 1. */
-  place: number
+  isFirst: boolean
   isLast: boolean
   isDragged: boolean
   onGrab: () => void
@@ -18,7 +16,7 @@ type Props = {
 }
 
 export function ShelfRow(props: Props) {
-  const { name, place, isLast, isDragged, onGrab, onMove } = props
+  const { name, isFirst, isLast, isDragged, onGrab, onMove } = props
   const theme = useTheme()
   return (
     <View
@@ -29,18 +27,13 @@ export function ShelfRow(props: Props) {
     >
       <Row
         title={name}
-        leading={
-          <AppText tone="muted" style={styles.place}>
-            {place}
-          </AppText>
-        }
         actions={
           <>
             <IconButton
               icon="arrow-upward"
               label={`Move ${name} up`}
               size={20}
-              disabled={place === 1}
+              disabled={isFirst}
               onPress={() => onMove(-1)}
             />
             <IconButton
@@ -75,7 +68,6 @@ const WEB_HANDLE: object | false = Platform.OS === "web" && {
 
 const styles = StyleSheet.create({
   lifted: { boxShadow: "0 3px 10px rgba(0, 0, 0, 0.28)" },
-  place: { minWidth: 20, fontVariant: ["tabular-nums"] },
   handle: {
     width: HANDLE_WIDTH,
     alignSelf: "stretch",

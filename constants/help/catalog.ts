@@ -16,6 +16,8 @@ export const CATALOG_HELP = {
       "Options (⋮)": "Opens the store's menu.",
       "Order the shelves": "Opens the store's shelves.",
       Rename: "Changes the store's name.",
+      "Name, Save":
+        "Type the store's name, then save it. No two can be the same.",
       Delete:
         "Removes the store and its shelf order, after asking. If it was preferred, another store takes over.",
     },
@@ -95,7 +97,7 @@ export const CATALOG_HELP = {
     summary:
       "Other words for your products and units. Imports and typed goods replace a synonym with the original.",
     controls: {
-      "For products, For units": "Chooses which synonyms are listed.",
+      "Products, Units": "Chooses which synonyms are listed.",
       "Search synonyms":
         "Finds synonyms by their own text or by what they stand for.",
       "New synonym (+)": "Adds a synonym of the kind that is listed.",

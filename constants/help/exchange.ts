@@ -16,7 +16,7 @@ export const EXCHANGE_HELP = {
       "Keep the original":
         "For a product that you have in another category: the recipes use yours, and it stays where it is.",
       "Rename and add":
-        "Adds the file's product or cookbook beside yours, under a name that you type.",
+        "Adds the file's product or cookbook beside yours, under a name that you type and save.",
       "Merge into":
         "The recipes use the product named, and no new product is added.",
       "Add as new":

@@ -2,8 +2,10 @@ import { number } from "yup"
 import { formatDue } from "./format-due"
 
 const CHOOSE = "Choose a date and a time."
-const SUGGESTED_HOUR = 17
+const MORNING = 9
+const AFTERNOON = 17
 const MINUTE = 60_000
+const HOUR = 60 * MINUTE
 
 /** A time still to come and, where `before` is too, earlier than that. */
 export const dueAtField = (before?: number) =>
@@ -20,12 +22,19 @@ export const dueAtField = (before?: number) =>
       return true
     })
 
-/** Tomorrow afternoon, or halfway to `before` where that comes first. */
+/** Tomorrow afternoon or, to come before `before`, another waking hour. */
 export function suggestDue(now: number, before?: number) {
-  const tomorrow = new Date(now)
-  tomorrow.setDate(tomorrow.getDate() + 1)
-  const afternoon = tomorrow.setHours(SUGGESTED_HOUR, 0, 0, 0)
-  return before && before > now && before <= afternoon
-    ? Math.ceil((now + before) / 2 / MINUTE) * MINUTE
-    : afternoon
+  function at(daysAhead: number, hour: number) {
+    const day = new Date(now)
+    day.setDate(day.getDate() + daysAhead)
+    return day.setHours(hour, 0, 0, 0)
+  }
+  const usual = at(1, AFTERNOON)
+  if (!before || before <= now) return usual
+  const soon = now + Math.min((before - now) / 2, HOUR)
+  return (
+    [usual, at(0, AFTERNOON), at(1, MORNING)].find(
+      (time) => time >= soon && time < before
+    ) ?? Math.ceil(soon / MINUTE) * MINUTE
+  )
 }

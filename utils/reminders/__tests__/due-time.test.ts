@@ -20,6 +20,15 @@ test("the suggestion for an earlier reminder passes its own rule", () => {
   )
 })
 
+test.each([
+  ["2030-03-04T09:00", "2030-03-05T17:00", "2030-03-04T17:00"],
+  ["2030-03-04T20:00", "2030-03-05T17:00", "2030-03-05T09:00"],
+  ["2030-03-04T20:00", "2030-03-05T08:00", "2030-03-04T21:00"],
+])("at %s, the suggestion before %s is not in the night", (...texts) => {
+  const [now, before, expected] = texts.map((text) => new Date(text).getTime())
+  expect(suggestDue(now, before)).toBe(expected)
+})
+
 test("an old time that has passed no longer limits the new one", () => {
   expect(dueAtField(NOW + 1000).isValidSync(NOW + 1000)).toBe(false)
   expect(dueAtField(NOW - 1000).isValidSync(NOW + 1000)).toBe(true)
