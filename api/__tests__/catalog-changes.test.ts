@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
 import * as fc from "fast-check"
 import { getCatalog } from "@/api/catalog-state"
 import { deleteCategory, saveCategory } from "@/api/category-service"
@@ -12,13 +13,16 @@ import {
   saveProduct,
 } from "@/api/product-service"
 import {
+  chooseStore,
   createStore,
   deleteStore,
+  getActiveStore,
   preferStore,
   renameStore,
   setShelfOrder,
 } from "@/api/store-service"
 import {
+  deleteProductSynonym,
   deleteUnitSynonym,
   saveProductSynonym,
   saveUnitSynonym,
@@ -181,6 +185,8 @@ test.each(
       saveProductSynonym({ text: "curd", productId: idOf("quark") }),
     saveUnitSynonym: () =>
       saveUnitSynonym({ text: "Pfund", unitId: "g", factor: 500 }),
+    deleteProductSynonym: () =>
+      deleteProductSynonym(getCatalog().productSynonyms.byKey.get("topfen").id),
     deleteUnitSynonym: () => deleteUnitSynonym("synonym:tin"),
     createStore: () => createStore("Co-op"),
     renameStore: () => renameStore(storeIds()[0], "Co-op"),
@@ -201,6 +207,14 @@ test.each(
     expect([await dumpDatabase(), getCatalog(), getTrip()]).toEqual(before)
   }
   expect(failures).toBeGreaterThan(1)
+})
+
+test("a choice of store that cannot be saved is not made", async () => {
+  await seedKitchen()
+  jest.spyOn(console, "warn").mockImplementation()
+  jest.spyOn(AsyncStorage, "setItem").mockRejectedValueOnce(new Error("full"))
+  expect((await chooseStore(storeIds()[1])).ok).toBe(false)
+  expect(getActiveStore().name).toBe("Market")
 })
 
 describe("the total to buy", () => {

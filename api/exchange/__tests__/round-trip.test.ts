@@ -164,7 +164,7 @@ test("one recipe travels alone, and the rest of its cookbook joins it", async ()
   ])
 })
 
-test("a changed recipe stays unless replaced, and then keeps its place on the plan", async () => {
+test("a changed recipe stays unless its replacement is saved, and then keeps its place on the plan", async () => {
   const recipe = await seedRecipe(
     "Soup",
     2,
@@ -180,7 +180,16 @@ test("a changed recipe stays unless replaced, and then keeps its place on the pl
   const { changed } = await receive(second)
   expect((await recipesHere())[0].images).toEqual([jpeg("old")])
   await ok(planRecipe(changed[0].mine.id))
-  await receive(second, { replaced: new Set([recipe.id]) })
+  const reviewed = await ok(review(second))
+  const answers = { ...NO_ANSWERS, replaced: new Set([recipe.id]) }
+  const before = [await dumpDatabase(), storedImages()]
+  // The old ingredients, the recipe, the new ingredients, the commit.
+  for (let nth = 1; nth <= 4; nth++) {
+    failWrite(nth)
+    expect((await importFile(reviewed, answers, quietly)).ok).toBe(false)
+    expect([await dumpDatabase(), storedImages()]).toEqual(before)
+  }
+  await ok(importFile(reviewed, answers, quietly))
   expect(await recipesHere()).toMatchObject([
     { images: [jpeg("new")], ingredients: [{ product: "leek" }] },
   ])

@@ -12,16 +12,18 @@ import {
 } from "@/testing/screens"
 import { item, productNamed, seedRecipe } from "@/testing/seed"
 
-beforeEach(async () => {
+// Not a beforeEach: the lists' timers would fire in the gap after it, outside act().
+async function start() {
   await install()
   await seedRecipe("Tart", 4, [
     item(1, "l", "Crème", "dairy"),
     item(2, null, "pears", "produce"),
   ])
   await openApp()
-})
+}
 
 test("products are found, created and replaced", async () => {
+  await start()
   await goTo("Products")
   await fill("Search products", "creme")
   expect(namesOf("button")).toEqual([
@@ -52,6 +54,7 @@ test("products are found, created and replaced", async () => {
 })
 
 test("only an empty category is deleted", async () => {
+  await start()
   await goTo("Categories")
   await tap("Dairy, 1 product")
   await tap("Delete")
@@ -64,6 +67,7 @@ test("only an empty category is deleted", async () => {
 })
 
 test("units are created, and turned into synonyms", async () => {
+  await start()
   await goTo("Units")
   await fill("Search units", "sack")
   await tap("New unit")
@@ -83,6 +87,7 @@ test("units are created, and turned into synonyms", async () => {
 })
 
 test("synonyms of both kinds are created", async () => {
+  await start()
   await goTo("Synonyms")
   await tap("New product synonym")
   await tap("Product: Choose")
@@ -91,7 +96,7 @@ test("synonyms of both kinds are created", async () => {
   await see("“kg” is already a unit.")
   await enter("Synonym", "Birnen")
   await control("Birnen, Means pears")
-  await tap("For units")
+  await tap("Units", "radio")
   await fill("Search synonyms", "Pfund")
   await tap("New unit synonym")
   await tap("Unit: Choose")

@@ -70,7 +70,8 @@ async function resumeAfter(days) {
   await perform(() => listeners.at(-1)("active"))
 }
 
-beforeEach(async () => {
+// Not a beforeEach: the lists' timers would fire in the gap after it, outside act().
+async function start() {
   skipped = 0
   jest.spyOn(Date, "now").mockImplementation(() => realNow() + skipped)
   await install()
@@ -78,9 +79,10 @@ beforeEach(async () => {
   await seedGoods(item(250, "g", "coffee"), item(100, "g", "tea"))
   await ok(buildList())
   await openApp()
-})
+}
 
 test("acceptance 8: a new list with coffee cancels its reminder and asks for an earlier one", async () => {
+  await start()
   await defer()
   expect(notified()).toEqual([["250 g coffee", inDays(3)]])
 
@@ -102,6 +104,7 @@ test("acceptance 8: a new list with coffee cancels its reminder and asks for an 
 })
 
 test("prompts come one by one, and return after a restart until answered", async () => {
+  await start()
   await defer("coffee", 2)
   await defer("tea", 3)
   await buildNewListWith("coffee", "tea")
@@ -119,6 +122,7 @@ test("prompts come one by one, and return after a restart until answered", async
 })
 
 test("a past time is refused, and closing leaves the line Unavailable", async () => {
+  await start()
   await markUnavailable()
   await chooseTime(inDays(-1))
   await tap("Set reminder")
@@ -129,6 +133,7 @@ test("a past time is refused, and closing leaves the line Unavailable", async ()
 })
 
 test("denied permission is explained and offers Settings, and then it works", async () => {
+  await start()
   phone.answer = () => false
   await defer()
   await see(/Notifications are turned off/)
@@ -141,6 +146,7 @@ test("denied permission is explained and offers Settings, and then it works", as
 })
 
 test("a reminder can be changed and removed, and a failed removal is shown", async () => {
+  await start()
   await defer("coffee", 3)
   await defer("coffee", 5)
   expect(notified()).toEqual([["250 g coffee", inDays(5)]])
@@ -155,6 +161,7 @@ test("a reminder can be changed and removed, and a failed removal is shown", asy
 })
 
 test("a finished trip's reminder can still be seen and cancelled", async () => {
+  await start()
   await defer()
   expect(screen.queryByText("1 upcoming reminder")).toBeNull()
   await finishTrip()
@@ -166,6 +173,7 @@ test("a finished trip's reminder can still be seen and cancelled", async () => {
 })
 
 test("due reminders show in turn, to be added to the plan or dismissed", async () => {
+  await start()
   await defer("coffee", 2)
   await defer("tea", 3)
   await finishTrip()
@@ -180,6 +188,7 @@ test("due reminders show in turn, to be added to the plan or dismissed", async (
 })
 
 test("a notification follows its product's name, its replacement and its unit", async () => {
+  await start()
   await defer()
   const coffee = productNamed("coffee")
   await perform(() => ok(saveProduct({ ...coffee, name: "mocha" }, coffee.id)))
@@ -191,6 +200,7 @@ test("a notification follows its product's name, its replacement and its unit", 
 })
 
 test("tapping a notification opens the List once, whether or not the app was running", async () => {
+  await start()
   const shown = () => navigationRef.getCurrentRoute().name
   await finishTrip()
   await goTo("Units")

@@ -89,7 +89,7 @@ beforeEach(async () => {
   await goHome()
 })
 
-afterEach(goHome)
+afterEach(() => perform(goHome))
 
 test("it shows open lines with their amounts, in light and dark", async () => {
   expect(texts()).toEqual([
