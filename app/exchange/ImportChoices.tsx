@@ -180,6 +180,8 @@ export function ImportChoices({ review, answers, onChange }: Props) {
   const { title, text } = describeContents(review)
   return (
     <RowList
+      // With no picker among its rows, a keyboard could not scroll it otherwise.
+      tabIndex={0}
       data={lines}
       renderItem={({ item }) => item.draw()}
       ListHeaderComponent={
