@@ -38,6 +38,12 @@ export const NUMBER_WORDS: Record<string, number> = {
   une: 1,
   una: 1,
   uno: 1,
+  medio: 0.5,
+  media: 0.5,
+  anderthalb: 1.5,
+  eineinhalb: 1.5,
+  anderhalf: 1.5,
+  anderhalve: 1.5,
   zwei: 2,
   twee: 2,
   deux: 2,
@@ -69,8 +75,6 @@ export const FACTOR_WORDS: Record<string, number> = {
   halber: 1 / 2,
   halve: 1 / 2,
   demi: 1 / 2,
-  medio: 1 / 2,
-  media: 1 / 2,
   mezzo: 1 / 2,
   mezza: 1 / 2,
 }
@@ -86,7 +90,7 @@ export const LEAD_INS = `
   about, approx, approximately, around, roughly, up to, at least, just over,
   just under, ~, ±, ca, circa, etwa, environ, ongeveer, unos, unas, scant,
   a scant, generous, a generous, a good, heaping, heaped, optional, optionally,
-  another, additional, an additional, extra, an extra, a further, qty, buy, get,
+  another, additional, an additional, extra, an extra, a further, qty, buy, get, je,
   plus, and, serve with, garnish with, top with, evtl, eventueel`
 
 /** They follow a number or its unit and do not change it. */
@@ -135,6 +139,9 @@ export const PACK_UNITS = `
   tube, pot, punnet, block, bar, ball, roll, loaf, piece, bunch, head, square,
   stick, sheet, wedge`
 
+/** Packs that are no units, and so no part of a name: "250 g pouch rice". */
+export const PACK_WORDS = `pouch, pouches, tray, trays, sleeve, log`
+
 /** Ids of units that need neither a number nor "of": "pinch salt". */
 export const BARE_UNITS = `
   pinch, dash, splash, handful, bunch, knob, sprig, can, jar, package, punnet,
@@ -166,14 +173,15 @@ export const TRAILING_UNITS: Record<string, string> = {
 /** Not units on a new install, but Review offers to make them so. */
 export const UNIT_LIKE_WORDS = `
   batch, basket, recipe, serving, portion, glass, mug, bowl, spoon, spoonful,
-  dessertspoon, dsp, ladle, ladleful, sleeve, pouch, tray, crate, case, jigger,
+  dessertspoon, dsp, tspn, tblspn, tbspn,
+  ladle, ladleful, sleeve, pouch, tray, crate, case, jigger,
   link, log, slab, stem, pat, part, dollop, glug, krm, Blatt, Würfel, verre,
   vaso, bicchiere`
 
 /** Names that open like an amount or a unit. Singular stands for plural too. */
 export const NAMES_LIKE_AMOUNTS = `
   7 up, seven up, 5 spice, five spice, 7 spice, seven spice, four spice,
-  4 épices, 5 épices, quatre épices, tres leches, dos equis,
+  4 épices, 5 épices, quatre épices, tres leches, dos equis, dos de, très peu,
   1000 island, 10 x sugar, 10 x powdered sugar,
   3 musketeer, 7 grain, 9 grain, 12 grain, seven grain, three bean,
   three cheese, four cheese, 3 in 1, 2 in 1, a 1 sauce, a 1 steak sauce,
@@ -182,7 +190,7 @@ export const NAMES_LIKE_AMOUNTS = `
   can opener, bottle opener, bottle gourd, pot roast, pot sticker, pot noodle,
   pot barley, rib eye, rib roast, rib steak, rib chop, rib lamb, rib pork,
   rib of beef, strip steak, strip loin, cube steak, sheet pan, leaf lettuce,
-  leaf spinach, pot pie, shot glass, ear bud, ear plug, bag clip, el paso, t bone`
+  leaf spinach, pot pie, shot glass, ear bud, ear plug, bag clip, el paso, t bone, t shirt`
 
 /** A number after one of these is part of the name: "nappies size 4". */
 export const NUMBER_LABELS = `

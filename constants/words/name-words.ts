@@ -82,7 +82,7 @@ export const VARIETIES = `
 
 /** With the varieties, words that describe a product but never are one. */
 export const DESCRIPTORS = `
-  fresh, dry, raw, ripe, crisp, juicy, tart, firm, soft, hard, whole, lean, boneless, skinless,
+  fresh, dry, raw, ripe, juicy, firm, soft, hard, whole, lean, boneless, skinless,
   bone-in, skin-on, boned, skinned, seedless, pitted, unpeeled, roasted,
   blanched, organic, free-range, natural, pure, unbleached, all-purpose, regular,
   full-fat, low-fat, reduced-fat, nonfat, non-fat, fat-free, low-sodium,
@@ -117,7 +117,7 @@ export const NOTE_OPENERS = `
   leaves only, leaves picked, white part, white parts, green part, green parts,
   juice only, zest only, zest and juice, juice and zest,
   contains, substitute, sub, aka, also, can be, can use, can sub, adjust, omit,
-  please, reserve, do not, ca, circa, di circa, alternativ, evt, evtl,
+  please, do not, ca, circa, di circa, alternativ, evt, evtl,
   oder, für, zum, zur, nach, z.B., ou, pour, selon, facultatif, para, al gusto,
   opcional, oppure, q.b., qb, a piacere, voor, naar, bijv, om, optioneel, eller, efter,
   etter, til, till`

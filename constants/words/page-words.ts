@@ -8,7 +8,8 @@ export const INGREDIENT_HEADINGS = `
 
 /** What follows one of these, or a method's heading, is not an ingredient. */
 export const CLOSING_HEADINGS = `
-  how to make it, notes, recipe notes, tips, nutrition, nutrition facts,
+  how to make it, notes, recipe notes, cook's notes, tips, key equipment,
+  nutrition, nutrition facts,
   nutritional information, nutrition information, nutrition per serving,
   each serving contains, equipment, special equipment, tools, utensils,
   Utensilien, Nährwerte, Nährwerte pro Portion, étapes, ustensiles, utensilios,
@@ -37,7 +38,7 @@ export const CONTROL_WORDS = `
   h, hour, hours, calories, calorie, Kalorien, calorías, porzione, kcal, kj, cal, easy, difficulty, advertisement, ad, ads,
   sponsored, skip, continue, close, substitutions, swaps, info, instacart,
   walmart, amazon, page, tap, day, part, option, enjoy,
-  für, Menge, Einkaufsliste, auf, die, Anzeige, Werbung,
+  für, Menge, Zutat, Einkaufsliste, auf, die, Anzeige, Werbung,
   drucken, Minuten, pour, ajouter, liste, courses, publicité, para, publicidad,
   dosi, voor, aantal, advertentie`
 
@@ -50,7 +51,8 @@ export const CHATTER = `
   order ingredients, save recipe, save this, print recipe, jump to, click,
   tap to, sign up, subscribe, log in, powered by, we may earn, as an amazon,
   affiliate, local offers, on sale, photo, image, recipe by, adapted from,
-  author, course :, cuisine :, category, keyword, prep time, cook time,
+  author, sent from, comment, advertisement, before you, skill level, diet :,
+  course :, cuisine, category, keyword, prep time, cook time,
   total time, preparation time, cooking time, ready in, yield, yields, makes,
   serves, servings, note, notes, tip :, nb, email, want to save, enter your,
   can you, did you, have you, if you, in a, once, when, while, meanwhile,
@@ -105,7 +107,7 @@ export const DISH_PARTS = `
 
 /** German and Dutch write these as a word's end: "Hefeteig". No accents here. */
 export const DISH_PART_ENDINGS = `
-  teig, fullung, belag, guss, boden, marinade, dressing, deeg, vulling, bodem`
+  teig, fullung, belag, guss, masse, boden, marinade, dressing, deeg, vulling, bodem`
 
 /** What a title on top ends in, besides those. */
 export const DISHES = `

@@ -9,7 +9,8 @@ import { isUnitWord } from "./unit-words"
 const INVISIBLE = /[\u200e\u200f\u202a-\u202e\u2061-\u2069\ufeff\ufffc]/g
 const TICK_BOX = /^(?:[-*] )?\[[ xX]?\]/
 const NUMBERING = /^\d{1,3}[.)] (?=\S)/
-const CHAT_STAMP = /^\[[\d/.,: -]{10,22}(?:[ap]m)?\] [^:]{1,40}: /i
+const CHAT_STAMP =
+  /^\[?(?=[\d/., -]{0,16}:\d\d)[\d/.,: -]{10,22}(?:[ap]m)?(?:\]| -) [^:]{1,40}: /i
 const MARKDOWN_LINK = /\[([^[\]]*)\](?=\(http)/g
 const ADDRESS = /\(?https?:\/\/[^\s)]*\)?|(?:#[a-z]\w* ?){2,}/g
 const FRACTION_ENDING = /(?<=\/\d)(?:rd|th)s?\b/g
@@ -51,7 +52,7 @@ function spaceCells(line: string, catalog: Catalog) {
   const cells = line
     .split(CELL_SEPARATOR)
     .map((cell) => cell.trim().replace(/^"(.*)"$/, "$1"))
-  const numberAt = cells.findIndex((cell) => /^[\d .,/]+$/.test(cell))
+  const numberAt = cells.findIndex((cell) => /^[\d\s.,/]+$/.test(cell))
   if (cells.length !== 3 || numberAt < 0 || /[,;] /.test(line)) return line
   const [first, second = "", third = ""] = cells
   const isUnitLast =

@@ -6,7 +6,7 @@ import {
 import { MAX_DENOMINATOR, type Numeral } from "@/utils/amounts/read-number"
 import { wordList } from "./phrases"
 import { isDash, isOneOf, type Token } from "./tokens"
-import { namesLikeAmounts } from "./vocabulary"
+import { andWords, namesLikeAmounts } from "./vocabulary"
 
 /** A number in digits or words. Its value is NaN where it cannot be read. */
 type Count = Numeral & {
@@ -58,13 +58,14 @@ function readWords(tokens: Token[], start: number): Count | null {
     : plain(value, start + 1)
 }
 
-/** "And a half", after a number or its unit. */
+/** "And a half" or "y medio", after a number or its unit. */
 export function readAddedPart(tokens: Token[], start: number) {
+  if (!andWords.has(tokens[start]?.key)) return null
   const count = numberWords.get(tokens[start + 1]?.key ?? "")
-  const part = factorWords.get(tokens[start + 2]?.key ?? "")
-  return isOneOf(tokens[start], "and") && count && part
-    ? plain(count * part, start + 3)
-    : null
+  if (count && count < 1) return plain(count, start + 2)
+  const at = count ? start + 2 : start + 1
+  const part = factorWords.get(tokens[at]?.key ?? "")
+  return part ? plain((count ?? 1) * part, at + 1) : null
 }
 
 /** "2 and a half", "half a dozen", "three quarters", "a hundred and ten". */

@@ -99,11 +99,12 @@ function isHomeMade(line: ReadLine, page: Page) {
     : COMPOUND_PART.test(words.at(-1)?.key ?? "")
 }
 
-/** "Quick Garlic Rice", but not "Fresh Thai Basil" or "Pecorino Romano". */
+/** "Quick Garlic Rice", where the list opens with such a heading too. */
 const isNamedLikeDish = (line: ReadLine, page: Page) =>
+  page.style.opensWithName &&
   standsOut(line, page) &&
-  line.tokens.length > 2 &&
   readOpening(line.tokens).end === 0 &&
+  !isListedGood(textOf(line.tokens), page.catalog) &&
   page.style.namesKnownGoods()
 
 function isTitle(line: ReadLine, page: Page) {

@@ -2,6 +2,7 @@ import {
   BARE_UNITS,
   LEAD_INS,
   LENGTH_PIECES,
+  PACK_WORDS,
   SOLD_BY_LENGTH,
   VAGUE_AMOUNTS,
 } from "@/constants/words/amount-words"
@@ -31,6 +32,7 @@ import { ofWords, sizes } from "./vocabulary"
 const leadIns = wordList(LEAD_INS)
 const vagueAmounts = wordList(VAGUE_AMOUNTS)
 const bareUnits = wordList(BARE_UNITS)
+const packWords = wordList(PACK_WORDS)
 const lengthPieces = wordList(LENGTH_PIECES)
 const soldByLength = wordList(SOLD_BY_LENGTH)
 const LONGEST_ABBREVIATION = 3
@@ -160,7 +162,7 @@ function readUnnumbered(
     unit &&
     (vagueEnd ||
       sizes.end(tokens, start) ||
-      bareUnits.has(unit.unitId) ||
+      (bareUnits.has(unit.unitId) && !isOneOf(tokens[start], "t")) ||
       ofWords.end(tokens, unit.end))
   if (!isUnit) return vagueEnd ? { ...NO_AMOUNT, notes, end: vagueEnd } : null
   const end = restatementsEnd(tokens, unit.end, catalog)
@@ -196,12 +198,15 @@ export function readAmount(
   const isTimes = isOneOf(tokens[at], "x") && tokens[at + 1]?.kind === "number"
   const reading = readAt(tokens, isTimes ? at + 1 : at, catalog)
   if (!reading) return null
+  const end =
+    (reading.unitId && packWords.end(tokens, reading.end)) || reading.end
   return {
     ...reading,
-    notes: [textOf(tokens.slice(start, at)), ...reading.notes],
-    end: Math.max(
-      fillerEnd(tokens, reading.end),
-      ofWords.end(tokens, reading.end)
-    ),
+    notes: [
+      textOf(tokens.slice(start, at)),
+      ...reading.notes,
+      textOf(tokens.slice(reading.end, end)),
+    ],
+    end: Math.max(fillerEnd(tokens, end), ofWords.end(tokens, end)),
   }
 }

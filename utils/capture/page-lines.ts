@@ -60,6 +60,7 @@ const controls = wordList(
   METHOD_HEADINGS,
   CLOSING_HEADINGS
 )
+const DURATION = /: ?(?:\d+ ?(?:min[a-z]*|h|hrs?|hours?|std)\.? ?){1,2}$/i
 const LONGEST_HEADING = 8
 const MOST_WORDS = 40
 const LONGEST_BRACKET = 200
@@ -135,7 +136,8 @@ function kindOf(tokens: Token[], text: string, catalog: Catalog): LineKind {
     chatter.end(words, 0) ||
     headsIngredients(tokens) ||
     isStep(words) ||
-    isNutrition(words)
+    isNutrition(words) ||
+    DURATION.test(text)
   return isNoise ? "noise" : "text"
 }
 

@@ -13,6 +13,8 @@ export type PageStyle = {
   givesAmounts: boolean
   /** The shelf guide knows its goods, as it will not in another language. */
   namesKnownGoods: () => boolean
+  /** Its first line may be a heading that nothing marks. */
+  opensWithName: boolean
   usesBullets: boolean
   usesCapitals: boolean
   usesTitleCase: boolean
@@ -43,6 +45,8 @@ export function styleOf(lines: ReadLine[], catalog: Catalog): PageStyle {
     // Few pastes raise the question, and it takes a look-up of every name.
     namesKnownGoods: () =>
       (isKnown ??= over(0.75, (line) => hasKnownGoods(line, catalog))),
+    opensWithName:
+      !texts[0]?.hasAmount && !/^for |:$/i.test(texts[0]?.source ?? ""),
     usesBullets: over(0.7, ({ bullet }) => bullet),
     usesCapitals: over(0.5, isInCapitals),
     usesTitleCase: over(0.2, isInTitleCase),

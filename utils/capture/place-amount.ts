@@ -1,7 +1,7 @@
 // Finds where in a line the amount stands, and takes it out.
 import type { Catalog } from "@/types/catalog"
 import { isJoiner, isRemark, preparationEnd } from "./asides"
-import { isListedGood } from "./known-goods"
+import { isListedGood, namesGoods } from "./known-goods"
 import { NO_AMOUNT, readAmount } from "./leading-amount"
 import { isBreak, isOneOf, textOf, type Token } from "./tokens"
 import { readTrailingAmount, type Placed } from "./trailing-amount"
@@ -21,8 +21,13 @@ export function labelEnd(tokens: Token[], catalog: Catalog) {
     tokens.slice(0, LONGEST_LABEL).findIndex(({ key }) => key === ":") + 1
   if (end < 2 || tokens[0]?.kind === "number") return 0
   const label = tokens.slice(0, end - 1)
-  const after = tokens.slice(readAmount(tokens, end, catalog)?.end ?? end)
-  const isLabel = isRemark(label) || !isListedGood(textOf(label), catalog)
+  const amount = readAmount(tokens, end, catalog)
+  const after = tokens.slice(amount?.end ?? end)
+  const isLabel =
+    isRemark(label) ||
+    !isListedGood(textOf(label), catalog) ||
+    // "Dough: 500 g flour", but not "Flour: 500 g Italian".
+    (amount && namesGoods(textOf(after.slice(0, LONGEST_LABEL)), catalog))
   return isLabel && !isRemark(after) ? end : 0
 }
 
@@ -41,7 +46,8 @@ export function partsEnd(tokens: Token[]) {
     hasPart ||= isPart
     at = end
   }
-  return hasPart ? at : 0
+  // "2 white and 3 red onions" names no part.
+  return hasPart && !andWords.has(tokens[at - 1]?.key) ? at : 0
 }
 
 /** "Juice of 1 lemon" is one lemon. */

@@ -1,10 +1,6 @@
 // Finds the lines that name several products. Where in doubt a line stays one
 // row, with the rest of it in the note.
-import {
-  FLAVOURED_GOODS,
-  JOINED_NAMES,
-  KINDS_OF_GOODS,
-} from "@/constants/words/name-words"
+import { FLAVOURED_GOODS, KINDS_OF_GOODS } from "@/constants/words/name-words"
 import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
 import { stemsOf } from "@/utils/text/words"
@@ -12,59 +8,30 @@ import { isBoundary, isRemark, readOpening } from "./asides"
 import { isListedGood, namesGoods } from "./known-goods"
 import { readAmount } from "./leading-amount"
 import { withPlurals, wordList } from "./phrases"
-import { labelEnd, partsEnd } from "./place-amount"
+import { labelEnd } from "./place-amount"
 import { joinNotes, readRow, type RowReading } from "./read-row"
+import {
+  isSign,
+  joinedNames,
+  nounStartOf,
+  stretchesOf,
+  type Stretch,
+} from "./stretches"
 import { isOneOf, tokenise, type Token } from "./tokens"
 import {
   andWords,
   linkingWords,
-  noteOpeners,
   ofWords,
   orWords,
   parts,
   varieties,
 } from "./vocabulary"
 
-const joinedNames = wordList(JOINED_NAMES, JOINED_NAMES.replaceAll("and", "&"))
 const flavouredGoods = wordList(withPlurals(FLAVOURED_GOODS))
 const kindsOfGoods = wordList(KINDS_OF_GOODS)
 const LONGEST_GOOD = 4
 
-/** What lies between two commas or "and"s, and the signs before it. */
-type Stretch = { signs: Token[]; tokens: Token[] }
 type ReadStretch = Stretch & { row: RowReading }
-
-const isSign = (token: Token) =>
-  isOneOf(token, ",", ";") || (andWords.has(token.key) && token.gap === " ")
-
-/** A second amount straight after a name, as when a list loses its line breaks. */
-function runsOn(tokens: Token[], at: number, catalog: Catalog) {
-  const [before, token] = [tokens[at - 1], tokens[at]]
-  return (
-    token?.kind === "number" &&
-    token.gap === " " &&
-    tokens[0]?.kind === "number" &&
-    before?.kind === "word" &&
-    !noteOpeners.has(before.key) &&
-    isListedGood(before.text, catalog)
-  )
-}
-
-/** No sign before the first noun counts: "peeled and diced", "1 and 1/2". */
-function stretchesOf(tokens: Token[], nounStart: number, catalog: Catalog) {
-  let last: Stretch = { signs: [], tokens: [] }
-  const stretches = [last]
-  let joinedUntil = nounStart
-  tokens.forEach((token, at) => {
-    joinedUntil = Math.max(joinedUntil, joinedNames.end(tokens, at))
-    if (at > joinedUntil && runsOn(tokens, at, catalog))
-      stretches.push((last = { signs: [], tokens: [token] }))
-    else if (at < joinedUntil || !isSign(token)) last.tokens.push(token)
-    else if (!last.tokens.length) last.signs.push(token)
-    else stretches.push((last = { signs: [token], tokens: [] }))
-  })
-  return stretches
-}
 
 /** A short name of something sold, not a remark that mentions food. */
 function isPlainGood(stretch: ReadStretch | undefined, catalog: Catalog) {
@@ -192,16 +159,6 @@ const shareNoun = (rows: RowReading[]) =>
       ? { ...row, name: [row.name, ...noun].join(" ") }
       : row
   })
-
-/** The index after a label, "zest and juice of", the amount and opening words. */
-function nounStartOf(tokens: Token[], catalog: Catalog) {
-  let at = labelEnd(tokens, catalog)
-  at = readAmount(tokens, at, catalog)?.end ?? at
-  const partEnd = at + partsEnd(tokens.slice(at))
-  if (ofWords.has(tokens[partEnd]?.key) || readAmount(tokens, partEnd, catalog))
-    at = partEnd
-  return at + readOpening(tokens.slice(at)).end
-}
 
 function splitGoods(tokens: Token[], catalog: Catalog) {
   const whole = readRow(tokens, catalog)

@@ -76,6 +76,11 @@ function readAfterName(tokens: Token[], at: number, catalog: Catalog) {
   const isSetOff =
     isBreak(before) ||
     (isOneOf(token, "x", "qty") && tokens[at + 1]?.kind === "number")
+  if (isOneOf(token, "a") && !isSetOff) {
+    // "Parsley a handful"
+    const amount = readAmount(tokens, at, catalog)
+    return amount?.unitId && isBoundary(tokens, amount.end) ? amount : null
+  }
   if (token?.kind !== "number" && !isSetOff)
     return readClosingUnitFirst(tokens, at, catalog)
   if (numberLabels.has(before?.key) || lengthEnd(tokens, at)) return null

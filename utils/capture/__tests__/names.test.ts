@@ -153,7 +153,7 @@ it.each([
   ["to serve: kefir, dill, radishes", ["kefir", "dill", "radishes"]],
   ["50 g rye flour and 90 g oat flour", ["50 rye flour", "90 oat flour"]],
   ["2 red onions, 3 spring onions", ["2 red onions", "3 spring onions"]],
-  ["2 red and 3 white onions", ["2 red onions", "3 white onions"]],
+  ["2 white and 3 red onions", ["2 white onions", "3 red onions"]],
   ["3 eggs + 2 yolks", ["3 eggs", "2 yolks"]],
   ["300g spelt 80g lard 2 leeks", ["300 spelt", "80 lard", "2 leeks"]],
   ["3 tbsp lime juice 2 limes", ["3 lime juice 2 limes"]],

@@ -85,7 +85,7 @@ describe("what a page puts around a list", () => {
     ["a compound heading", "250 g spelt\nQuittenfüllung\n2 quinces\nSalt"],
     [
       "a dish's name as a heading",
-      "250 g spelt\nSlow Baked Quinces\n2 quinces\nSalt",
+      "Spelt Buns\n250 g spelt\nSlow Baked Quinces\n2 quinces\nSalt",
     ],
     [
       "buttons that no list has",
@@ -94,6 +94,14 @@ describe("what a page puts around a list", () => {
     [
       "steps that open with any verb",
       "250 g spelt\n2 quinces\nSalt\nRinse the quinces well.\nCover with 2 cups water.",
+    ],
+    [
+      "another kind of chat",
+      "13/11/2026, 10:15 pm - Jo: 250 g spelt\n2 quinces\nSalt",
+    ],
+    [
+      "any labelled time",
+      "Proving: 1 hr 30 mins\n250 g spelt\n2 quinces\nSalt",
     ],
     ["table rows", "Qty\tUnit\tItem\n250\tg\tspelt\n2\t\tquinces\n\t\tSalt"],
     ["table rows with the name first", "spelt\t250\tg\nquinces\t2\nSalt"],
@@ -112,6 +120,7 @@ describe("what a page puts around a list", () => {
 describe("lines with no amount that are ingredients", () => {
   it.each([
     ["Olive oil\n2 leeks\nSoy sauce\n1 lime\n200 g rice", 5],
+    ["2 leeks\nWest Country Cheddar\n1 lime\n2 eggs", 4],
     ["2 leeks\nPepper\n1 red pepper", 3],
     ["milk\ncake\ndressing\nBin bags\n2 l juice", 5],
     ["stir fry vegetables\n2 leeks", 2],
