@@ -1,6 +1,9 @@
 // Android draws edge to edge and no longer resizes the window for the keyboard.
 import { useEffect, useState } from "react"
-import { KeyboardEvents } from "react-native-keyboard-controller"
+import {
+  KeyboardController,
+  KeyboardEvents,
+} from "react-native-keyboard-controller"
 
 export {
   KeyboardAvoidingView,
@@ -11,7 +14,7 @@ export {
 
 /** It changes once the keyboard has come to rest, when a form can scroll clear of it. */
 export function useKeyboardHeight() {
-  const [height, setHeight] = useState(0)
+  const [height, setHeight] = useState(() => KeyboardController.state().height)
   useEffect(() => {
     const subscriptions = [
       KeyboardEvents.addListener("keyboardDidShow", (event) =>

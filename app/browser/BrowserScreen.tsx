@@ -7,6 +7,7 @@ import { PageView } from "@/components/browser/PageView"
 import { RecipePreview } from "@/components/browser/RecipePreview"
 import { StartPage } from "@/components/browser/StartPage"
 import { IconButton } from "@/components/IconButton"
+import { KeyboardAvoidingView } from "@/components/keyboard"
 import { Loaded } from "@/components/Loaded"
 import { Notice } from "@/components/Notice"
 import { ProgressBar } from "@/components/ProgressBar"
@@ -92,7 +93,13 @@ export function BrowserScreen() {
       <View style={styles.grow}>
         {page ? (
           <>
-            <View style={styles.grow} aria-hidden={!!page.failure}>
+            <KeyboardAvoidingView
+              // On iOS the web view makes room for the keyboard by itself.
+              behavior={Platform.OS === "android" ? "padding" : undefined}
+              automaticOffset
+              style={styles.grow}
+              aria-hidden={!!page.failure}
+            >
               <PageView
                 ref={view}
                 page={page}
@@ -100,7 +107,7 @@ export function BrowserScreen() {
                 script={recognition.script}
                 onMessage={recognition.onMessage}
               />
-            </View>
+            </KeyboardAvoidingView>
             {page.failure ? (
               <PageProblem
                 isOffline={isOffline}
