@@ -74,11 +74,14 @@ export const withUnavailable = (line: ListLine, isUnavailable: boolean) =>
 export const withAllInStock = (line: ListLine) =>
   revise(line, { stockQty: line.stockQty + toBuy(line), isDeleted: false })
 
+// The screen rounds, so typing the amount that it shows means that amount exactly.
+const looksLike = (line: ListLine, typed: number, exact: number) =>
+  hasAmount(line) &&
+  formatQuantity(typed, line.unitId) === formatQuantity(exact, line.unitId)
+
 export function withStock(line: ListLine, typed: number) {
   if (!hasAmount(line) && typed > 0) return line
-  // The screen rounds, so typing the amount that it shows means all of it.
-  const shown = (quantity: number) => formatQuantity(quantity, line.unitId)
-  const isAll = shown(typed) === shown(wanted(line))
+  const isAll = looksLike(line, typed, wanted(line))
   return revise(line, {
     stockQty: isAll ? Math.max(typed, wanted(line)) : typed,
   })
@@ -103,6 +106,7 @@ export function withOwnQuantity(line: ListLine, ownQty: number | null) {
 /** Makes the list show this amount, whatever is in stock or already bought. */
 export function withShownAmount(line: ListLine, quantity: number) {
   if (line.status === "ticked") {
+    if (looksLike(line, quantity, line.lastTickQty)) return line
     const boughtQty = atLeastZero(line.boughtQty - line.lastTickQty) + quantity
     const ownQty = hasAmount(line) ? line.ownQty : quantity
     return revise(line, { boughtQty, lastTickQty: quantity, ownQty })

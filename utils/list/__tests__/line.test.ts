@@ -30,6 +30,12 @@ const lineFor = (quantity, unitId) => rebuild([], [[quantity, unitId]]).lines[0]
 const after = (line, ...needs) => rebuild([line], needs).lines[0]
 const shown = (line) => `${line.status} ${describeAmount(line, units)}`.trim()
 
+test("confirming the rounded amount of a ticked line leaves it ticked", () => {
+  const ticked = rules.tick(lineFor(1000 / 3, "g"))
+  expect(shown(rules.withShownAmount(ticked, 333))).toBe("ticked 333 g")
+  expect(shown(rules.withShownAmount(ticked, 300))).toBe("open 33.3 g")
+})
+
 describe("stock", () => {
   test.each([
     [6, null, 2, "open 4"],
