@@ -51,6 +51,7 @@ export function Toast() {
       <Animated.View
         style={[
           styles.pill,
+          !action && styles.untouchable,
           { opacity, backgroundColor: isError ? theme.danger : theme.text },
         ]}
       >
@@ -95,6 +96,8 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     borderRadius: 22,
   },
+  // A tap goes through to the row underneath.
+  untouchable: { pointerEvents: "none" },
   text: { flexShrink: 1, paddingHorizontal: 16, paddingVertical: 10 },
   action: { justifyContent: "center", paddingLeft: 4, paddingRight: 16 },
 })

@@ -58,6 +58,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: StyleSheet.hairlineWidth },
-  tab: { flexGrow: 1, flexBasis: 56, alignItems: "center", paddingVertical: 7 },
+  tab: { flexGrow: 1, minWidth: 56, alignItems: "center", paddingVertical: 7 },
   label: { fontSize: 12, lineHeight: 16 },
 })

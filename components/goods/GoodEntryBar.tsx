@@ -74,7 +74,12 @@ export function GoodEntryBar({ save, wantedIds }: Props) {
         <View style={styles.note}>
           <ErrorText message={error} />
           {!error && (
-            <AppText role="status" size="caption" tone="muted">
+            <AppText
+              role="status"
+              size="caption"
+              tone="muted"
+              numberOfLines={4}
+            >
               {hint ?? "Press Enter after each one."}
             </AppText>
           )}

@@ -14,7 +14,7 @@ export const openTab = (page: Page, name: string) => tap(page, name, "tab")
 export const field = (page: Page, label: string) =>
   page
     .getByLabel(label, { exact: true })
-    .and(page.locator("input, textarea"))
+    .and(page.locator(':is(input, textarea):not([aria-hidden="true"] *)'))
     .filter({ visible: true })
 
 export async function enter(page: Page, label: string, text: string) {

@@ -1,6 +1,6 @@
 import { expect, test, type Page } from "@playwright/test"
 import { source as axe } from "axe-core"
-import { tap } from "./app"
+import { control, tap } from "./app"
 
 // The web build ignores the system's text size, so CSS stands in for it. Icons,
 // titles and tab labels keep the limits that they have on a phone.
@@ -57,6 +57,7 @@ export function inspect(
     test.slow()
     await page.setViewportSize({ width: 320, height: 640 })
     await page.goto("/")
+    await control(page, "Help").waitFor()
     await page.evaluate(axe)
     const faults: string[] = []
 
