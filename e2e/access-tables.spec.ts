@@ -75,7 +75,9 @@ async function fillPlan(page: Page) {
 
 /** One would cover the pictures, and fail for contrast if caught as it fades. */
 const hideToasts = (page: Page) =>
-  page.addStyleTag({ content: 'div:has(> [role="status"]) { display: none }' })
+  page.addStyleTag({
+    content: '[style*="opacity"]:has(> [role="status"]) { display: none }',
+  })
 
 const starting = (text: string) => new RegExp(`^${text}`)
 
