@@ -186,7 +186,7 @@ export const NAMES_LIKE_AMOUNTS = `
   3 musketeer, 7 grain, 9 grain, 12 grain, seven grain, three bean,
   three cheese, four cheese, 3 in 1, 2 in 1, a 1 sauce, a 1 steak sauce,
   half and half, half & half, half n half, half fat, half cream,
-  quarter pounder, demi glace, demi sel, pak choi, pak choy, tin foil,
+  quarter pounder, demi glace, demi sel, pak choi, pak choy, pack choi, tin foil,
   can opener, bottle opener, bottle gourd, pot roast, pot sticker, pot noodle,
   pot barley, rib eye, rib roast, rib steak, rib chop, rib lamb, rib pork,
   rib of beef, strip steak, strip loin, cube steak, sheet pan, leaf lettuce,
