@@ -20,7 +20,7 @@ export function Chip({ label, isSelected, style, ...rest }: Props) {
           size="caption"
           bold
           tone={isSelected ? "onAccent" : "text"}
-          numberOfLines={1}
+          numberOfLines={2}
         >
           {label}
         </AppText>

@@ -11,15 +11,18 @@ import { SIZES } from "@/constants/theme"
 import { useTheme } from "@/hooks/useTheme"
 import { hideToast, useToast } from "@/hooks/useToast"
 import { AppText } from "./AppText"
+import { useKeyboardHeight } from "./keyboard"
 import { Tappable } from "./Tappable"
 
 const BRIEF_MS = 2500
 const LONG_MS = 8000
-// Clear of the tab bar and a footer's button.
-const LIFT = 136
+// What the pill stays clear of, besides the keyboard.
+const TAB_BAR = 56
+const FOOTER = 80
 
 export function Toast() {
   const toast = useToast()
+  const keyboardHeight = useKeyboardHeight()
   const theme = useTheme()
   const insets = useSafeAreaInsets()
   const [opacity] = useState(() => new Animated.Value(1))
@@ -45,9 +48,12 @@ export function Toast() {
 
   if (!toast) return null
   const { text, isError, action } = toast
+  const bottom = keyboardHeight
+    ? keyboardHeight + FOOTER
+    : insets.bottom + TAB_BAR + FOOTER
   const tone = isError ? "onAccent" : "page"
   return (
-    <View style={[styles.lane, { bottom: insets.bottom + LIFT }]}>
+    <View style={[styles.lane, { bottom: bottom }]}>
       <Animated.View
         style={[
           styles.pill,

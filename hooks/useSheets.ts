@@ -8,7 +8,7 @@ export type OpenSheet = {
   title: string
   content: ReactNode
   close: () => void
-  /** It holds typed text, which a stray tap on the scrim must not discard. */
+  /** It holds typed text, so closing it asks first. */
   isHeld: boolean
 }
 

@@ -17,6 +17,7 @@ import { useBrowser } from "@/hooks/useBrowser"
 import { useCapture } from "@/hooks/useCapture"
 import { useOffline } from "@/hooks/useOffline"
 import { useRecognition } from "@/hooks/useRecognition"
+import { useReviewWarmUp } from "@/hooks/useReviewWarmUp"
 import { useSheets } from "@/hooks/useSheets"
 import { useSites } from "@/hooks/useSites"
 import type { CapturedRecipe } from "@/types/capture"
@@ -33,7 +34,7 @@ export function BrowserScreen() {
     page?.url ?? "",
     sites.result?.ok ? sites.result.value : []
   )
-  const hasCapture = useCapture((capture) => !!capture)
+  const copied = useCapture()
 
   const hasSheet = useSheets((sheets) => sheets.length > 0)
   const ownsBackKey = useIsFocused() && !hasSheet && Platform.OS !== "web"
@@ -42,7 +43,8 @@ export function BrowserScreen() {
   const review = (capture: CapturedRecipe) =>
     navigation.navigate("ImportReview", { capture })
   // What the user copied by hand comes before what was read for them.
-  const found = page && recipe && !hasCapture && captureOf(recipe, page)
+  const found = page && recipe && !copied && captureOf(recipe, page)
+  useReviewWarmUp((found || copied)?.ingredientsText)
 
   return (
     <Screen

@@ -1,3 +1,4 @@
+import { memo } from "react"
 import { StyleSheet, View } from "react-native"
 import { AppText } from "@/components/AppText"
 import { Icon } from "@/components/Icon"
@@ -9,7 +10,7 @@ import { useActiveStore } from "@/hooks/useTrip"
 import { printList, showListShareMenu } from "../exchange/share-actions"
 import { openStoreSheet } from "./store-sheet"
 
-export function ListToolbar() {
+export const ListToolbar = memo(function ListToolbar() {
   const store = useActiveStore()
   return (
     <View style={[styles.bar, { backgroundColor: useTheme().sheet }]}>
@@ -32,7 +33,7 @@ export function ListToolbar() {
       />
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", paddingRight: 6 },

@@ -1,3 +1,4 @@
+import { memo } from "react"
 import { StyleSheet, View } from "react-native"
 import { setCleared } from "@/api/line-service"
 import { getTrip } from "@/api/trip-state"
@@ -32,7 +33,7 @@ async function clearTicked() {
 const showTicked = () => report(setCleared(tickedIds(true), false))
 
 /** Progress, and the ways to tidy and end the trip. */
-export function TripBar() {
+export const TripBar = memo(function TripBar() {
   const progress = useTrip((trip) => progressOf(trip.lines.values()))
   const { ticked, cleared, open, total } = progress
   return (
@@ -64,7 +65,7 @@ export function TripBar() {
       </View>
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   bar: {

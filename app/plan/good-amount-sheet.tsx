@@ -1,11 +1,8 @@
 import { useState } from "react"
-import { StyleSheet } from "react-native"
 import { object, string } from "yup"
-import { AMOUNT_KEYPAD } from "@/components/forms/Field"
+import { AmountFields } from "@/components/forms/AmountFields"
 import { FormField } from "@/components/forms/FormField"
-import { UnitField } from "@/components/forms/UnitField"
 import { SheetForm } from "@/components/sheets/SheetForm"
-import { Stack } from "@/components/Stack"
 import { useCheckedForm } from "@/hooks/useCheckedForm"
 import { useOnce } from "@/hooks/useOnce"
 import { openSheet } from "@/hooks/useSheets"
@@ -55,24 +52,15 @@ function GoodAmountForm({
   })
   return (
     <SheetForm form={form} submitLabel={submitLabel} onSubmit={submit}>
-      <Stack row>
-        <FormField
-          control={form.control}
-          name="quantity"
-          label="Quantity"
-          placeholder="Any"
-          autoFocus
-          {...AMOUNT_KEYPAD}
-          onSubmitEditing={submit}
-          frameStyle={styles.half}
-        />
-        <UnitField
-          label="Unit"
-          unitId={unitId}
-          onChange={setUnitId}
-          frameStyle={styles.half}
-        />
-      </Stack>
+      <AmountFields
+        control={form.control}
+        name="quantity"
+        label="Quantity"
+        placeholder="Any"
+        autoFocus
+        onSubmitEditing={submit}
+        unit={{ unitId, onChange: setUnitId }}
+      />
       <FormField
         control={form.control}
         name="note"
@@ -88,5 +76,3 @@ export const askGoodAmount = (name: string, props: Props) =>
   openSheet<boolean>(name, (close) => (
     <GoodAmountForm {...props} onSaved={() => close(true)} />
   ))
-
-const styles = StyleSheet.create({ half: { flex: 1 } })

@@ -8,7 +8,7 @@ import { ErrorText } from "@/components/forms/ErrorText"
 import { FormField } from "@/components/forms/FormField"
 import { IngredientRows } from "@/components/ingredients/IngredientRows"
 import { Screen } from "@/components/Screen"
-import { askToConfirm } from "@/components/sheets/confirm"
+import { askToDiscard } from "@/components/sheets/confirm"
 import { Stack } from "@/components/Stack"
 import { LIMITS } from "@/constants/limits"
 import { useCheckedForm } from "@/hooks/useCheckedForm"
@@ -36,14 +36,6 @@ type Props = {
   /** Must keep its identity. */
   onSaved: (recipe: Recipe) => void
 }
-
-const askToDiscard = () =>
-  askToConfirm({
-    title: "Discard your changes?",
-    text: "What you changed here has not been saved.",
-    yes: "Discard",
-    no: "Keep editing",
-  })
 
 /** The one form behind Recipe Edit and Import Review. Nothing is written until Save. */
 export function RecipeForm(props: Props) {

@@ -1,7 +1,6 @@
 import { useUnits } from "@/hooks/useCatalog"
 import type { Lookup, Unit } from "@/types/catalog"
-import { rowsOf } from "@/utils/catalog/lookup"
-import { NO_UNIT, pickOne } from "../sheets/pick"
+import { NO_UNIT, pickUnit } from "../sheets/pick"
 import type { FrameProps } from "./FieldFrame"
 import { PickerField } from "./PickerField"
 
@@ -16,11 +15,8 @@ export function UnitField(props: UnitFieldProps) {
   const saved = useUnits()
   const { units = saved, unitId, onChange, ...frame } = props
   async function choose() {
-    const id = await pickOne(frame.label, {
-      options: [{ id: "", name: NO_UNIT }, ...rowsOf(units)],
-      selectedId: unitId ?? "",
-    })
-    if (id !== undefined) onChange(id || null)
+    const id = await pickUnit(frame.label, unitId, units)
+    if (id !== undefined) onChange(id)
   }
   return (
     <PickerField

@@ -23,9 +23,7 @@ export function SheetForm({
   after,
 }: Props) {
   const { isDirty } = form.formState
-  useEffect(() => {
-    if (isDirty) holdTopSheet(true)
-  }, [isDirty])
+  useEffect(() => holdTopSheet(isDirty), [isDirty])
   return (
     <SheetBody padded>
       {children}

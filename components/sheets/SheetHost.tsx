@@ -8,6 +8,11 @@ import { useTheme } from "@/hooks/useTheme"
 import { AppText } from "../AppText"
 import { IconButton } from "../IconButton"
 import { KeyboardAvoidingView } from "../keyboard"
+import { askToDiscard } from "./confirm"
+
+async function dismiss(sheet: OpenSheet) {
+  if (!sheet.isHeld || (await askToDiscard())) sheet.close()
+}
 
 /**
  * Draws the one sheet frame over the app. It is a plain view and no Modal, since
@@ -18,7 +23,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
   const top = sheets.at(-1)
   const theme = useTheme()
   const insets = useSafeAreaInsets()
-  useBackKey(top?.close)
+  useBackKey(top && (() => void dismiss(top)))
   return (
     <>
       <View
@@ -36,7 +41,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
             aria-hidden
             tabIndex={-1}
             style={StyleSheet.absoluteFill}
-            onPress={top.isHeld ? undefined : top.close}
+            onPress={() => dismiss(top)}
           />
           <KeyboardAvoidingView
             behavior="padding"
@@ -70,7 +75,7 @@ function SheetFrame({
       role="dialog"
       aria-label={sheet.title}
       aria-modal={!isCovered}
-      onAccessibilityEscape={sheet.close}
+      onAccessibilityEscape={() => dismiss(sheet)}
       style={[
         styles.sheet,
         { backgroundColor: theme.sheet, paddingBottom },
@@ -89,7 +94,7 @@ function SheetFrame({
         >
           {sheet.title}
         </AppText>
-        <IconButton icon="close" label="Close" onPress={sheet.close} />
+        <IconButton icon="close" label="Close" onPress={() => dismiss(sheet)} />
       </View>
       {sheet.content}
     </View>

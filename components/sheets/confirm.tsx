@@ -35,3 +35,11 @@ export async function askToConfirm({
   ))
   return answer === true
 }
+
+export const askToDiscard = () =>
+  askToConfirm({
+    title: "Discard your changes?",
+    text: "What you changed here has not been saved.",
+    yes: "Discard",
+    no: "Keep editing",
+  })

@@ -80,8 +80,12 @@ export const pickCategory = (title: string, selectedId?: string | null) =>
 export const NO_UNIT = "No unit"
 
 /** Null is "No unit". */
-export async function pickUnit(title: string, selectedId?: string | null) {
-  const options = [{ id: "", name: NO_UNIT }, ...rowsOf(getCatalog().units)]
+export async function pickUnit(
+  title: string,
+  selectedId?: string | null,
+  units = getCatalog().units
+) {
+  const options = [{ id: "", name: NO_UNIT }, ...rowsOf(units)]
   const id = await pickOne(title, {
     options,
     selectedId: selectedId === null ? "" : selectedId,

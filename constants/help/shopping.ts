@@ -130,7 +130,7 @@ export const SHOPPING_HELP = {
       Help: "The ? on every screen explains that screen.",
       Back: "Returns to the screen before.",
       "Save, Cancel, Close":
-        "Save keeps what you entered in a sheet. Cancel and Close leave it without a change.",
+        "Save keeps what you entered in a sheet. Cancel and Close leave it without a change; if you typed something, Close asks first.",
       Undo: "Appears for a few seconds after a removal, and reverses it.",
       "Try again": "Repeats what failed.",
     },

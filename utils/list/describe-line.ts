@@ -24,9 +24,15 @@ export function describeAmount(line: ListLine, units: Lookup<Unit>) {
   return hasAmount(line) && exact !== whole ? `${text} · buy ${whole}` : text
 }
 
-/** The notes of a line's needs, each once. */
+/** The notes of a line's needs, each remark once: "small" and "small, chopped" give the latter. */
 export const describeNotes = (line: ListLine) =>
-  [...new Set(line.needs.map((need) => need.note).filter(Boolean))].join("; ")
+  [
+    ...new Set(
+      line.needs.flatMap((need) => need.note.split(/[,;] (?![^(]*\))/))
+    ),
+  ]
+    .filter(Boolean)
+    .join(", ")
 
 /** For a line that reopened: "300 g already bought". */
 export function describeEarlierPurchase(line: ListLine, units: Lookup<Unit>) {

@@ -126,7 +126,10 @@ function withPaste(
 }
 
 /** The review that an import starts as, and its servings if any were found. */
-export function readCapture(capture: CapturedRecipe, catalog: Catalog) {
+export function readCapture(
+  capture: Pick<CapturedRecipe, "ingredientsText" | "servings">,
+  catalog: Catalog
+) {
   const paste = parsePaste(capture.ingredientsText, catalog)
   if (!paste.ok) return paste
   const review = withPaste(emptyReview(true), paste.value, catalog)

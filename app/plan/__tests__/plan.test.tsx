@@ -42,6 +42,20 @@ test("a good that is refused or not saved stays in the field, with the reason", 
   expect(await dumpDatabase()).toEqual(before)
 })
 
+test("closing a sheet asks before it discards typed text", async () => {
+  await openApp()
+  await enter("Type a good", "2 l milk")
+  await tap("milk, 2 l")
+  await tap("Change amount")
+  await fill("Quantity", "3")
+  await tap("Close")
+  await tap("Keep editing")
+  expect(screen.getByLabelText("Quantity").props.value).toBe("3")
+  await tap("Close")
+  await tap("Discard")
+  await control("milk, 2 l")
+})
+
 test("an entry is changed, removed and brought back", async () => {
   await seedGoods(item(1, "l", "milk"))
   await openApp()
