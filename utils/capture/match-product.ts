@@ -37,6 +37,13 @@ function findRespelled(key: string, catalog: Catalog) {
   return found && catalog.products.byId.get(found.productId)
 }
 
+const findNear = (key: string, catalog: Catalog) =>
+  findRespelled(key, catalog) ?? findWithoutOptionalWords(key, catalog)
+
+/** What `matchProduct` would preselect, without the cost of its suggestions. */
+export const findLikely = (name: string, catalog: Catalog) =>
+  findInflected(name, catalog) ?? findNear(nameKey(name), catalog)
+
 /** The row's unit and note, as `hints`, sharpen the shelf of a new product. */
 export function matchProduct(
   name: string,
@@ -48,10 +55,7 @@ export function matchProduct(
 
   const key = nameKey(name)
   const inflected = findInflected(key, catalog)
-  const product =
-    inflected ??
-    findRespelled(key, catalog) ??
-    findWithoutOptionalWords(key, catalog)
+  const product = inflected ?? findNear(key, catalog)
   const suggestions = similarProducts(key, catalog, product)
   return product
     ? { kind: inflected ? "inflected" : "near", product, suggestions }

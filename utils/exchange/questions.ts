@@ -3,7 +3,7 @@ import type { Catalog, Category, Product, ProductChoice } from "@/types/catalog"
 import type { CookbookFile } from "@/types/exchange"
 import type { Destination, Matches, ProductQuestion } from "@/types/import"
 import type { Cookbook } from "@/types/recipe"
-import { matchProduct } from "@/utils/capture/match-product"
+import { findLikely, matchProduct } from "@/utils/capture/match-product"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
 import { nameKey } from "@/utils/text/names"
 import { freeName } from "./free-name"
@@ -24,12 +24,6 @@ export function nameToAdd(
   return isTaken(name)
     ? freeName(name, category.name.toLowerCase(), isTaken)
     : name
-}
-
-function findLikely(name: string, catalog: Catalog) {
-  if (catalog.products.byId.size === 0) return undefined
-  const match = matchProduct(name, catalog)
-  return match.kind === "unknown" ? undefined : match.product
 }
 
 function whatItMayBe(theirs: Product, { catalog, products }: Matches) {
