@@ -1,7 +1,17 @@
 // Everything that launch can do without. Each part runs when it is first used.
 // On the web they share one file, since the bundler would otherwise move what
 // any two of them have in common into the files that launch waits for.
+export { exportCookbook } from "@/api/exchange/export-service"
 export { addSampleCookbook } from "@/api/sample-cookbook"
+export {
+  chooseFile,
+  printRemaining,
+  shareFile,
+  shareListFile,
+  shareListText,
+  shareRecipeFile,
+  shareRecipeText,
+} from "@/api/share-service"
 export { SwipeToRemove } from "@/components/SwipeToRemove"
 export { BrowserScreen } from "../browser/BrowserScreen"
 export { SitesScreen } from "../browser/SitesScreen"
@@ -19,6 +29,7 @@ export { CookbooksScreen } from "../recipes/CookbooksScreen"
 export { RecipeEditScreen } from "../recipes/RecipeEditScreen"
 export { RecipeScreen } from "../recipes/RecipeScreen"
 export { RecipeSearchScreen } from "../recipes/RecipeSearchScreen"
+export { ReminderForm } from "../reminders/ReminderForm"
 export { TextSettingsScreen } from "../settings/TextSettingsScreen"
 export { ShelvesScreen } from "../stores/ShelvesScreen"
 export { StoresScreen } from "../stores/StoresScreen"

@@ -4,16 +4,14 @@ import { openSheet } from "@/hooks/useSheets"
 import { report, showToast } from "@/hooks/useToast"
 import type { Handover, OnProgress } from "@/types/exchange"
 import type { Result } from "@/types/result"
+import { loadDeferred, type Deferred } from "../deferred/load"
 import { navigationRef } from "../navigation/navigation-ref"
 import { newProgress, Working } from "./Working"
 
-const service = () => import("@/api/share-service")
-
-type Service = Awaited<ReturnType<typeof service>>
-type Send = (service: Service) => Promise<Result<Handover>>
+type Send = (parts: Deferred) => Promise<Result<Handover>>
 
 async function share(send: Send) {
-  const result = await send(await service())
+  const result = await send(await loadDeferred())
   if (!result.ok) await report(result)
   else if (result.value === "copied") showToast("Copied to the clipboard")
   else if (result.value === "downloaded") showToast("Saved to your downloads")
@@ -37,7 +35,7 @@ function withProgress<T>(job: (onProgress: OnProgress) => Promise<T>) {
 }
 
 export const printList = async () =>
-  void (await report((await service()).printRemaining()))
+  void (await report((await loadDeferred()).printRemaining()))
 
 export const showListShareMenu = () =>
   showShareMenu(
@@ -54,7 +52,7 @@ export const showRecipeShareMenu = (recipeId: string) =>
   )
 
 export async function shareCookbook(cookbookId: string) {
-  const { exportCookbook } = await import("@/api/exchange/export-service")
+  const { exportCookbook } = await loadDeferred()
   const file = await withProgress((onProgress) =>
     exportCookbook(cookbookId, onProgress)
   )
@@ -69,7 +67,7 @@ export const showImport = (uri: string) =>
   navigationRef.navigate("CookbookImport", { uri }, { pop: true })
 
 export async function openExchangeFile() {
-  const picked = await (await service()).chooseFile()
+  const picked = await (await loadDeferred()).chooseFile()
   if (!picked.ok) await report(picked)
   else if (picked.value) showImport(picked.value)
 }

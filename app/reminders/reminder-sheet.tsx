@@ -13,12 +13,13 @@ import { productName } from "@/utils/catalog/lookup"
 import { suggestDue } from "@/utils/reminders/due-time"
 import { formatDue } from "@/utils/reminders/format-due"
 import { describeWanted, findReminder, wantedOn } from "@/utils/reminders/match"
+import { loadDeferred } from "../deferred/load"
 
 const NEEDED_SOONER = "This item is needed sooner — set an earlier reminder?"
 
 /** Sets or changes a line's reminder. Closing the sheet changes nothing. */
 export async function openReminderSheet(line: ListLine) {
-  const { ReminderForm } = await import("./ReminderForm")
+  const { ReminderForm } = await loadDeferred()
   const catalog = getCatalog()
   const old = findReminder(getTrip().reminders, line, catalog.units)
   await openSheet("Reminder", (close) => (
@@ -43,7 +44,7 @@ export async function openReminderSheet(line: ListLine) {
 
 /** Asks what should become of a reminder that a new list has cancelled. */
 export async function askAboutOvertaken(old: Reminder) {
-  const { ReminderForm } = await import("./ReminderForm")
+  const { ReminderForm } = await loadDeferred()
   const catalog = getCatalog()
   const keep = {
     label: "Keep the old time",
