@@ -82,12 +82,16 @@ export const addGoodsToList = (drafts: ItemDraft[]) =>
     const keys = new Set(
       goods.map((good) => lineKey(good.productId, good, units))
     )
-    const added = lines
-      .filter(({ productId, requiredQty: quantity, unitId }) =>
-        keys.has(lineKey(productId, { quantity, unitId }, units))
-      )
-      .map((line) => (line.requiredQty === null ? askedAgain(line) : line))
-    await listLineTable.save(tx, added)
+    const built = lines.filter(({ productId, requiredQty: quantity, unitId }) =>
+      keys.has(lineKey(productId, { quantity, unitId }, units))
+    )
+    const added = built.map((line) =>
+      line.requiredQty === null ? askedAgain(line) : line
+    )
+    await listLineTable.save(
+      tx,
+      added.filter((line, at) => line !== built[at])
+    )
     return added
   })
 

@@ -35,7 +35,10 @@ export function useGoodEntry(
   const unsent = useRef("")
 
   useEffect(() => {
-    if (isOpen) void loadReader().then(setReader)
+    if (!isOpen) return
+    void loadReader().then(setReader)
+    // Saving needs these rules, and the first Enter should not wait for them.
+    void import("@/utils/validation/fields")
   }, [isOpen])
 
   function type(typed: string) {

@@ -5,12 +5,12 @@ import { readCapture } from "@/utils/review/read-rows"
 // After the captured text has been drawn.
 const DELAY_MS = 100
 
-/** Matches captured ingredients ahead of the tap on Review, which builds the word indexes that it needs. */
+/** Reads captured ingredients ahead of the tap on Review, which then finds them ready. */
 export function useReviewWarmUp(ingredientsText: string | undefined) {
   useEffect(() => {
     if (!ingredientsText) return
     const timer = setTimeout(
-      () => readCapture({ ingredientsText, servings: null }, getCatalog()),
+      () => readCapture(ingredientsText, getCatalog()),
       DELAY_MS
     )
     return () => clearTimeout(timer)

@@ -87,14 +87,18 @@ function ImportForm({ capture, review, servings, cookbooks }: Props) {
 export function ImportReviewScreen({ route }: ScreenProps<"ImportReview">) {
   const { capture } = route.params
   const query = useQuery(loadCookbooks, [])
-  const read = useMemo(() => readCapture(capture, getCatalog()), [capture])
+  const read = useMemo(
+    () => readCapture(capture.ingredientsText, getCatalog()),
+    [capture]
+  )
   if (read.ok && query.result?.ok) {
     return (
       <ImportForm
         key={capture.ingredientsText}
         capture={capture}
         cookbooks={query.result.value}
-        {...read.value}
+        review={read.value.review}
+        servings={capture.servings ?? read.value.servings}
       />
     )
   }

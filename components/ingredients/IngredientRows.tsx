@@ -66,7 +66,8 @@ export function IngredientRows({ editor, above, below }: Props) {
   return (
     <RowList
       data={items}
-      initialNumToRender={8}
+      // A screenful: rows with a question are twice as tall.
+      initialNumToRender={listedFirst.size > 3 ? 5 : 8}
       windowSize={11}
       // Clipping would take the focus from a field that scrolls out of sight.
       removeClippedSubviews={false}

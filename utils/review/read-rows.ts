@@ -1,6 +1,7 @@
 // Turns text and saved ingredients into rows to review.
+import memoizeOne from "memoize-one"
 import { LIMITS } from "@/constants/limits"
-import type { CapturedRecipe, ParsedPaste, ParsedRow } from "@/types/capture"
+import type { ParsedPaste, ParsedRow } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
 import type { Ingredient } from "@/types/recipe"
 import type { Result } from "@/types/result"
@@ -125,17 +126,14 @@ function withPaste(
   })
 }
 
-/** The review that an import starts as, and its servings if any were found. */
-export function readCapture(
-  capture: Pick<CapturedRecipe, "ingredientsText" | "servings">,
-  catalog: Catalog
-) {
-  const paste = parsePaste(capture.ingredientsText, catalog)
+/** The review that copied text starts as, and any servings in it. The last is kept. */
+export const readCapture = memoizeOne((text: string, catalog: Catalog) => {
+  const paste = parsePaste(text, catalog)
   if (!paste.ok) return paste
   const review = withPaste(emptyReview(true), paste.value, catalog)
-  const servings = capture.servings ?? paste.value.servings
+  const { servings } = paste.value
   return review.ok ? succeed({ review: review.value, servings }) : review
-}
+})
 
 /** One typed line is taken at its word; a block is read as copied text. */
 export function withText(

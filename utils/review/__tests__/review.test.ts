@@ -6,7 +6,7 @@ import { readCapture, withLineRestored, withText } from "../read-rows"
 
 const catalog = catalogWith(["eggs", "mozzarella", "red onions", "bacon"])
 const read = (ingredientsText) =>
-  readCapture({ ingredientsText, servings: null }, catalog).value.review
+  readCapture(ingredientsText, catalog).value.review
 const doubts = (review) => checkRows(review, catalog).map(({ doubt }) => doubt)
 const bacon = {
   product: { kind: "known", productId: "bacon" },
