@@ -1,6 +1,7 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons"
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { StatusBar } from "expo-status-bar"
-import { useMemo, useState } from "react"
+import { useDeferredValue, useEffect, useMemo, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import {
   initialWindowMetrics,
@@ -19,10 +20,19 @@ import {
   useSystemTheme,
   useTheme,
 } from "@/hooks/useTheme"
+import { compareText } from "@/utils/text/names"
 import { IncomingFiles } from "./exchange/IncomingFiles"
 import { navigationRef } from "./navigation/navigation-ref"
 import { Navigator } from "./navigation/Navigator"
 import { ReminderWatcher } from "./reminders/ReminderWatcher"
+
+/** What the first screen needs and the database does not, done while that opens. */
+function warmUp() {
+  // Otherwise each icon is drawn twice. If this fails, each asks again.
+  MaterialIcons.loadFont().catch(() => undefined)
+  // The first comparison loads the locale's rules.
+  compareText("a", "b")
+}
 
 /** It mounts while the database opens, and shows screens once `isOpen`. */
 function Shell({ isOpen }: { isOpen: boolean }) {
@@ -36,6 +46,7 @@ function Shell({ isOpen }: { isOpen: boolean }) {
     }),
     [dark, page]
   )
+  useEffect(warmUp, [])
   const [canNavigate, setCanNavigate] = useState(false)
   return (
     <NavigationContainer
@@ -58,6 +69,8 @@ function Shell({ isOpen }: { isOpen: boolean }) {
 export function PlannerApp() {
   const { result, retry } = useLaunch()
   const theme = useSystemTheme()
+  // A deferred render comes in slices, between which the database gets its turns.
+  const hasShell = useDeferredValue(true, false)
   return (
     <ThemeContext value={theme}>
       <View style={[styles.app, { backgroundColor: theme.page }]}>
@@ -68,7 +81,7 @@ export function PlannerApp() {
               {result?.ok === false ? (
                 <Failure message={result.problem.message} onRetry={retry} />
               ) : (
-                <Shell isOpen={!!result} />
+                hasShell && <Shell isOpen={!!result} />
               )}
             </CrashGuard>
           </KeyboardProvider>

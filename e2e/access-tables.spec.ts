@@ -73,19 +73,12 @@ async function fillPlan(page: Page) {
   await expect(control(page, "Build list")).toBeVisible()
 }
 
-/** One would cover the pictures, and fail for contrast if caught as it fades. */
-const hideToasts = (page: Page) =>
-  page.addStyleTag({
-    content: '[style*="opacity"]:has(> [role="status"]) { display: none }',
-  })
-
 const starting = (text: string) => new RegExp(`^${text}`)
 
 inspect("stores and tables", async ({ page, check, visit }) => {
   async function leave(...buttons: string[]) {
     for (const name of buttons) await tap(page, name)
   }
-  await hideToasts(page)
   await fillPlan(page)
   await openTab(page, "More")
   await tap(page, "Stores & Shelves")
@@ -131,7 +124,6 @@ inspect("stores and tables", async ({ page, check, visit }) => {
 })
 
 inspect("importing", async ({ page, check, visit }) => {
-  await hideToasts(page)
   await openFile(page, cookbookFile(MINE, 300, ["a"]))
   await tap(page, "Import")
   await openFile(page, cookbookFile(THEIRS, 250, ["a", "b"]))
@@ -155,7 +147,6 @@ inspect("importing", async ({ page, check, visit }) => {
 
 inspect("lists and reminders", async ({ page, check, visit }) => {
   const when = field(page, "Date and time")
-  await hideToasts(page)
   await page.clock.setSystemTime(new Date("2030-03-04T09:00"))
   await fillPlan(page)
   await openFile(page, listFile(MINE, 250))

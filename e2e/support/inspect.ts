@@ -36,6 +36,9 @@ const LAYOUT_FAULTS = `(() => {
   ]
 })()`
 
+// A toast would cover the pictures, and fail for contrast if caught as it fades.
+const NO_TOASTS = '[style*="opacity"]:has(> [role="status"]) { display: none }'
+
 const SETTLE_MS = 450
 
 type Tools = {
@@ -59,6 +62,7 @@ export function inspect(
     await page.goto("/")
     await control(page, "Help").waitFor()
     await page.evaluate(axe)
+    await page.addStyleTag({ content: NO_TOASTS })
     const faults: string[] = []
 
     async function check(title: string) {
