@@ -1,4 +1,4 @@
-export type StarterUnit = {
+type StarterUnit = {
   /** Also its id, which outlives renaming. */
   name: string
   plural?: string

@@ -1,7 +1,7 @@
 import { create } from "zustand"
 import type { Result } from "@/types/result"
 
-export type ToastMessage = {
+type ToastMessage = {
   text: string
   isError?: boolean
   action?: { label: string; run: () => unknown }

@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native"
 import { navigationRef } from "@/app/navigation/navigation-ref"
 import { PlannerApp } from "@/app/PlannerApp"
 import { useSheets } from "@/hooks/useSheets"
-import { hideToast } from "@/hooks/useToast"
+import { hideToast, useToast } from "@/hooks/useToast"
 import { restart, settled } from "./install"
 
 const PATIENCE = { timeout: 5000 }
@@ -41,6 +41,13 @@ export const control = (name, role = /^(button|checkbox|radio|switch|tab)$/) =>
 export async function tap(name, role?) {
   const target = await control(name, role)
   await perform(() => fireEvent.press(target))
+}
+
+/** Two presses with no render between them. Neither may be answered with an error. */
+export async function pressTwice(name, role?) {
+  const target = await control(name, role)
+  await perform(() => [1, 2].forEach(() => fireEvent.press(target)))
+  expect(useToast.getState()?.isError).toBeFalsy()
 }
 
 export const openTab = (name) => tap(name, "tab")

@@ -1,40 +1,29 @@
-import { fireEvent } from "@testing-library/react-native"
 import { loadCookbooks } from "@/api/cookbook-service"
 import { buildList } from "@/api/list-service"
 import { loadPlan } from "@/api/plan-service"
 import { getTrip } from "@/api/trip-state"
-import { useToast } from "@/hooks/useToast"
 import { install, ok } from "@/testing/install"
-import { control, fill, openApp, perform, tap } from "@/testing/screens"
+import { fill, openApp, tap, pressTwice } from "@/testing/screens"
 import { item, lineOf, seedGoods } from "@/testing/seed"
 
 beforeEach(() => install())
-
-async function doubleTap(name) {
-  const target = await control(name)
-  await perform(() => {
-    fireEvent.press(target)
-    fireEvent.press(target)
-  })
-  expect(useToast.getState()?.isError).toBeFalsy()
-}
 
 const planned = async () => (await ok(loadPlan())).items
 
 test("each button of the Plan saves once", async () => {
   await openApp()
-  await doubleTap("Try the sample cookbook")
+  await pressTwice("Try the sample cookbook")
   expect(await ok(loadCookbooks())).toHaveLength(1)
   expect(await planned()).toHaveLength(3)
 
   await fill("Type a good", "2 l juice")
-  await doubleTap("Add typed good")
+  await pressTwice("Add typed good")
   await tap("Add good")
   await fill("Search or name a product", "3 limes")
-  await doubleTap(/^New product/)
-  await doubleTap("Add to plan")
+  await pressTwice(/^New product/)
+  await pressTwice("Add to plan")
   await tap("Back")
-  await doubleTap("Build list")
+  await pressTwice("Build list")
   expect(lineOf("juice").requiredQty).toBe(2)
   expect(lineOf("limes").requiredQty).toBe(3)
 })
@@ -44,26 +33,26 @@ test("each button of Stock Check and the List saves once", async () => {
   await ok(buildList())
   await openApp()
   await tap("Stock Check")
-  await doubleTap("Have all eggs")
+  await pressTwice("Have all eggs")
   expect(lineOf("eggs").stockQty).toBe(6)
-  await doubleTap("Confirm and shop")
+  await pressTwice("Confirm and shop")
 
   await tap("Options for milk")
-  await doubleTap("Change amount")
+  await pressTwice("Change amount")
   await fill("To buy (l)", "3")
-  await doubleTap("Save")
-  await doubleTap("milk, 3 l")
+  await pressTwice("Save")
+  await pressTwice("milk, 3 l")
   expect(lineOf("milk").boughtQty).toBe(3)
-  await doubleTap("Clear ticked")
-  await doubleTap("Undo")
+  await pressTwice("Clear ticked")
+  await pressTwice("Undo")
   await tap("milk, 3 l")
 
-  await doubleTap("Finish shopping")
-  await doubleTap("Finish and carry over 1")
+  await pressTwice("Finish shopping")
+  await pressTwice("Finish and carry over 1")
   expect(await planned()).toMatchObject([{ quantity: 3 }])
   await tap("milk, 3 l")
-  await doubleTap("Remove from plan")
-  await doubleTap("Repeat last plan")
+  await pressTwice("Remove from plan")
+  await pressTwice("Repeat last plan")
   expect(await planned()).toHaveLength(2)
   expect(getTrip().plan.status).toBe("draft")
 })

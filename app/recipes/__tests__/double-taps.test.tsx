@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 import { systemClipboard } from "expo-clipboard"
 import { listImageFiles } from "@/api/device/image-files"
 import { useSheets } from "@/hooks/useSheets"
@@ -10,18 +10,14 @@ import {
   goTo,
   openApp,
   openTab,
-  perform,
   see,
   tap,
+  pressTwice,
 } from "@/testing/screens"
 
 /** Both presses land before anything is drawn again, and leave no complaint. */
 async function tapTwice(name, role?) {
-  const target = await control(name, role)
-  await perform(() => {
-    fireEvent.press(target)
-    fireEvent.press(target)
-  })
+  await pressTwice(name, role)
   expect(screen.queryAllByRole("alert")).toEqual([])
 }
 
