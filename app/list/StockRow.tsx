@@ -13,8 +13,12 @@ import { useTheme } from "@/hooks/useTheme"
 import { report } from "@/hooks/useToast"
 import { useLine } from "@/hooks/useTrip"
 import type { Result } from "@/types/result"
-import { formatQuantity, unitLabel } from "@/utils/amounts/format"
-import { describeQuantity, describeRemainder } from "@/utils/list/describe-line"
+import { formatQuantity } from "@/utils/amounts/format"
+import {
+  describeQuantity,
+  describeRemainder,
+  withUnitOf,
+} from "@/utils/list/describe-line"
 import { hasAmount, isCoveredByStock, wanted } from "@/utils/list/line"
 import { openStockMenu } from "./line-actions"
 
@@ -42,11 +46,7 @@ export const StockRow = memo(function StockRow({ id }: { id: string }) {
 
   const tone = line.status === "removed" ? "muted" : "text"
   const hasAll = isCoveredByStock(line)
-  const unit = unitLabel(
-    { quantity: line.stockQty, unitId: line.unitId },
-    units
-  )
-  const subject = unit ? `${name} at home (${unit})` : `${name} at home`
+  const subject = withUnitOf(line, `${name} at home`, units)
   const haveAll = (
     <Chip
       role="checkbox"
@@ -87,7 +87,7 @@ export const StockRow = memo(function StockRow({ id }: { id: string }) {
       {hasAmount(line) && (
         <View style={styles.line}>
           <AppText aria-hidden tone="muted" style={styles.texts}>
-            {unit ? `At home (${unit})` : "At home"}
+            {withUnitOf(line, "At home", units)}
           </AppText>
           <Stepper
             subject={subject}

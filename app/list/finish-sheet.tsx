@@ -66,6 +66,13 @@ function FinishForm({ planId, lines, onFinished }: Props) {
         )}
       />
       <Stack padded>
+        {lines.length > 1 && (
+          <Button
+            kind="plain"
+            label={carried.size > 0 ? "Select none" : "Select all"}
+            onPress={() => setCarried(new Set(carried.size > 0 ? [] : lines))}
+          />
+        )}
         <Button
           label={
             carried.size > 0

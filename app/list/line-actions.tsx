@@ -12,8 +12,8 @@ import { showMenu, type MenuItem } from "@/components/sheets/menu"
 import { pickCategory } from "@/components/sheets/pick"
 import { report, reportWithUndo } from "@/hooks/useToast"
 import type { ListLine } from "@/types/plan"
-import { formatQuantity, unitLabel } from "@/utils/amounts/format"
-import { shownQuantity } from "@/utils/list/describe-line"
+import { formatQuantity } from "@/utils/amounts/format"
+import { shownQuantity, withUnitOf } from "@/utils/list/describe-line"
 import { hasAmount, isStillToBuy, wanted } from "@/utils/list/line"
 import { factorField, stockField, typedIn } from "@/utils/validation/fields"
 import { openReminderSheet } from "../reminders/reminder-sheet"
@@ -27,12 +27,11 @@ export async function markUnavailable(line: ListLine) {
 
 /** The field of a sheet that asks for one of a line's quantities. */
 function amountInput(line: ListLine, label: string, quantity: number) {
-  const unit = unitLabel(
-    { quantity: 2, unitId: line.unitId },
-    getCatalog().units
-  )
   return {
-    input: { label: unit ? `${label} (${unit})` : label, ...AMOUNT_KEYPAD },
+    input: {
+      label: withUnitOf(line, label, getCatalog().units),
+      ...AMOUNT_KEYPAD,
+    },
     initial: hasAmount(line) ? formatQuantity(quantity, line.unitId) : "",
   }
 }

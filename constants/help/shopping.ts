@@ -110,6 +110,7 @@ export const SHOPPING_HELP = {
       "Show ticked": "Brings cleared lines back.",
       "Finish shopping":
         "Ends the trip and opens a new plan. Select what to carry over from the lines still to buy.",
+      "Select none, Select all": "Change every line at once when you finish.",
       "Go to the plan": "Opens the Plan, where a list is built.",
     },
   },

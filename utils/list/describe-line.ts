@@ -1,6 +1,6 @@
 import type { Lookup, Unit } from "@/types/catalog"
 import type { ListLine } from "@/types/plan"
-import { formatAmount, formatQuantity } from "@/utils/amounts/format"
+import { formatAmount, formatQuantity, unitLabel } from "@/utils/amounts/format"
 import { EPSILON, inHandyUnit } from "@/utils/amounts/units"
 import { amountOf, hasAmount, toBuy, toPickUp } from "./line"
 
@@ -10,6 +10,12 @@ export const describeQuantity = (
   quantity: number,
   units: Lookup<Unit>
 ) => formatAmount(inHandyUnit(amountOf(line, quantity), units), units)
+
+/** A field's label with the unit that it is typed in: "At home (cups)". */
+export function withUnitOf(line: ListLine, label: string, units: Lookup<Unit>) {
+  const unit = unitLabel({ quantity: 2, unitId: line.unitId }, units)
+  return unit ? `${label} (${unit})` : label
+}
 
 /** What is to buy, or on a ticked line what was just bought. */
 export const shownQuantity = (line: ListLine) =>

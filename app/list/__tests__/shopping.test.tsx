@@ -243,6 +243,25 @@ test("finishing offers what was planned after the last build", async () => {
   expect(lines()).toEqual(["pears, 2"])
 })
 
+test("finishing can leave every line behind in one tap", async () => {
+  await shopFor(item(1, null, "apples"), item(2, null, "pears"))
+  await tap("Finish shopping")
+  await tap("Select none")
+  await tap("Select all")
+  expect(ticked()).toBe(2)
+  await tap("Select none")
+  await tap("Finish")
+  await see("Nothing planned yet")
+})
+
+test("a line says each of its recipes' remarks once", async () => {
+  await shopFor(
+    item(1, null, "onions", "produce", "small"),
+    item(2, null, "onions", "produce", "small, chopped (fine, if you can)")
+  )
+  expect(lines()).toEqual(["onions, 3, small, chopped (fine, if you can)"])
+})
+
 test("the second week repeats the first, and offers what was at home and what was bought", async () => {
   await shopFor(item(1, "kg", "sugar"), item(2, "l", "milk"))
   await perform(() => setAllInStock([lineOf("sugar").id], true))
