@@ -53,7 +53,7 @@ export function Toast() {
     : insets.bottom + TAB_BAR + FOOTER
   const tone = isError ? "onAccent" : "page"
   return (
-    <View style={[styles.lane, { bottom: bottom }]}>
+    <View style={[styles.lane, { bottom }]}>
       <Animated.View
         style={[
           styles.pill,

@@ -108,7 +108,7 @@ export function checkItem(value: unknown): Item {
         ? null
         : numberOf(quantity, Number.MIN_VALUE, Number.MAX_VALUE),
     unitId: idOrNull(unitId),
-    note: note === "" ? note : tidyName(textOf(note, LIMITS.pasteLength)),
+    note: note === "" ? note : tidyName(textOf(note)),
   }
 }
 

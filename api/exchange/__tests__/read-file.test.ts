@@ -28,6 +28,13 @@ function altered(edit) {
 beforeEach(() => newDevice())
 afterEach(() => jest.restoreAllMocks())
 
+test("a note opens whole at any length, since the app sets it no limit", async () => {
+  const note = "a".repeat(LIMITS.pasteLength + 1)
+  await receive(altered((file) => (file.recipes[0].ingredients[0].note = note)))
+  const items = (await recipesHere()).flatMap((recipe) => recipe.ingredients)
+  expect(items.filter((item) => item.note === note)).toHaveLength(1)
+})
+
 test("a cookbook from release 1.0 opens whole", async () => {
   await receive(V1)
   const [picture, photo] = JSON.parse(V1).images.map(({ base64 }) => base64)
@@ -113,10 +120,6 @@ test.each([
       (unit.baseUnitId = unit.id),
     "a factor of 0": (file) => (file.units[0].factorToBase = 0),
     "an endless factor": (file) => (file.units[0].factorToBase = 1e308),
-    "an endless note": (file) =>
-      (file.recipes[0].ingredients[0].note = "a".repeat(
-        LIMITS.pasteLength + 1
-      )),
     "51 servings": (file) => (file.recipes[4].servings = 51),
     "a blank name": (file) => (file.products[0].name = " "),
     "a negative amount": (file) =>
