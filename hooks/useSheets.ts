@@ -31,7 +31,10 @@ export const openSheet = <T = void>(
   new Promise<T | undefined>((resolve) => {
     const id = ++lastId
     function close(answer?: T) {
-      changeSheets(useSheets.getState().filter((sheet) => sheet.id !== id))
+      const open = useSheets.getState()
+      const rest = open.filter((sheet) => sheet.id !== id)
+      // A late close would put away the keyboard of whatever the user does by then.
+      if (rest.length < open.length) changeSheets(rest)
       resolve(answer)
     }
     const sheet = {

@@ -26,12 +26,10 @@ const showShareMenu = (title: string, asText: Send, asFile: Send) =>
 /** Shows a sheet while `job` runs. Closing the sheet abandons it. */
 function withProgress<T>(job: (onProgress: OnProgress) => Promise<T>) {
   const progress = newProgress()
-  let isOpen = true
   return openSheet<T>("Export cookbook", (close) => {
-    // A late close would put away the keyboard of whatever the user does by then.
-    void job(progress.setState).then((result) => isOpen && close(result))
+    void job(progress.setState).then(close)
     return <Working label="Preparing the file" progress={progress} />
-  }).finally(() => (isOpen = false))
+  })
 }
 
 export const printList = async () =>
