@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ["babel-preset-expo"],
-  // Jest has no native import(), which the lazy screens use.
-  env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } },
-}
+module.exports = { presets: ["babel-preset-expo"] }

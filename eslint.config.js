@@ -30,6 +30,8 @@ module.exports = [
       "react-native/no-unused-styles": "error",
       "react-native/no-color-literals": "error",
       "@typescript-eslint/no-explicit-any": "error",
+      "no-console": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
         {
@@ -40,6 +42,7 @@ module.exports = [
             })),
             { target: BASE, from: LAYERS },
             { target: ["app", "components", "hooks"], from: "database" },
+            { target: "components", from: "api", except: ["./device"] },
           ],
         },
       ],

@@ -1,6 +1,6 @@
 import { registerRootComponent } from "expo"
 import { preventAutoHideAsync } from "expo-splash-screen"
-import { launch } from "@/api/launch"
+import { launch } from "@/api/launch/launch"
 import { PlannerApp } from "@/app/PlannerApp"
 import { startWidget } from "@/app/widget/start-widget"
 

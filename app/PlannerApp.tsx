@@ -13,7 +13,6 @@ import { KeyboardProvider } from "@/components/keyboard"
 import { SheetHost } from "@/components/sheets/SheetHost"
 import { TapShield } from "@/components/TapShield"
 import { Toast } from "@/components/Toast"
-import { useLaunch } from "@/hooks/useLaunch"
 import {
   ThemeContext,
   useIsDark,
@@ -25,6 +24,7 @@ import { IncomingFiles } from "./exchange/IncomingFiles"
 import { navigationRef } from "./navigation/navigation-ref"
 import { Navigator } from "./navigation/Navigator"
 import { ReminderWatcher } from "./reminders/ReminderWatcher"
+import { useLaunch } from "./useLaunch"
 
 /** What the first screen needs and the database does not, done while that opens. */
 function warmUp() {

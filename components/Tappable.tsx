@@ -7,6 +7,7 @@ import {
 } from "react-native"
 import { SIZES } from "@/constants/theme"
 import { useOnce } from "@/hooks/useOnce"
+import { shieldTaps } from "@/hooks/useTapShield"
 import { useTheme } from "@/hooks/useTheme"
 
 export type TappableProps = Omit<PressableProps, "onPress" | "style"> & {
@@ -15,6 +16,14 @@ export type TappableProps = Omit<PressableProps, "onPress" | "style"> & {
   style?: StyleProp<ViewStyle>
   /** A filled control dims when pressed; any other is tinted. */
   fill?: string
+  /** Pressing it puts something else under the finger, which a double tap must not reach. */
+  shields?: boolean
+}
+
+function behindShield(action?: () => unknown) {
+  shieldTaps()
+  const outcome = action?.()
+  return outcome instanceof Promise ? outcome.finally(shieldTaps) : outcome
 }
 
 /** The base of every control: a role, a full-size target and pressed feedback. */
@@ -22,11 +31,12 @@ export function Tappable({
   onPress,
   style,
   fill,
+  shields,
   role = "button",
   ...rest
 }: TappableProps) {
   const theme = useTheme()
-  const press = useOnce(onPress)
+  const press = useOnce(shields ? () => behindShield(onPress) : onPress)
   return (
     <Pressable
       role={role}

@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite"
+import { logError } from "@/utils/log-error"
 
 export type SqlValue = string | number | null
 
@@ -76,7 +77,7 @@ function announce(changes: Changes) {
       listener(changes)
     } catch (error) {
       // The write is saved, and must not be reported as failed.
-      console.error(error)
+      logError(error)
     }
   }
 }

@@ -28,7 +28,7 @@ export const findRecipeIngredients = (db: Reader, recipeId: string) =>
   ingredientTable.select(db, "WHERE recipeId = ? ORDER BY position", [recipeId])
 
 /** Each product in use, with the ids of its recipes joined by commas. */
-export const findProductUses = (db: Reader) =>
+export const findRecipesByProduct = (db: Reader) =>
   db.all<{ productId: string; recipeIds: string }>(
     `SELECT productId, group_concat(recipeId) AS recipeIds
      FROM ingredients GROUP BY productId`

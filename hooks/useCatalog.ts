@@ -1,5 +1,5 @@
 import { useStore } from "zustand"
-import { catalogState } from "@/api/catalog-state"
+import { catalogState } from "@/api/catalog/catalog-state"
 import { productName } from "@/utils/catalog/lookup"
 
 export const useCatalog = () => useStore(catalogState)

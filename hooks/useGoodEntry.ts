@@ -1,5 +1,5 @@
-import { useEffect, useMemo, useRef, useState } from "react"
-import { getCatalog } from "@/api/catalog-state"
+import { useMemo, useRef, useState } from "react"
+import { getCatalog } from "@/api/catalog/catalog-state"
 import type { Product } from "@/types/catalog"
 import type { ItemDraft } from "@/types/recipe"
 import type { Result } from "@/types/result"
@@ -8,12 +8,10 @@ import {
   describeGood,
   usualGoods,
 } from "@/utils/goods/suggestions"
+import { readTypedGoods } from "@/utils/goods/typed-goods"
 import { succeed } from "@/utils/result"
 import { useCatalog } from "./useCatalog"
 import { usePurchases } from "./usePurchases"
-
-// The parser's word lists wait until someone is about to type.
-const loadReader = () => import("@/utils/goods/typed-goods")
 
 /** Saves goods. May return a remark to show after "Added". */
 export type SaveGoods = (
@@ -28,18 +26,10 @@ export function useGoodEntry(
 ) {
   const catalog = useCatalog()
   const purchases = usePurchases(isOpen)
-  const [reader, setReader] = useState<Awaited<ReturnType<typeof loadReader>>>()
   const [text, setText] = useState("")
   const [outcome, setOutcome] = useState<Result<string>>()
   // A second Enter can arrive before the emptied field has rendered.
   const unsent = useRef("")
-
-  useEffect(() => {
-    if (!isOpen) return
-    void loadReader().then(setReader)
-    // Saving needs these rules, and the first Enter should not wait for them.
-    void import("@/utils/validation/fields")
-  }, [isOpen])
 
   function type(typed: string) {
     unsent.current = typed
@@ -47,9 +37,10 @@ export function useGoodEntry(
     setOutcome(undefined)
   }
 
+  // An empty field is not read, so launch does not load the parser.
   const reading = useMemo(
-    () => reader?.readTypedGoods(text, catalog),
-    [reader, text, catalog]
+    () => (text ? readTypedGoods(text, catalog) : undefined),
+    [text, catalog]
   )
   const goods = reading?.ok ? reading.value : []
   const last = goods.at(-1)
@@ -59,10 +50,7 @@ export function useGoodEntry(
     const typed = unsent.current
     if (!typed.trim() && !product) return
     type("")
-    const read = (reader ?? (await loadReader())).readTypedGoods(
-      typed,
-      getCatalog()
-    )
+    const read = readTypedGoods(typed, getCatalog())
     const drafts: ItemDraft[] = read.ok ? read.value : []
     if (product) {
       const amount = drafts.pop() ?? { quantity: null, unitId: null, note: "" }

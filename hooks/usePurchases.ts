@@ -1,4 +1,4 @@
-import { loadPurchaseCounts } from "@/api/plan-service"
+import { loadPurchaseCounts } from "@/api/trip/plan-service"
 import { succeed } from "@/utils/result"
 import { useQuery } from "./useQuery"
 

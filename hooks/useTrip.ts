@@ -1,8 +1,8 @@
 import { useStore } from "zustand"
 import { useShallow } from "zustand/react/shallow"
-import { settingsState } from "@/api/settings"
-import { activeStoreOf } from "@/api/store-service"
-import { tripState, type Trip } from "@/api/trip-state"
+import { settingsState } from "@/api/common/settings"
+import { activeStoreOf } from "@/api/trip/store-service"
+import { tripState, type Trip } from "@/api/trip/trip-state"
 import { byName } from "@/utils/text/names"
 
 /** Re-renders only when what `select` returns differs in one of its members. */

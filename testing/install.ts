@@ -1,7 +1,7 @@
 // Real services on real SQLite, without screens.
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { databaseFile, interceptStatements } from "expo-sqlite"
-import { relaunch } from "@/api/launch"
+import { relaunch } from "@/api/launch/launch"
 import { read } from "@/database/connection"
 
 /** A result's value; a failure fails the test. */

@@ -1,6 +1,6 @@
 import { Image } from "react-native"
-import { getCatalog } from "@/api/catalog-state"
-import { loadRecipe, loadSearchData } from "@/api/recipe-service"
+import { getCatalog } from "@/api/catalog/catalog-state"
+import { loadRecipe, loadSearchData } from "@/api/recipes/recipe-service"
 import { formatItem } from "@/utils/amounts/format"
 import { productName } from "@/utils/catalog/lookup"
 import { ok } from "./install"

@@ -5,6 +5,7 @@ import {
   type Transaction,
 } from "@/database/connection"
 import type { Problem, Result } from "@/types/result"
+import { logError } from "@/utils/log-error"
 import { fail, succeed } from "@/utils/result"
 
 export const NOT_SAVED =
@@ -37,7 +38,7 @@ export async function attempt<T>(
     return succeed(await work())
   } catch (error) {
     if (error instanceof Refusal) return { ok: false, problem: error.problem }
-    console.warn(error)
+    logError(error)
     return fail(message)
   }
 }

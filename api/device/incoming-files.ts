@@ -1,5 +1,6 @@
 import { clearSharedPayloads, getSharedPayloads } from "expo-sharing"
 import { Linking, Platform } from "react-native"
+import { logError } from "@/utils/log-error"
 
 const SHARE_TARGET = /^[\w+.-]+:\/\/expo-sharing\/?$/
 
@@ -20,7 +21,7 @@ export function watchIncomingFiles(onFile: (uri: string) => void) {
     const uri = url && fileIn(url)
     if (uri) onFile(uri)
   }
-  Linking.getInitialURL().then(receive).catch(console.warn)
+  Linking.getInitialURL().then(receive).catch(logError)
   const subscription = Linking.addEventListener("url", ({ url }) =>
     receive(url)
   )

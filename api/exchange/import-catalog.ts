@@ -4,19 +4,19 @@ import type { Transaction } from "@/database/connection"
 import { categoryTable, productTable, unitTable } from "@/database/tables"
 import type { Product } from "@/types/catalog"
 import type { Item } from "@/types/exchange"
-import type { Answers, Review } from "@/types/import"
+import type { Answers, FileReview } from "@/types/file-review"
 import type { ItemDraft } from "@/types/recipe"
 import { rowsOf } from "@/utils/catalog/lookup"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
 import { choiceFor, itemsToSave, openQuestions } from "@/utils/exchange/answers"
 import { convertAmount } from "@/utils/exchange/match-catalog"
 import { nameKey } from "@/utils/text/names"
-import { catalogIn } from "../catalog-state"
+import { catalogIn } from "../catalog/catalog-state"
+import { saveProductChoices } from "../catalog/product-choices"
 import { refuse } from "../common/actions"
-import { saveProductChoices } from "../product-choices"
 import { risingIds } from "./rising-ids"
 
-export function planCatalog(review: Review, answers: Answers) {
+export function planCatalog(review: FileReview, answers: Answers) {
   const { matches } = review
   const productIds = new Map(
     [...matches.products].map(([id, { mine }]) => [id, mine.id])

@@ -7,16 +7,20 @@ import type {
   Answers,
   ReceivedFile,
   ReceivedRecipe,
-  Review,
-} from "@/types/import"
+  FileReview,
+} from "@/types/file-review"
 import type { Recipe } from "@/types/recipe"
 import { recipesToSave, replacements } from "@/utils/exchange/answers"
 import { htmlWith } from "@/utils/exchange/compare-recipes"
 import { originOf } from "@/utils/exchange/pack"
-import { idsOf } from "../catalog-uses"
+import { idsOf } from "../catalog/catalog-uses"
 import { attempt, change, NOT_SAVED, refuse, unwrap } from "../common/actions"
-import { insertCookbook, saveCookbookChoice } from "../cookbook-service"
-import { deleteImages, removeUnusedImages, storeImage } from "../image-service"
+import { insertCookbook, saveCookbookChoice } from "../recipes/cookbook-service"
+import {
+  deleteImages,
+  removeUnusedImages,
+  storeImage,
+} from "../recipes/image-service"
 import { planCatalog } from "./import-catalog"
 import { importList } from "./list-import"
 import { inSteps, mapPaced, stretch } from "./pace"
@@ -27,7 +31,7 @@ type ReceivedCookbook = ReceivedFile & { kind: "cookbook" }
 async function saveDestination(
   tx: Transaction,
   { cookbook }: ReceivedCookbook,
-  { destination }: Review,
+  { destination }: FileReview,
   answers: Answers
 ) {
   if (!destination) return ""
@@ -38,7 +42,7 @@ async function saveDestination(
 }
 
 /** The review was made earlier, and the same file may have been imported since. */
-async function checkStillFresh(tx: Transaction, { fresh }: Review) {
+async function checkStillFresh(tx: Transaction, { fresh }: FileReview) {
   const known = new Set((await findRecipeOrigins(tx)).map(originOf))
   if (fresh.some(({ originId }) => known.has(originId)))
     refuse("Some of these recipes are here by now. Open the file again.")
@@ -46,7 +50,7 @@ async function checkStillFresh(tx: Transaction, { fresh }: Review) {
 
 async function saveCookbook(
   file: ReceivedCookbook,
-  review: Review,
+  review: FileReview,
   answers: Answers,
   imageNames: ReadonlyMap<string, string>,
   onProgress: OnProgress
@@ -110,7 +114,7 @@ async function saveCookbook(
 
 async function importCookbook(
   file: ReceivedCookbook,
-  review: Review,
+  review: FileReview,
   answers: Answers,
   onProgress: OnProgress
 ) {
@@ -134,7 +138,7 @@ async function importCookbook(
 
 /** Saves everything in one transaction. A failure leaves no rows and no files. */
 export const importFile = (
-  review: Review,
+  review: FileReview,
   answers: Answers,
   onProgress: OnProgress
 ) =>

@@ -4,14 +4,19 @@ import { v5 } from "uuid"
 import { findEntries, nextPosition } from "@/database/plan-repository"
 import { planEntryTable } from "@/database/tables"
 import type { Item, ListFile } from "@/types/exchange"
-import type { Answers, Matches, ReceivedLine, Review } from "@/types/import"
+import type {
+  Answers,
+  Matches,
+  ReceivedLine,
+  FileReview,
+} from "@/types/file-review"
 import { lookupOf } from "@/utils/catalog/lookup"
 import { isSameAmount } from "@/utils/exchange/match-catalog"
 import { isNeeded } from "@/utils/list/line"
 import { lineKey } from "@/utils/list/needs"
 import { change, query, unwrap } from "../common/actions"
-import { goodEntry } from "../plan-service"
-import { getTrip } from "../trip-state"
+import { goodEntry } from "../trip/plan-service"
+import { getTrip } from "../trip/trip-state"
 import { planCatalog } from "./import-catalog"
 
 /** Call the result once for each line, in order. */
@@ -56,7 +61,7 @@ export async function compareList(file: ListFile, matches: Matches) {
   return { lines, earlier }
 }
 
-export const importList = (review: Review, answers: Answers) =>
+export const importList = (review: FileReview, answers: Answers) =>
   change(async (tx) => {
     const planId = getTrip().plan.id
     const catalog = planCatalog(review, answers)

@@ -1,6 +1,6 @@
 import { LIMITS } from "@/constants/limits"
 import type { OnProgress } from "@/types/exchange"
-import type { ReceivedFile } from "@/types/import"
+import type { ReceivedFile } from "@/types/file-review"
 import {
   checkCategory,
   checkCookbook,

@@ -10,16 +10,16 @@ import type {
   Matches,
   ReceivedFile,
   ReceivedRecipe,
-  Review,
-} from "@/types/import"
+  FileReview,
+} from "@/types/file-review"
 import { pairImages, readsTheSame } from "@/utils/exchange/compare-recipes"
 import { matchCatalog } from "@/utils/exchange/match-catalog"
 import { originOf } from "@/utils/exchange/pack"
 import { destinationOf, questionAbout } from "@/utils/exchange/questions"
-import { getCatalog } from "../catalog-state"
+import { getCatalog } from "../catalog/catalog-state"
 import { attempt, query, unwrap } from "../common/actions"
 import { newId } from "../common/ids"
-import { readImage } from "../image-service"
+import { readImage } from "../recipes/image-service"
 import { compareList } from "./list-import"
 import { inSteps, mapPaced, stretch } from "./pace"
 import { readExchangeFile } from "./read-file"
@@ -80,7 +80,7 @@ async function compareCookbook(
 
 /** Reads a file and sets it against this device's data. It writes nothing. */
 export const reviewFile = (uri: string, onProgress: OnProgress) =>
-  attempt("Couldn't open this file", async (): Promise<Review> => {
+  attempt("Couldn't open this file", async (): Promise<FileReview> => {
     const file = await readExchangeFile(uri, stretch(onProgress, 0, 0.7))
     const matches = matchCatalog(file, getCatalog(), newId)
     const { earlier, ...work } =

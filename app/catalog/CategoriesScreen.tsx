@@ -3,7 +3,7 @@ import {
   checkCategoryIsEmpty,
   deleteCategory,
   saveCategory,
-} from "@/api/category-service"
+} from "@/api/catalog/category-service"
 import { useCatalog } from "@/hooks/useCatalog"
 import type { Category } from "@/types/catalog"
 import { categorySchema } from "@/utils/catalog/forms"

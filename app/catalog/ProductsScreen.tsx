@@ -3,7 +3,7 @@ import {
   deleteProduct,
   findProductUses,
   saveProduct,
-} from "@/api/product-service"
+} from "@/api/catalog/product-service"
 import { NO_UNIT, pickCategory, pickUnit } from "@/components/sheets/pick"
 import { useCatalog } from "@/hooks/useCatalog"
 import type { Product } from "@/types/catalog"

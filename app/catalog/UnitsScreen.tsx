@@ -1,5 +1,9 @@
 import { useMemo } from "react"
-import { checkUnitIsUnused, deleteUnit, saveUnit } from "@/api/unit-service"
+import {
+  checkUnitIsUnused,
+  deleteUnit,
+  saveUnit,
+} from "@/api/catalog/unit-service"
 import { Button } from "@/components/Button"
 import { NO_UNIT, pickUnit } from "@/components/sheets/pick"
 import { useCatalog, useUnits } from "@/hooks/useCatalog"

@@ -8,7 +8,7 @@ import { AMOUNT_KEYPAD, type FieldProps } from "@/components/forms/Field"
 import { FormField } from "@/components/forms/FormField"
 import { PickerField } from "@/components/forms/PickerField"
 import { useCatalog } from "@/hooks/useCatalog"
-import type { Unit } from "@/types/catalog"
+import type { Catalog, Unit } from "@/types/catalog"
 
 type Props<Typed extends FieldValues, Checked> = {
   form: { control: Control<Typed, unknown, Checked>; save: () => void }
@@ -57,6 +57,7 @@ export function LinkField<Typed extends FieldValues, Checked>(
     placeholder?: string
     /** Resolves to undefined if nothing was chosen. */
     pick: (
+      catalog: Catalog,
       title: string,
       selectedId: string | null
     ) => Promise<string | null | undefined>
@@ -65,8 +66,9 @@ export function LinkField<Typed extends FieldValues, Checked>(
 ) {
   const { form, name, label, table, placeholder, pick, onPicked } = props
   const { field, fieldState } = useController({ control: form.control, name })
+  const catalog = useCatalog()
   async function choose() {
-    const id = await pick(label, field.value)
+    const id = await pick(catalog, label, field.value)
     if (id === undefined || id === field.value) return
     field.onChange(id)
     onPicked?.(id)
@@ -75,7 +77,7 @@ export function LinkField<Typed extends FieldValues, Checked>(
     <PickerField
       label={label}
       placeholder={placeholder}
-      value={useCatalog()[table].byId.get(field.value)?.name}
+      value={catalog[table].byId.get(field.value)?.name}
       error={fieldState.error?.message}
       onPress={choose}
     />

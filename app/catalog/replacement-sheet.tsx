@@ -1,4 +1,4 @@
-import { replaceProduct } from "@/api/product-service"
+import { replaceProduct } from "@/api/catalog/product-service"
 import { AppText } from "@/components/AppText"
 import { pickProduct } from "@/components/sheets/pick"
 import { SheetForm } from "@/components/sheets/SheetForm"
@@ -36,8 +36,8 @@ function ReplacementForm({ product, uses, onDone }: Props) {
         name="productId"
         label="Replacement"
         table="products"
-        pick={(title, selectedId) =>
-          pickProduct(title, { selectedId, exceptId: product.id })
+        pick={(catalog, title, selectedId) =>
+          pickProduct(catalog, title, { selectedId, exceptId: product.id })
         }
       />
     </SheetForm>

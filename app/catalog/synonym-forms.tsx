@@ -3,7 +3,7 @@ import {
   deleteUnitSynonym,
   saveProductSynonym,
   saveUnitSynonym,
-} from "@/api/synonym-service"
+} from "@/api/catalog/synonym-service"
 import { pickOne, pickProduct } from "@/components/sheets/pick"
 import { useUnits } from "@/hooks/useCatalog"
 import type { ProductSynonym, UnitSynonym } from "@/types/catalog"
@@ -46,7 +46,9 @@ export function ProductSynonymForm(props: RowSheetProps<ProductSynonym>) {
         name="productId"
         label="Product"
         table="products"
-        pick={(title, selectedId) => pickProduct(title, { selectedId })}
+        pick={(catalog, title, selectedId) =>
+          pickProduct(catalog, title, { selectedId })
+        }
       />
     </RowForm>
   )
@@ -74,7 +76,7 @@ export function UnitSynonymForm(props: RowSheetProps<UnitSynonym>) {
         name="unitId"
         label="Unit"
         table="units"
-        pick={(title, selectedId) =>
+        pick={(catalog, title, selectedId) =>
           pickOne(title, { options: rowsOf(units), selectedId })
         }
       />

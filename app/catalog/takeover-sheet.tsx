@@ -1,4 +1,4 @@
-import { turnUnitIntoSynonym } from "@/api/unit-service"
+import { turnUnitIntoSynonym } from "@/api/catalog/unit-service"
 import { AppText } from "@/components/AppText"
 import { pickOne } from "@/components/sheets/pick"
 import { SheetForm } from "@/components/sheets/SheetForm"
@@ -41,7 +41,7 @@ function TakeoverForm({ unit, onDone }: { unit: Unit; onDone: () => void }) {
         name="unitId"
         label="Synonym of"
         table="units"
-        pick={(title, selectedId) => pickOne(title, { options, selectedId })}
+        pick={(_, title, selectedId) => pickOne(title, { options, selectedId })}
         onPicked={(id) => form.setValue("factor", factorFor(id))}
       />
       {target && <FactorField form={form} name="factor" unit={target} />}

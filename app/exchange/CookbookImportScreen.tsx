@@ -8,7 +8,7 @@ import { Screen } from "@/components/Screen"
 import { askToConfirm } from "@/components/sheets/confirm"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { report, showToast } from "@/hooks/useToast"
-import type { Review } from "@/types/import"
+import type { FileReview } from "@/types/file-review"
 import type { ScreenProps } from "@/types/navigation"
 import type { Result } from "@/types/result"
 import { hasWork, NO_ANSWERS } from "@/utils/exchange/answers"
@@ -20,7 +20,7 @@ import { newProgress, Working } from "./Working"
 
 const TITLE = "Cookbook Import"
 
-function Reviewing({ review }: { review: Review }) {
+function Reviewing({ review }: { review: FileReview }) {
   const navigation = useNavigation()
   const [answers, setAnswers] = useState(NO_ANSWERS)
   const [progress, setProgress] = useState<ReturnType<typeof newProgress>>()
@@ -74,7 +74,7 @@ function Reviewing({ review }: { review: Review }) {
 
 function FileImport({ uri }: { uri: string }) {
   const [progress] = useState(newProgress)
-  const [result, setResult] = useState<Result<Review>>()
+  const [result, setResult] = useState<Result<FileReview>>()
   useEffect(() => {
     void reviewFile(uri, progress.setState).then(setResult)
   }, [uri, progress])

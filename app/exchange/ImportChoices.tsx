@@ -10,9 +10,9 @@ import type {
   Answers,
   ChangedRecipe,
   ProductQuestion,
-  Review,
+  FileReview,
   UnitMatch,
-} from "@/types/import"
+} from "@/types/file-review"
 import { productName } from "@/utils/catalog/lookup"
 import { choiceFor, openQuestions } from "@/utils/exchange/answers"
 import {
@@ -31,7 +31,7 @@ import {
 } from "./import-pickers"
 
 type Props = {
-  review: Review
+  review: FileReview
   answers: Answers
   onChange: (answers: Answers) => void
 }

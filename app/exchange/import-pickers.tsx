@@ -1,5 +1,6 @@
 // The pickers behind the rows of Cookbook Import.
 import { useState } from "react"
+import { getCatalog } from "@/api/catalog/catalog-state"
 import { AppText } from "@/components/AppText"
 import { ChoiceRow } from "@/components/ChoiceRow"
 import { askName } from "@/components/sheets/ask-text"
@@ -14,8 +15,8 @@ import type {
   ChangedRecipe,
   Destination,
   ProductQuestion,
-  Review,
-} from "@/types/import"
+  FileReview,
+} from "@/types/file-review"
 import type { CookbookChoice } from "@/types/recipe-draft"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
 import { choiceFor, clashInImport } from "@/utils/exchange/answers"
@@ -30,7 +31,11 @@ import { nameToAdd, productsToOffer } from "@/utils/exchange/questions"
 import { fail, succeed } from "@/utils/result"
 import { nameKey } from "@/utils/text/names"
 
-type Asking = { question: ProductQuestion; review: Review; answers: Answers }
+type Asking = {
+  question: ProductQuestion
+  review: FileReview
+  answers: Answers
+}
 
 const askFreeName = (
   title: string,
@@ -84,7 +89,7 @@ function ProductChoices({
     if (name) onChoose(asNew(name))
   }
   async function chooseKnown() {
-    const id = await pickProduct(`“${theirs.name}” is…`)
+    const id = await pickProduct(getCatalog(), `“${theirs.name}” is…`)
     if (id) onChoose(asKnown(id))
   }
   return (

@@ -1,17 +1,25 @@
-// The List imports this at launch, so everything heavy is loaded on first use.
+import { exportCookbook } from "@/api/exchange/export-service"
+import {
+  chooseFile,
+  printRemaining,
+  shareFile,
+  shareListFile,
+  shareListText,
+  shareRecipeFile,
+  shareRecipeText,
+} from "@/api/exchange/share-service"
 import { showMenu } from "@/components/sheets/menu"
 import { openSheet } from "@/hooks/useSheets"
 import { report, showToast } from "@/hooks/useToast"
 import type { Handover, OnProgress } from "@/types/exchange"
 import type { Result } from "@/types/result"
-import { loadDeferred, type Deferred } from "../deferred/load"
 import { navigationRef } from "../navigation/navigation-ref"
 import { newProgress, Working } from "./Working"
 
-type Send = (parts: Deferred) => Promise<Result<Handover>>
+type Send = () => Promise<Result<Handover>>
 
 async function share(send: Send) {
-  const result = await send(await loadDeferred())
+  const result = await send()
   if (!result.ok) await report(result)
   else if (result.value === "copied") showToast("Copied to the clipboard")
   else if (result.value === "downloaded") showToast("Saved to your downloads")
@@ -32,32 +40,23 @@ function withProgress<T>(job: (onProgress: OnProgress) => Promise<T>) {
   })
 }
 
-export const printList = async () =>
-  void (await report((await loadDeferred()).printRemaining()))
+export const printList = () => report(printRemaining())
 
 export const showListShareMenu = () =>
-  showShareMenu(
-    "Share list",
-    ({ shareListText }) => shareListText(),
-    ({ shareListFile }) => shareListFile()
-  )
+  showShareMenu("Share list", shareListText, shareListFile)
 
 export const showRecipeShareMenu = (recipeId: string) =>
   showShareMenu(
     "Share recipe",
-    ({ shareRecipeText }) => shareRecipeText(recipeId),
-    ({ shareRecipeFile }) => shareRecipeFile(recipeId)
+    () => shareRecipeText(recipeId),
+    () => shareRecipeFile(recipeId)
   )
 
 export async function shareCookbook(cookbookId: string) {
-  const { exportCookbook } = await loadDeferred()
   const file = await withProgress((onProgress) =>
     exportCookbook(cookbookId, onProgress)
   )
-  if (file)
-    await share(async ({ shareFile }) =>
-      file.ok ? shareFile(file.value) : file
-    )
+  if (file) await share(async () => (file.ok ? shareFile(file.value) : file))
 }
 
 /** A second file takes the place of one that is waiting. */
@@ -65,7 +64,7 @@ export const showImport = (uri: string) =>
   navigationRef.navigate("CookbookImport", { uri }, { pop: true })
 
 export async function openExchangeFile() {
-  const picked = await (await loadDeferred()).chooseFile()
+  const picked = await chooseFile()
   if (!picked.ok) await report(picked)
   else if (picked.value) showImport(picked.value)
 }

@@ -1,16 +1,12 @@
 import { memo } from "react"
-import { setTicked } from "@/api/line-service"
+import { setTicked } from "@/api/trip/line-service"
 import { CheckMark } from "@/components/CheckMark"
 import { IconButton } from "@/components/IconButton"
 import { Row } from "@/components/Row"
 import { useProductName, useUnits } from "@/hooks/useCatalog"
 import { report } from "@/hooks/useToast"
 import { useLine, useTrip } from "@/hooks/useTrip"
-import {
-  describeAmount,
-  describeEarlierPurchase,
-  describeNotes,
-} from "@/utils/list/describe-line"
+import { describeAmount, describeDetails } from "@/utils/list/describe-line"
 import { formatDue } from "@/utils/reminders/format-due"
 import { findReminder } from "@/utils/reminders/match"
 import { markUnavailable, openLineMenu } from "./line-actions"
@@ -29,8 +25,7 @@ export const LineRow = memo(function LineRow({ id }: { id: string }) {
   const details = [
     isUnavailable && "Unavailable",
     dueAt && `Reminder ${formatDue(dueAt)}`,
-    describeEarlierPurchase(line, units),
-    describeNotes(line),
+    describeDetails(line, units),
   ]
   return (
     <Row

@@ -1,14 +1,13 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native"
 import { useCallback } from "react"
 import { keepScreenAwake } from "@/api/device/screen-awake"
-import { addGoodsToList } from "@/api/list-service"
+import { addGoodsToList } from "@/api/trip/list-service"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
 import { GoodEntryBar } from "@/components/goods/GoodEntryBar"
 import { IconButton } from "@/components/IconButton"
 import { Screen } from "@/components/Screen"
 import type { SaveGoods } from "@/hooks/useGoodEntry"
-import { useShelfRows } from "@/hooks/useShelfRows"
 import { useActiveStore, useTrip } from "@/hooks/useTrip"
 import { isOnList, isStillToBuy } from "@/utils/list/line"
 import { succeed } from "@/utils/result"
@@ -19,6 +18,7 @@ import { ListToolbar } from "./ListToolbar"
 import { ShelfList } from "./ShelfList"
 import { StaleNotice } from "./StaleNotice"
 import { TripBar } from "./TripBar"
+import { useShelfRows } from "./useShelfRows"
 
 const save: SaveGoods = async (goods) => {
   const added = await addGoodsToList(goods)

@@ -1,7 +1,7 @@
 import { useCallback, type ComponentProps, type ComponentType } from "react"
 import { Band } from "@/components/Band"
 import { RowList } from "@/components/RowList"
-import type { ShelfRow } from "@/hooks/useShelfRows"
+import type { ShelfRow } from "./useShelfRows"
 
 type Props = Omit<ComponentProps<typeof RowList<ShelfRow>>, "renderItem"> & {
   /** Memoised, and reads its own line. */

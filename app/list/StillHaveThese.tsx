@@ -1,10 +1,9 @@
-import { setAllInStock } from "@/api/line-service"
-import { findCoveredLastTime } from "@/api/list-service"
+import { setAllInStock } from "@/api/trip/line-service"
+import { findCoveredLastTime } from "@/api/trip/list-service"
 import { Button } from "@/components/Button"
 import { Notice } from "@/components/Notice"
 import { useCatalog } from "@/hooks/useCatalog"
 import { useQuery } from "@/hooks/useQuery"
-import { shieldTaps } from "@/hooks/useTapShield"
 import { reportWithUndo } from "@/hooks/useToast"
 import { useTrip } from "@/hooks/useTrip"
 import { productName } from "@/utils/catalog/lookup"
@@ -37,13 +36,12 @@ export function StillHaveThese() {
       `${countOf(ids.length, "line")} at home`,
       () => setAllInStock(ids, false)
     )
-    shieldTaps()
   }
   return (
     <Notice
       text={`You had enough of these last time. This plan needs ${items.join(", ")}.`}
     >
-      <Button kind="plain" label="Still have these" onPress={takeAll} />
+      <Button kind="plain" label="Still have these" shields onPress={takeAll} />
     </Notice>
   )
 }

@@ -3,12 +3,12 @@ import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
 import { FormScroll } from "@/components/forms/FormScroll"
 import { Screen } from "@/components/Screen"
-import { useShelfRows } from "@/hooks/useShelfRows"
 import { isNeeded } from "@/utils/list/line"
 import { goToTab } from "../navigation/navigation-ref"
 import { ShelfList } from "./ShelfList"
 import { StillHaveThese } from "./StillHaveThese"
 import { StockRow } from "./StockRow"
+import { useShelfRows } from "./useShelfRows"
 
 const aboveKeyboard = (props: ScrollViewProps) => <FormScroll {...props} />
 

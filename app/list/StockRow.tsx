@@ -1,6 +1,6 @@
 import { memo, useState } from "react"
 import { StyleSheet, View } from "react-native"
-import { setAllInStock, setStock, stepStock } from "@/api/line-service"
+import { setAllInStock, setStock, stepStock } from "@/api/trip/line-service"
 import { AppText } from "@/components/AppText"
 import { Chip } from "@/components/Chip"
 import { ErrorText } from "@/components/forms/ErrorText"

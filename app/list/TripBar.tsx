@@ -1,12 +1,11 @@
 import { memo } from "react"
 import { StyleSheet, View } from "react-native"
-import { setCleared } from "@/api/line-service"
-import { getTrip } from "@/api/trip-state"
+import { setCleared } from "@/api/trip/line-service"
+import { getTrip } from "@/api/trip/trip-state"
 import { AppText } from "@/components/AppText"
 import { Button } from "@/components/Button"
 import { ProgressBar } from "@/components/ProgressBar"
 import { SIZES } from "@/constants/theme"
-import { shieldTaps } from "@/hooks/useTapShield"
 import { useTheme } from "@/hooks/useTheme"
 import { report, reportWithUndo } from "@/hooks/useToast"
 import { useTrip } from "@/hooks/useTrip"
@@ -26,8 +25,6 @@ async function clearTicked() {
     `Cleared ${countOf(ids.length, "line")}`,
     () => setCleared(ids, false)
   )
-  // The button has just turned into its opposite.
-  shieldTaps()
 }
 
 const showTicked = () => report(setCleared(tickedIds(true), false))
@@ -53,6 +50,7 @@ export const TripBar = memo(function TripBar() {
             kind="plain"
             label="Clear ticked"
             disabled={ticked === 0}
+            shields
             onPress={clearTicked}
           />
         )}

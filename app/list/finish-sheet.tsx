@@ -1,11 +1,11 @@
 import { useState } from "react"
-import { getCatalog } from "@/api/catalog-state"
+import { getCatalog } from "@/api/catalog/catalog-state"
 import {
   buildList,
   finishShopping,
-  getRemainingShelves,
-} from "@/api/list-service"
-import { getTrip } from "@/api/trip-state"
+  getLeftovers,
+} from "@/api/trip/list-service"
+import { getTrip } from "@/api/trip/trip-state"
 import { AppText } from "@/components/AppText"
 import { Button } from "@/components/Button"
 import { ChoiceRow } from "@/components/ChoiceRow"
@@ -13,32 +13,27 @@ import { RowList } from "@/components/RowList"
 import { Stack } from "@/components/Stack"
 import { openSheet } from "@/hooks/useSheets"
 import { hideToast, report } from "@/hooks/useToast"
-import type { ListLine } from "@/types/plan"
 import { productName } from "@/utils/catalog/lookup"
 import { describeAmount } from "@/utils/list/describe-line"
-import { findReminder } from "@/utils/reminders/match"
 import { goToTab } from "../navigation/navigation-ref"
 
-type Props = { planId: string; lines: ListLine[]; onFinished: () => void }
-
-const hasReminder = (line: ListLine) =>
-  findReminder(getTrip().reminders, line, getCatalog().units)?.status ===
-  "scheduled"
+type Leftover = ReturnType<typeof getLeftovers>[number]
+type Props = { planId: string; lines: Leftover[]; onFinished: () => void }
 
 function FinishForm({ planId, lines, onFinished }: Props) {
   const catalog = getCatalog()
   const [carried, setCarried] = useState(
-    () => new Set(lines.filter((line) => !hasReminder(line)))
+    () => new Set(lines.filter(({ isHeld }) => !isHeld))
   )
 
-  function toggle(line: ListLine) {
+  function toggle(line: Leftover) {
     const next = new Set(carried)
     if (!next.delete(line)) next.add(line)
     setCarried(next)
   }
 
   async function finish() {
-    const ids = lines.filter((line) => carried.has(line)).map((line) => line.id)
+    const ids = lines.filter((line) => carried.has(line)).map(({ id }) => id)
     if (await report(finishShopping(planId, ids))) onFinished()
   }
 
@@ -57,9 +52,9 @@ function FinishForm({ planId, lines, onFinished }: Props) {
         renderItem={({ item }) => (
           <ChoiceRow
             role="checkbox"
-            title={productName(catalog, item.productId)}
-            value={describeAmount(item, catalog.units)}
-            subtitle={hasReminder(item) ? "Has a reminder" : undefined}
+            title={productName(catalog, item.line.productId)}
+            value={describeAmount(item.line, catalog.units)}
+            subtitle={item.isHeld ? "Has a reminder" : undefined}
             isChecked={carried.has(item)}
             onPress={() => toggle(item)}
           />
@@ -89,8 +84,7 @@ function FinishForm({ planId, lines, onFinished }: Props) {
 export async function openFinishSheet() {
   // Whatever was planned after the last build is offered too, and not dropped.
   if (!(await report(buildList()))) return
-  const { open, unavailable } = getRemainingShelves()
-  const lines = [...open, ...unavailable].flatMap((shelf) => shelf.lines)
+  const lines = getLeftovers()
   hideToast()
   const isFinished = await openSheet<boolean>("Finish shopping", (close) => (
     <FinishForm

@@ -1,11 +1,11 @@
-import { getCatalog } from "@/api/catalog-state"
+import { getCatalog } from "@/api/catalog/catalog-state"
+import { moveProduct } from "@/api/catalog/product-service"
 import {
   setDeleted,
   setOwnQuantity,
   setShownAmount,
   setUnavailable,
-} from "@/api/line-service"
-import { moveProduct } from "@/api/product-service"
+} from "@/api/trip/line-service"
 import { AMOUNT_KEYPAD } from "@/components/forms/Field"
 import { askText } from "@/components/sheets/ask-text"
 import { showMenu, type MenuItem } from "@/components/sheets/menu"
@@ -41,7 +41,11 @@ const moveItem = ({ productId }: ListLine, name: string): MenuItem => ({
   icon: "swap-vert",
   async run() {
     const current = getCatalog().products.byId.get(productId)?.categoryId
-    const categoryId = await pickCategory(`Shelf for ${name}`, current)
+    const categoryId = await pickCategory(
+      getCatalog(),
+      `Shelf for ${name}`,
+      current
+    )
     if (categoryId) await report(moveProduct(productId, categoryId))
   },
 })

@@ -1,4 +1,4 @@
-import { chooseStore, createStore } from "@/api/store-service"
+import { chooseStore, createStore } from "@/api/trip/store-service"
 import { AppText } from "@/components/AppText"
 import { ChoiceRow } from "@/components/ChoiceRow"
 import { askName } from "@/components/sheets/ask-text"

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { useState, type ComponentType } from "react"
-import { getTrip } from "@/api/trip-state"
+import { getTrip } from "@/api/trip/trip-state"
 import { CrashGuard } from "@/components/CrashGuard"
 import { shieldTaps } from "@/hooks/useTapShield"
 import type { StackParams, TabParams } from "@/types/navigation"
@@ -14,8 +14,9 @@ const Root = createNativeStackNavigator<StackParams>()
 // Each screen draws its own title bar, through `Screen`.
 const OPTIONS = { headerShown: false }
 
-const entriesOf = <Name extends string>(screens: Record<Name, ComponentType>) =>
-  Object.entries(screens) as [Name, ComponentType][]
+const entriesOf = <Name extends string>(
+  screens: Record<Name, () => ComponentType>
+) => Object.entries(screens) as [Name, () => ComponentType][]
 
 function Tabs() {
   const [isOnTrip] = useState(() => getTrip().plan.status !== "draft")
@@ -25,8 +26,8 @@ function Tabs() {
       screenOptions={OPTIONS}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {entriesOf(TAB_SCREENS).map(([name, component]) => (
-        <Tab.Screen key={name} name={name} component={component} />
+      {entriesOf(TAB_SCREENS).map(([name, load]) => (
+        <Tab.Screen key={name} name={name} getComponent={load} />
       ))}
     </Tab.Navigator>
   )
@@ -43,8 +44,8 @@ export function Navigator({ isOpen }: { isOpen: boolean }) {
         screenListeners={{ blur: shieldTaps, beforeRemove: shieldTaps }}
       >
         <Root.Screen name="Tabs">{() => isOpen && TABS}</Root.Screen>
-        {entriesOf(STACK_SCREENS).map(([name, component]) => (
-          <Root.Screen key={name} name={name} component={component} />
+        {entriesOf(STACK_SCREENS).map(([name, load]) => (
+          <Root.Screen key={name} name={name} getComponent={load} />
         ))}
       </Root.Navigator>
     </CrashGuard>

@@ -1,17 +1,8 @@
-import { repeatLastPlan } from "@/api/plan-service"
+import { addSampleCookbook } from "@/api/recipes/sample-cookbook"
+import { repeatLastPlan } from "@/api/trip/plan-service"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
-import { shieldTaps } from "@/hooks/useTapShield"
 import { report } from "@/hooks/useToast"
-import type { Result } from "@/types/result"
-import { loadDeferred } from "../deferred/load"
-
-const addSample = async () => (await loadDeferred()).addSampleCookbook()
-
-const fillWith = (action: () => Promise<Result<unknown>>) => async () => {
-  await report(action())
-  shieldTaps()
-}
 
 export function EmptyPlan({
   canRepeat,
@@ -30,14 +21,16 @@ export function EmptyPlan({
         <Button
           label="Repeat last plan"
           icon="replay"
-          onPress={fillWith(repeatLastPlan)}
+          shields
+          onPress={() => report(repeatLastPlan())}
         />
       )}
       {!hasRecipes && (
         <Button
           kind={canRepeat ? "plain" : "primary"}
           label="Try the sample cookbook"
-          onPress={fillWith(addSample)}
+          shields
+          onPress={() => report(addSampleCookbook())}
         />
       )}
     </EmptyState>

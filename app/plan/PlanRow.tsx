@@ -1,7 +1,7 @@
 import { memo } from "react"
 import { StyleSheet } from "react-native"
 import { shallow } from "zustand/shallow"
-import { stepServings } from "@/api/plan-service"
+import { stepServings } from "@/api/trip/plan-service"
 import { AppText } from "@/components/AppText"
 import { Row } from "@/components/Row"
 import { Stepper } from "@/components/Stepper"
@@ -11,12 +11,10 @@ import { report } from "@/hooks/useToast"
 import type { PlannedItem } from "@/types/plan"
 import { formatAmount } from "@/utils/amounts/format"
 import { countOf } from "@/utils/text/names"
-import { useDeferred } from "../deferred/load"
 import { openEntrySheet, removeEntry } from "./entry-actions"
+import { SwipeToRemove } from "./SwipeToRemove"
 
 function PlanRowView({ item }: { item: PlannedItem }) {
-  // The gesture libraries are large, and the rows work without them meanwhile.
-  const SwipeToRemove = useDeferred()?.SwipeToRemove
   const units = useUnits()
   const productName = useProductName(item.productId ?? "")
   const name = item.kind === "recipe" ? item.recipeName : productName
@@ -49,7 +47,6 @@ function PlanRowView({ item }: { item: PlannedItem }) {
         }
       />
     )
-  if (!SwipeToRemove) return row
   return (
     <SwipeToRemove onRemove={() => removeEntry(item, name)}>
       {row}

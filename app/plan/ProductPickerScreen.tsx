@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from "react"
-import { addGoodsToPlan } from "@/api/plan-service"
+import { addGoodsToPlan } from "@/api/trip/plan-service"
 import { EmptyState } from "@/components/EmptyState"
 import { SearchField } from "@/components/forms/SearchField"
 import { Icon } from "@/components/Icon"

@@ -3,7 +3,7 @@ import {
   removeFromPlan,
   restoreToPlan,
   setServings,
-} from "@/api/plan-service"
+} from "@/api/trip/plan-service"
 import { askText } from "@/components/sheets/ask-text"
 import { showMenu } from "@/components/sheets/menu"
 import { reportWithUndo } from "@/hooks/useToast"

@@ -1,11 +1,10 @@
 import { useCallback } from "react"
-import { loadPlannedRecipes } from "@/api/cookbook-service"
-import { planRecipe } from "@/api/plan-service"
+import { loadPlannedRecipes } from "@/api/recipes/cookbook-service"
+import { planRecipe } from "@/api/trip/plan-service"
 import { AppText } from "@/components/AppText"
 import { Button } from "@/components/Button"
 import { Stack } from "@/components/Stack"
 import { useQuery } from "@/hooks/useQuery"
-import { shieldTaps } from "@/hooks/useTapShield"
 import { report } from "@/hooks/useToast"
 import { countOf } from "@/utils/text/names"
 import { goToTab } from "../navigation/navigation-ref"
@@ -19,19 +18,17 @@ export function AddToPlan({ recipeId }: { recipeId: string }) {
   const planned = result?.ok ? result.value : []
   const servings = planned.reduce((sum, entry) => sum + entry.servings, 0)
 
-  function add() {
-    shieldTaps()
-    return report(planRecipe(recipeId))
-  }
+  const add = () => report(planRecipe(recipeId))
 
-  if (servings === 0) return <Button label="Add to plan" onPress={add} />
+  if (servings === 0)
+    return <Button label="Add to plan" shields onPress={add} />
   return (
     <>
       <AppText role="status" aria-live="polite" tone="muted">
         {`On the plan for ${countOf(servings, "serving")}`}
       </AppText>
       <Stack row>
-        <Button grow kind="outline" label="Add again" onPress={add} />
+        <Button grow kind="outline" label="Add again" shields onPress={add} />
         <Button grow label="View plan" onPress={() => goToTab("Plan")} />
       </Stack>
     </>

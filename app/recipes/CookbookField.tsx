@@ -22,7 +22,7 @@ export function CookbookField({
 }: Props) {
   const nameOf = (id: string) => cookbooks.find((one) => one.id === id)?.name
 
-  async function freeName(name: string) {
+  async function checkNewName(name: string) {
     const clash = clashAmong(cookbooks, name)
     return clash ? fail(clash) : succeed(name)
   }
@@ -35,7 +35,7 @@ export function CookbookField({
       extra: {
         label: "New cookbook",
         icon: "add",
-        run: (typed) => askName("New cookbook", freeName, typed),
+        run: (typed) => askName("New cookbook", checkNewName, typed),
       },
     })
     if (answer === undefined) return

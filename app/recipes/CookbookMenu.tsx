@@ -1,4 +1,4 @@
-import { renameCookbook } from "@/api/cookbook-service"
+import { renameCookbook } from "@/api/recipes/cookbook-service"
 import { IconButton } from "@/components/IconButton"
 import { askName } from "@/components/sheets/ask-text"
 import { showMenu } from "@/components/sheets/menu"

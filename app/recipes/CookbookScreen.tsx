@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { useCallback } from "react"
-import { loadCookbook } from "@/api/cookbook-service"
+import { loadCookbook } from "@/api/recipes/cookbook-service"
 import { EmptyState } from "@/components/EmptyState"
 import { Fab } from "@/components/Fab"
 import { Loaded } from "@/components/Loaded"

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { createCookbook, loadCookbooks } from "@/api/cookbook-service"
+import { createCookbook, loadCookbooks } from "@/api/recipes/cookbook-service"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
 import { Fab } from "@/components/Fab"

@@ -1,15 +1,15 @@
-import type { LoadedRecipe } from "@/api/recipe-service"
+import type { LoadedRecipe } from "@/api/recipes/recipe-service"
 import { AppText } from "@/components/AppText"
 import { Band } from "@/components/Band"
-import { InstructionsView } from "@/components/instructions/InstructionsView"
 import { Row } from "@/components/Row"
 import { RowList } from "@/components/RowList"
-import { SourceView } from "@/components/source/SourceView"
 import { Stack } from "@/components/Stack"
 import { useCatalog } from "@/hooks/useCatalog"
 import { formatAmount } from "@/utils/amounts/format"
 import { productName } from "@/utils/catalog/lookup"
 import { countOf } from "@/utils/text/names"
+import { InstructionsView } from "./instructions/InstructionsView"
+import { SourceView } from "./source/SourceView"
 
 /** A recipe as it is read: name, ingredients, instructions and source. */
 export function RecipeBody({ recipe }: { recipe: LoadedRecipe }) {

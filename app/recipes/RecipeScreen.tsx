@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { useCallback } from "react"
-import { loadRecipe } from "@/api/recipe-service"
+import { loadRecipe } from "@/api/recipes/recipe-service"
 import { IconButton } from "@/components/IconButton"
 import { Loaded } from "@/components/Loaded"
 import { Screen } from "@/components/Screen"

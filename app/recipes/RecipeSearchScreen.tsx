@@ -7,9 +7,9 @@ import { Loaded } from "@/components/Loaded"
 import { Screen } from "@/components/Screen"
 import { Segmented } from "@/components/Segmented"
 import { Stack } from "@/components/Stack"
-import { useRecipeSearch, type SearchMode } from "@/hooks/useRecipeSearch"
 import { completeTerm } from "@/utils/search/ingredient-search"
 import { SearchResults } from "./SearchResults"
+import { useRecipeSearch, type SearchMode } from "./useRecipeSearch"
 
 const MODES = [
   { value: "name", label: "Name" },

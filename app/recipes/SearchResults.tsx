@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { memo, useCallback, useDeferredValue, useMemo, useRef } from "react"
-import { planRecipe } from "@/api/plan-service"
+import { planRecipe } from "@/api/trip/plan-service"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
 import { Icon } from "@/components/Icon"

@@ -1,5 +1,8 @@
-import { deleteCookbook, loadPlannedRecipes } from "@/api/cookbook-service"
-import { deleteRecipe } from "@/api/recipe-service"
+import {
+  deleteCookbook,
+  loadPlannedRecipes,
+} from "@/api/recipes/cookbook-service"
+import { deleteRecipe } from "@/api/recipes/recipe-service"
 import { askToConfirm } from "@/components/sheets/confirm"
 import { report } from "@/hooks/useToast"
 import { countOf } from "@/utils/text/names"

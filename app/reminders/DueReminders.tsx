@@ -1,13 +1,12 @@
-import { getCatalog } from "@/api/catalog-state"
-import { cancelReminder, planReminder } from "@/api/reminder-service"
-import type { Trip } from "@/api/trip-state"
+import { getCatalog } from "@/api/catalog/catalog-state"
+import { cancelReminder, planReminder } from "@/api/trip/reminder-service"
+import type { Trip } from "@/api/trip/trip-state"
 import { Button } from "@/components/Button"
 import { Icon } from "@/components/Icon"
 import { Notice } from "@/components/Notice"
 import { Row } from "@/components/Row"
 import { Stack } from "@/components/Stack"
 import { useCatalog } from "@/hooks/useCatalog"
-import { shieldTaps } from "@/hooks/useTapShield"
 import { report } from "@/hooks/useToast"
 import { useTrip } from "@/hooks/useTrip"
 import type { Reminder } from "@/types/reminder"
@@ -33,18 +32,23 @@ function countUpcoming({ reminders, lines }: Trip) {
 
 function DueNotice({ reminder, more }: { reminder: Reminder; more: number }) {
   const text = `Time to buy ${describeWanted(reminder, useCatalog())}`
-  // The next reminder takes this one's place, right under the finger.
   const answer = (action: typeof cancelReminder) => () =>
-    report(action(reminder.id)).then(shieldTaps)
+    report(action(reminder.id))
   return (
     <Notice text={more > 0 ? `${text} (${more} more due)` : text}>
       <Stack row>
         <Button
           kind="plain"
           label="Add to plan"
+          shields
           onPress={answer(planReminder)}
         />
-        <Button kind="plain" label="Dismiss" onPress={answer(cancelReminder)} />
+        <Button
+          kind="plain"
+          label="Dismiss"
+          shields
+          onPress={answer(cancelReminder)}
+        />
       </Stack>
     </Notice>
   )

@@ -5,15 +5,15 @@ import {
   HAS_NOTIFICATIONS,
   openNotificationSettings,
 } from "@/api/device/notifications"
-import { DENIED } from "@/api/reminder-service"
+import { DENIED } from "@/api/trip/reminder-service"
 import { AppText } from "@/components/AppText"
 import { Button } from "@/components/Button"
-import { DateTimeField } from "@/components/forms/DateTimeField"
 import { SheetForm } from "@/components/sheets/SheetForm"
 import { useCheckedForm } from "@/hooks/useCheckedForm"
 import { useOnce } from "@/hooks/useOnce"
 import type { Result } from "@/types/result"
 import { dueAtField } from "@/utils/reminders/due-time"
+import { DateTimeField } from "./DateTimeField"
 
 type Props = {
   initial: number

@@ -1,10 +1,10 @@
-import { getCatalog } from "@/api/catalog-state"
+import { getCatalog } from "@/api/catalog/catalog-state"
 import {
   cancelReminder,
   remindAgain,
   remindOfLine,
-} from "@/api/reminder-service"
-import { getTrip } from "@/api/trip-state"
+} from "@/api/trip/reminder-service"
+import { getTrip } from "@/api/trip/trip-state"
 import { AppText } from "@/components/AppText"
 import { openSheet } from "@/hooks/useSheets"
 import type { ListLine } from "@/types/plan"
@@ -13,13 +13,12 @@ import { productName } from "@/utils/catalog/lookup"
 import { suggestDue } from "@/utils/reminders/due-time"
 import { formatDue } from "@/utils/reminders/format-due"
 import { describeWanted, findReminder, wantedOn } from "@/utils/reminders/match"
-import { loadDeferred } from "../deferred/load"
+import { ReminderForm } from "./ReminderForm"
 
 const NEEDED_SOONER = "This item is needed sooner — set an earlier reminder?"
 
 /** Sets or changes a line's reminder. Closing the sheet changes nothing. */
 export async function openReminderSheet(line: ListLine) {
-  const { ReminderForm } = await loadDeferred()
   const catalog = getCatalog()
   const old = findReminder(getTrip().reminders, line, catalog.units)
   await openSheet("Reminder", (close) => (
@@ -44,7 +43,6 @@ export async function openReminderSheet(line: ListLine) {
 
 /** Asks what should become of a reminder that a new list has cancelled. */
 export async function askAboutOvertaken(old: Reminder) {
-  const { ReminderForm } = await loadDeferred()
   const catalog = getCatalog()
   const keep = {
     label: "Keep the old time",

@@ -1,18 +1,14 @@
-import { cancelReminder } from "@/api/reminder-service"
+import { cancelReminder } from "@/api/trip/reminder-service"
 import { AppText } from "@/components/AppText"
 import { IconButton } from "@/components/IconButton"
 import { Row } from "@/components/Row"
 import { SheetBody } from "@/components/sheets/SheetBody"
 import { useCatalog } from "@/hooks/useCatalog"
 import { openSheet } from "@/hooks/useSheets"
-import { shieldTaps } from "@/hooks/useTapShield"
 import { report } from "@/hooks/useToast"
 import { useTrip } from "@/hooks/useTrip"
 import { formatDue } from "@/utils/reminders/format-due"
 import { describeWanted, withStatus } from "@/utils/reminders/match"
-
-// Another reminder's bin takes this one's place, right under the finger.
-const cancel = (id: string) => report(cancelReminder(id)).then(shieldTaps)
 
 function UpcomingList() {
   const catalog = useCatalog()
@@ -36,7 +32,8 @@ function UpcomingList() {
               <IconButton
                 icon="delete-outline"
                 label={`Cancel reminder for ${title}`}
-                onPress={() => cancel(reminder.id)}
+                shields
+                onPress={() => report(cancelReminder(reminder.id))}
               />
             }
           />

@@ -1,4 +1,4 @@
-import { chooseStore } from "@/api/store-service"
+import { chooseStore } from "@/api/trip/store-service"
 import { AppText } from "@/components/AppText"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
@@ -8,7 +8,7 @@ import { report, showToast } from "@/hooks/useToast"
 import { useActiveStore, useTrip } from "@/hooks/useTrip"
 import type { ScreenProps } from "@/types/navigation"
 import type { Store } from "@/types/store"
-import { ShelfList } from "./ShelfList"
+import { ShelfOrder } from "./ShelfOrder"
 
 async function shopAt({ id, name }: Store) {
   if (await report(chooseStore(id))) showToast(`Your list now follows ${name}`)
@@ -43,7 +43,7 @@ export function ShelvesScreen({ route }: ScreenProps<"Shelves">) {
           to the till.
         </AppText>
       </Stack>
-      <ShelfList store={store} />
+      <ShelfOrder store={store} />
     </Screen>
   )
 }

@@ -4,7 +4,7 @@ import {
   deleteStore,
   preferStore,
   renameStore,
-} from "@/api/store-service"
+} from "@/api/trip/store-service"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
 import { Fab } from "@/components/Fab"

@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState } from "react"
-import { setShelfOrder } from "@/api/store-service"
+import { setShelfOrder } from "@/api/trip/store-service"
 import { useCatalog } from "@/hooks/useCatalog"
 import { report } from "@/hooks/useToast"
 import type { Category } from "@/types/catalog"

@@ -10,9 +10,10 @@ import {
   rewriteSnapshot,
   tickFromWidget,
   watchList,
-} from "@/api/widget-service"
+} from "@/api/trip/widget-service"
 import { THEMES } from "@/constants/theme"
 import type { Result } from "@/types/result"
+import { logError } from "@/utils/log-error"
 import type { Snapshot } from "@/utils/widget/snapshot"
 import { goToTab, navigationRef } from "../navigation/navigation-ref"
 import { ListWidgetView } from "./ListWidgetView"
@@ -32,7 +33,7 @@ function draw(result: Result<Snapshot>, problem?: string) {
       light: <ListWidgetView {...props} theme={THEMES.light} />,
       dark: <ListWidgetView {...props} theme={THEMES.dark} />,
     }
-  }).catch(console.warn)
+  }).catch(logError)
 }
 
 /** Each drawing costs the phone two pictures, and most changes don't show. */

@@ -15,7 +15,7 @@ export function UnitField(props: UnitFieldProps) {
   const saved = useUnits()
   const { units = saved, unitId, onChange, ...frame } = props
   async function choose() {
-    const id = await pickUnit(frame.label, unitId, units)
+    const id = await pickUnit({ units }, frame.label, unitId)
     if (id !== undefined) onChange(id)
   }
   return (

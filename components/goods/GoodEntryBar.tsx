@@ -3,7 +3,6 @@ import { useCallback, useRef, useState } from "react"
 import { ScrollView, StyleSheet, View, type TextInput } from "react-native"
 import { SIZES } from "@/constants/theme"
 import { useGoodEntry, type SaveGoods } from "@/hooks/useGoodEntry"
-import { shieldTaps } from "@/hooks/useTapShield"
 import { useTheme } from "@/hooks/useTheme"
 import { AppText } from "../AppText"
 import { Chip } from "../Chip"
@@ -29,7 +28,6 @@ export function GoodEntryBar({ save, wantedIds }: Props) {
 
   function close() {
     input.current?.blur()
-    shieldTaps()
     setIsOpen(false)
   }
 
@@ -62,10 +60,10 @@ export function GoodEntryBar({ save, wantedIds }: Props) {
           icon={isClosable ? "expand-less" : "add"}
           label={isClosable ? "Done typing" : "Add typed good"}
           tone="accent"
+          shields={isOpen || !!text}
           onPress={() => {
             if (isClosable) return close()
             input.current?.focus()
-            if (text) shieldTaps()
             return add()
           }}
         />
@@ -97,8 +95,8 @@ export function GoodEntryBar({ save, wantedIds }: Props) {
               key={product.id}
               label={product.name}
               aria-label={`Add ${product.name}`}
+              shields
               onPress={() => {
-                shieldTaps()
                 input.current?.focus()
                 return add(product)
               }}

@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react"
-import { getCatalog } from "@/api/catalog-state"
 import { openSheet } from "@/hooks/useSheets"
+import type { Catalog } from "@/types/catalog"
 import { rowsOf } from "@/utils/catalog/lookup"
 import { productOptions } from "@/utils/catalog/product-options"
 import { byName } from "@/utils/text/names"
@@ -71,9 +71,13 @@ function Picker({
 export const pickOne = (title: string, choices: Choices) =>
   openSheet<string>(title, (close) => <Picker {...choices} onPick={close} />)
 
-export const pickCategory = (title: string, selectedId?: string | null) =>
+export const pickCategory = (
+  { categories }: Catalog,
+  title: string,
+  selectedId?: string | null
+) =>
   pickOne(title, {
-    options: rowsOf(getCatalog().categories).sort(byName),
+    options: rowsOf(categories).sort(byName),
     selectedId,
   })
 
@@ -81,9 +85,9 @@ export const NO_UNIT = "No unit"
 
 /** Null is "No unit". */
 export async function pickUnit(
+  { units }: Pick<Catalog, "units">,
   title: string,
-  selectedId?: string | null,
-  units = getCatalog().units
+  selectedId?: string | null
 ) {
   const options = [{ id: "", name: NO_UNIT }, ...rowsOf(units)]
   const id = await pickOne(title, {
@@ -94,6 +98,7 @@ export async function pickUnit(
 }
 
 export const pickProduct = (
+  catalog: Catalog,
   title: string,
   {
     exceptId,
@@ -101,6 +106,6 @@ export const pickProduct = (
   }: Omit<Choices, "options"> & { exceptId?: string } = {}
 ) =>
   pickOne(title, {
-    options: productOptions(getCatalog()).filter(({ id }) => id !== exceptId),
+    options: productOptions(catalog).filter(({ id }) => id !== exceptId),
     ...choices,
   })

@@ -1,27 +1,50 @@
-import { acceptMatch, matchProduct } from "@/utils/capture/match-product"
-import { parsePaste } from "@/utils/capture/parse-paste"
+import { getCatalog } from "@/api/catalog/catalog-state"
+import { unwrap } from "@/api/common/actions"
+import { saveRecipe } from "@/api/recipes/recipe-service"
+import { planRecipe } from "@/api/trip/plan-service"
 import { starterCatalog } from "@/utils/catalog/starter-catalog"
+import { checkRows, draftsOf } from "@/utils/review/check-rows"
+import { readCapture } from "@/utils/review/read-rows"
 
-const catalog = starterCatalog()
+const starter = starterCatalog()
 
-/** The rows that Import Review shows for this text on a new install. */
+/** What Import Review shows for this copy on a new install. */
 export function answer({ text }: { text: string }) {
-  const paste = parsePaste(text, catalog)
-  if (!paste.ok) return { rows: [], error: paste.problem.message }
+  const { review, servings } = unwrap(readCapture(text, starter))
   return {
-    rows: paste.value.rows.map(({ quantity, unitId, name, note }) => {
-      const choice = acceptMatch(
-        name,
-        matchProduct(name, catalog, { quantity, unitId, note })
-      )
-      const categoryId = choice.kind === "new" ? choice.categoryId : null
+    name: "",
+    servings,
+    steps: [],
+    rows: review.rows.map(({ quantity, unitId, name, note, product }) => {
+      const categoryId = product.kind === "new" ? product.categoryId : null
       return {
         quantity,
-        unit: catalog.units.byId.get(unitId ?? "")?.name ?? null,
+        unit: starter.units.byId.get(unitId ?? "")?.name ?? null,
         product: name,
         note,
-        category: catalog.categories.byId.get(categoryId ?? "")?.name ?? null,
+        category: starter.categories.byId.get(categoryId ?? "")?.name ?? null,
       }
     }),
   }
+}
+
+/** Captures, saves and plans a recipe. Gives the number of rows that Review asked about. */
+export async function planCaptured(
+  name: string,
+  text: string,
+  servings: number,
+  planned = servings
+) {
+  const catalog = getCatalog()
+  const { review } = unwrap(readCapture(text, catalog))
+  const recipe = unwrap(
+    await saveRecipe({
+      cookbook: { kind: "new", name },
+      name,
+      servings,
+      ingredients: draftsOf(review, catalog),
+    })
+  )
+  unwrap(await planRecipe(recipe.id, planned))
+  return checkRows(review, catalog).filter(({ doubt }) => doubt).length
 }

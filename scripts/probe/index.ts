@@ -1,9 +1,10 @@
 // Runs the app's own functions on JSON lines, for scoring. See docs/measurements.md.
 import { readFileSync } from "node:fs"
+import { attempt } from "@/api/common/actions"
 
 type Verb = { answer: (input: never) => unknown }
 
-const VERBS = ["capture", "list", "page"]
+const VERBS = ["capture", "list", "trip", "page"]
 
 async function main(name = "") {
   if (!VERBS.includes(name)) {
@@ -12,7 +13,16 @@ async function main(name = "") {
   const verb: Verb = await import(`./${name}`)
   for (const line of readFileSync(0, "utf8").split("\n")) {
     if (!line.trim()) continue
-    console.log(JSON.stringify(await verb.answer(JSON.parse(line) as never)))
+    const input = JSON.parse(line) as never
+    const result = await attempt("It failed.", async () => verb.answer(input))
+    // One refused input must not cost the answers to the others.
+    console.log(
+      JSON.stringify(
+        result.ok
+          ? result.value
+          : { rows: [], lines: [], questions: 0, error: result.problem.message }
+      )
+    )
   }
 }
 

@@ -1,63 +1,27 @@
-import AsyncStorage from "@react-native-async-storage/async-storage"
-import { databaseFile } from "@/__mocks__/expo-sqlite"
-import { getCatalog } from "@/api/catalog-state"
+import { getCatalog } from "@/api/catalog/catalog-state"
+import { saveCategory } from "@/api/catalog/category-service"
+import { moveProduct } from "@/api/catalog/product-service"
 import { unwrap } from "@/api/common/actions"
-import { relaunch } from "@/api/launch"
-import { setStock } from "@/api/line-service"
-import { buildList, getRemainingShelves } from "@/api/list-service"
-import { addGoodsToPlan, planRecipe } from "@/api/plan-service"
-import { moveProduct } from "@/api/product-service"
-import { saveRecipe } from "@/api/recipe-service"
-import { createStore, setShelfOrder } from "@/api/store-service"
-import { getTrip } from "@/api/trip-state"
-import { acceptMatch, matchProduct } from "@/utils/capture/match-product"
-import { parsePaste } from "@/utils/capture/parse-paste"
-import { findByName, productName } from "@/utils/catalog/lookup"
-import { readTypedGoods } from "@/utils/goods/typed-goods"
-import { amountOf, toBuy } from "@/utils/list/line"
-import { saveCategory } from "@/api/category-service"
+import { setStock } from "@/api/trip/line-service"
+import { buildList } from "@/api/trip/list-service"
+import { createStore, setShelfOrder } from "@/api/trip/store-service"
+import { findByName } from "@/utils/catalog/lookup"
+import { planCaptured } from "./capture"
+import { linesToBuy, onLinesOf, productId, typeGoods } from "./lines"
+import { newPhones } from "./phones"
 
 type Scenario = {
   recipes?: { servings: number; planned: number; text: string }[]
   goods?: string[]
-  stock?: Record<string, number>
+  stock?: Record<string, string>
   shelves?: Record<string, string>
   order?: string[]
-}
-
-function productId(name: string) {
-  const match = matchProduct(name, getCatalog())
-  if (match.kind === "unknown") throw new Error(`No product is called ${name}`)
-  return match.product.id
 }
 
 async function categoryId(name: string) {
   const find = () => findByName(getCatalog().categories, name)?.id
   if (!find()) unwrap(await saveCategory(name))
   return find() ?? ""
-}
-
-async function plan({ recipes = [], goods = [] }: Scenario) {
-  for (const [n, { servings, planned, text }] of recipes.entries()) {
-    const catalog = getCatalog()
-    const ingredients = unwrap(parsePaste(text, catalog)).rows.map((row) => ({
-      ...row,
-      product: acceptMatch(row.name, matchProduct(row.name, catalog, row)),
-    }))
-    const name = `Recipe ${n + 1}`
-    const recipe = unwrap(
-      await saveRecipe({
-        cookbook: { kind: "new", name },
-        name,
-        servings,
-        ingredients,
-      })
-    )
-    unwrap(await planRecipe(recipe.id, planned))
-  }
-  for (const text of goods) {
-    unwrap(await addGoodsToPlan(unwrap(readTypedGoods(text, getCatalog()))))
-  }
 }
 
 async function arrange({ shelves = {}, order }: Scenario) {
@@ -72,27 +36,15 @@ async function arrange({ shelves = {}, order }: Scenario) {
 
 /** Runs one week on a new install, accepting every suggestion. */
 export async function answer(scenario: Scenario) {
-  databaseFile.replace()
-  await AsyncStorage.clear()
-  unwrap(await relaunch())
-  await plan(scenario)
+  const { recipes = [], goods = [], stock = {} } = scenario
+  await newPhones()
+  let questions = 0
+  for (const [n, { text, servings, planned }] of recipes.entries())
+    questions += await planCaptured(`Recipe ${n + 1}`, text, servings, planned)
+  for (const text of goods) await typeGoods(text)
   await arrange(scenario)
   unwrap(await buildList())
-  for (const [product, stock] of Object.entries(scenario.stock ?? {})) {
-    for (const line of getTrip().lines.values()) {
-      if (line.productId === productId(product))
-        unwrap(await setStock(line.id, stock))
-    }
-  }
-
-  const catalog = getCatalog()
-  const lines = getRemainingShelves().open.flatMap((shelf) =>
-    shelf.lines.map((line) => ({
-      category: shelf.category.name,
-      product: productName(catalog, line.productId),
-      quantity: amountOf(line, toBuy(line)).quantity,
-      unit: catalog.units.byId.get(line.unitId ?? "")?.name ?? null,
-    }))
-  )
-  return { lines }
+  for (const [product, text] of Object.entries(stock))
+    await onLinesOf(product, (id) => setStock(id, text))
+  return { lines: linesToBuy(), questions }
 }

@@ -4,12 +4,12 @@ import type { CapturePart, OpenPage, RecognisedRecipe } from "@/types/browser"
 import type { CapturedRecipe } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
 import type { Result } from "@/types/result"
-import { parsePaste } from "@/utils/capture/parse-paste"
+import { recipeNameOf } from "@/utils/parser/page/recipe-name"
+import { countSteps, readSteps } from "@/utils/parser/page/steps"
+import { parsePaste } from "@/utils/parser/parse-paste"
 import { fail, succeed } from "@/utils/result"
 import { countOf, tidyName } from "@/utils/text/names"
 import { readAddress } from "./address"
-import { recipeNameOf } from "./recipe-name"
-import { countSteps, readSteps } from "./steps"
 
 /** Text that has been read as one part of a recipe. */
 export type Clip = {
@@ -22,8 +22,10 @@ export type Clip = {
 
 const TOO_LONG = `That is too much text. Copy at most ${LIMITS.pasteLength.toLocaleString("en")} characters.`
 
-export const textOf = (capture: CapturedRecipe | null, part: CapturePart) =>
-  capture?.[`${part}Text`] ?? ""
+export const capturedText = (
+  capture: CapturedRecipe | null,
+  part: CapturePart
+) => capture?.[`${part}Text`] ?? ""
 
 export const describeClip = ({ part, count }: Pick<Clip, "part" | "count">) =>
   countOf(count, part === "ingredients" ? "ingredient" : "step")

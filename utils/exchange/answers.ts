@@ -1,5 +1,5 @@
 // What follows from a review and the user's answers to it.
-import type { Answers, ProductQuestion, Review } from "@/types/import"
+import type { Answers, ProductQuestion, FileReview } from "@/types/file-review"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
 import { nameKey } from "@/utils/text/names"
 
@@ -8,26 +8,26 @@ export const NO_ANSWERS: Answers = { products: new Map(), replaced: new Set() }
 export const choiceFor = (question: ProductQuestion, answers: Answers) =>
   answers.products.get(question.theirs.id) ?? question.suggested
 
-export const replacements = ({ changed }: Review, { replaced }: Answers) =>
+export const replacements = ({ changed }: FileReview, { replaced }: Answers) =>
   changed.filter(({ theirs }) => replaced.has(theirs.originId))
 
-export const recipesToSave = (review: Review, answers: Answers) => [
+export const recipesToSave = (review: FileReview, answers: Answers) => [
   ...review.fresh,
   ...replacements(review, answers).map(({ theirs }) => theirs),
 ]
 
-export const itemsToSave = (review: Review, answers: Answers) =>
+export const itemsToSave = (review: FileReview, answers: Answers) =>
   review.file.kind === "list"
     ? review.lines.map(({ theirs }) => theirs)
     : recipesToSave(review, answers).flatMap((recipe) => recipe.ingredients)
 
 /** A product that only a skipped recipe uses is neither asked about nor added. */
-export function openQuestions(review: Review, answers: Answers) {
+export function openQuestions(review: FileReview, answers: Answers) {
   const used = new Set(itemsToSave(review, answers).map((i) => i.productId))
   return review.questions.filter(({ theirs }) => used.has(theirs.id))
 }
 
-export const hasWork = (review: Review, answers: Answers) =>
+export const hasWork = (review: FileReview, answers: Answers) =>
   review.lines.length > 0 ||
   recipesToSave(review, answers).length > 0 ||
   !!review.destination
@@ -36,7 +36,7 @@ export const hasWork = (review: Review, answers: Answers) =>
 export function clashInImport(
   name: string,
   asked: ProductQuestion,
-  review: Review,
+  review: FileReview,
   answers: Answers
 ) {
   const key = nameKey(name)

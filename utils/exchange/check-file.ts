@@ -2,7 +2,7 @@
 // Shapes are tested by hand, since a schema for each ingredient took seconds.
 import { LIMITS } from "@/constants/limits"
 import type { Item } from "@/types/exchange"
-import type { ReceivedFile, ReceivedRecipe } from "@/types/import"
+import type { ReceivedFile, ReceivedRecipe } from "@/types/file-review"
 import { imagesAmong } from "@/utils/instructions/images"
 import { readBlocks } from "@/utils/instructions/read-blocks"
 import { toStoredHtml } from "@/utils/instructions/sanitise"
@@ -28,7 +28,7 @@ export function listOf(value: unknown, most = Infinity): unknown[] {
   return value
 }
 
-function textOf(value: unknown, most = Infinity) {
+function checkedText(value: unknown, most = Infinity) {
   need(
     typeof value === "string" && value.length <= most,
     "Not text, or too long"
@@ -46,12 +46,12 @@ function numberOf(value: unknown, least: number, most: number) {
 
 function idOf(value: unknown) {
   need(value !== "", "An empty id")
-  return textOf(value, LIMITS.nameLength)
+  return checkedText(value, LIMITS.nameLength)
 }
 
 const idOrNull = (value: unknown) => (value === null ? null : idOf(value))
 
-const nameOf = (value: unknown) => nameField.validateSync(textOf(value))
+const nameOf = (value: unknown) => nameField.validateSync(checkedText(value))
 
 function distinct(values: string[]) {
   const set = new Set(values)
@@ -108,13 +108,13 @@ export function checkItem(value: unknown): Item {
         ? null
         : numberOf(quantity, Number.MIN_VALUE, Number.MAX_VALUE),
     unitId: idOrNull(unitId),
-    note: note === "" ? note : tidyName(textOf(note)),
+    note: note === "" ? note : tidyName(checkedText(note)),
   }
 }
 
 export function checkImage(value: unknown) {
   const row = fieldsOf(value)
-  const base64 = textOf(row.base64)
+  const base64 = checkedText(row.base64)
   need(/^(?:\/9j\/|iVBORw0KGg)/.test(base64), "An image is no JPEG or PNG")
   need(
     base64.length % 4 === 0 &&
@@ -127,13 +127,13 @@ export function checkImage(value: unknown) {
 
 export function checkRecipe(value: unknown): ReceivedRecipe {
   const row = fieldsOf(value)
-  const blocks = readBlocks(textOf(row.instructionsHtml))
+  const blocks = readBlocks(checkedText(row.instructionsHtml))
   need(Number.isSafeInteger(row.updatedAt), "Not a time")
   return {
     ...sourceSchema.validateSync({
-      sourceType: textOf(row.sourceType),
-      sourceText: textOf(row.sourceText),
-      sourceUrl: row.sourceUrl === null ? null : textOf(row.sourceUrl),
+      sourceType: checkedText(row.sourceType),
+      sourceText: checkedText(row.sourceText),
+      sourceUrl: row.sourceUrl === null ? null : checkedText(row.sourceUrl),
       sourcePhoto: idOrNull(row.sourcePhoto),
     }),
     originId: idOf(row.originId),

@@ -1,5 +1,5 @@
 import type { Item } from "@/types/exchange"
-import type { Matches, ReceivedRecipe } from "@/types/import"
+import type { Matches, ReceivedRecipe } from "@/types/file-review"
 import type { Recipe } from "@/types/recipe"
 import { renameImages } from "@/utils/instructions/images"
 import { isSameAmount } from "./match-catalog"

@@ -5,9 +5,9 @@ import type {
   ChangedRecipe,
   Matches,
   ProductQuestion,
-  Review,
+  FileReview,
   UnitMatch,
-} from "@/types/import"
+} from "@/types/file-review"
 import { formatAmount } from "@/utils/amounts/format"
 import { LIST_TITLE } from "@/utils/share/list-sections"
 import { countOf, nameKey } from "@/utils/text/names"
@@ -58,7 +58,7 @@ export function describeEdits({ mine, theirs }: ChangedRecipe) {
 }
 
 /** The units in use whose amounts will be written differently here. */
-export function unitChanges(review: Review, answers: Answers) {
+export function unitChanges(review: FileReview, answers: Answers) {
   const used = new Set(itemsToSave(review, answers).map((item) => item.unitId))
   return [...review.matches.units.values()].filter(
     ({ from, unit, factor }) =>
@@ -93,7 +93,7 @@ function tally(noun: string, all: number, fresh: number, changed: number) {
     .join(", ")
 }
 
-export function describeContents(review: Review) {
+export function describeContents(review: FileReview) {
   const { file, fresh, changed, lines, destination } = review
   if (file.kind === "cookbook")
     return {
@@ -107,7 +107,7 @@ export function describeContents(review: Review) {
   }
 }
 
-export const describeOutcome = (review: Review, answers: Answers) =>
+export const describeOutcome = (review: FileReview, answers: Answers) =>
   review.file.kind === "list"
     ? `Put ${countOf(review.lines.length, "line")} on the plan`
     : `Imported ${countOf(recipesToSave(review, answers).length, "recipe")}`

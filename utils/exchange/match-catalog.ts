@@ -1,7 +1,7 @@
 import { STARTER_CATEGORIES } from "@/constants/starter-categories"
 import type { Amount, Catalog, Category } from "@/types/catalog"
 import type { FileCatalog } from "@/types/exchange"
-import type { Matches } from "@/types/import"
+import type { Matches } from "@/types/file-review"
 import { conversionFactor } from "@/utils/amounts/units"
 import { findByName, findProduct } from "@/utils/catalog/lookup"
 import { isSameNumber, matchUnits } from "./match-units"

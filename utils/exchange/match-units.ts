@@ -1,11 +1,11 @@
 // An amount must mean here what it meant on the device that wrote the file.
 import type { Catalog, Unit } from "@/types/catalog"
-import type { UnitMatch } from "@/types/import"
+import type { UnitMatch } from "@/types/file-review"
 import { conversionFactor, traitsOf } from "@/utils/amounts/units"
 import { findByName } from "@/utils/catalog/lookup"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
 import { nameKey } from "@/utils/text/names"
-import { freeName } from "./free-name"
+import { spareName } from "./spare-name"
 
 type Target = Omit<UnitMatch, "from">
 
@@ -54,7 +54,7 @@ export function matchUnits(theirs: Unit[], mine: Catalog, newId: () => string) {
       const found = findByName(units, name)
       return found?.baseUnitId === null ? found : undefined
     }
-    const name = freeName(
+    const name = spareName(
       root.name,
       "imported",
       (name) => isTaken(name) && !rootNamed(name)

@@ -1,13 +1,13 @@
 // What Cookbook Import asks, and what it suggests.
 import type { Catalog, Category, Product, ProductChoice } from "@/types/catalog"
 import type { CookbookFile } from "@/types/exchange"
-import type { Destination, Matches, ProductQuestion } from "@/types/import"
+import type { Destination, Matches, ProductQuestion } from "@/types/file-review"
 import type { Cookbook } from "@/types/recipe"
-import { findLikely, matchProduct } from "@/utils/capture/match-product"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
+import { findLikely, matchProduct } from "@/utils/parser/match/match-product"
 import { nameKey } from "@/utils/text/names"
-import { freeName } from "./free-name"
 import { originOf } from "./pack"
+import { spareName } from "./spare-name"
 
 const keep = ({ id }: Product): ProductChoice => ({
   kind: "known",
@@ -22,7 +22,7 @@ export function nameToAdd(
 ) {
   const isTaken = (text: string) => clashInCatalog(catalog, "products", text)
   return isTaken(name)
-    ? freeName(name, category.name.toLowerCase(), isTaken)
+    ? spareName(name, category.name.toLowerCase(), isTaken)
     : name
 }
 
@@ -93,7 +93,7 @@ export function destinationOf(
     (book) => nameKey(book.name) === nameKey(name)
   )
   const ownName = namesake
-    ? freeName(name, "imported", (text) => takenNames.has(nameKey(text)))
+    ? spareName(name, "imported", (text) => takenNames.has(nameKey(text)))
     : name
   return {
     suggested: { kind: "new", name: ownName },

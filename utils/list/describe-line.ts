@@ -48,6 +48,12 @@ export function describeEarlierPurchase(line: ListLine, units: Lookup<Unit>) {
   return `${describeQuantity(line, earlier, units)} already bought`
 }
 
+/** The second line of a row. */
+export const describeDetails = (line: ListLine, units: Lookup<Unit>) =>
+  [describeEarlierPurchase(line, units), describeNotes(line)]
+    .filter(Boolean)
+    .join(" · ")
+
 /** What is left of a line after stock, for Stock Check. */
 export function describeRemainder(line: ListLine, units: Lookup<Unit>) {
   if (line.isDeleted) return "Deleted"

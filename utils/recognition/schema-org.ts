@@ -1,9 +1,9 @@
 // Reads https://schema.org/Recipe in the shapes that sites really give it.
 import { LIMITS } from "@/constants/limits"
 import type { PageParser } from "@/types/browser"
-import { readSteps } from "@/utils/browser/steps"
-import { servingsIn } from "@/utils/capture/servings"
-import { tokenise } from "@/utils/capture/tokens"
+import { servingsIn } from "@/utils/parser/page/servings"
+import { readSteps } from "@/utils/parser/page/steps"
+import { tokenise } from "@/utils/parser/tokens/tokens"
 import { tidyName } from "@/utils/text/names"
 import { textOfHtml } from "./html-text"
 import {

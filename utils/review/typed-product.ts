@@ -1,6 +1,6 @@
 import type { Catalog, Product, ProductChoice } from "@/types/catalog"
 import type { ReviewRow } from "@/types/review"
-import { matchProduct } from "@/utils/capture/match-product"
+import { matchProduct } from "@/utils/parser/match/match-product"
 import { suggestCategory } from "@/utils/shelf-guide/suggest-category"
 import { tidyName } from "@/utils/text/names"
 

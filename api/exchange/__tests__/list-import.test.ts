@@ -1,9 +1,8 @@
 import { File } from "expo-file-system"
 import { sharedFiles } from "expo-sharing"
-import { setStock } from "@/api/line-service"
-import { buildList, finishShopping } from "@/api/list-service"
-import { shareListFile } from "@/api/share-service"
-import { getTrip } from "@/api/trip-state"
+import { setStock } from "@/api/trip/line-service"
+import { buildList, finishShopping } from "@/api/trip/list-service"
+import { getTrip } from "@/api/trip/trip-state"
 import { newDevice, receive } from "@/testing/exchange"
 import { dumpDatabase, ok } from "@/testing/install"
 import { item, lineOf, productNamed, seedGoods } from "@/testing/seed"
@@ -12,6 +11,7 @@ import {
   describeContents,
   describeNewAmount,
 } from "@/utils/exchange/describe-import"
+import { shareListFile } from "../share-service"
 
 beforeEach(() => newDevice())
 

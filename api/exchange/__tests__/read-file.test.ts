@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs"
 import { disk } from "expo-file-system"
-import { LIMITS } from "@/constants/limits"
 import { exportCookbook } from "@/api/exchange/export-service"
-import { loadCookbooks } from "@/api/cookbook-service"
+import { loadCookbooks } from "@/api/recipes/cookbook-service"
+import { LIMITS } from "@/constants/limits"
 import {
   exported,
   newDevice,

@@ -2,15 +2,14 @@ import { disk, File } from "expo-file-system"
 import { sharedFiles } from "expo-sharing"
 import { databaseFile } from "expo-sqlite"
 import * as fc from "fast-check"
-import { getCatalog } from "@/api/catalog-state"
-import { saveCategory } from "@/api/category-service"
+import { getCatalog } from "@/api/catalog/catalog-state"
+import { saveCategory } from "@/api/catalog/category-service"
+import { saveProductSynonym } from "@/api/catalog/synonym-service"
+import { saveUnit, turnUnitIntoSynonym } from "@/api/catalog/unit-service"
 import { change } from "@/api/common/actions"
-import { createCookbook, loadCookbooks } from "@/api/cookbook-service"
-import { deleteImages, storeImage } from "@/api/image-service"
-import { loadPlan, planRecipe } from "@/api/plan-service"
-import { shareRecipeFile } from "@/api/share-service"
-import { saveProductSynonym } from "@/api/synonym-service"
-import { saveUnit, turnUnitIntoSynonym } from "@/api/unit-service"
+import { createCookbook, loadCookbooks } from "@/api/recipes/cookbook-service"
+import { deleteImages, storeImage } from "@/api/recipes/image-service"
+import { loadPlan, planRecipe } from "@/api/trip/plan-service"
 import { recipeTable } from "@/database/tables"
 import {
   exported,
@@ -33,6 +32,7 @@ import {
 import { textToHtml } from "@/utils/instructions/text"
 import { tidyName } from "@/utils/text/names"
 import { importFile } from "../import-service"
+import { shareRecipeFile } from "../share-service"
 
 beforeEach(() => newDevice())
 

@@ -1,4 +1,4 @@
-import { getCatalog } from "@/api/catalog-state"
+import { getCatalog } from "@/api/catalog/catalog-state"
 import { install } from "@/testing/install"
 import {
   control,

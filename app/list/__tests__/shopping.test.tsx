@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 import { awakeTags } from "expo-keep-awake"
-import { setAllInStock } from "@/api/line-service"
-import { buildList } from "@/api/list-service"
-import { planRecipe } from "@/api/plan-service"
+import { setAllInStock } from "@/api/trip/line-service"
+import { buildList } from "@/api/trip/list-service"
+import { planRecipe } from "@/api/trip/plan-service"
 import * as CheckMarkModule from "@/components/CheckMark"
 import { dumpDatabase, failWrite, install, ok } from "@/testing/install"
 import {

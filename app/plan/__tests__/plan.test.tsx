@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native"
-import { planRecipe } from "@/api/plan-service"
+import { planRecipe } from "@/api/trip/plan-service"
 import { dumpDatabase, failWrite, install, ok } from "@/testing/install"
 import {
   control,

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native"
-import { loadPlan, planRecipe } from "@/api/plan-service"
+import { loadPlan, planRecipe } from "@/api/trip/plan-service"
 import { dumpDatabase, install, ok } from "@/testing/install"
 import { control, enter, openApp, openTab, see, tap } from "@/testing/screens"
 import { item, seedRecipe } from "@/testing/seed"

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native"
-import { createCookbook } from "@/api/cookbook-service"
-import { readImage, storeImage } from "@/api/image-service"
-import { saveRecipe } from "@/api/recipe-service"
+import { createCookbook } from "@/api/recipes/cookbook-service"
+import { readImage, storeImage } from "@/api/recipes/image-service"
+import { saveRecipe } from "@/api/recipes/recipe-service"
 import { dumpDatabase, install, ok } from "@/testing/install"
 import { savedRecipe, sizePhotos } from "@/testing/recipes"
 import {

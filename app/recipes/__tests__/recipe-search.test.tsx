@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native"
-import { loadPlan } from "@/api/plan-service"
+import { loadPlan } from "@/api/trip/plan-service"
 import { install, ok } from "@/testing/install"
 import { fill, goTo, namesOf, openApp, see, tap } from "@/testing/screens"
 import { item, seedRecipe } from "@/testing/seed"

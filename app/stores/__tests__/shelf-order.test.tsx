@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 import DraggableFlatList from "react-native-draggable-flatlist"
-import { buildList } from "@/api/list-service"
+import { buildList } from "@/api/trip/list-service"
 import { install, ok } from "@/testing/install"
 import {
   enter,

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native"
-import { createStore, getActiveStore } from "@/api/store-service"
+import { createStore, getActiveStore } from "@/api/trip/store-service"
 import { failWrite, install, ok } from "@/testing/install"
 import {
   control,

@@ -5,11 +5,15 @@ import { phone } from "expo-notifications"
 import { AppRegistry, AppState, Linking } from "react-native"
 import { AndroidWidget } from "react-native-android-widget/lib/commonjs/AndroidWidget"
 import { change } from "@/api/common/actions"
-import { setTicked, setUnavailable } from "@/api/line-service"
-import { buildList, finishShopping } from "@/api/list-service"
-import { remindOfLine } from "@/api/reminder-service"
-import { chooseStore, createStore, setShelfOrder } from "@/api/store-service"
-import { getTrip } from "@/api/trip-state"
+import { setTicked, setUnavailable } from "@/api/trip/line-service"
+import { buildList, finishShopping } from "@/api/trip/list-service"
+import { remindOfLine } from "@/api/trip/reminder-service"
+import {
+  chooseStore,
+  createStore,
+  setShelfOrder,
+} from "@/api/trip/store-service"
+import { getTrip } from "@/api/trip/trip-state"
 import { navigationRef } from "@/app/navigation/navigation-ref"
 import { THEMES } from "@/constants/theme"
 import { productTable } from "@/database/tables"

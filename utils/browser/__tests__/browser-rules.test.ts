@@ -1,8 +1,8 @@
 import { assert, property, string } from "fast-check"
+import { recipeNameOf } from "@/utils/parser/page/recipe-name"
+import { countSteps, readSteps } from "@/utils/parser/page/steps"
 import { isWebAddress, readAddress } from "../address"
 import { loadingPage, withNews } from "../open-page"
-import { recipeNameOf } from "../recipe-name"
-import { countSteps, readSteps } from "../steps"
 
 test.each([
   [" Pot.example/soup ", "https://pot.example/soup"],

@@ -1,0 +1,2 @@
+// Stands in for React Native, of which the services use only this.
+export const Platform = { OS: "ios" }

@@ -1,0 +1,156 @@
+// Counts of things that have a size: "2 x 400 g cans", "4 (6 oz) fillets".
+import { COUNT_WORDS, PACK_UNITS } from "@/constants/words/amount-words"
+import type { Amount, Catalog } from "@/types/catalog"
+import { wordList } from "../tokens/phrases"
+import {
+  insideOf,
+  isDash,
+  isOneOf,
+  noteOf,
+  textOf,
+  tokenise,
+  type Token,
+} from "../tokens/tokens"
+import { sizes } from "../tokens/vocabulary"
+import {
+  fillerEnd,
+  lengthEnd,
+  readMeasure,
+  readSizedUnit,
+  restatementsEnd,
+  type Measure,
+} from "./measures"
+
+/** An amount with all that belongs to it. Its quantity is not yet checked. */
+export type AmountReading = Amount & {
+  otherQuantity: number | null
+  notes: string[]
+  /** The id of the can or pack whose weight is the amount. */
+  packId?: string
+  end: number
+}
+
+const countWords = wordList(COUNT_WORDS)
+const packUnits = wordList(PACK_UNITS)
+/** A size this many times the count before it is not the end of a range. */
+const BEYOND_RANGE = 2.5
+
+const isWeightOrVolume = (measure: Measure | null): measure is Measure =>
+  !!measure?.unitId && !packUnits.has(measure.unitId)
+
+const times = (value: number | null, factor: number) => value && value * factor
+
+/** The weight or volume of one pack: "400g", "(14 oz)". */
+function readPackSize(tokens: Token[], start: number, catalog: Catalog) {
+  const token = tokens[start]
+  const isBracket = token?.kind === "bracket"
+  if (isBracket && /total/i.test(token.text)) return null
+  const [within, from] = isBracket
+    ? [tokenise(insideOf(token)), 0]
+    : [tokens, start]
+  const size = lengthEnd(within, from)
+    ? null
+    : readMeasure(within, from, catalog)
+  if (!isWeightOrVolume(size)) return null
+  const end = restatementsEnd(tokens, isBracket ? start + 1 : size.end, catalog)
+  return { ...size, end }
+}
+
+export function readPack(tokens: Token[], start: number, catalog: Catalog) {
+  const pack = readSizedUnit(tokens, start, catalog)
+  return pack && packUnits.has(pack.unitId) ? pack : null
+}
+
+/** "2 - 14 oz cans" is two cans, where "12 - 14 oz can" is a range. */
+export function readDashedCount(
+  tokens: Token[],
+  start: number,
+  catalog: Catalog
+): Measure | null {
+  const quantity = tokens[start]?.numeral?.value
+  if (!quantity || !isDash(tokens[start + 1])) return null
+  const size = readPackSize(tokens, start + 2, catalog)
+  const isSize =
+    (tokens[start + 2]?.numeral?.value ?? 0) > quantity * BEYOND_RANGE
+  return size && isSize && readPack(tokens, size.end, catalog)
+    ? {
+        quantity,
+        otherQuantity: null,
+        unitId: null,
+        remark: "",
+        end: start + 1,
+      }
+    : null
+}
+
+/** A count of packs is their whole weight; a count of fillets stays a count. */
+export function readCounted(
+  tokens: Token[],
+  count: Measure,
+  catalog: Catalog
+): AmountReading | null {
+  const isTimes = isOneOf(tokens[count.end], "x")
+  const hasSign = isTimes || isDash(tokens[count.end])
+  const at = hasSign
+    ? count.end + 1
+    : countWords.end(tokens, count.end) || fillerEnd(tokens, count.end)
+  // "3-cheese blend"
+  if (tokens[at]?.gap === "-" && !isTimes) return null
+
+  const size = readPackSize(tokens, sizes.skip(tokens, at), catalog)
+  const pack = size && readPack(tokens, size.end, catalog)
+  if (size && (pack || isTimes)) {
+    const end = pack?.end ?? size.end
+    const written = [
+      noteOf(tokens.slice(at, size.end)),
+      textOf(tokens.slice(size.end, end)) || "each",
+    ]
+    return {
+      quantity: count.quantity * size.quantity,
+      otherQuantity: times(size.otherQuantity, count.quantity),
+      unitId: size.unitId,
+      packId: pack?.unitId,
+      notes: [written.join(" ")],
+      end,
+    }
+  }
+
+  const isBracket = tokens[at]?.kind === "bracket"
+  const sizeEnd =
+    size?.end ?? (isBracket ? at + 1 : lengthEnd(tokens, at) || at)
+  const unit = readSizedUnit(tokens, sizeEnd, catalog)
+  // Any other bracket is left to the name: "2 (red) peppers".
+  const notesEnd = unit || size || !isBracket ? sizeEnd : at
+  return {
+    quantity: count.quantity * (unit?.factor ?? 1),
+    otherQuantity: times(count.otherQuantity, unit?.factor ?? 1),
+    unitId: unit?.unitId ?? null,
+    notes: [noteOf(tokens.slice(at, notesEnd)), unit?.remark ?? ""],
+    end: unit?.end ?? notesEnd,
+  }
+}
+
+/** A measure with a unit, then perhaps its packs: "400g/14oz tin", "400g x 2". */
+export function readMeasured(
+  tokens: Token[],
+  measure: Measure,
+  catalog: Catalog
+): AmountReading {
+  const sign = restatementsEnd(tokens, measure.end, catalog)
+  const count = isOneOf(tokens[sign], "x") ? tokens[sign + 1]?.numeral : null
+  const restated = count ? sign + 2 : sign
+  const next = readSizedUnit(tokens, restated, catalog)
+  const isPack = next && isWeightOrVolume(measure) && packUnits.has(next.unitId)
+  // "2 tsp teaspoons", but not "200 g gram flour".
+  const isEcho = next?.unitId === measure.unitId && next.unitId !== "g"
+  const hasName = next && (tokens[next.end]?.kind ?? "mark") !== "mark"
+  const end = hasName && (isPack || isEcho) ? next.end : restated
+  return {
+    ...measure,
+    quantity: measure.quantity * (count?.value ?? 1),
+    otherQuantity: times(measure.otherQuantity, count?.value ?? 1),
+    packId: isPack ? next.unitId : undefined,
+    notes: [measure.remark, noteOf(tokens.slice(measure.end, end))],
+    end,
+  }
+}

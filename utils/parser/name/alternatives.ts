@@ -1,0 +1,52 @@
+import { SHARED_NOUNS, STATES } from "@/constants/words/name-words"
+import { withPlurals, wordList } from "../tokens/phrases"
+import { noteOf, type Token } from "../tokens/tokens"
+import { descriptors, orWords, varieties } from "../tokens/vocabulary"
+
+const states = wordList(STATES)
+const sharedNouns = Object.entries(SHARED_NOUNS).map(([nouns, kinds]) => ({
+  nouns: wordList(withPlurals(nouns)),
+  kinds: wordList(kinds),
+}))
+
+/**
+ * Takes the first choice among describing words: "red or green bell pepper" is
+ * red bell pepper. Between states, as in "fresh or frozen peas", any will do.
+ */
+export function firstOfDescriptors(kept: Token[], noun: Token[]) {
+  const or = kept.findIndex((token) => orWords.has(token.key))
+  if (or < 0) return { name: [...kept, ...noun], note: "" }
+  const comma = kept.findIndex((token) => token.key === ",")
+  const first = kept.slice(0, comma >= 0 && comma < or ? comma : or)
+  const right = [...kept.slice(or + 1), ...noun]
+  const otherEnd = descriptors.end(right, 0) || 1
+  const choices = [...kept.slice(0, or + 1), ...right.slice(0, otherEnd)]
+  const shared = right.slice(otherEnd)
+  if (!shared.length) return { name: right, note: noteOf(choices) }
+  return states.has(first.at(-1)?.key)
+    ? { name: [...first.slice(0, -1), ...shared], note: noteOf(choices) }
+    : { name: [...first, ...shared], note: noteOf(choices.slice(first.length)) }
+}
+
+const LONGEST_CHOICE = 10
+
+/** The noun that a name leaves to its alternative: "chicken | or beef stock". */
+export function sharedNoun(name: Token[], tail: Token[]): Token[] {
+  const choices = tail.slice(0, LONGEST_CHOICE)
+  const or = choices.findIndex(({ key }) => orWords.has(key) || key === "/")
+  if (or < 0 || (or > 0 && choices[0]?.key !== ",")) return []
+  // "Long-grain white | or brown rice"
+  const isVariety =
+    varieties.has(name.at(-1)?.key) && varieties.has(choices[or + 1]?.key)
+  if (isVariety && choices[or + 2]?.kind === "word")
+    return choices.slice(or + 2, or + 3)
+  for (const { nouns, kinds } of sharedNouns) {
+    const hasNoun = name.some(({ key }) => nouns.has(key))
+    if (hasNoun || !kinds.has(name.at(-1)?.key)) continue
+    for (let at = or + 2; choices[at - 1]?.kind === "word"; at++) {
+      const end = nouns.end(choices, at)
+      if (end) return choices.slice(at, end)
+    }
+  }
+  return []
+}

@@ -1,0 +1,144 @@
+// Tells the words before a product's noun apart: those that describe it stay in
+// its name, and asides go to the note.
+import {
+  ADVICE,
+  CUTS,
+  KEPT_NAMES,
+  MAKERS_CUTS,
+  PRESERVED,
+} from "@/constants/words/name-words"
+import { lengthEnd } from "../amount/measures"
+import { withPlurals, wordList } from "../tokens/phrases"
+import {
+  insideOf,
+  isBreak,
+  isOneOf,
+  tokenise,
+  type Token,
+} from "../tokens/tokens"
+import {
+  descriptors,
+  manners,
+  noteOpeners,
+  preparations,
+  sizes,
+  varieties,
+} from "../tokens/vocabulary"
+
+const advice = wordList(ADVICE)
+const cuts = wordList(CUTS)
+const keptNames = wordList(withPlurals(KEPT_NAMES))
+const makersCuts = wordList(MAKERS_CUTS)
+const preserved = wordList(PRESERVED)
+const MOST_MANNERS = 3
+
+export const isJoiner = (token?: Token) =>
+  isOneOf(token, ",", "and", "&", "or", "/", "to", "then", "but")
+
+/** Whether a name cannot go on at this token. */
+export const isBoundary = (tokens: Token[], at: number) =>
+  at >= tokens.length || isBreak(tokens[at]) || noteOpeners.end(tokens, at) > 0
+
+/** "(sifted)" and "(red if you can)" are asides; "(red)" may change the product. */
+export function isAsideBracket(token?: Token) {
+  if (token?.kind !== "bracket") return false
+  const words = tokenise(insideOf(token)).filter(({ key }) => key !== ",")
+  return !words.length || varieties.skip(words, 0) < words.length
+}
+
+/** The index after a preparation with its manner ("very finely sliced"), or 0. */
+export function preparationEnd(tokens: Token[], start: number) {
+  // "Well-drained" is one token.
+  const key = tokens[start]?.key ?? ""
+  const space = key.indexOf(" ")
+  if (
+    space > 0 &&
+    manners.has(key.slice(0, space)) &&
+    preparations.has(key.slice(space + 1))
+  )
+    return start + 1
+  for (let at = start; at <= start + MOST_MANNERS; at++) {
+    const end = preparations.end(tokens, at)
+    // Of "freshly ground beef", only the manner goes.
+    if (end && keptNames.end(tokens, end - 1)) {
+      return manners.has(tokens[start]?.key) ? end - 1 : 0
+    }
+    if (end || !manners.has(tokens[at]?.key)) return end
+  }
+  return 0
+}
+
+/** "Very large", "1-inch pieces of", and the second half of "3 large or 4 small". */
+function sizeEnd(tokens: Token[], start: number) {
+  const isRecount =
+    isOneOf(tokens[start], "or") && tokens[start + 1]?.kind === "number"
+  if (isRecount)
+    return (
+      start && (sizes.end(tokens, start + 2) || manners.end(tokens, start + 2))
+    )
+  const at = isOneOf(tokens[start], "very") ? start + 1 : start
+  const end = sizes.end(tokens, at) || lengthEnd(tokens, at)
+  const cutEnd = end && cuts.end(tokens, end)
+  if (!cutEnd || tokens[cutEnd]?.kind !== "word") return end
+  return isOneOf(tokens[cutEnd], "of") ? cutEnd + 1 : cutEnd
+}
+
+function asideEnd(tokens: Token[], start: number) {
+  if (keptNames.end(tokens, start)) return 0
+  if (isAsideBracket(tokens[start])) return start + 1
+  return (
+    sizeEnd(tokens, start) ||
+    preparationEnd(tokens, start) ||
+    advice.end(tokens, isOneOf(tokens[start], "very") ? start + 1 : start)
+  )
+}
+
+const descriptorEnd = (tokens: Token[], start: number) =>
+  tokens[start]?.kind === "bracket" ? start + 1 : descriptors.end(tokens, start)
+
+type Opening = {
+  /** Words that describe the product, with the commas between them. */
+  kept: Token[]
+  asides: Token[]
+  /** Where the product's own words start. */
+  end: number
+}
+
+/** Where a comma, "and" or "or" among the opening words belongs, if it is one. */
+function joinerSide(
+  tokens: Token[],
+  at: number,
+  last: "kept" | "asides" | null
+) {
+  if (!last || !isJoiner(tokens[at]) || at + 1 >= tokens.length) return null
+  const next = at + 1
+  if (asideEnd(tokens, next)) return "asides"
+  if (descriptorEnd(tokens, next) || isJoiner(tokens[next])) return last
+  // "Chopped, to serve" ends here; "pitted, brine-cured olives" goes on.
+  const goesOn =
+    isOneOf(tokens[at], ",") || (last === "kept" && isOneOf(tokens[at], "or"))
+  return goesOn && !isBoundary(tokens, next) ? last : null
+}
+
+/** Sorts the words before the noun: "peeled, diced | boneless, skinless". */
+export function readOpening(tokens: Token[], isCanned = false): Opening {
+  const opening: Opening = { kept: [], asides: [], end: 0 }
+  let keepsCuts = isCanned
+  let side: "kept" | "asides" | null = null
+  for (let token = tokens[0]; token; token = tokens[opening.end]) {
+    const at = opening.end
+    const isCut = keepsCuts && makersCuts.has(token.key)
+    const aside = isCut ? 0 : asideEnd(tokens, at)
+    const descriptor = isCut ? at + 1 : descriptorEnd(tokens, at)
+    side = aside ? "asides" : descriptor ? "kept" : joinerSide(tokens, at, side)
+    if (!side) break
+    opening.end = aside || descriptor || at + 1
+    opening[side].push(...tokens.slice(at, opening.end))
+    keepsCuts ||= preserved.has(token.key)
+  }
+  return opening
+}
+
+/** Whether the tokens name nothing: "finely chopped", "(optional)", "to taste". */
+export const isRemark = (tokens: Token[]) =>
+  isBoundary(tokens, readOpening(tokens).end)

@@ -1,0 +1,100 @@
+// Finds where a name ends, since many pages put no comma before the note.
+import { WEAK_OPENERS } from "@/constants/words/name-words"
+import type { Catalog } from "@/types/catalog"
+import { lengthEnd, readMeasure } from "../amount/measures"
+import { isListedGood, namesGoods } from "../match/known-goods"
+import { wordList } from "../tokens/phrases"
+import { isOneOf, textOf, type Token } from "../tokens/tokens"
+import {
+  descriptors,
+  linkingWords,
+  manners,
+  sizes,
+  varieties,
+} from "../tokens/vocabulary"
+import { isBoundary, isJoiner, preparationEnd } from "./asides"
+
+const weakOpeners = wordList(WEAK_OPENERS)
+const LOOK_AHEAD = 4
+const PARTICIPLE_OR_ADVERB = /^[a-z]{2,}(?:[^e]ed|[^lr]ly)$/
+
+/** Cooks have more words for what they do than any list: "spooned", "neatly". */
+export const looksLikePreparation = (
+  token: Token | undefined,
+  catalog: Catalog
+) =>
+  !!token &&
+  PARTICIPLE_OR_ADVERB.test(token.key) &&
+  !isListedGood(token.text, catalog)
+
+/** Whether the name goes on: "Acme shredded | cheese", "tuna in | olive oil". */
+function goodsFollow(tokens: Token[], start: number, catalog: Catalog) {
+  let end = start
+  while (
+    end < start + LOOK_AHEAD &&
+    tokens[end]?.kind === "word" &&
+    !isBoundary(tokens, end) &&
+    !linkingWords.has(tokens[end]?.key)
+  ) {
+    end++
+  }
+  return (
+    end > start &&
+    !manners.has(tokens[start]?.key) &&
+    namesGoods(textOf(tokens.slice(start, end)), catalog)
+  )
+}
+
+/** "Eggs large", "thighs boneless and skinless". A variety stays in the name. */
+function endsInDescription(tokens: Token[], start: number) {
+  let at = start
+  while (at < start + LOOK_AHEAD) {
+    const end = descriptors.end(tokens, at) || sizes.end(tokens, at)
+    if (!end) return false
+    if (isBoundary(tokens, end) || tokens[end]?.kind === "bracket") return true
+    if (preparationEnd(tokens, end)) return true
+    at = isJoiner(tokens[end]) ? end + 1 : end
+  }
+  return false
+}
+
+/** The index after words that open a note unless a product follows, or 0. */
+function weakOpenerEnd(tokens: Token[], at: number, catalog: Catalog) {
+  const isUnlisted = looksLikePreparation(tokens[at], catalog)
+  return (
+    preparationEnd(tokens, at) ||
+    weakOpeners.end(tokens, at) ||
+    (isUnlisted ? at + 1 : 0)
+  )
+}
+
+function endsName(tokens: Token[], at: number, catalog: Catalog) {
+  const token = tokens[at]
+  if (!token || isBoundary(tokens, at) || isOneOf(token, "/", ".")) return true
+  if (token.kind === "number") {
+    const isMeasure =
+      lengthEnd(tokens, at) || readMeasure(tokens, at, catalog)?.unitId
+    return token.gap === " " && !!isMeasure
+  }
+  if (token.kind !== "word" || varieties.end(tokens, at)) return false
+  const end = weakOpenerEnd(tokens, at, catalog)
+  if (!end) return endsInDescription(tokens, at)
+  // "Half and half" and "Head and Shoulders" go on, "peeled and diced" does not.
+  if (token.key === "and")
+    return isBoundary(tokens, end) || preparationEnd(tokens, end) > 0
+  return !goodsFollow(tokens, end, catalog)
+}
+
+/** The index after the noun that starts at a token; `start` if there is none. */
+export function nameEnd(tokens: Token[], start: number, catalog: Catalog) {
+  if (isBoundary(tokens, start)) return start
+  // A word that names nothing describes what follows: "rustic, crusty bread".
+  const goesOn =
+    isOneOf(tokens[start + 1], ",") &&
+    !namesGoods(tokens[start]?.text ?? "", catalog) &&
+    !preparationEnd(tokens, start + 2) &&
+    goodsFollow(tokens, start + 2, catalog)
+  let end = goesOn ? start + 3 : start + 1
+  while (!endsName(tokens, end, catalog)) end++
+  return end
+}

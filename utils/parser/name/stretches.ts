@@ -1,0 +1,64 @@
+// Cuts a line wherever another product might start.
+import { JOINED_NAMES } from "@/constants/words/name-words"
+import type { Catalog } from "@/types/catalog"
+import { readAmount } from "../amount/leading-amount"
+import { labelEnd, partsEnd } from "../amount/place-amount"
+import { isListedGood } from "../match/known-goods"
+import { wordList } from "../tokens/phrases"
+import { isOneOf, type Token } from "../tokens/tokens"
+import { andWords, noteOpeners, ofWords } from "../tokens/vocabulary"
+import { readOpening } from "./asides"
+
+/** What lies between two commas or "and"s, and the signs before it. */
+export type Stretch = { signs: Token[]; tokens: Token[] }
+
+export const joinedNames = wordList(
+  JOINED_NAMES,
+  JOINED_NAMES.replaceAll("and", "&")
+)
+
+export const isSign = (token: Token) =>
+  isOneOf(token, ",", ";") || (andWords.has(token.key) && token.gap === " ")
+
+/** A second amount straight after a name, as when a list loses its line breaks. */
+function runsOn(tokens: Token[], at: number, catalog: Catalog) {
+  const [before, token] = [tokens[at - 1], tokens[at]]
+  return (
+    token?.kind === "number" &&
+    token.gap === " " &&
+    tokens[0]?.kind === "number" &&
+    before?.kind === "word" &&
+    !noteOpeners.has(before.key) &&
+    isListedGood(before.text, catalog)
+  )
+}
+
+/** No sign before the first noun counts: "peeled and diced", "1 and 1/2". */
+export function stretchesOf(
+  tokens: Token[],
+  nounStart: number,
+  catalog: Catalog
+) {
+  let last: Stretch = { signs: [], tokens: [] }
+  const stretches = [last]
+  let joinedUntil = nounStart
+  tokens.forEach((token, at) => {
+    joinedUntil = Math.max(joinedUntil, joinedNames.end(tokens, at))
+    if (at > joinedUntil && runsOn(tokens, at, catalog))
+      stretches.push((last = { signs: [], tokens: [token] }))
+    else if (at < joinedUntil || !isSign(token)) last.tokens.push(token)
+    else if (!last.tokens.length) last.signs.push(token)
+    else stretches.push((last = { signs: [token], tokens: [] }))
+  })
+  return stretches
+}
+
+/** The index after a label, "zest and juice of", the amount and opening words. */
+export function nounStartOf(tokens: Token[], catalog: Catalog) {
+  let at = labelEnd(tokens, catalog)
+  at = readAmount(tokens, at, catalog)?.end ?? at
+  const partEnd = at + partsEnd(tokens.slice(at))
+  if (ofWords.has(tokens[partEnd]?.key) || readAmount(tokens, partEnd, catalog))
+    at = partEnd
+  return at + readOpening(tokens.slice(at)).end
+}

@@ -1,0 +1,136 @@
+// Tables and flex layouts reach the clipboard with each cell on its own line.
+import { UNCOUNTED } from "@/constants/words/page-words"
+import type { Catalog } from "@/types/catalog"
+import { readAmount } from "../amount/leading-amount"
+import { readUnit } from "../amount/unit-words"
+import { wordList } from "../tokens/phrases"
+import { isOneOf, textOf, tokenise } from "../tokens/tokens"
+import { unitsAlsoGoods } from "../tokens/vocabulary"
+import { isMarkedHeading } from "./headings"
+import type { PageLine } from "./page-lines"
+import { isServingsLabel } from "./servings"
+
+const uncounted = wordList(UNCOUNTED)
+const LONGEST_AMOUNT = 8
+
+// Read again as one text, so that "1" and "1/2" make one number.
+const tokensOf = (first: PageLine, second: PageLine) =>
+  tokenise(`${textOf(first.tokens)} ${textOf(second.tokens)}`)
+
+const joinLines = (first: PageLine, second: PageLine): PageLine => ({
+  ...first,
+  source: `${first.source}\n${second.source}`,
+  tokens: tokensOf(first, second),
+})
+
+const isNumberAlone = ({ kind, tokens }: PageLine) =>
+  kind === "amount" && !tokens.some((token) => token.kind === "word")
+
+/** Whether a cell is the next part of an amount: "1", "½", "(14 oz)", "cans". */
+function continuesAmount(amount: PageLine, next: PageLine, catalog: Catalog) {
+  const [token, ...others] = next.tokens
+  if (
+    amount.kind !== "amount" ||
+    amount.tokens.length > LONGEST_AMOUNT ||
+    !token
+  )
+    return false
+  if (readUnit(next.tokens, 0, catalog)?.end === next.tokens.length) return true
+  if (token.kind === "bracket") return !others.length && /\d/.test(token.text)
+  if (next.kind !== "amount") return false
+  // After "1" comes its fraction, and after "1 cup" the same in millilitres.
+  return isNumberAlone(amount)
+    ? /^\d\/\d$/.test(token.text)
+    : !isNumberAlone(next)
+}
+
+const areServings = (first: PageLine, second: PageLine) =>
+  (isServingsLabel(first) && isNumberAlone(second)) ||
+  (isNumberAlone(first) &&
+    isServingsLabel(second) &&
+    second.tokens.length === 1)
+
+/** Joins the cells of each amount, and sets the number of servings aside. */
+function joinAmounts(lines: PageLine[], catalog: Catalog) {
+  const joined: PageLine[] = []
+  for (const line of lines) {
+    const last = joined.at(-1)
+    if (last && areServings(last, line)) {
+      joined.splice(-1, 1, { ...joinLines(last, line), kind: "noise" })
+    } else if (last && continuesAmount(last, line, catalog)) {
+      joined.splice(-1, 1, joinLines(last, line))
+    } else joined.push(line)
+  }
+  return joined
+}
+
+/** "4 cloves" is a whole ingredient, unless the page splits its other lines too. */
+function asGoodsUnlessSplit(lines: PageLine[]) {
+  const mayBeGoods = ({ kind, tokens }: PageLine) =>
+    kind === "amount" && tokens.some(({ key }) => unitsAlsoGoods.has(key))
+  const isSplit = lines.some(
+    (line) => line.kind === "amount" && !mayBeGoods(line)
+  )
+  return lines.map((line, at): PageLine => {
+    const next = lines[at + 1]
+    const isCell = isSplit || isOneOf(next?.tokens[0], "garlic")
+    return mayBeGoods(line) && !isCell ? { ...line, kind: "text" } : line
+  })
+}
+
+/** Whether a lone amount belongs to this line. */
+function isAmountOf(
+  amount: PageLine | undefined,
+  line: PageLine | undefined,
+  catalog: Catalog
+) {
+  if (amount?.kind !== "amount" || line?.kind !== "text") return false
+  if (isMarkedHeading(line)) return false
+  const own =
+    line.tokens[0]?.kind === "number"
+      ? readAmount(line.tokens, 0, catalog)
+      : null
+  // "2" may count "400 g cans", but not "200 g flour".
+  return !own || (amount.tokens.length === 1 && own.packId !== undefined)
+}
+
+/** Whether the page puts each amount below its name. */
+function amountsComeLast(lines: PageLine[], catalog: Catalog) {
+  const fits = (step: number) =>
+    lines.filter((line, at) => {
+      const name = lines[at + step]
+      const isOdd =
+        isNumberAlone(line) &&
+        name?.tokens.length === 1 &&
+        uncounted.closes(name.tokens)
+      return !isOdd && isAmountOf(line, name, catalog)
+    }).length
+  return fits(-1) > fits(1)
+}
+
+/** Gives each lone amount to its name. One that finds none stays an "amount". */
+export function joinCells(cells: PageLine[], catalog: Catalog): PageLine[] {
+  const lines = asGoodsUnlessSplit(joinAmounts(cells, catalog))
+  const namesFirst = amountsComeLast(lines, catalog)
+  const joined: PageLine[] = []
+  for (const line of lines) {
+    const last = joined.at(-1)
+    const [amount, name] = namesFirst ? [line, last] : [last, line]
+    if (
+      last &&
+      amount &&
+      name &&
+      !last.isFromCells &&
+      isAmountOf(amount, name, catalog)
+    ) {
+      const tokens = tokensOf(amount, name)
+      joined.splice(-1, 1, {
+        ...joinLines(last, line),
+        tokens,
+        kind: "text",
+        isFromCells: true,
+      })
+    } else joined.push(line)
+  }
+  return joined
+}
