@@ -5,9 +5,10 @@ import {
   type Transaction,
 } from "./connection"
 import { FIRST_SCHEMA } from "./migrations/001-first-schema"
+import { GOODS } from "./migrations/002-goods"
 
 /** Migration N is at index N - 1. A released migration never changes. */
-const MIGRATIONS = [FIRST_SCHEMA]
+const MIGRATIONS = [FIRST_SCHEMA, GOODS]
 
 /**
  * Brings the database up to date in one transaction, and calls `seed` in it on

@@ -1,5 +1,6 @@
 import type { NeedSource, PlannedItem } from "@/types/plan"
 import type { Reader } from "./connection"
+import { decode } from "./table"
 import { planEntryTable, planTable, reminderTable } from "./tables"
 
 export async function findPlanInProgress(db: Reader) {
@@ -17,12 +18,15 @@ export const findEntries = (db: Reader, planId: string) =>
   planEntryTable.select(db, "WHERE planId = ? ORDER BY position", [planId])
 
 /** A plan's entries, newest first, each with its recipe's name. */
-export const findPlannedItems = (db: Reader, planId: string) =>
-  db.all<PlannedItem>(
-    `SELECT e.*, r.name AS recipeName
+export const findPlannedItems = async (db: Reader, planId: string) =>
+  decode(
+    await db.all<PlannedItem>(
+      `SELECT e.*, r.name AS recipeName
      FROM planEntries e LEFT JOIN recipes r ON r.id = e.recipeId
      WHERE e.planId = ? ORDER BY e.position DESC`,
-    [planId]
+      [planId]
+    ),
+    planEntryTable.json
   )
 
 export async function nextPosition(db: Reader, planId: string) {
@@ -34,18 +38,20 @@ export async function nextPosition(db: Reader, planId: string) {
 }
 
 /** Every ingredient and good of a plan, or those of one product. */
-export const findNeedSources = (
+export const findNeedSources = async (
   db: Reader,
   planId: string,
   productId: string | null = null
 ) =>
-  db.all<NeedSource>(
-    `SELECT e.id AS entryId, r.name AS recipeName,
+  decode(
+    await db.all<NeedSource>(
+      `SELECT e.id AS entryId, r.name AS recipeName,
        coalesce(e.servings, 1) AS plannedServings,
        coalesce(r.servings, 1) AS recipeServings,
        coalesce(i.productId, e.productId) AS productId,
        coalesce(i.quantity, e.quantity) AS quantity,
        coalesce(i.unitId, e.unitId) AS unitId,
+       coalesce(i.size, e.size) AS size,
        coalesce(i.note, e.note) AS note
      FROM planEntries e
        LEFT JOIN recipes r ON r.id = e.recipeId
@@ -53,7 +59,9 @@ export const findNeedSources = (
      WHERE e.planId = ?
        AND coalesce(i.productId, e.productId) = coalesce(?, i.productId, e.productId)
      ORDER BY e.position, i.position`,
-    [planId, productId]
+      [planId, productId]
+    ),
+    ["size"]
   )
 
 /** On how many finished trips each product was bought. */

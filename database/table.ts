@@ -41,6 +41,14 @@ function batches<T>(items: readonly T[]) {
 
 const marks = (count: number) => `(${Array(count).fill("?").join()})`
 
+/** Reads the rows' JSON columns, in place. */
+export function decode<T>(rows: T[], json: Column<T>[]) {
+  for (const column of json) {
+    for (const row of rows) row[column] = JSON.parse(row[column] as string)
+  }
+  return rows
+}
+
 /**
  * Typed access to one table. All writes go through `save` and `remove`, which
  * is how a commit knows the rows that it changed.
@@ -56,18 +64,14 @@ export function defineTable<T extends { id: string }>(
 
   function encode(row: T) {
     const values = columns.map((column) =>
-      json.includes(column) ? JSON.stringify(row[column]) : row[column]
+      json.includes(column) ? JSON.stringify(row[column] ?? null) : row[column]
     ) as SqlValue[]
     return keyed ? [...values, nameKey(labelOf(row as T & Named))] : values
   }
 
   async function select(db: Reader, clause = "", params: SqlValue[] = []) {
     const sql = `SELECT ${columns.join()} FROM ${name} ${clause}`
-    const rows = await db.all<T>(sql, params)
-    for (const column of json) {
-      for (const row of rows) row[column] = JSON.parse(row[column] as string)
-    }
-    return rows
+    return decode(await db.all<T>(sql, params), json)
   }
 
   function record(tx: Transaction, id: string, row: T | null) {
@@ -88,6 +92,7 @@ export function defineTable<T extends { id: string }>(
   return {
     /** With a clause, only for the repositories: all SQL stays in this folder. */
     select,
+    json,
     having,
 
     get: async (db: Reader, id: string): Promise<T | undefined> =>

@@ -23,7 +23,15 @@ export const unitTable = defineTable<Unit>("units", {
 })
 
 export const productTable = defineTable<Product>("products", {
-  columns: ["id", "name", "categoryId", "defaultUnitId"],
+  columns: [
+    "id",
+    "name",
+    "categoryId",
+    "defaultUnitId",
+    "equivalents",
+    "isStaple",
+  ],
+  json: ["equivalents", "isStaple"],
   keyed: true,
 })
 
@@ -70,9 +78,12 @@ export const ingredientTable = defineTable<Ingredient>("ingredients", {
     "productId",
     "quantity",
     "unitId",
+    "size",
     "note",
+    "section",
     "position",
   ],
+  json: ["size"],
 })
 
 export const planTable = defineTable<Plan>("plans", {
@@ -90,8 +101,11 @@ export const planEntryTable = defineTable<PlanEntry>("planEntries", {
     "productId",
     "quantity",
     "unitId",
+    "size",
     "note",
+    "isOneOff",
   ],
+  json: ["size", "isOneOff"],
 })
 
 export const listLineTable = defineTable<ListLine>("listLines", {

@@ -53,7 +53,12 @@ export function useGoodEntry(
     const read = readTypedGoods(typed, getCatalog())
     const drafts: ItemDraft[] = read.ok ? read.value : []
     if (product) {
-      const amount = drafts.pop() ?? { quantity: null, unitId: null, note: "" }
+      const amount = drafts.pop() ?? {
+        quantity: null,
+        unitId: null,
+        size: null,
+        note: "",
+      }
       drafts.push({
         ...amount,
         product: { kind: "known", productId: product.id },

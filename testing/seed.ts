@@ -3,7 +3,7 @@ import { getCatalog } from "@/api/catalog/catalog-state"
 import { saveProductChoices } from "@/api/catalog/product-choices"
 import { change } from "@/api/common/actions"
 import { newId } from "@/api/common/ids"
-import { addGoodsToPlan } from "@/api/trip/plan-service"
+import { addGoodsToPlan } from "@/api/trip/plan-entries"
 import { getTrip } from "@/api/trip/trip-state"
 import { cookbookTable, ingredientTable, recipeTable } from "@/database/tables"
 import { findByName } from "@/utils/catalog/lookup"
@@ -19,6 +19,7 @@ export const item = (
 ) => ({
   quantity,
   unitId,
+  size: null,
   note,
   product: { kind: "new", name, categoryId },
 })
@@ -63,6 +64,7 @@ export const seedRecipe = (
           ...one,
           id: newId(),
           recipeId: recipe.id,
+          section: "",
           position,
         }))
       )

@@ -1,7 +1,7 @@
-import type { Amount, Product } from "./catalog"
+import type { Product, SizedAmount } from "./catalog"
 
 /** One ingredient or good, as read from text. */
-export type ParsedRow = Amount & {
+export type ParsedRow = SizedAmount & {
   /** The line or lines that it came from. */
   source: string
   /** The product as written, less preparation words and asides. */

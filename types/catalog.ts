@@ -1,10 +1,22 @@
 export type Category = { id: string; name: string; createdAt: number }
 
+/** One `unitId` (null is a piece) is `quantity` of `inUnitId`: a can is 400 g. */
+export type Equivalent = {
+  unitId: string | null
+  quantity: number
+  inUnitId: string | null
+}
+
 export type Product = {
   id: string
   name: string
   categoryId: string
+  /** Only the user sets it. */
   defaultUnitId: string | null
+  /** The user's own, which win over the goods guide's. */
+  equivalents: Equivalent[]
+  /** Whether the user always keeps it; null until they say. */
+  isStaple: boolean | null
 }
 
 /** One of this unit is `factorToBase` of its base. A root has no base. */
@@ -27,6 +39,9 @@ export type UnitSynonym = {
 
 /** No unit means a count; no quantity means "some". */
 export type Amount = { quantity: number | null; unitId: string | null }
+
+/** An amount with the pack size or second measure that its text stated. */
+export type SizedAmount = Amount & { size: Equivalent | null }
 
 /** Rows by id, and by the `nameKey` of their name or text. */
 export type Lookup<T> = {

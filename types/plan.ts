@@ -1,10 +1,17 @@
-import type { Amount } from "./catalog"
+import type { SizedAmount } from "./catalog"
 
 export type PlanStatus = "draft" | "listed" | "shopping" | "done"
 
 export type Plan = { id: string; createdAt: number; status: PlanStatus }
 
-type EntryBase = { id: string; planId: string; position: number; note: string }
+type EntryBase = {
+  id: string
+  planId: string
+  position: number
+  note: string
+  /** Carried over, received or the like: not part of the user's usual week. */
+  isOneOff: boolean
+}
 
 export type RecipeEntry = EntryBase & {
   kind: "recipe"
@@ -13,15 +20,21 @@ export type RecipeEntry = EntryBase & {
   productId: null
   quantity: null
   unitId: null
+  size: null
 }
 
 export type GoodEntry = EntryBase &
-  Amount & { kind: "good"; productId: string; recipeId: null; servings: null }
+  SizedAmount & {
+    kind: "good"
+    productId: string
+    recipeId: null
+    servings: null
+  }
 
 export type PlanEntry = RecipeEntry | GoodEntry
 
 /** What one ingredient (already scaled) or one good asks for. */
-export type Need = Amount & {
+export type Need = SizedAmount & {
   entryId: string
   /** Null for a good. */
   recipeName: string | null

@@ -11,6 +11,7 @@ export type NewUnitWords = { units: Unit[]; unitSynonyms: UnitSynonym[] }
 export type IngredientDraft = ItemDraft & {
   /** Other text to remember for its product, known or new. */
   synonym?: string
+  section?: string
 }
 
 export type RecipeDraft = {

@@ -1,4 +1,4 @@
-import type { Amount, ProductChoice } from "./catalog"
+import type { ProductChoice, SizedAmount } from "./catalog"
 
 export type Cookbook = {
   id: string
@@ -32,16 +32,18 @@ export type Recipe = RecipeSource & {
   updatedAt: number
 }
 
-export type Ingredient = Amount & {
+export type Ingredient = SizedAmount & {
   id: string
   recipeId: string
   productId: string
   note: string
+  /** The heading that it stands under, or "". */
+  section: string
   position: number
 }
 
 /** An ingredient or a good that is not saved yet. */
-export type ItemDraft = Amount & { product: ProductChoice; note: string }
+export type ItemDraft = SizedAmount & { product: ProductChoice; note: string }
 
 /** A recipe as lists show it. */
 export type RecipeSummary = Pick<Recipe, "id" | "name" | "servings"> & {

@@ -60,17 +60,20 @@ export async function saveProductChoices(tx: Transaction, drafts: ItemDraft[]) {
       name: freeName(catalog, "products", name),
       categoryId: choice.categoryId ?? (otherId ??= await fallbackCategory(tx)),
       defaultUnitId: defaultUnitFor(unitId),
+      equivalents: [],
+      isStaple: null,
     }
     products.set(productKey(name), product)
     return product.id
   }
 
   const items = []
-  for (const { product, quantity, unitId, note } of drafts) {
+  for (const { product, quantity, unitId, size, note } of drafts) {
     items.push({
       productId: await resolve(product, unitId),
       quantity: unwrap(validate(quantityField, quantity)),
       unitId,
+      size,
       note,
     })
   }

@@ -35,7 +35,13 @@ export const saveProduct = (
     claimName("products", fields.name, id)
     categoryWithId(fields.categoryId, "categoryId")
     if (fields.defaultUnitId) unitWithId(fields.defaultUnitId, "defaultUnitId")
-    const product = { ...fields, id: id ?? newId() }
+    const product = {
+      equivalents: [],
+      isStaple: null,
+      ...old,
+      ...fields,
+      id: id ?? newId(),
+    }
     const save = () => productTable.save(tx, [product])
     const changesUnit = old && old.defaultUnitId !== product.defaultUnitId
     await (changesUnit ? keepingListWhole(tx, save) : save())

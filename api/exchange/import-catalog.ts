@@ -34,6 +34,7 @@ export function planCatalog(review: FileReview, answers: Answers) {
           product: choice,
           quantity: null,
           unitId: null,
+          size: null,
           note: "",
         })
       continue
@@ -45,6 +46,8 @@ export function planCatalog(review: FileReview, answers: Answers) {
       id: nextId(),
       name: choice.name,
       categoryId: category.id,
+      equivalents: [],
+      isStaple: null,
       defaultUnitId:
         matches.units.get(theirs.defaultUnitId ?? "")?.unit.id ?? null,
     }

@@ -79,6 +79,8 @@ async function saveCookbook(
       ...catalog.localise(item),
       id: nextId(),
       recipeId: recipe.id,
+      size: null,
+      section: "",
       position,
     }))
     return { recipe, items }

@@ -15,7 +15,7 @@ import { isSameAmount } from "@/utils/exchange/match-catalog"
 import { isNeeded } from "@/utils/list/line"
 import { lineKey } from "@/utils/list/needs"
 import { change, query, unwrap } from "../common/actions"
-import { goodEntry } from "../trip/plan-service"
+import { goodEntry } from "../trip/plan-entries"
 import { getTrip } from "../trip/trip-state"
 import { planCatalog } from "./import-catalog"
 

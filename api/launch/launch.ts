@@ -6,7 +6,7 @@ import { loadCatalog } from "../catalog/catalog-state"
 import { attempt, refuse } from "../common/actions"
 import { loadSettings } from "../common/settings"
 import { claimDatabase } from "../device/single-instance"
-import { startPlan } from "../trip/plan-service"
+import { startPlan } from "../trip/plan-entries"
 import { loadTrip } from "../trip/trip-state"
 import { saveStarterData } from "./starter-data"
 

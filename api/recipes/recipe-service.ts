@@ -55,6 +55,7 @@ async function replaceIngredients(
       id: newId(),
       recipeId,
       note: tidyName(item.note),
+      section: tidyName(drafts[position]?.section ?? ""),
       position,
     }))
   )

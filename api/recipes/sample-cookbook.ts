@@ -13,7 +13,7 @@ import { parseLine } from "@/utils/parser/parse-line"
 import { nameKey } from "@/utils/text/names"
 import { catalogIn } from "../catalog/catalog-state"
 import { change } from "../common/actions"
-import { appendEntries } from "../trip/plan-service"
+import { appendEntries } from "../trip/plan-entries"
 import { getTrip } from "../trip/trip-state"
 import { insertCookbook } from "./cookbook-service"
 import { writeRecipe } from "./recipe-service"
@@ -72,7 +72,9 @@ export const addSampleCookbook = (): Promise<Result> =>
           productId: null,
           quantity: null,
           unitId: null,
+          size: null,
           note: "",
+          isOneOff: false,
         },
       ])
     }

@@ -1,4 +1,3 @@
-import type { Transaction } from "@/database/connection"
 import {
   countPurchases,
   findEntries,
@@ -7,79 +6,20 @@ import {
   hasAnyRecipe,
   nextPosition,
 } from "@/database/plan-repository"
-import { planEntryTable, planTable, recipeTable } from "@/database/tables"
+import { planEntryTable, recipeTable } from "@/database/tables"
 import type { Amount } from "@/types/catalog"
-import type { GoodEntry, Plan, PlanEntry, RecipeEntry } from "@/types/plan"
-import type { ItemDraft } from "@/types/recipe"
+import type { PlanEntry } from "@/types/plan"
 import { tidyName } from "@/utils/text/names"
 import {
   quantityField,
   servingsField,
   validate,
 } from "@/utils/validation/fields"
-import { saveProductChoices } from "../catalog/product-choices"
 import { change, query, refuse, unwrap } from "../common/actions"
-import { newId } from "../common/ids"
+import { appendEntries } from "./plan-entries"
 import { getTrip } from "./trip-state"
 
-type Placement = "id" | "planId" | "position"
-type UnplacedEntry = Omit<RecipeEntry, Placement> | Omit<GoodEntry, Placement>
-type Good = Amount & { productId: string; note: string }
-
 const GONE = "That is no longer on the plan."
-
-export async function startPlan(tx: Transaction) {
-  const plan: Plan = { id: newId(), createdAt: Date.now(), status: "draft" }
-  await planTable.save(tx, [plan])
-  return plan
-}
-
-export const goodEntry = (good: Good): UnplacedEntry => ({
-  ...good,
-  kind: "good",
-  recipeId: null,
-  servings: null,
-})
-
-export async function appendEntries(
-  tx: Transaction,
-  planId: string,
-  entries: UnplacedEntry[]
-) {
-  const first = await nextPosition(tx, planId)
-  const placed = entries.map((entry, n) => ({
-    ...entry,
-    id: newId(),
-    planId,
-    position: first + n,
-  }))
-  await planEntryTable.save(tx, placed)
-  return placed
-}
-
-/** Puts goods on the plan. One without an amount is only ever there once. */
-export async function saveGoods(tx: Transaction, drafts: ItemDraft[]) {
-  const planId = getTrip().plan.id
-  const goods = await saveProductChoices(tx, drafts)
-  const vague = goods
-    .filter((good) => good.quantity === null)
-    .map((good) => good.productId)
-  const keyOf = (good: Pick<PlanEntry, "productId" | "note">) =>
-    `${good.productId}|${good.note}`
-  const planned = new Set(
-    (await planEntryTable.having(tx, "productId", vague))
-      .filter((entry) => entry.planId === planId && entry.quantity === null)
-      .map(keyOf)
-  )
-  const fresh = goods.filter(
-    (good) => good.quantity !== null || !planned.has(keyOf(good))
-  )
-  await appendEntries(tx, planId, fresh.map(goodEntry))
-  return goods
-}
-
-export const addGoodsToPlan = (drafts: ItemDraft[]) =>
-  change((tx) => saveGoods(tx, drafts))
 
 /** At the recipe's own servings unless others are given. */
 export const planRecipe = (recipeId: string, servings?: number) =>
@@ -95,7 +35,9 @@ export const planRecipe = (recipeId: string, servings?: number) =>
         productId: null,
         quantity: null,
         unitId: null,
+        size: null,
         note: "",
+        isOneOff: false,
       },
     ])
   })
@@ -121,7 +63,7 @@ export const stepServings = (id: string, step: 1 | -1) =>
 
 export const editGood = (
   id: string,
-  { quantity, unitId, note }: Omit<Good, "productId">
+  { quantity, unitId, note }: Amount & { note: string }
 ) =>
   editEntry(
     id,

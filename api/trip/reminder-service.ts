@@ -22,7 +22,7 @@ import {
   requestNotifications,
   scheduleNotification,
 } from "../device/notifications"
-import { appendEntries, goodEntry } from "./plan-service"
+import { appendEntries, goodEntry } from "./plan-entries"
 import { cancelled } from "./reminder-records"
 import { getTrip } from "./trip-state"
 

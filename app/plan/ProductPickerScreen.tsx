@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from "react"
-import { addGoodsToPlan } from "@/api/trip/plan-service"
+import { addGoodsToPlan } from "@/api/trip/plan-entries"
 import { EmptyState } from "@/components/EmptyState"
 import { SearchField } from "@/components/forms/SearchField"
 import { Icon } from "@/components/Icon"
@@ -45,7 +45,7 @@ export function ProductPickerScreen() {
     const isAdded = await askGoodAmount(name, {
       initial: draft,
       submitLabel: "Add to plan",
-      save: (amount) => addGoodsToPlan([{ ...amount, product: draft.product }]),
+      save: (amount) => addGoodsToPlan([{ ...draft, ...amount }]),
     })
     if (!isAdded) return
     setText("")
@@ -56,7 +56,7 @@ export function ProductPickerScreen() {
     add(name, {
       ...(good?.quantity
         ? good
-        : { quantity: null, unitId: defaultUnitId, note: "" }),
+        : { quantity: null, unitId: defaultUnitId, size: null, note: "" }),
       product: { kind: "known", productId: id },
     })
 

@@ -1,7 +1,7 @@
 import { getCatalog } from "@/api/catalog/catalog-state"
 import { unwrap } from "@/api/common/actions"
 import { getRemainingShelves } from "@/api/trip/list-service"
-import { addGoodsToPlan } from "@/api/trip/plan-service"
+import { addGoodsToPlan } from "@/api/trip/plan-entries"
 import { getTrip } from "@/api/trip/trip-state"
 import type { Result } from "@/types/result"
 import { productName } from "@/utils/catalog/lookup"

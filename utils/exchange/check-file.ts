@@ -96,6 +96,8 @@ export function checkProduct(value: unknown) {
     name: nameOf(row.name),
     categoryId: idOf(row.categoryId),
     defaultUnitId: idOrNull(row.defaultUnitId),
+    equivalents: [],
+    isStaple: null,
   }
 }
 

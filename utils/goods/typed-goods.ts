@@ -16,7 +16,7 @@ export type TypedGood = ItemDraft & {
 }
 
 function goodOf(row: ParsedRow, catalog: Catalog): TypedGood {
-  const { name, quantity, unitId, note } = row
+  const { name, quantity, unitId, size, note } = row
   const match = matchProduct(name, catalog, row)
   const alike = match.kind === "exact" ? [] : match.suggestions
   // Enter saves with no review, so a near spelling is offered and not taken.
@@ -25,6 +25,7 @@ function goodOf(row: ParsedRow, catalog: Catalog): TypedGood {
     name,
     quantity,
     unitId,
+    size,
     note,
     product: isGuess
       ? { kind: "new", name, categoryId: suggestCategory(name, catalog, row) }

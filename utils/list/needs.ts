@@ -45,7 +45,7 @@ function displayUnit(
 export function sumNeeds(sources: NeedSource[], catalog: Catalog) {
   const requirements = new Map<string, Requirement>()
   for (const source of sources) {
-    const { productId, entryId, recipeName, unitId, note } = source
+    const { productId, entryId, recipeName, unitId, size, note } = source
     const key = lineKey(productId, source, catalog.units)
     const requirement = requirements.get(key) ?? {
       productId,
@@ -59,6 +59,7 @@ export function sumNeeds(sources: NeedSource[], catalog: Catalog) {
       quantity: scaled(source),
       unitId,
       note,
+      size,
     })
     requirements.set(key, requirement)
   }

@@ -74,7 +74,7 @@ export function draftsOf({ rows }: Review, catalog: Catalog) {
     )
   )
   return rows.map((row): IngredientDraft => {
-    const { quantity, unitId, note, product, name } = row
+    const { quantity, unitId, size, note, product, name } = row
     const isSynonym =
       row.isRemembered &&
       canRemember(row, product, catalog) &&
@@ -82,6 +82,7 @@ export function draftsOf({ rows }: Review, catalog: Catalog) {
     return {
       quantity,
       unitId,
+      size,
       note,
       product,
       ...(isSynonym && { synonym: name }),

@@ -38,22 +38,25 @@ export const reviewOfSaved = (
   catalog: Catalog
 ): Review => ({
   ...emptyReview(false),
-  rows: ingredients.map(({ productId, quantity, unitId, note }, place) => ({
-    place,
-    source: "",
-    quantity,
-    unitId,
-    name: productName(catalog, productId),
-    note,
-    otherQuantity: null,
-    possibleUnit: null,
-    textKey: `saved:${place}`,
-    match: "exact",
-    suggestions: [],
-    product: { kind: "known", productId },
-    isRemembered: false,
-    isAnswered: true,
-  })),
+  rows: ingredients.map(
+    ({ productId, quantity, unitId, size, note }, place) => ({
+      place,
+      source: "",
+      quantity,
+      unitId,
+      name: productName(catalog, productId),
+      size,
+      note,
+      otherQuantity: null,
+      possibleUnit: null,
+      textKey: `saved:${place}`,
+      match: "exact",
+      suggestions: [],
+      product: { kind: "known", productId },
+      isRemembered: false,
+      isAnswered: true,
+    })
+  ),
 })
 
 /** Whether the catalog knows the row's text, so that there is nothing to ask. */

@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs"
 import { databaseFile, interceptStatements } from "expo-sqlite"
 import * as lines from "@/api/trip/line-service"
 import * as list from "@/api/trip/list-service"
+import { addGoodsToPlan } from "@/api/trip/plan-entries"
 import * as plan from "@/api/trip/plan-service"
 import { getTrip } from "@/api/trip/trip-state"
 import { transact } from "@/database/connection"
@@ -11,7 +12,7 @@ import { relaunch } from "../launch"
 
 const ACTIONS = {
   planRecipe: ({ recipe }) => plan.planRecipe(recipe.id),
-  addGoodsToPlan: () => plan.addGoodsToPlan([item(1, "l", "juice")]),
+  addGoodsToPlan: () => addGoodsToPlan([item(1, "l", "juice")]),
   setServings: ({ entries }) => plan.setServings(entries.at(-1).id, 9),
   editGood: ({ entries }) =>
     plan.editGood(entries[0].id, { quantity: 2, unitId: null, note: "" }),

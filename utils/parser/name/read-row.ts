@@ -48,6 +48,7 @@ export const nameAlone = (name: string): RowReading => ({
   unitId: null,
   name,
   note: "",
+  size: null,
   possibleUnit: null,
   amountText: "",
 })
@@ -121,6 +122,7 @@ export function readRow(line: Token[], catalog: Catalog): RowReading {
       ...reading.notes,
       noteOf(addition?.tail ?? reading.tail),
     ]),
+    size: null,
     possibleUnit:
       isCounted && !trailing && quantity
         ? possibleUnitOf(reading.name, catalog)
