@@ -7,7 +7,10 @@ const untouched = () => ({
   /** Stands for the permission dialog. */
   answer: (): boolean | Promise<boolean> => true,
   isChannelBlocked: false,
+  /** What the library has stored, and lists. */
   pending: new Map<string, Request>(),
+  /** What the system holds an alarm for. Only these will show. */
+  armed: new Map<string, Request>(),
   cancelledIds: [] as string[],
   calls: [] as string[],
   lastResponse: null as object | null,
@@ -22,6 +25,8 @@ export const phone = {
     phone.lastResponse = {}
     for (const listener of tapListeners) listener()
   },
+  /** Android drops the app's alarms, and the library goes on listing them. */
+  forceStop: () => phone.armed.clear(),
   reset: () => void Object.assign(phone, untouched()),
 }
 
@@ -49,12 +54,14 @@ export async function requestPermissionsAsync() {
 
 export async function scheduleNotificationAsync(request: Request) {
   phone.pending.set(request.identifier, request)
+  phone.armed.set(request.identifier, request)
   return request.identifier
 }
 
 export async function cancelScheduledNotificationAsync(id: string) {
   phone.cancelledIds.push(id)
   phone.pending.delete(id)
+  phone.armed.delete(id)
 }
 
 export const getAllScheduledNotificationsAsync = async () => [
