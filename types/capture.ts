@@ -11,7 +11,14 @@ export type ParsedRow = SizedAmount & {
   otherQuantity: number | null
   /** A word after the number that may be a unit. It is still part of `name`. */
   possibleUnit: string | null
+  /** The heading that it stands under, such as "For the sauce"; "" for none. */
+  section: string
+  /** "75 g rice per person": the quantity is for one serving. */
+  isPerPerson: boolean
 }
+
+/** What the clipboard held. Either may be empty, and neither is trusted. */
+export type Copy = { text: string; html?: string }
 
 export type SkippedLine = {
   source: string
@@ -24,6 +31,10 @@ export type ParsedPaste = {
   skipped: SkippedLine[]
   /** From a line such as "Serves 4". */
   servings: number | null
+  /** The recipe's title, or "". */
+  name: string
+  /** The method, if it was copied too. */
+  steps: string[]
 }
 
 export type ProductMatch =

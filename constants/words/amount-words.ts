@@ -202,3 +202,9 @@ export const PARTS = `
   juice, zest, rind, peel, seeds, leaves, kernels, flesh, pulp, yolk, yolks,
   white, whites, needles, florets, segments, Saft, Abrieb, Schale, jus, zeste,
   zumo, jugo, ralladura, succo, scorza, sap, rasp`
+
+export const EACH_WORDS = `each, ea, apiece, per piece, per can, à, je, chacun, chacune, cada uno, elk, per stuk`
+export const TOTAL_WORDS = `total, in total, in all, total weight, altogether, combined, insgesamt, au total, en tout`
+export const SIZE_LEADS = `weighing, or, /, ~, =, from, i.e., equals, equal to, net, size, or so`
+export const SEALED_PACKS = `can, package, jar, bottle, bag, box, carton, tub, container, envelope, sachet, tube, pot, punnet`
+export const CHANGES_WEIGHT = `cooked, uncooked, drained, soaked, dried, dry, raw, fresh, ground, frozen, canned`

@@ -37,7 +37,7 @@ export function readClip(
   catalog: Catalog
 ): Result<Clip> {
   if (part === "ingredients") {
-    const paste = parsePaste(text, catalog)
+    const paste = parsePaste({ text }, catalog)
     if (!paste.ok) return paste
     const { rows, servings } = paste.value
     return succeed({ part, text, count: rows.length, servings })

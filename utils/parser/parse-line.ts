@@ -16,21 +16,25 @@ const isUsable = (quantity: number | null) =>
 /** An amount that cannot be used gives none, and its text stays in the note. */
 export function rowOf(
   { amountText, ...row }: RowReading,
-  source: string
+  source: string,
+  section = ""
 ): ParsedRow {
   if (!isUsable(row.quantity)) {
     const note = joinNotes([amountText, row.note])
     return {
       ...row,
       source,
+      section,
       note,
+      size: null,
       quantity: null,
       otherQuantity: null,
       unitId: null,
     }
   }
   const otherQuantity = isUsable(row.otherQuantity) ? row.otherQuantity : null
-  return { ...row, source, otherQuantity }
+  const size = row.size && isUsable(row.size.quantity) ? row.size : null
+  return { ...row, source, section, otherQuantity, size }
 }
 
 function readTyped(source: string, catalog: Catalog): RowReading[] {

@@ -1,5 +1,5 @@
 import { LIMITS } from "@/constants/limits"
-import type { ParsedPaste } from "@/types/capture"
+import type { Copy, ParsedPaste } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
 import type { Result } from "@/types/result"
 import { fail, succeed } from "@/utils/result"
@@ -11,6 +11,7 @@ import { isNoteLine } from "./page/note-lines"
 import { pageLinesOf, splitLines, type PageLine } from "./page/page-lines"
 import { styleOf, type ReadLine } from "./page/page-style"
 import { servingsIn } from "./page/servings"
+import { readSteps } from "./page/steps"
 import { rowOf } from "./parse-line"
 import { noteOf } from "./tokens/tokens"
 
@@ -59,7 +60,7 @@ function withinList(lines: ReadLine[]) {
 
 /** The ingredients in copied text. Each line ends up in a row or is skipped. */
 export function parsePaste(
-  text: string,
+  { text }: Copy,
   catalog: Catalog
 ): Result<ParsedPaste> {
   if (text.length > LIMITS.pasteLength) return tooMuch()
@@ -71,7 +72,14 @@ export function parsePaste(
     )
   )
   const page = { lines, style: styleOf(lines, catalog), catalog }
-  const paste: ParsedPaste = { rows: [], skipped: [], servings: null }
+  const paste: ParsedPaste = {
+    rows: [],
+    skipped: [],
+    servings: null,
+    name: "",
+    steps: [],
+  }
+  let section = ""
   const { rows, skipped } = paste
   let above: ReadLine | null = null
   for (const [at, line] of lines.entries()) {
@@ -82,11 +90,20 @@ export function parsePaste(
       last.note = joinNotes([last.note, noteOf(line.tokens)])
     } else if (readings.length && (line.hasAmount || !isHeading(at, page))) {
       if (rows.length + readings.length > LIMITS.pasteRows) return tooMuch()
-      rows.push(...readings.map((reading) => rowOf(reading, source)))
+      rows.push(...readings.map((reading) => rowOf(reading, source, section)))
       above = line
     } else {
       skipped.push({ source, position: rows.length })
       paste.servings ??= servingsIn(line.tokens)
+      if (line.kind === "text")
+        section = noteOf(line.tokens).slice(0, LIMITS.nameLength)
+      if (line.kind === "closing" && rows.length && !paste.steps.length)
+        paste.steps = readSteps(
+          lines
+            .slice(at + 1)
+            .map(({ source }) => source)
+            .join("\n")
+        )
       above = null
     }
   }

@@ -49,6 +49,8 @@ export const reviewOfSaved = (
       note,
       otherQuantity: null,
       possibleUnit: null,
+      section: "",
+      isPerPerson: false,
       textKey: `saved:${place}`,
       match: "exact",
       suggestions: [],
@@ -108,7 +110,7 @@ const withinLimit = (review: Review) =>
 /** Puts a paste's rows and skipped lines after those that are there. */
 function withPaste(
   review: Review,
-  { rows, skipped }: Omit<ParsedPaste, "servings">,
+  { rows, skipped }: Pick<ParsedPaste, "rows" | "skipped">,
   catalog: Catalog
 ): Result<Review> {
   const last = (items: { place: number }[]) => items.at(-1)?.place ?? -1
@@ -131,7 +133,7 @@ function withPaste(
 
 /** The review that copied text starts as, and any servings in it. The last is kept. */
 export const readCapture = memoizeOne((text: string, catalog: Catalog) => {
-  const paste = parsePaste(text, catalog)
+  const paste = parsePaste({ text }, catalog)
   if (!paste.ok) return paste
   const review = withPaste(emptyReview(true), paste.value, catalog)
   const { servings } = paste.value
@@ -147,7 +149,7 @@ export function withText(
   const text = typed.trim()
   if (!text) return succeed(review)
   if (/[\r\n]/.test(text)) {
-    const paste = parsePaste(typed, catalog)
+    const paste = parsePaste({ text: typed }, catalog)
     return paste.ok ? withPaste(review, paste.value, catalog) : paste
   }
   const problem = checkTypedLine(text, catalog)

@@ -173,10 +173,41 @@ describe.each(Object.entries(KINDS))("%s", (_, cases) => {
   })
 })
 
+describe("a pack size or second measure", () => {
+  it.each([
+    ["2 (15 oz) cans hominy", ["can", 15, "oz"], ""],
+    ["1 can (15 oz) hominy", ["can", 15, "oz"], ""],
+    ["2 cans hominy (15 oz), drained", ["can", 15, "oz"], "drained"],
+    ["2 cans hominy (30 oz total)", ["can", 15, "oz"], ""],
+    ["one 28-ounce can hominy", ["can", 28, "oz"], ""],
+    ["2 x 400 g tins hominy", ["can", 400, "g"], ""],
+    ["400g/14oz tin hominy", ["can", 400, "g"], ""],
+    ["800 g hominy (2 tins)", ["can", 400, "g"], ""],
+    ["800 g hominy (2 x 400 g tins)", ["can", 400, "g"], ""],
+    ["jar 340 g sauerkraut", ["jar", 340, "g"], ""],
+    ["2 x 400 g hominy", [null, 400, "g"], ""],
+    ["4 (5 oz) trout fillets", [null, 5, "oz"], ""],
+    ["4 trout fillets, about 5 oz each", [null, 5, "oz"], ""],
+    ["2 turnips (about 300 g), diced", [null, 150, "g"], "diced"],
+    ["2 turnips, diced (250 - 300 g)", [null, 150, "g"], "diced"],
+    ["300 g turnips (about 2 medium)", [null, 150, "g"], "medium"],
+    ["2 cups (240 g) spelt", ["cup", 120, "g"], ""],
+    ["240g/8½oz/2 cups spelt", ["cup", 120, "g"], ""],
+    ["120g/4oz spelt", null, ""],
+    ["1 cup spelt (3 cups cooked)", null, "3 cups cooked"],
+    ["2 turnips, cut in 2 cm dice", null, "cut in 2 cm dice"],
+    ["1 tbsp chervil (or 1 tsp dried)", null, "or 1 tsp dried"],
+  ])("%s", (text, size, note) => {
+    const row = rowOf(text)
+    expect([row.size && Object.values(row.size), row.note]).toEqual([
+      size,
+      note,
+    ])
+  })
+})
+
 describe("notes about the amount", () => {
   it.each([
-    ["4 x 120g tins sardines", "120g tins"],
-    ["2 cups (260 g) spelt", "260 g"],
     ["about 2 heaped tsp sumac", "about, heaped"],
     ["100 g spelt, plus 20 g for the board", "including 20 g for the board"],
   ])("%s", (text, note) => expect(rowOf(text).note).toBe(note))

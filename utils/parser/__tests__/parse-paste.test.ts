@@ -5,7 +5,7 @@ import { parseLine } from "../parse-line"
 import { parsePaste } from "../parse-paste"
 
 const catalog = catalogWith()
-const read = (text) => parsePaste(text, catalog).value
+const read = (text) => parsePaste({ text }, catalog).value
 const briefOf = (text) =>
   read(text).rows.map(({ quantity, unitId, name }) =>
     [quantity, unitId, name].filter(Boolean).join(" ")
@@ -199,7 +199,7 @@ it("refuses a paste past the limits, and names them", () => {
     "g\n".repeat(LIMITS.pasteLength / 2),
     "x".repeat(LIMITS.pasteLength + 1),
   ]) {
-    expect(parsePaste(text, catalog)).toMatchObject({ ok: false, problem })
+    expect(parsePaste({ text }, catalog)).toMatchObject({ ok: false, problem })
   }
 })
 

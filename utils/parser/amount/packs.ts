@@ -1,6 +1,6 @@
 // Counts of things that have a size: "2 x 400 g cans", "4 (6 oz) fillets".
 import { COUNT_WORDS, PACK_UNITS } from "@/constants/words/amount-words"
-import type { Amount, Catalog } from "@/types/catalog"
+import type { Amount, Catalog, Equivalent } from "@/types/catalog"
 import { wordList } from "../tokens/phrases"
 import {
   insideOf,
@@ -25,8 +25,8 @@ import {
 export type AmountReading = Amount & {
   otherQuantity: number | null
   notes: string[]
-  /** The id of the can or pack whose weight is the amount. */
-  packId?: string
+  /** The weight of one can or piece, where it comes before the name. */
+  size?: Equivalent
   end: number
 }
 
@@ -39,6 +39,12 @@ const isWeightOrVolume = (measure: Measure | null): measure is Measure =>
   !!measure?.unitId && !packUnits.has(measure.unitId)
 
 const times = (value: number | null, factor: number) => value && value * factor
+
+const sizeOf = (unitId: string | null, size: Measure): Equivalent => ({
+  unitId,
+  quantity: size.quantity,
+  inUnitId: size.unitId,
+})
 
 /** The weight or volume of one pack: "400g", "(14 oz)". */
 function readPackSize(tokens: Token[], start: number, catalog: Catalog) {
@@ -97,20 +103,17 @@ export function readCounted(
   // "3-cheese blend"
   if (tokens[at]?.gap === "-" && !isTimes) return null
 
-  const size = readPackSize(tokens, sizes.skip(tokens, at), catalog)
+  const sizeAt = sizes.skip(tokens, at)
+  const size = readPackSize(tokens, sizeAt, catalog)
   const pack = size && readPack(tokens, size.end, catalog)
   if (size && (pack || isTimes)) {
     const end = pack?.end ?? size.end
-    const written = [
-      noteOf(tokens.slice(at, size.end)),
-      textOf(tokens.slice(size.end, end)) || "each",
-    ]
     return {
       quantity: count.quantity * size.quantity,
       otherQuantity: times(size.otherQuantity, count.quantity),
       unitId: size.unitId,
-      packId: pack?.unitId,
-      notes: [written.join(" ")],
+      size: sizeOf(pack?.unitId ?? null, size),
+      notes: [textOf(tokens.slice(at, sizeAt)), pack?.remark ?? ""],
       end,
     }
   }
@@ -125,7 +128,11 @@ export function readCounted(
     quantity: count.quantity * (unit?.factor ?? 1),
     otherQuantity: times(count.otherQuantity, unit?.factor ?? 1),
     unitId: unit?.unitId ?? null,
-    notes: [noteOf(tokens.slice(at, notesEnd)), unit?.remark ?? ""],
+    size: size ? sizeOf(unit?.unitId ?? null, size) : undefined,
+    notes: [
+      noteOf(tokens.slice(at, size ? sizeAt : notesEnd)),
+      unit?.remark ?? "",
+    ],
     end: unit?.end ?? notesEnd,
   }
 }
@@ -149,8 +156,11 @@ export function readMeasured(
     ...measure,
     quantity: measure.quantity * (count?.value ?? 1),
     otherQuantity: times(measure.otherQuantity, count?.value ?? 1),
-    packId: isPack ? next.unitId : undefined,
-    notes: [measure.remark, noteOf(tokens.slice(measure.end, end))],
+    size:
+      isPack || (count && isWeightOrVolume(measure))
+        ? sizeOf(isPack ? next.unitId : null, measure)
+        : undefined,
+    notes: [measure.remark, noteOf(tokens.slice(measure.end, sign))],
     end,
   }
 }

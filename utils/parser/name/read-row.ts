@@ -5,6 +5,7 @@ import type { ParsedRow } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
 import { labelEnd, placeAmount } from "../amount/place-amount"
+import { takeSize } from "../amount/size"
 import {
   readAddition,
   splitMultiplier,
@@ -27,7 +28,7 @@ import { isRemark } from "./asides"
 import { readName } from "./product-name"
 
 /** One product's part of a line. Its quantity is as written, even 0 or NaN. */
-export type RowReading = Omit<ParsedRow, "source"> & {
+export type RowReading = Omit<ParsedRow, "source" | "section"> & {
   /** The amount as written, even a vague one; "" for none. */
   amountText: string
 }
@@ -50,6 +51,7 @@ export const nameAlone = (name: string): RowReading => ({
   note: "",
   size: null,
   possibleUnit: null,
+  isPerPerson: false,
   amountText: "",
 })
 
@@ -95,7 +97,7 @@ export function readRow(line: Token[], catalog: Catalog): RowReading {
   const words = nameTokens(rest)
   // Cups of chopped tomatoes are cut at home, and grams of them come in a tin.
   const isCanned =
-    (amount.packId ?? amount.unitId) === "can" ||
+    (amount.size?.unitId ?? amount.unitId) === "can" ||
     ((amount.unitId === "g" || !amount.quantity) && tinned.end(words, 0) > 0)
   const reading = readName(words, catalog, isCanned)
 
@@ -109,20 +111,30 @@ export function readRow(line: Token[], catalog: Catalog): RowReading {
     value === null ? null : value * factor + (addition?.quantity ?? 0)
 
   const [name, overflow] = fitName(trailing?.rest ?? reading.name)
+  const { size, notes } = takeSize(
+    {
+      name,
+      unitId,
+      quantity: quantity && quantity * factor,
+      size: amount.size ?? null,
+    },
+    [
+      ...amount.notes,
+      overflow,
+      ...reading.notes,
+      noteOf(addition?.tail ?? reading.tail),
+    ],
+    catalog
+  )
   const others = new Set(rest)
   return {
     quantity: total(quantity),
     otherQuantity: total(amount.otherQuantity),
     unitId,
     name,
-    note: joinNotes([
-      noteOf(line.slice(0, start)),
-      ...amount.notes,
-      overflow,
-      ...reading.notes,
-      noteOf(addition?.tail ?? reading.tail),
-    ]),
-    size: null,
+    note: joinNotes([noteOf(line.slice(0, start)), ...notes]),
+    size,
+    isPerPerson: false,
     possibleUnit:
       isCounted && !trailing && quantity
         ? possibleUnitOf(reading.name, catalog)

@@ -91,7 +91,7 @@ function isAmountOf(
       ? readAmount(line.tokens, 0, catalog)
       : null
   // "2" may count "400 g cans", but not "200 g flour".
-  return !own || (amount.tokens.length === 1 && own.packId !== undefined)
+  return !own || (amount.tokens.length === 1 && !!own.size?.unitId)
 }
 
 /** Whether the page puts each amount below its name. */

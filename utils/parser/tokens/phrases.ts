@@ -38,6 +38,8 @@ type WordList = {
   skip: (tokens: Token[], start: number) => number
   /** Whether the tokens end in a phrase of one or two words. */
   closes: (tokens: Token[]) => boolean
+  /** Whether a phrase starts at any of the tokens. */
+  isIn: (tokens: Token[]) => boolean
   /** Whether a folded word or phrase is listed. */
   has: (key: string | null | undefined) => boolean
 }
@@ -67,6 +69,7 @@ export function wordList(...lists: string[]): WordList {
       [1, 2].some(
         (words) => end(tokens, tokens.length - words) === (tokens.length || -1)
       ),
+    isIn: (tokens) => tokens.some((_, at) => end(tokens, at)),
     has: (key) => table().get(key ?? "") === true,
   }
 }
