@@ -22,6 +22,8 @@ export type RecipeDraft = {
   servings: number
   ingredients: IngredientDraft[]
   unitWords?: NewUnitWords
+  /** Product synonyms that the user took back while entering it. */
+  droppedSynonymIds?: string[]
   instructionsHtml?: string
   source?: RecipeSource
 }
