@@ -88,7 +88,7 @@ export function ImportReviewScreen({ route }: ScreenProps<"ImportReview">) {
   const { capture } = route.params
   const query = useQuery(loadCookbooks, [])
   const read = useMemo(
-    () => readCapture(capture.ingredientsText, getCatalog()),
+    () => readCapture({ text: capture.ingredientsText }, getCatalog()),
     [capture]
   )
   if (read.ok && query.result?.ok) {

@@ -2,6 +2,7 @@ import { getCatalog } from "@/api/catalog/catalog-state"
 import { unwrap } from "@/api/common/actions"
 import { saveRecipe } from "@/api/recipes/recipe-service"
 import { planRecipe } from "@/api/trip/plan-service"
+import type { Copy } from "@/types/capture"
 import { starterCatalog } from "@/utils/catalog/starter-catalog"
 import { checkRows, draftsOf } from "@/utils/review/check-rows"
 import { readCapture } from "@/utils/review/read-rows"
@@ -9,12 +10,12 @@ import { readCapture } from "@/utils/review/read-rows"
 const starter = starterCatalog()
 
 /** What Import Review shows for this copy on a new install. */
-export function answer({ text }: { text: string }) {
-  const { review, servings } = unwrap(readCapture(text, starter))
+export function answer(copy: Copy) {
+  const { review, name, servings, steps } = unwrap(readCapture(copy, starter))
   return {
-    name: "",
+    name,
     servings,
-    steps: [],
+    steps,
     rows: review.rows.map(({ quantity, unitId, name, note, product }) => {
       const categoryId = product.kind === "new" ? product.categoryId : null
       return {
@@ -36,7 +37,7 @@ export async function planCaptured(
   planned = servings
 ) {
   const catalog = getCatalog()
-  const { review } = unwrap(readCapture(text, catalog))
+  const { review } = unwrap(readCapture({ text }, catalog))
   const recipe = unwrap(
     await saveRecipe({
       cookbook: { kind: "new", name },

@@ -1,7 +1,7 @@
 // Turns text and saved ingredients into rows to review.
 import memoizeOne from "memoize-one"
 import { LIMITS } from "@/constants/limits"
-import type { ParsedPaste, ParsedRow } from "@/types/capture"
+import type { Copy, ParsedPaste, ParsedRow } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
 import type { Ingredient } from "@/types/recipe"
 import type { Result } from "@/types/result"
@@ -132,12 +132,11 @@ function withPaste(
 }
 
 /** The review that copied text starts as, and any servings in it. The last is kept. */
-export const readCapture = memoizeOne((text: string, catalog: Catalog) => {
-  const paste = parsePaste({ text }, catalog)
+export const readCapture = memoizeOne((copy: Copy, catalog: Catalog) => {
+  const paste = parsePaste(copy, catalog)
   if (!paste.ok) return paste
   const review = withPaste(emptyReview(true), paste.value, catalog)
-  const { servings } = paste.value
-  return review.ok ? succeed({ review: review.value, servings }) : review
+  return review.ok ? succeed({ ...paste.value, review: review.value }) : review
 })
 
 /** One typed line is taken at its word; a block is read as copied text. */

@@ -6,7 +6,7 @@ import { readCapture, withLineRestored, withText } from "../read-rows"
 
 const catalog = catalogWith(["eggs", "mozzarella", "red onions", "bacon"])
 const read = (ingredientsText) =>
-  readCapture(ingredientsText, catalog).value.review
+  readCapture({ text: ingredientsText }, catalog).value.review
 const doubts = (review) => checkRows(review, catalog).map(({ doubt }) => doubt)
 const bacon = {
   product: { kind: "known", productId: "bacon" },
