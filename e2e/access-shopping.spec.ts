@@ -13,7 +13,7 @@ inspect("planning", async ({ page, check, visit }) => {
   await visit("Change servings")
   await tap(page, "Close")
   await visit("Add good")
-  await field(page, "Search or name a product").fill(`1250 g ${LONG}`)
+  await field(page, "Type a good").fill(`1250 g ${LONG}`)
   await check("New product")
   await visit(/^New product/, "Amount")
   await visit(/^Unit/, "Units")

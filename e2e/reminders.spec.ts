@@ -1,14 +1,12 @@
 import { expect, test, type Page } from "@playwright/test"
-import { control, field, openTab, tap } from "./support/app"
+import { control, field, openTab, planGoods, tap } from "./support/app"
 
 const PROMPT = "This item is needed sooner — set an earlier reminder?"
 
 test.use({ locale: "en-GB", timezoneId: "America/New_York" })
 
 async function buildCoffeeList(page: Page, amount: string) {
-  const entry = control(page, "Type a good", "textbox")
-  await entry.fill(`${amount} coffee`)
-  await entry.press("Enter")
+  await planGoods(page, `${amount} coffee`)
   await expect(control(page, `coffee, ${amount}`)).toBeVisible()
   await tap(page, "Build list")
 }

@@ -1,18 +1,9 @@
 import { expect, test, type Page } from "@playwright/test"
-import { control, enter, field, openTab, tap } from "./support/app"
+import { control, enter, field, openTab, planGoods, tap } from "./support/app"
 import { makeCookbook, makeRecipe } from "./support/recipes"
 
 const line = (page: Page, name: string | RegExp) =>
   control(page, name, "checkbox")
-
-async function addGood(page: Page, text: string) {
-  const input = page.getByRole("textbox", { name: "Type a good" })
-  await input.fill(text)
-  await input.press("Enter")
-  await expect(
-    page.getByRole("status").filter({ hasText: "Added" })
-  ).toBeVisible()
-}
 
 test("a week in which the plan changes in the store, with a reload midway", async ({
   page,
@@ -30,7 +21,7 @@ test("a week in which the plan changes in the store, with a reload midway", asyn
   await tap(page, "Add to plan")
   await tap(page, "View plan")
   await tap(page, "More servings of Bake")
-  await addGood(page, "500 g coffee")
+  await planGoods(page, "500 g coffee")
   await tap(page, "Build list")
   for (const need of ["400 g", "2⅔", "some", "500 g"])
     await expect(page.getByText(`Need ${need}`)).toBeVisible()
@@ -45,7 +36,7 @@ test("a week in which the plan changes in the store, with a reload midway", asyn
 
   await page.reload()
   await openTab(page, "Plan")
-  await addGood(page, "0.2 kg pasta")
+  await planGoods(page, "0.2 kg pasta")
   await tap(page, "Build list")
   await tap(page, "Confirm and shop")
   await expect(line(page, "coffee, 500 g, Unavailable")).toBeVisible()
@@ -67,7 +58,7 @@ test("a tick that is painted survives an immediate reload", async ({
   test.setTimeout(60_000 + ticks * 5000)
   await page.goto("/")
   await openTab(page, "List")
-  await addGood(page, "2 l milk")
+  await enter(page, "Type a good", "2 l milk")
   const milk = line(page, "milk, 2 l")
   for (let n = 1; n <= ticks; n++) {
     const checked = n % 2 === 1
@@ -80,7 +71,7 @@ test("a tick that is painted survives an immediate reload", async ({
 
 test("a swipe removes an entry, and Undo brings it back", async ({ page }) => {
   await page.goto("/")
-  await enter(page, "Type a good", "2 l milk")
+  await planGoods(page, "2 l milk")
   const milk = control(page, "milk, 2 l")
   await expect(milk).toBeVisible()
   const touch = await page.context().newCDPSession(page)

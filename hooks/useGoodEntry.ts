@@ -1,17 +1,11 @@
 import { useMemo, useRef, useState } from "react"
 import { getCatalog } from "@/api/catalog/catalog-state"
-import type { Product } from "@/types/catalog"
 import type { ItemDraft } from "@/types/recipe"
 import type { Result } from "@/types/result"
-import {
-  completeGood,
-  describeGood,
-  usualGoods,
-} from "@/utils/goods/suggestions"
+import { asProduct, describeGood } from "@/utils/goods/suggestions"
 import { readTypedGoods } from "@/utils/goods/typed-goods"
 import { succeed } from "@/utils/result"
 import { useCatalog } from "./useCatalog"
-import { usePurchases } from "./usePurchases"
 
 /** Saves goods. May return a remark to show after "Added". */
 export type SaveGoods = (
@@ -19,13 +13,8 @@ export type SaveGoods = (
 ) => Promise<Result<string | undefined>>
 
 /** The state of the field that goods are typed into. */
-export function useGoodEntry(
-  save: SaveGoods,
-  isOpen: boolean,
-  wantedIds: ReadonlySet<string>
-) {
+export function useGoodEntry(save: SaveGoods) {
   const catalog = useCatalog()
-  const purchases = usePurchases(isOpen)
   const [text, setText] = useState("")
   const [outcome, setOutcome] = useState<Result<string>>()
   // A second Enter can arrive before the emptied field has rendered.
@@ -43,27 +32,17 @@ export function useGoodEntry(
     [text, catalog]
   )
   const goods = reading?.ok ? reading.value : []
-  const last = goods.at(-1)
 
-  /** Adds what is typed, with `product` in place of its last name if one is given. */
-  async function add(product?: Product) {
+  /** Adds what is typed, with `productId` in place of its last name if one is given. */
+  async function add(productId?: string) {
     const typed = unsent.current
-    if (!typed.trim() && !product) return
+    if (!typed.trim() && !productId) return
     type("")
     const read = readTypedGoods(typed, getCatalog())
-    const drafts: ItemDraft[] = read.ok ? read.value : []
-    if (product) {
-      const amount = drafts.pop() ?? {
-        quantity: null,
-        unitId: null,
-        size: null,
-        note: "",
-      }
-      drafts.push({
-        ...amount,
-        product: { kind: "known", productId: product.id },
-      })
-    }
+    const found = read.ok ? read.value : []
+    const drafts = productId
+      ? [...found.slice(0, -1), asProduct(productId, found.at(-1))]
+      : found
     const saved = read.ok ? await save(drafts) : read
     if (!saved.ok) {
       // Give the text back, before anything typed since.
@@ -81,15 +60,13 @@ export function useGoodEntry(
     text,
     type,
     add,
+    goods,
     error: outcome?.ok === false ? outcome.problem.message : undefined,
-    hint: last ? describeAll(goods) : outcome?.ok ? outcome.value : undefined,
-    suggestions: last
-      ? completeGood(last, catalog, purchases)
-      : text.trim()
-        ? []
-        : usualGoods(catalog, purchases, wantedIds),
+    hint: describeAll(goods) || (outcome?.ok ? outcome.value : undefined),
   }
 }
+
+export type TypedEntry = ReturnType<typeof useGoodEntry>
 
 const describeAll = (goods: ItemDraft[]) =>
   goods.map((good) => describeGood(good, getCatalog())).join(", ")

@@ -63,6 +63,13 @@ export async function enter(label, text) {
   await perform(() => fireEvent(screen.getByLabelText(label), "submitEditing"))
 }
 
+/** From the Plan, and back to it. */
+export async function planGoods(text) {
+  await tap("Add good")
+  await enter("Type a good", text)
+  await tap("Back")
+}
+
 export const see = (text) => screen.findByText(text, {}, PATIENCE)
 
 /** The accessible names of everything with this role, from the top. */

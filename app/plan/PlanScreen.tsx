@@ -1,29 +1,20 @@
 import { useNavigation } from "@react-navigation/native"
-import { useCallback, useMemo } from "react"
+import { useCallback } from "react"
 import { buildList } from "@/api/trip/list-service"
-import { addGoodsToPlan } from "@/api/trip/plan-entries"
 import { loadPlan } from "@/api/trip/plan-service"
 import { Band } from "@/components/Band"
 import { Button } from "@/components/Button"
-import { GoodEntryBar } from "@/components/goods/GoodEntryBar"
 import { Loaded } from "@/components/Loaded"
 import { RowList } from "@/components/RowList"
 import { Screen } from "@/components/Screen"
 import { Stack } from "@/components/Stack"
-import type { SaveGoods } from "@/hooks/useGoodEntry"
 import { useQuery } from "@/hooks/useQuery"
 import { report } from "@/hooks/useToast"
 import { useTrip } from "@/hooks/useTrip"
 import type { PlannedItem } from "@/types/plan"
-import { succeed } from "@/utils/result"
 import { DueReminders } from "../reminders/DueReminders"
 import { EmptyPlan } from "./EmptyPlan"
 import { PlanRow } from "./PlanRow"
-
-const save: SaveGoods = async (goods) => {
-  const saved = await addGoodsToPlan(goods)
-  return saved.ok ? succeed(undefined) : saved
-}
 
 function section(title: string, items: PlannedItem[]) {
   return items.length > 0 ? [{ id: title, title }, ...items] : []
@@ -42,10 +33,6 @@ export function PlanScreen() {
   )
   const items = query.result?.ok ? query.result.value.items : undefined
   const canBuild = useTrip((trip) => !!items?.length || trip.lines.size > 0)
-  const wantedIds = useMemo(
-    () => new Set(items?.flatMap((item) => item.productId ?? [])),
-    [items]
-  )
 
   async function build() {
     if (await report(buildList())) navigation.navigate("StockCheck")
@@ -64,7 +51,6 @@ export function PlanScreen() {
         )
       }
     >
-      <GoodEntryBar save={save} wantedIds={wantedIds} />
       <DueReminders />
       <Loaded query={query}>
         {(plan) => (

@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
 import { ScrollView, StyleSheet } from "react-native"
 import { AppText } from "@/components/AppText"
+import { Button } from "@/components/Button"
 import { Chip } from "@/components/Chip"
 import { SearchField } from "@/components/forms/SearchField"
 import { Loaded } from "@/components/Loaded"
@@ -17,11 +19,20 @@ const MODES = [
 ] as const
 
 export function RecipeSearchScreen() {
+  const navigation = useNavigation()
   const [mode, setMode] = useState<SearchMode>("name")
   const [typed, setTyped] = useState("")
   const { query, found, suggestions } = useRecipeSearch(mode, typed)
   return (
-    <Screen title="Add a recipe">
+    <Screen
+      title="Add recipes"
+      footer={
+        <Button
+          label="Done"
+          onPress={() => navigation.isFocused() && navigation.goBack()}
+        />
+      }
+    >
       <Stack padded style={styles.search}>
         <SearchField
           label="Search recipes"

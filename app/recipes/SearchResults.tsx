@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { memo, useCallback, useDeferredValue, useMemo, useRef } from "react"
+import { memo, useDeferredValue, useMemo } from "react"
 import { planRecipe } from "@/api/trip/plan-service"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
@@ -16,26 +16,28 @@ const PLUS = <Icon name="add" tone="accent" />
 // Keyed by place, new results change the text of rows and build no new ones.
 const placeOf = (_: unknown, index: number) => String(index)
 
-type RowProps = { recipe: RecipeSummary; onAdd: (id: string) => unknown }
+type RowProps = { recipe: RecipeSummary }
 
-const ResultRow = memo(function ResultRow({ recipe, onAdd }: RowProps) {
+const ResultRow = memo(function ResultRow({ recipe }: RowProps) {
   return (
     <Row
       title={recipe.name}
       subtitle={`${recipe.cookbookName} · ${countOf(recipe.servings, "serving")}`}
       trailing={PLUS}
-      onPress={() => onAdd(recipe.id)}
+      role="checkbox"
+      aria-checked={false}
+      shields
+      onPress={() => report(planRecipe(recipe.id))}
     />
   )
 })
 
 type Props = { found: RecipeSummary[]; hasRecipes: boolean }
 
-/** A tap on a recipe plans it and goes back. */
+/** A tap on a recipe plans it. */
 export const SearchResults = memo(function SearchResults(props: Props) {
   const { found, hasRecipes } = props
   const navigation = useNavigation()
-  const isAdding = useRef(false)
   // What is in sight is drawn first, and the rest just after.
   const isSettled = useDeferredValue(found) === found
   const shown = useMemo(
@@ -43,23 +45,12 @@ export const SearchResults = memo(function SearchResults(props: Props) {
     [found, isSettled]
   )
 
-  const add = useCallback(
-    async (id: string) => {
-      // One visit adds one recipe, however many rows are tapped.
-      if (isAdding.current) return
-      isAdding.current = true
-      isAdding.current = await report(planRecipe(id))
-      if (isAdding.current) navigation.goBack()
-    },
-    [navigation]
-  )
-
   return (
     <RowList
       data={shown}
       keyExtractor={placeOf}
       windowSize={3}
-      renderItem={({ item }) => <ResultRow recipe={item} onAdd={add} />}
+      renderItem={({ item }) => <ResultRow recipe={item} />}
       ListEmptyComponent={
         <EmptyState
           icon={hasRecipes ? "search-off" : "restaurant"}

@@ -21,3 +21,11 @@ export async function enter(page: Page, label: string, text: string) {
   await field(page, label).fill(text)
   await field(page, label).press("Enter")
 }
+
+/** From the Plan, and back to it. */
+export async function planGoods(page: Page, text: string) {
+  await tap(page, "Add good")
+  await enter(page, "Type a good", text)
+  await page.getByRole("status").filter({ hasText: "Added" }).waitFor()
+  await tap(page, "Back")
+}

@@ -40,7 +40,7 @@ export function completeGood(
 }
 
 /** The most often bought products that are not wanted yet. */
-export const usualGoods = (
+export const oftenBought = (
   catalog: Catalog,
   purchases: Purchases,
   wantedIds: ReadonlySet<string>
@@ -49,6 +49,12 @@ export const usualGoods = (
     [...purchases.keys()].filter((id) => !wantedIds.has(id)),
     catalog
   )
+
+/** A known product, with the amount and note of what was typed for it. */
+export const asProduct = (productId: string, typed?: ItemDraft): ItemDraft => ({
+  ...(typed ?? { quantity: null, unitId: null, size: null, note: "" }),
+  product: { kind: "known", productId },
+})
 
 /** "2 l milk (Dairy)": what was understood, and where it goes. */
 export function describeGood(

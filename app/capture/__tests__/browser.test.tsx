@@ -14,6 +14,7 @@ import {
   openApp,
   openTab,
   perform,
+  planGoods,
   see,
   tap,
 } from "@/testing/screens"
@@ -90,7 +91,7 @@ test("acceptance 11: offline the browser says so, and the plan and list still wo
   expect(fakeWeb.requests).toEqual([])
   expect(network.hasPolled).toBe(false)
   await openTab("Plan")
-  await enter("Type a good", "2 l milk")
+  await planGoods("2 l milk")
   await tap("Build list")
   await tap("Confirm and shop")
   await tap("milk, 2 l")

@@ -16,10 +16,10 @@ test("each button of the Plan saves once", async () => {
   expect(await ok(loadCookbooks())).toHaveLength(1)
   expect(await planned()).toHaveLength(3)
 
+  await tap("Add good")
   await fill("Type a good", "2 l juice")
   await pressTwice("Add typed good")
-  await tap("Add good")
-  await fill("Search or name a product", "3 limes")
+  await fill("Type a good", "3 limes")
   await pressTwice(/^New product/)
   await pressTwice("Add to plan")
   await tap("Back")

@@ -7,6 +7,7 @@ import {
   fill,
   namesOf,
   openApp,
+  planGoods,
   see,
   tap,
 } from "@/testing/screens"
@@ -33,6 +34,7 @@ test.each(["0", "51", "2.5", "", "many"])(
 test("a good that is refused or not saved stays in the field, with the reason", async () => {
   await openApp()
   const before = await dumpDatabase()
+  await tap("Add good")
   await enter("Type a good", "-2 l milk")
   expect(await see("The amount must be above 0.")).toBeTruthy()
   failWrite(2)
@@ -44,7 +46,7 @@ test("a good that is refused or not saved stays in the field, with the reason", 
 
 test("closing a sheet asks before it discards typed text", async () => {
   await openApp()
-  await enter("Type a good", "2 l milk")
+  await planGoods("2 l milk")
   await tap("milk, 2 l")
   await tap("Change amount")
   await fill("Quantity", "3")
@@ -76,7 +78,7 @@ test("the Product Picker adds a known product in its unit, and makes a new one",
   await tap("Add good")
   await tap("oats, Pasta & Grains")
   await enter("Quantity", "500")
-  await fill("Search or name a product", "2 sponges")
+  await fill("Type a good", "2 sponges")
   await tap("New product: 2 sponges (Household)")
   await tap("Add to plan")
   await tap("Back")

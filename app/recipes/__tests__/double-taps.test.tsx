@@ -67,6 +67,7 @@ test("a double tap on each button that saves a cookbook or a recipe acts once", 
 
   await goTo("RecipeSearch")
   await tapTwice(/^Leek soup, Broths/)
+  await tapTwice("Done")
   await see("On the plan for 12 servings")
 
   await tapTwice("Delete")
