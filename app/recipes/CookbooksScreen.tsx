@@ -29,7 +29,7 @@ export function CookbooksScreen() {
     <Button
       kind="plain"
       icon="file-open"
-      label="Open a cookbook file"
+      label="Open a file"
       onPress={openExchangeFile}
     />
   )

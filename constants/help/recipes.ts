@@ -16,7 +16,8 @@ export const RECIPES_HELP = {
     controls: {
       "A cookbook": "Shows how many recipes it holds. Tap it to see them.",
       "New cookbook": "The + button asks for a name and opens the cookbook.",
-      "Open a cookbook file": "Imports a cookbook that someone sent you.",
+      "Open a file":
+        "Opens a cookbook, a recipe or a list that someone sent you.",
       ...COOKBOOK_OPTIONS,
     },
   },

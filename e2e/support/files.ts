@@ -5,7 +5,7 @@ import { openTab, tap } from "./app"
 export async function offerFile(page: Page, file: string | object) {
   await openTab(page, "Cookbooks")
   const choosing = page.waitForEvent("filechooser")
-  await tap(page, "Open a cookbook file")
+  await tap(page, "Open a file")
   const chooser = await choosing
   return () =>
     chooser.setFiles(

@@ -29,7 +29,7 @@ async function openFile(json) {
   documentsToPick.push(FILE)
   await openApp()
   await openTab("Cookbooks")
-  await tap("Open a cookbook file")
+  await tap("Open a file")
 }
 
 async function fileWith(...items) {
@@ -130,7 +130,7 @@ test("leaving asks first, once a choice has been made", async () => {
   await control(/^sumac, Add as “red sumac”/)
   await tap("Back")
   await tap("Leave")
-  await control("Open a cookbook file")
+  await control("Open a file")
   expect(await recipesHere()).toEqual([])
 })
 

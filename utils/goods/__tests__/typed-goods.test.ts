@@ -1,5 +1,5 @@
 import { catalogWith } from "@/testing/catalogs"
-import { completeGood, describeGood, usualGoods } from "../suggestions"
+import { completeGood, describeGood, oftenBought } from "../suggestions"
 import { readTypedGoods } from "../typed-goods"
 
 const catalog = catalogWith([
@@ -53,7 +53,7 @@ test("often-bought products come first, and are offered until they are wanted", 
   expect(
     names(completeGood(read("200 g mi").value[0], catalog, purchases))
   ).toEqual(["mince", "mint"])
-  expect(names(usualGoods(catalog, purchases, new Set(["mince"])))).toEqual([
+  expect(names(oftenBought(catalog, purchases, new Set(["mince"])))).toEqual([
     "lime",
   ])
 })
