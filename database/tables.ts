@@ -104,8 +104,9 @@ export const planEntryTable = defineTable<PlanEntry>("planEntries", {
     "size",
     "note",
     "isOneOff",
+    "isDismissed",
   ],
-  json: ["size", "isOneOff"],
+  json: ["size", "isOneOff", "isDismissed"],
 })
 
 export const listLineTable = defineTable<ListLine>("listLines", {

@@ -11,6 +11,8 @@ type EntryBase = {
   note: string
   /** Carried over, received or the like: not part of the user's usual week. */
   isOneOff: boolean
+  /** A meal of a finished trip that the Plan no longer shows. */
+  isDismissed?: boolean
 }
 
 export type RecipeEntry = EntryBase & {

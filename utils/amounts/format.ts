@@ -1,5 +1,12 @@
-import type { Amount, Lookup, Unit } from "@/types/catalog"
-import { traitsOf } from "./units"
+import type {
+  Amount,
+  Equivalent,
+  Lookup,
+  SizedAmount,
+  Unit,
+} from "@/types/catalog"
+import { isPack, sidesOf } from "./converter"
+import { conversionFactor, inHandyUnit, traitsOf } from "./units"
 
 const FRACTIONS: [value: number, glyph: string][] = [
   [0, ""],
@@ -44,6 +51,9 @@ export function formatQuantity(quantity: number, unitId: string | null) {
     : asFraction(quantity)
 }
 
+const isPlural = (quantity: number | null) =>
+  quantity !== null && quantity > 1 + FRACTION_TOLERANCE
+
 export function unitLabel(
   { quantity, unitId }: Amount,
   units: Lookup<Unit>
@@ -51,9 +61,8 @@ export function unitLabel(
   const unit = unitId === null ? undefined : units.byId.get(unitId)
   if (!unit) return ""
   const starter = traitsOf(unitId)
-  const isPlural = quantity !== null && quantity > 1 + FRACTION_TOLERANCE
   const plural = starter?.name === unit.name ? starter.plural : undefined
-  return isPlural && plural ? plural : unit.name
+  return isPlural(quantity) && plural ? plural : unit.name
 }
 
 /** "400 g", "1½ cups", "2⅔", or "" for no amount. */
@@ -68,3 +77,23 @@ export function formatAmount(amount: Amount, units: Lookup<Unit>) {
 /** "400 g spaghetti". */
 export const formatItem = (amount: Amount, name: string, units: Lookup<Unit>) =>
   `${formatAmount(amount, units)} ${name}`.trim()
+
+/** "15 oz": what one of a pack holds. */
+export const formatContents = (
+  { quantity, inUnitId }: Equivalent,
+  units: Lookup<Unit>
+) => formatAmount({ quantity, unitId: inUnitId }, units)
+
+/** "2 cans (15 oz each)" or "2 cups (240 g)". Only the quantity needs scaling. */
+export function formatSized(amount: SizedAmount, units: Lookup<Unit>) {
+  const sides = sidesOf(amount, units)
+  if (!sides || !amount.size) return formatAmount(amount, units)
+  const [count, contents] = sides
+  if (isPack(amount.size)) {
+    const each = isPlural(count.quantity) ? " each" : ""
+    return `${formatAmount(count, units)} (${formatContents(amount.size, units)}${each})`
+  }
+  const isCount = conversionFactor(amount.unitId, count.unitId, units) !== null
+  const second = inHandyUnit(isCount ? contents : count, units)
+  return `${formatAmount(amount, units)} (${formatAmount(second, units)})`
+}

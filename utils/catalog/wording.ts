@@ -15,3 +15,7 @@ export function someOf(rows: { name: string }[], noun: string) {
 /** "1 oz = 28.3495 g". */
 export const asEquation = (name: string, factor: number, unitName: string) =>
   `1 ${name} = ${Number(factor.toPrecision(6))} ${unitName}`
+
+/** For the screen, where all names begin alike. "iPhone cable" is left as it is. */
+export const capitalised = (name: string) =>
+  /^.[A-Z]/.test(name) ? name : name.charAt(0).toUpperCase() + name.slice(1)
