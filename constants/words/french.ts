@@ -1,0 +1,63 @@
+import type { Words } from "./english"
+
+export const FRENCH: Partial<Words> = {
+  numbers: { "un, une": 1, deux: 2, trois: 3, quatre: 4, cinq: 5 },
+  factors: { "demi, demie": 1 / 2 },
+  ranges: `à, ou`,
+  leadIns: `environ`,
+  about: `environ, env`,
+  vagueAmounts: `un peu, quelques`,
+  of: `de, d'`,
+  articles: `le, la, les, l'`,
+  measureWords: `bonne, belle`,
+  hedges: `rase, rases, bombée, bombées`,
+  soldByLength: `gingembre`,
+  unitLike: `verre`,
+  namesLikeAmounts: `
+    4 épices, 5 épices, quatre épices, cinq épices, dos de, très peu, demi sel,
+    demi écrémé`,
+  parts: `jus, zeste`,
+  each: `chacun, chacune`,
+  total: `au total, en tout`,
+  sizeLinks: `de`,
+  perPerson: `par personne, par pers, par convive`,
+  preparations: `
+    émincé, émincée, émincés, émincées, ciselé, ciselée, coupé, coupée, coupés,
+    coupées, fondu, ramolli`,
+  manners: `finement`,
+  sizes: `
+    petit, petite, petits, petites, gros, grosses, moyen, moyenne, moyens,
+    moyennes, de taille moyenne`,
+  keptNames: `petit pois, petits pois, petit beurre, petit suisse, gros sel`,
+  varieties: `rouge, vert`,
+  noteOpeners: `ou, pour, selon, facultatif`,
+  linking: `en, et`,
+  or: `ou`,
+  and: `et`,
+  ingredientHeadings: `
+    ingrédients, les ingrédients, liste des ingrédients, il vous faut`,
+  methodHeadings: `
+    préparation, la préparation, étapes, les étapes, étapes de préparation,
+    étapes de la recette, préparation de la recette, réalisation, méthode`,
+  closingHeadings: `
+    ustensiles, matériel, conseils, astuce, astuces, valeurs nutritionnelles,
+    commentaires`,
+  endings: `
+    vous aimerez, vous avez, donnez votre, notez, note de l', plus de recettes,
+    à lire, à voir, découvrez, laisser un, qu'est`,
+  talk: `recette, recettes, commentaire, commentaires, avis, partager`,
+  bylines: `par, publié, mis à jour`,
+  stepWords: `étape`,
+  servings: `personnes, personne, pers, convives`,
+  controls: `pour, ajouter, liste, courses, publicité, imprimer`,
+  times: `heure, heures`,
+  chatter: `difficulté, temps, ajouter à`,
+  cookingVerbs: `
+    préchauffez, préchauffer, mélangez, mélanger, ajoutez, versez, verser,
+    faites, faire, coupez, couper, laissez, enfournez, servez`,
+  noteLineOpeners: `avec`,
+  nutrients: `protéines, glucides, lipides`,
+  headingOpeners: `pour`,
+  dishParts: `garniture`,
+  staples: `sel, poivre`,
+}

@@ -1,0 +1,42 @@
+import type { Words } from "./english"
+
+/** Swedish, Danish and Norwegian. */
+export const NORDIC: Partial<Words> = {
+  numbers: { "en, ett": 1, två: 2 },
+  factors: { "halv, halvt": 1 / 2 },
+  measures: {
+    krm: [1, "ml"],
+    "dåse, dåser, burkar": [1, "can"],
+    förp: [1, "package"],
+    fed: [1, "clove"],
+  },
+  trailingUnits: { clove: "vitlöks, hvitløks, hvitløk, hvidløgs" },
+  ranges: `til, till`,
+  countWords: `st`,
+  of: `af, av`,
+  perPerson: `pr person`,
+  noteOpeners: `eller, efter, etter, til, till`,
+  or: `eller`,
+  and: `og, och`,
+  ingredientHeadings: `
+    ingredienser, du behöver, det här behöver du, dette trenger du,
+    det skal du bruge`,
+  methodHeadings: `
+    gör så här, så här gör du, så gör du, instruktioner, tillagning,
+    fremgangsmåde, fremgangsmåte, slik gjør du, sådan gør du, tilberedning`,
+  closingHeadings: `
+    näringsvärde, näringsvärden, næringsinnhold, næringsindhold, kommentarer`,
+  endings: `
+    fler recept, liknande, flere opskrifter, flere oppskrifter, vad tyckte`,
+  talk: `
+    receptet, opskrift, opskrifter, oppskrift, oppskrifter, kommentarer, betyg`,
+  bylines: `av, af`,
+  stepWords: `steg, trin, trinn`,
+  servings: `portioner, porsjoner, personer`,
+  times: `minuter, minutter`,
+  chatter: `lägg till, tilføj, legg til`,
+  nutrients: `kolhydrater, kulhydrat, karbohydrater`,
+  headingOpeners: `til, till`,
+  dishParts: `fyllning, tilbehør, servering`,
+  staples: `peppar, peber`,
+}
