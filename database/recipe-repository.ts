@@ -1,9 +1,13 @@
-import type { Cookbook, RecipeSummary } from "@/types/recipe"
+import type { Cookbook, PlannedItem, RecipeSummary } from "@/types/recipe"
 import type { Reader } from "./connection"
-import { ingredientTable } from "./tables"
+import { decode } from "./table"
+import { ingredientTable, planEntryTable } from "./tables"
 
 /** One recipe, or all those of a cookbook. */
 export type RecipeScope = { recipeId: string } | { cookbookId: string }
+
+const PHOTO =
+  "coalesce(json_extract(r.instructionImages, '$[0]'), r.sourcePhoto) AS photo"
 
 export const findCookbooks = (db: Reader) =>
   db.all<Cookbook & { recipeCount: number }>(
@@ -18,7 +22,7 @@ export const findRecipeSummaries = (
   cookbookId: string | null = null
 ) =>
   db.all<RecipeSummary>(
-    `SELECT r.id, r.name, r.servings, c.name AS cookbookName
+    `SELECT r.id, r.name, r.servings, c.name AS cookbookName, ${PHOTO}
      FROM recipes r JOIN cookbooks c ON c.id = r.cookbookId
      WHERE c.id = coalesce(?, c.id) ORDER BY r.name COLLATE NOCASE`,
     [cookbookId]
@@ -32,6 +36,18 @@ export const findRecipesByProduct = (db: Reader) =>
   db.all<{ productId: string; recipeIds: string }>(
     `SELECT productId, group_concat(recipeId) AS recipeIds
      FROM ingredients GROUP BY productId`
+  )
+
+/** A plan's entries, newest first, each with its recipe's name and photo. */
+export const findPlannedItems = async (db: Reader, planId: string) =>
+  decode(
+    await db.all<PlannedItem>(
+      `SELECT e.*, r.name AS recipeName, ${PHOTO}
+       FROM planEntries e LEFT JOIN recipes r ON r.id = e.recipeId
+       WHERE e.planId = ? ORDER BY e.position DESC`,
+      [planId]
+    ),
+    planEntryTable.json
   )
 
 export function findPlannedRecipes(

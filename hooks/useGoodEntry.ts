@@ -33,10 +33,10 @@ export function useGoodEntry(save: SaveGoods) {
   )
   const goods = reading?.ok ? reading.value : []
 
-  /** Adds what is typed, with `productId` in place of its last name if one is given. */
+  /** Adds what is typed, with any `productId` in place of its last name. False if that failed. */
   async function add(productId?: string) {
     const typed = unsent.current
-    if (!typed.trim() && !productId) return
+    if (!typed.trim() && !productId) return true
     type("")
     const read = readTypedGoods(typed, getCatalog())
     const found = read.ok ? read.value : []
@@ -47,13 +47,15 @@ export function useGoodEntry(save: SaveGoods) {
     if (!saved.ok) {
       // Give the text back, before anything typed since.
       type([typed, unsent.current].filter(Boolean).join("; "))
-      return setOutcome(saved)
+      setOutcome(saved)
+      return false
     }
     setOutcome(
       succeed(
         [`Added ${describeAll(drafts)}`, saved.value].filter(Boolean).join(". ")
       )
     )
+    return true
   }
 
   return {
@@ -61,6 +63,7 @@ export function useGoodEntry(save: SaveGoods) {
     type,
     add,
     goods,
+    isEmpty: () => !unsent.current.trim(),
     error: outcome?.ok === false ? outcome.problem.message : undefined,
     hint: describeAll(goods) || (outcome?.ok ? outcome.value : undefined),
   }

@@ -15,7 +15,8 @@ export type StackParams = {
   ProductPicker: undefined
   StockCheck: undefined
   Cookbook: { cookbookId: string }
-  Recipe: { recipeId: string }
+  /** With `servings`, its amounts are shown for that many. */
+  Recipe: { recipeId: string; servings?: number }
   RecipeEdit: { cookbookId?: string; recipeId?: string }
   ImportReview: { capture: CapturedRecipe }
   CookbookImport: { uri: string }

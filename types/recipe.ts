@@ -1,4 +1,5 @@
 import type { ProductChoice, SizedAmount } from "./catalog"
+import type { GoodEntry, RecipeEntry } from "./plan"
 
 export type Cookbook = {
   id: string
@@ -48,4 +49,12 @@ export type ItemDraft = SizedAmount & { product: ProductChoice; note: string }
 /** A recipe as lists show it. */
 export type RecipeSummary = Pick<Recipe, "id" | "name" | "servings"> & {
   cookbookName: string
+  /** The file name of its first image, or else of its source's. */
+  photo: string | null
 }
+
+export type PlannedRecipe = RecipeEntry &
+  Pick<RecipeSummary, "photo"> & { recipeName: string }
+
+/** An entry as the Plan shows it. */
+export type PlannedItem = GoodEntry | PlannedRecipe

@@ -14,6 +14,7 @@ import { nameKey } from "@/utils/text/names"
 import { catalogIn } from "../catalog/catalog-state"
 import { change } from "../common/actions"
 import { appendEntries } from "../trip/plan-entries"
+import { recipeEntry } from "../trip/plan-service"
 import { getTrip } from "../trip/trip-state"
 import { insertCookbook } from "./cookbook-service"
 import { writeRecipe } from "./recipe-service"
@@ -64,18 +65,6 @@ export const addSampleCookbook = (): Promise<Result> =>
         kept ?? (await writeSample(tx, sample, cookbook.id))
       const planned = await findPlannedRecipes(tx, planId, { recipeId })
       if (!sample.isPlanned || planned.length > 0) continue
-      await appendEntries(tx, planId, [
-        {
-          kind: "recipe",
-          recipeId,
-          servings,
-          productId: null,
-          quantity: null,
-          unitId: null,
-          size: null,
-          note: "",
-          isOneOff: false,
-        },
-      ])
+      await appendEntries(tx, planId, [recipeEntry(recipeId, servings)])
     }
   })

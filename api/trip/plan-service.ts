@@ -1,45 +1,84 @@
-import {
-  countPurchases,
-  findEntries,
-  findLastFinishedPlan,
-  findPlannedItems,
-  hasAnyRecipe,
-  nextPosition,
-} from "@/database/plan-repository"
+import type { Reader, Transaction } from "@/database/connection"
+import { hasAnyRecipe } from "@/database/plan-repository"
+import { findPlannedItems } from "@/database/recipe-repository"
 import { planEntryTable, recipeTable } from "@/database/tables"
 import type { Amount } from "@/types/catalog"
-import type { PlanEntry } from "@/types/plan"
+import type { GoodEntry, PlanEntry } from "@/types/plan"
+import { withAmount } from "@/utils/goods/edit-amount"
+import { asProduct } from "@/utils/goods/suggestions"
 import { tidyName } from "@/utils/text/names"
 import {
   quantityField,
   servingsField,
   validate,
 } from "@/utils/validation/fields"
+import { getCatalog } from "../catalog/catalog-state"
 import { change, query, refuse, unwrap } from "../common/actions"
-import { appendEntries } from "./plan-entries"
+import { readLastPlan, readUsuals, unplanned } from "./history-service"
+import { appendEntries, saveGoods } from "./plan-entries"
 import { getTrip } from "./trip-state"
 
 const GONE = "That is no longer on the plan."
 
+export const recipeEntry = (recipeId: string, servings: number) => ({
+  kind: "recipe" as const,
+  recipeId,
+  servings,
+  productId: null,
+  quantity: null,
+  unitId: null,
+  size: null,
+  note: "",
+  isOneOff: false,
+})
+
+const recipeWithId = async (db: Reader, id: string) =>
+  (await recipeTable.get(db, id)) ?? refuse("That recipe no longer exists.")
+
 /** At the recipe's own servings unless others are given. */
 export const planRecipe = (recipeId: string, servings?: number) =>
   change(async (tx) => {
-    const recipe =
-      (await recipeTable.get(tx, recipeId)) ??
-      refuse("That recipe no longer exists.")
+    const recipe = await recipeWithId(tx, recipeId)
     await appendEntries(tx, getTrip().plan.id, [
-      {
-        kind: "recipe",
+      recipeEntry(
         recipeId,
-        servings: unwrap(validate(servingsField, servings ?? recipe.servings)),
-        productId: null,
-        quantity: null,
-        unitId: null,
-        size: null,
-        note: "",
-        isOneOff: false,
-      },
+        unwrap(validate(servingsField, servings ?? recipe.servings))
+      ),
     ])
+  })
+
+async function copyToPlan(tx: Transaction, entries: PlanEntry[]) {
+  const recipes = entries.filter((entry) => entry.kind === "recipe")
+  const goods = entries.filter((entry) => entry.kind === "good")
+  await appendEntries(
+    tx,
+    getTrip().plan.id,
+    recipes.map(({ recipeId, servings }) => recipeEntry(recipeId, servings))
+  )
+  await saveGoods(
+    tx,
+    goods.map((good) => asProduct(good.productId, good))
+  )
+}
+
+/** Adds these products as they were typed last, unless they are planned already. */
+export const planUsuals = (productIds: string[]) =>
+  change(async (tx) => {
+    const { usuals, lately } = await readUsuals(tx)
+    const entries = [...usuals, ...lately].flatMap(({ id, entries }) =>
+      productIds.includes(id) ? entries : []
+    )
+    await copyToPlan(tx, await unplanned(tx, entries))
+  })
+
+/** Adds what is missing of the last plan, but for the entries with these ids. */
+export const repeatLastPlan = (leftOutIds: string[] = []) =>
+  change(async (tx) => {
+    const { missing } = await readLastPlan(tx)
+    await copyToPlan(
+      tx,
+      missing.filter(({ id }) => !leftOutIds.includes(id))
+    )
   })
 
 const editEntry = (id: string, edit: (entry: PlanEntry) => PlanEntry | false) =>
@@ -69,50 +108,41 @@ export const editGood = (
     id,
     (entry) =>
       entry.kind === "good" && {
-        ...entry,
-        quantity: unwrap(validate(quantityField, quantity, "quantity")),
-        unitId,
+        ...withAmount(entry, {
+          quantity: unwrap(validate(quantityField, quantity, "quantity")),
+          unitId,
+        }),
         note: tidyName(note),
       }
   )
 
-export const removeFromPlan = (id: string) =>
-  change((tx) => planEntryTable.remove(tx, [id]))
+export const removeFromPlan = (...ids: string[]) =>
+  change((tx) => planEntryTable.remove(tx, ids))
 
-/** Undoes `removeFromPlan`. */
-export const restoreToPlan = (entry: PlanEntry) =>
-  change(async (tx) => {
-    if (entry.planId !== getTrip().plan.id) refuse("That plan is finished.")
-    await planEntryTable.save(tx, [entry])
-  })
+function checkStillKnown({ productId, unitId, size }: GoodEntry) {
+  const { products, units } = getCatalog()
+  if (!products.byId.has(productId)) refuse("That product no longer exists.")
+  if (
+    [unitId, size?.unitId, size?.inUnitId].some(
+      (id) => id && !units.byId.has(id)
+    )
+  )
+    refuse("That unit no longer exists.")
+}
 
-/** Fills an empty plan with the entries of the one before. */
-export const repeatLastPlan = () =>
+/** Undoes `removeFromPlan`. What the entries name may have been deleted since. */
+export const restoreToPlan = (...entries: PlanEntry[]) =>
   change(async (tx) => {
-    const planId = getTrip().plan.id
-    const last = await findLastFinishedPlan(tx)
-    if (!last || (await nextPosition(tx, planId)) > 0) return
-    await appendEntries(tx, planId, await findEntries(tx, last.id))
+    for (const entry of entries) {
+      if (entry.planId !== getTrip().plan.id) refuse("That plan is finished.")
+      if (entry.kind === "good") checkStillKnown(entry)
+      else await recipeWithId(tx, entry.recipeId)
+    }
+    await planEntryTable.save(tx, entries)
   })
 
 export const loadPlan = (planId = getTrip().plan.id) =>
-  query(async (db) => {
-    const items = await findPlannedItems(db, planId)
-    // The rest is what an empty plan offers.
-    if (items.length > 0) return { items, canRepeat: false, hasRecipes: true }
-    const last = await findLastFinishedPlan(db)
-    const canRepeat = !!last && (await nextPosition(db, last.id)) > 0
-    return { items, canRepeat, hasRecipes: await hasAnyRecipe(db) }
-  })
-
-/** By product id, most often bought first. */
-export const loadPurchaseCounts = () =>
-  query(
-    async (db) =>
-      new Map(
-        (await countPurchases(db)).map(({ productId, trips }) => [
-          productId,
-          trips,
-        ])
-      )
-  )
+  query(async (db) => ({
+    items: await findPlannedItems(db, planId),
+    hasRecipes: await hasAnyRecipe(db),
+  }))

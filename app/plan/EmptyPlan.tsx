@@ -1,33 +1,31 @@
 import { addSampleCookbook } from "@/api/recipes/sample-cookbook"
-import { repeatLastPlan } from "@/api/trip/plan-service"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
+import { Row } from "@/components/Row"
 import { report } from "@/hooks/useToast"
 
-export function EmptyPlan({
-  canRepeat,
-  hasRecipes,
-}: {
-  canRepeat: boolean
-  hasRecipes: boolean
-}) {
+const TITLE = "Nothing planned yet"
+
+type Props = { hasRecipes: boolean; hasMeals: boolean }
+
+export function EmptyPlan({ hasRecipes, hasMeals }: Props) {
+  // A single row leaves the meals in sight.
+  if (hasMeals)
+    return (
+      <Row
+        title={TITLE}
+        tone="muted"
+        subtitle="Add recipes and goods for your next trip."
+      />
+    )
   return (
     <EmptyState
       icon="event-note"
-      title="Nothing planned yet"
+      title={TITLE}
       text="Add this week's recipes and everyday goods, then build your list."
     >
-      {canRepeat && (
-        <Button
-          label="Repeat last plan"
-          icon="replay"
-          shields
-          onPress={() => report(repeatLastPlan())}
-        />
-      )}
       {!hasRecipes && (
         <Button
-          kind={canRepeat ? "plain" : "primary"}
           label="Try the sample cookbook"
           shields
           onPress={() => report(addSampleCookbook())}

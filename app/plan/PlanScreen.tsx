@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
-import { useCallback } from "react"
+import { StyleSheet } from "react-native"
+import { loadLastTrip } from "@/api/trip/history-service"
 import { buildList } from "@/api/trip/list-service"
-import { loadPlan } from "@/api/trip/plan-service"
 import { Band } from "@/components/Band"
 import { Button } from "@/components/Button"
 import { Loaded } from "@/components/Loaded"
@@ -11,10 +11,13 @@ import { Stack } from "@/components/Stack"
 import { useQuery } from "@/hooks/useQuery"
 import { report } from "@/hooks/useToast"
 import { useTrip } from "@/hooks/useTrip"
-import type { PlannedItem } from "@/types/plan"
+import type { PlannedItem } from "@/types/recipe"
 import { DueReminders } from "../reminders/DueReminders"
 import { EmptyPlan } from "./EmptyPlan"
+import { MealsToCook } from "./MealsToCook"
 import { PlanRow } from "./PlanRow"
+import { openRepeatSheet } from "./repeat-sheet"
+import { usePlan } from "./usePlan"
 
 function section(title: string, items: PlannedItem[]) {
   return items.length > 0 ? [{ id: title, title }, ...items] : []
@@ -25,14 +28,16 @@ const renderItem = ({ item }: { item: ReturnType<typeof section>[number] }) =>
 
 export function PlanScreen() {
   const navigation = useNavigation()
-  // By its id, so that building the list does not read the plan again.
-  const planId = useTrip((trip) => trip.plan.id)
-  const query = useQuery(
-    useCallback(() => loadPlan(planId), [planId]),
-    ["planEntries", "recipes", "cookbooks"]
-  )
-  const items = query.result?.ok ? query.result.value.items : undefined
-  const canBuild = useTrip((trip) => !!items?.length || trip.lines.size > 0)
+  const { query, recipes, goods } = usePlan()
+  const rows = [...section("Recipes", recipes), ...section("Goods", goods)]
+  const canBuild = useTrip((trip) => rows.length > 0 || trip.lines.size > 0)
+  const lastTrip = useQuery(loadLastTrip, [
+    "plans",
+    "planEntries",
+    "recipes",
+    "cookbooks",
+  ])
+  const canRepeat = lastTrip.result?.ok && lastTrip.result.value.canRepeat
 
   async function build() {
     if (await report(buildList())) navigation.navigate("StockCheck")
@@ -41,6 +46,17 @@ export function PlanScreen() {
   return (
     <Screen
       title="Plan"
+      actions={
+        canRepeat && (
+          <Button
+            kind="plain"
+            label="Repeat last plan"
+            icon="replay"
+            style={styles.repeat}
+            onPress={openRepeatSheet}
+          />
+        )
+      }
       footer={
         canBuild && (
           <Button
@@ -51,48 +67,46 @@ export function PlanScreen() {
         )
       }
     >
-      <DueReminders />
+      <Stack row padded>
+        <Button
+          grow
+          kind="outline"
+          label="Add recipe"
+          icon="menu-book"
+          onPress={() => navigation.navigate("RecipeSearch")}
+        />
+        <Button
+          grow
+          kind="outline"
+          label="Add good"
+          icon="shopping-basket"
+          onPress={() => navigation.navigate("ProductPicker")}
+        />
+      </Stack>
       <Loaded query={query}>
-        {(plan) => (
-          <RowList
-            data={[
-              ...section(
-                "Recipes",
-                plan.items.filter(({ kind }) => kind === "recipe").reverse()
-              ),
-              ...section(
-                "Goods",
-                plan.items.filter(({ kind }) => kind === "good")
-              ),
-            ]}
-            renderItem={renderItem}
-            ListHeaderComponent={
-              <Stack row padded>
-                <Button
-                  grow
-                  kind="outline"
-                  label="Add recipe"
-                  icon="menu-book"
-                  onPress={() => navigation.navigate("RecipeSearch")}
-                />
-                <Button
-                  grow
-                  kind="outline"
-                  label="Add good"
-                  icon="shopping-basket"
-                  onPress={() => navigation.navigate("ProductPicker")}
-                />
-              </Stack>
-            }
-            ListEmptyComponent={
-              <EmptyPlan
-                canRepeat={plan.canRepeat}
-                hasRecipes={plan.hasRecipes}
+        {({ hasRecipes }) => (
+          <Loaded query={lastTrip}>
+            {({ meals }) => (
+              <RowList
+                data={rows}
+                renderItem={renderItem}
+                ListHeaderComponent={DueReminders}
+                ListEmptyComponent={
+                  <EmptyPlan
+                    hasRecipes={hasRecipes}
+                    hasMeals={meals.length > 0}
+                  />
+                }
+                ListFooterComponent={<MealsToCook meals={meals} />}
               />
-            }
-          />
+            )}
+          </Loaded>
         )}
       </Loaded>
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  repeat: { maxWidth: "62%", paddingHorizontal: 6, paddingVertical: 0 },
+})

@@ -6,16 +6,28 @@ import {
 } from "@/api/trip/plan-service"
 import { askText } from "@/components/sheets/ask-text"
 import { showMenu } from "@/components/sheets/menu"
-import { reportWithUndo } from "@/hooks/useToast"
-import type { PlanEntry } from "@/types/plan"
+import { hideToast, report, reportWithUndo } from "@/hooks/useToast"
+import type { PlanEntry, RecipeEntry } from "@/types/plan"
+import type { Result } from "@/types/result"
 import { servingsField } from "@/utils/validation/fields"
 import { navigationRef } from "../navigation/navigation-ref"
 import { askGoodAmount } from "./good-amount-sheet"
 
-export const removeEntry = (entry: PlanEntry, name: string) =>
-  reportWithUndo(removeFromPlan(entry.id), `Removed ${name}`, () =>
-    restoreToPlan(entry)
+export const removeEntries = (entries: PlanEntry[], name: string) =>
+  reportWithUndo(
+    removeFromPlan(...entries.map(({ id }) => id)),
+    `Removed ${name}`,
+    () => restoreToPlan(...entries)
   )
+
+/** For a tick. It withdraws the Undo of an earlier untick, which would double the entry. */
+export function reportAdding(adding: Promise<Result<unknown>>) {
+  hideToast()
+  return report(adding)
+}
+
+export const openPlannedRecipe = ({ recipeId, servings }: RecipeEntry) =>
+  navigationRef.navigate("Recipe", { recipeId, servings })
 
 export const openEntrySheet = (entry: PlanEntry, name: string) =>
   showMenu(name, [
@@ -43,12 +55,12 @@ export const openEntrySheet = (entry: PlanEntry, name: string) =>
     entry.kind === "recipe" && {
       label: "Open recipe",
       icon: "menu-book",
-      run: () => navigationRef.navigate("Recipe", { recipeId: entry.recipeId }),
+      run: () => openPlannedRecipe(entry),
     },
     {
       label: "Remove from plan",
       icon: "delete-outline",
       isDanger: true,
-      run: () => removeEntry(entry, name),
+      run: () => removeEntries([entry], name),
     },
   ])

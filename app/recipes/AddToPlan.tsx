@@ -9,23 +9,29 @@ import { report } from "@/hooks/useToast"
 import { countOf } from "@/utils/text/names"
 import { goToTab } from "../navigation/navigation-ref"
 
+export function describePlanned(entries: { servings: number }[]) {
+  const servings = entries.reduce((sum, entry) => sum + entry.servings, 0)
+  return `On the plan for ${countOf(servings, "serving")}`
+}
+
+type Props = { recipeId: string; servings: number }
+
 /** A recipe's main action. It says when the plan has the recipe already. */
-export function AddToPlan({ recipeId }: { recipeId: string }) {
+export function AddToPlan({ recipeId, servings }: Props) {
   const { result } = useQuery(
     useCallback(() => loadPlannedRecipes({ recipeId }), [recipeId]),
     ["planEntries", "plans"]
   )
   const planned = result?.ok ? result.value : []
-  const servings = planned.reduce((sum, entry) => sum + entry.servings, 0)
 
-  const add = () => report(planRecipe(recipeId))
+  const add = () => report(planRecipe(recipeId, servings))
 
-  if (servings === 0)
+  if (planned.length === 0)
     return <Button label="Add to plan" shields onPress={add} />
   return (
     <>
       <AppText role="status" aria-live="polite" tone="muted">
-        {`On the plan for ${countOf(servings, "serving")}`}
+        {describePlanned(planned)}
       </AppText>
       <Stack row>
         <Button grow kind="outline" label="Add again" shields onPress={add} />

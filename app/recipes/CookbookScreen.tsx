@@ -1,16 +1,13 @@
 import { useNavigation } from "@react-navigation/native"
 import { useCallback } from "react"
 import { loadCookbook } from "@/api/recipes/cookbook-service"
-import { EmptyState } from "@/components/EmptyState"
 import { Fab } from "@/components/Fab"
 import { Loaded } from "@/components/Loaded"
-import { Row } from "@/components/Row"
-import { RowList } from "@/components/RowList"
 import { Screen } from "@/components/Screen"
 import { useQuery } from "@/hooks/useQuery"
 import type { ScreenProps } from "@/types/navigation"
-import { countOf } from "@/utils/text/names"
 import { CookbookMenu } from "./CookbookMenu"
+import { CookbookRecipes } from "./CookbookRecipes"
 import { Deleted } from "./Deleted"
 
 export function CookbookScreen({ route }: ScreenProps<"Cookbook">) {
@@ -37,26 +34,7 @@ export function CookbookScreen({ route }: ScreenProps<"Cookbook">) {
       <Loaded query={query}>
         {(loaded) =>
           loaded ? (
-            <RowList
-              underFab
-              data={loaded.recipes}
-              ListEmptyComponent={
-                <EmptyState
-                  icon="restaurant"
-                  title="No recipes yet"
-                  text="Tap + to type or paste one."
-                />
-              }
-              renderItem={({ item }) => (
-                <Row
-                  title={item.name}
-                  subtitle={countOf(item.servings, "serving")}
-                  onPress={() =>
-                    navigation.navigate("Recipe", { recipeId: item.id })
-                  }
-                />
-              )}
-            />
+            <CookbookRecipes recipes={loaded.recipes} />
           ) : (
             <Deleted what="cookbook" />
           )

@@ -1,48 +1,79 @@
+import { StyleSheet } from "react-native"
 import type { LoadedRecipe } from "@/api/recipes/recipe-service"
 import { AppText } from "@/components/AppText"
 import { Band } from "@/components/Band"
 import { Row } from "@/components/Row"
 import { RowList } from "@/components/RowList"
 import { Stack } from "@/components/Stack"
+import { SIZES } from "@/constants/theme"
 import { useCatalog } from "@/hooks/useCatalog"
-import { formatAmount } from "@/utils/amounts/format"
-import { productName } from "@/utils/catalog/lookup"
+import { capitalised } from "@/utils/catalog/wording"
+import { describeIngredient } from "@/utils/recipes/describe-ingredient"
 import { countOf } from "@/utils/text/names"
 import { InstructionsView } from "./instructions/InstructionsView"
+import { ServingsStepper } from "./ServingsStepper"
 import { SourceView } from "./source/SourceView"
 
+type Props = {
+  recipe: LoadedRecipe
+  /** What the amounts are shown for. */
+  servings: number
+  onServings: (servings: number) => void
+}
+
 /** A recipe as it is read: name, ingredients, instructions and source. */
-export function RecipeBody({ recipe }: { recipe: LoadedRecipe }) {
+export function RecipeBody({ recipe, servings, onServings }: Props) {
   const catalog = useCatalog()
-  const { name, servings, cookbookName, ingredients, instructionsHtml } = recipe
+  const { name, cookbookName, ingredients, instructionsHtml } = recipe
+  const written = countOf(recipe.servings, "serving")
+  const scale = servings / recipe.servings
   return (
     <RowList
       tabIndex={0}
       data={ingredients}
-      extraData={catalog}
       initialNumToRender={20}
       ListHeaderComponent={
         <>
           <Stack padded>
             <AppText role="heading" aria-level={2} size="title" bold>
-              {name}
+              {capitalised(name)}
             </AppText>
-            <AppText tone="muted">
-              {`${countOf(servings, "serving")} · ${cookbookName}`}
-            </AppText>
+            <AppText tone="muted">{`${written} · ${cookbookName}`}</AppText>
           </Stack>
           <Band title="Ingredients" />
+          {ingredients.length > 0 && (
+            <Row
+              title={`For ${countOf(servings, "serving")}`}
+              tone="muted"
+              actions={
+                <ServingsStepper
+                  name={name}
+                  servings={servings}
+                  onStep={(step) => onServings(servings + step)}
+                />
+              }
+            />
+          )}
         </>
       }
       ListEmptyComponent={
         <Row title="None yet. Add them with Edit." tone="muted" />
       }
-      renderItem={({ item }) => (
-        <Row
-          title={productName(catalog, item.productId)}
-          subtitle={item.note}
-          value={formatAmount(item, catalog.units)}
-        />
+      renderItem={({ item, index }) => (
+        <>
+          {item.section !== (ingredients[index - 1]?.section ?? "") && (
+            <AppText
+              role="heading"
+              aria-level={3}
+              tone="muted"
+              bold
+              style={styles.section}
+            >
+              {capitalised(item.section || "Also")}
+            </AppText>
+          )}
+          <Row {...describeIngredient(item, scale, catalog)} />
+        </>
       )}
       ListFooterComponent={
         <>
@@ -50,6 +81,12 @@ export function RecipeBody({ recipe }: { recipe: LoadedRecipe }) {
             <>
               <Band title="Instructions" />
               <Stack padded>
+                {scale !== 1 && (
+                  <AppText
+                    size="caption"
+                    tone="attention"
+                  >{`Any amounts below are for ${written}.`}</AppText>
+                )}
                 <InstructionsView html={instructionsHtml} />
               </Stack>
             </>
@@ -67,3 +104,7 @@ export function RecipeBody({ recipe }: { recipe: LoadedRecipe }) {
     />
   )
 }
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: SIZES.gutter, paddingTop: SIZES.gutter },
+})

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { useCallback } from "react"
+import { useCallback, useState } from "react"
 import { loadRecipe } from "@/api/recipes/recipe-service"
 import { IconButton } from "@/components/IconButton"
 import { Loaded } from "@/components/Loaded"
@@ -20,6 +20,8 @@ export function RecipeScreen({ route }: ScreenProps<"Recipe">) {
     ["recipes", "ingredients", "cookbooks"]
   )
   const recipe = query.result?.ok ? query.result.value : null
+  const [stepped, setStepped] = useState<number>()
+  const servings = stepped ?? route.params.servings ?? recipe?.servings ?? 1
 
   async function remove() {
     if (recipe && (await askToDeleteRecipe(recipe))) navigation.goBack()
@@ -44,11 +46,19 @@ export function RecipeScreen({ route }: ScreenProps<"Recipe">) {
     <Screen
       title="Recipe"
       actions={recipe && actions}
-      footer={recipe && <AddToPlan recipeId={recipeId} />}
+      footer={recipe && <AddToPlan recipeId={recipeId} servings={servings} />}
     >
       <Loaded query={query}>
         {(loaded) =>
-          loaded ? <RecipeBody recipe={loaded} /> : <Deleted what="recipe" />
+          loaded ? (
+            <RecipeBody
+              recipe={loaded}
+              servings={servings}
+              onServings={setStepped}
+            />
+          ) : (
+            <Deleted what="recipe" />
+          )
         }
       </Loaded>
     </Screen>

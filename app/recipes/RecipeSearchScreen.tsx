@@ -1,15 +1,16 @@
-import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
 import { ScrollView, StyleSheet } from "react-native"
 import { AppText } from "@/components/AppText"
-import { Button } from "@/components/Button"
 import { Chip } from "@/components/Chip"
+import { DoneButton } from "@/components/DoneButton"
 import { SearchField } from "@/components/forms/SearchField"
 import { Loaded } from "@/components/Loaded"
 import { Screen } from "@/components/Screen"
 import { Segmented } from "@/components/Segmented"
 import { Stack } from "@/components/Stack"
+import { capitalised } from "@/utils/catalog/wording"
 import { completeTerm } from "@/utils/search/ingredient-search"
+import { usePlan } from "../plan/usePlan"
 import { SearchResults } from "./SearchResults"
 import { useRecipeSearch, type SearchMode } from "./useRecipeSearch"
 
@@ -19,18 +20,25 @@ const MODES = [
 ] as const
 
 export function RecipeSearchScreen() {
-  const navigation = useNavigation()
   const [mode, setMode] = useState<SearchMode>("name")
   const [typed, setTyped] = useState("")
   const { query, found, suggestions } = useRecipeSearch(mode, typed)
+  const planned = usePlan().recipes
+  const names = planned
+    .map(({ recipeName }) => capitalised(recipeName))
+    .reverse()
   return (
     <Screen
       title="Add recipes"
       footer={
-        <Button
-          label="Done"
-          onPress={() => navigation.isFocused() && navigation.goBack()}
-        />
+        <>
+          <AppText role="status" size="caption" tone="muted" numberOfLines={1}>
+            {names.length > 0
+              ? `${names.length} planned: ${names.join(", ")}`
+              : "Tick the recipes to plan."}
+          </AppText>
+          <DoneButton />
+        </>
       }
     >
       <Stack padded style={styles.search}>
@@ -60,7 +68,7 @@ export function RecipeSearchScreen() {
             {suggestions.map(({ id, name }) => (
               <Chip
                 key={id}
-                label={name}
+                label={capitalised(name)}
                 onPress={() => setTyped(completeTerm(typed, name))}
               />
             ))}
@@ -69,7 +77,11 @@ export function RecipeSearchScreen() {
       </Stack>
       <Loaded query={query}>
         {({ recipes }) => (
-          <SearchResults found={found} hasRecipes={recipes.length > 0} />
+          <SearchResults
+            found={found}
+            planned={planned}
+            hasRecipes={recipes.length > 0}
+          />
         )}
       </Loaded>
     </Screen>

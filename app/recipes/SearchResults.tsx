@@ -1,42 +1,59 @@
 import { useNavigation } from "@react-navigation/native"
 import { memo, useDeferredValue, useMemo } from "react"
+import { Keyboard } from "react-native"
 import { planRecipe } from "@/api/trip/plan-service"
 import { Button } from "@/components/Button"
+import { ChoiceRow } from "@/components/ChoiceRow"
 import { EmptyState } from "@/components/EmptyState"
-import { Icon } from "@/components/Icon"
-import { Row } from "@/components/Row"
 import { RowList } from "@/components/RowList"
-import { report } from "@/hooks/useToast"
+import type { RecipeEntry } from "@/types/plan"
 import type { RecipeSummary } from "@/types/recipe"
+import { capitalised } from "@/utils/catalog/wording"
 import { countOf } from "@/utils/text/names"
+import { removeEntries, reportAdding } from "../plan/entry-actions"
+import { describePlanned } from "./AddToPlan"
+import { Thumbnail } from "./Thumbnail"
 
 const SCREENFUL = 12
-const PLUS = <Icon name="add" tone="accent" />
 
 // Keyed by place, new results change the text of rows and build no new ones.
 const placeOf = (_: unknown, index: number) => String(index)
 
-type RowProps = { recipe: RecipeSummary }
+type RowProps = { recipe: RecipeSummary; planned: RecipeEntry[] }
 
-const ResultRow = memo(function ResultRow({ recipe }: RowProps) {
+const ResultRow = memo(function ResultRow({ recipe, planned }: RowProps) {
+  const name = capitalised(recipe.name)
+  const entries = planned.filter(({ recipeId }) => recipeId === recipe.id)
+  const isPlanned = entries.length > 0
+  const servings = isPlanned
+    ? describePlanned(entries)
+    : countOf(recipe.servings, "serving")
   return (
-    <Row
-      title={recipe.name}
-      subtitle={`${recipe.cookbookName} · ${countOf(recipe.servings, "serving")}`}
-      trailing={PLUS}
+    <ChoiceRow
       role="checkbox"
-      aria-checked={false}
+      title={name}
+      subtitle={`${recipe.cookbookName} · ${servings}`}
+      trailing={<Thumbnail photo={recipe.photo} />}
+      isChecked={isPlanned}
       shields
-      onPress={() => report(planRecipe(recipe.id))}
+      onPress={() =>
+        isPlanned
+          ? removeEntries(entries, name)
+          : reportAdding(planRecipe(recipe.id))
+      }
     />
   )
 })
 
-type Props = { found: RecipeSummary[]; hasRecipes: boolean }
+type Props = {
+  found: RecipeSummary[]
+  planned: RecipeEntry[]
+  hasRecipes: boolean
+}
 
-/** A tap on a recipe plans it. */
+/** A tick puts a recipe on the plan, and unticking takes it off. */
 export const SearchResults = memo(function SearchResults(props: Props) {
-  const { found, hasRecipes } = props
+  const { found, planned, hasRecipes } = props
   const navigation = useNavigation()
   // What is in sight is drawn first, and the rest just after.
   const isSettled = useDeferredValue(found) === found
@@ -49,8 +66,10 @@ export const SearchResults = memo(function SearchResults(props: Props) {
     <RowList
       data={shown}
       keyExtractor={placeOf}
+      extraData={planned}
+      onScrollBeginDrag={Keyboard.dismiss}
       windowSize={3}
-      renderItem={({ item }) => <ResultRow recipe={item} />}
+      renderItem={({ item }) => <ResultRow recipe={item} planned={planned} />}
       ListEmptyComponent={
         <EmptyState
           icon={hasRecipes ? "search-off" : "restaurant"}

@@ -5,6 +5,7 @@ import { SIZES } from "@/constants/theme"
 import { useCatalog } from "@/hooks/useCatalog"
 import { useGoodEntry, type SaveGoods } from "@/hooks/useGoodEntry"
 import { usePurchases } from "@/hooks/usePurchases"
+import { capitalised } from "@/utils/catalog/wording"
 import { completeGood, oftenBought } from "@/utils/goods/suggestions"
 import { Chip } from "../Chip"
 import { GoodField } from "./GoodField"
@@ -40,7 +41,7 @@ export function GoodEntryBar({ save, wantedIds }: Props) {
           {suggestions.map((product) => (
             <Chip
               key={product.id}
-              label={product.name}
+              label={capitalised(product.name)}
               aria-label={`Add ${product.name}`}
               shields
               onPress={() => {

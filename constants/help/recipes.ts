@@ -25,6 +25,8 @@ export const RECIPES_HELP = {
     title: "A cookbook",
     summary: "The recipes of one cookbook, by name.",
     controls: {
+      "Search this cookbook":
+        "Finds its recipes by name, and after those by ingredient.",
       "A recipe": "Tap it to read it, plan it or change it.",
       "New recipe": "The + button starts a recipe in this cookbook.",
       ...COOKBOOK_OPTIONS,
@@ -34,8 +36,10 @@ export const RECIPES_HELP = {
     title: "A recipe",
     summary: "Its ingredients, instructions and source.",
     controls: {
+      "Fewer servings, More servings":
+        "The − and + show the ingredients for that many. They change neither the recipe nor the plan.",
       "Add to plan":
-        "Plans it at its own servings. You can change those on the plan.",
+        "Plans it for the servings shown. You can change those on the plan.",
       "Add again": "Plans it once more, to cook it twice.",
       "View plan": "Goes to the plan.",
       "Source address": "Opens the recipe's page in your web browser.",
@@ -46,15 +50,17 @@ export const RECIPES_HELP = {
     },
   },
   RecipeSearch: {
-    title: "Finding a recipe",
-    summary: "Find a recipe in any cookbook and put it on the plan.",
+    title: "Finding recipes",
+    summary: "Find recipes in any cookbook and put them on the plan.",
     controls: {
       "Search recipes": "Narrows the list as you type. Empty, it lists all.",
       Name: "Finds recipes whose name holds what you typed.",
       Ingredient:
-        "Finds recipes that have all you typed, with commas between: “eggs, spinach”. It matches whole words and synonyms, singular or plural.",
+        "Finds recipes that have all you typed, such as “eggs, spinach” or “flour and butter”. Synonyms and plurals count too.",
       "Did you mean": "Tap a product to finish a half-typed ingredient.",
-      "A recipe": "Tap it to plan it at its own servings.",
+      "A recipe":
+        "Tick it to plan it at its own servings, and untick it to take it off. The line at the foot names all that are planned.",
+      Done: "Goes back to the plan.",
       "New recipe": "Starts a recipe when none is found.",
     },
   },

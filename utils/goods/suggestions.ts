@@ -1,9 +1,10 @@
 import { STARTER_CATEGORIES } from "@/constants/starter-categories"
 import type { Catalog, Product } from "@/types/catalog"
 import type { ItemDraft } from "@/types/recipe"
-import { formatItem } from "@/utils/amounts/format"
+import { formatSized } from "@/utils/amounts/format"
 import { rowsOf } from "@/utils/catalog/lookup"
 import { filterByName } from "@/utils/text/search"
+import type { TypedGood } from "./typed-goods"
 
 type Purchases = ReadonlyMap<string, number>
 
@@ -18,26 +19,31 @@ export const oftenBoughtFirst = <T extends { id: string }>(
     (a, b) => (purchases.get(b.id) ?? 0) - (purchases.get(a.id) ?? 0)
   )
 
-const productsOf = (ids: Iterable<string>, catalog: Catalog): Product[] =>
-  [...new Set(ids)]
-    .flatMap((id) => catalog.products.byId.get(id) ?? [])
-    .slice(0, MOST)
+/** The products that a half-typed good may be: its match, those that hold its words, then those alike. */
+export function productsFor<T extends Product>(
+  { name, product, alikeIds }: TypedGood,
+  products: T[]
+) {
+  const knownId = product.kind === "known" && product.productId
+  return [
+    ...new Set([
+      ...products.filter(({ id }) => id === knownId),
+      ...filterByName(products, name),
+      ...products.filter(({ id }) => alikeIds.includes(id)),
+    ]),
+  ]
+}
 
-/** Known products for a half-typed name. */
-export function completeGood(
-  { name, alikeIds }: { name: string; alikeIds: string[] },
+/** The likeliest few of those. */
+export const completeGood = (
+  good: TypedGood,
   catalog: Catalog,
   purchases: Purchases
-) {
-  const found = oftenBoughtFirst(
-    filterByName(rowsOf(catalog.products), name),
+) =>
+  oftenBoughtFirst(
+    productsFor(good, rowsOf(catalog.products)),
     purchases
-  )
-  return productsOf(
-    [...found.slice(0, MOST).map(({ id }) => id), ...alikeIds],
-    catalog
-  )
-}
+  ).slice(0, MOST)
 
 /** The most often bought products that are not wanted yet. */
 export const oftenBought = (
@@ -45,14 +51,22 @@ export const oftenBought = (
   purchases: Purchases,
   wantedIds: ReadonlySet<string>
 ) =>
-  productsOf(
-    [...purchases.keys()].filter((id) => !wantedIds.has(id)),
-    catalog
-  )
+  [...purchases.keys()]
+    .filter((id) => !wantedIds.has(id))
+    .flatMap((id) => catalog.products.byId.get(id) ?? [])
+    .slice(0, MOST)
 
-/** A known product, with the amount and note of what was typed for it. */
-export const asProduct = (productId: string, typed?: ItemDraft): ItemDraft => ({
-  ...(typed ?? { quantity: null, unitId: null, size: null, note: "" }),
+const JUST_SOME = { quantity: null, unitId: null, size: null, note: "" }
+
+/** A known product, with the amount and note that were typed for it. */
+export const asProduct = (
+  productId: string,
+  { quantity, unitId, size, note }: Omit<ItemDraft, "product"> = JUST_SOME
+): ItemDraft => ({
+  quantity,
+  unitId,
+  size,
+  note,
   product: { kind: "known", productId },
 })
 
@@ -65,6 +79,6 @@ export function describeGood(
   const product =
     choice.kind === "known" ? products.byId.get(choice.productId) : choice
   const shelf = categories.byId.get(product?.categoryId ?? "")?.name
-  const item = formatItem(good, product?.name ?? "", units)
+  const item = `${formatSized(good, units)} ${product?.name ?? ""}`.trim()
   return `${item} (${shelf ?? `shelf not known: ${STARTER_CATEGORIES.other}`})`
 }

@@ -1,7 +1,18 @@
-import { screen } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
+import { Image } from "react-native"
+import { storeImage } from "@/api/recipes/image-service"
 import { loadPlan, planRecipe } from "@/api/trip/plan-service"
 import { dumpDatabase, install, ok } from "@/testing/install"
-import { control, enter, openApp, openTab, see, tap } from "@/testing/screens"
+import {
+  control,
+  enter,
+  fill,
+  namesOf,
+  openApp,
+  openTab,
+  see,
+  tap,
+} from "@/testing/screens"
 import { item, seedRecipe } from "@/testing/seed"
 
 async function openWithPlannedSoup() {
@@ -63,4 +74,51 @@ test("deleting a planned recipe asks the same, and returns to its cookbook", asy
   await control("Stew, 4 servings")
   expect(screen.queryByText("Soup")).toBeNull()
   expect((await ok(loadPlan())).items).toEqual([])
+})
+
+test("a cookbook is searched by name, then by ingredient, among its own recipes", async () => {
+  const leeks = [item(2, null, "leeks")]
+  await seedRecipe("Broth", 4, leeks)
+  await seedRecipe("leek pie", 4, leeks)
+  await seedRecipe("Toast", 4, [item(2, null, "bread")])
+  await seedRecipe("Leek tart", 4, leeks, { cookbook: "Guests" })
+  await openApp()
+  await openTab("Cookbooks")
+  await tap("Family, 3 recipes")
+  const shown = () => namesOf("button").filter((name) => /servings$/.test(name))
+  await fill("Search this cookbook", "leek")
+  await waitFor(() =>
+    expect(shown()).toEqual(["Leek pie, 4 servings", "Broth, 4 servings"])
+  )
+  await fill("Search this cookbook", "tart")
+  await see("No recipes match")
+  await fill("Search this cookbook", "")
+  expect(shown()).toHaveLength(3)
+})
+
+test("the Plan, the search and the cookbook show a recipe's first photo, or else its source's", async () => {
+  const [dish, page] = [
+    await ok(storeImage("AAAA")),
+    await ok(storeImage("BBBB")),
+  ]
+  const source = { sourceType: "photo", sourcePhoto: page }
+  for (const [name, fields] of Object.entries({
+    Cake: { ...source, instructionImages: [dish, page] },
+    Pie: source,
+    Toast: {},
+  }))
+    await ok(planRecipe((await seedRecipe(name, 4, [], fields)).id))
+  // The screen on top is drawn last.
+  const photos = () =>
+    screen
+      .UNSAFE_getAllByType(Image)
+      .map(({ props }) => props.source.uri.split("/").at(-1))
+  await openApp()
+  expect(photos()).toEqual([dish, page])
+  await tap("Add recipe")
+  expect(photos().slice(2)).toEqual([dish, page])
+  await tap("Done")
+  await openTab("Cookbooks")
+  await tap("Family, 3 recipes")
+  expect(photos().slice(2)).toEqual([dish, page])
 })

@@ -1,7 +1,15 @@
 import { screen, waitFor } from "@testing-library/react-native"
 import { loadPlan } from "@/api/trip/plan-service"
-import { install, ok } from "@/testing/install"
-import { fill, goTo, namesOf, openApp, see, tap } from "@/testing/screens"
+import { failWrite, install, ok } from "@/testing/install"
+import {
+  control,
+  fill,
+  goTo,
+  namesOf,
+  openApp,
+  see,
+  tap,
+} from "@/testing/screens"
 import { item, seedRecipe } from "@/testing/seed"
 
 const expectResults = (names) =>
@@ -49,11 +57,38 @@ test("a name is found without its accent, with its cookbook, and a tap plans it"
   ])
 })
 
+test("it stays open for several picks, shows what is planned, and unticks", async () => {
+  await searchTwoRecipes()
+  await tap(/^Crêpes/)
+  await tap(/^Pesto/)
+  await see("2 planned: Pesto, Crêpes")
+  await tap("Done")
+  await tap("More servings of Pesto")
+  await tap("Add recipe")
+  const pesto = "Pesto, Family · On the plan for 5 servings"
+  expect(await control(pesto)).toBeChecked()
+  await tap(pesto)
+  await see("1 planned: Crêpes")
+  await tap("Undo")
+  await tap(pesto)
+  await tap("Pesto, Family · 4 servings")
+  expect(screen.queryByText("Undo")).toBeNull()
+  expect((await ok(loadPlan())).items).toHaveLength(2)
+})
+
+test("a pick that is not saved is not ticked", async () => {
+  await searchTwoRecipes()
+  failWrite()
+  await tap(/^Pesto/)
+  await see(/Couldn't save/)
+  expect(await control(/^Pesto/)).not.toBeChecked()
+})
+
 test("a suggestion finishes a half-typed ingredient", async () => {
   await searchTwoRecipes()
   await tap("Ingredient")
   await fill("Search recipes", "basil, pi")
-  await tap("pine nuts")
+  await tap("Pine nuts")
   expect(screen.getByLabelText("Search recipes").props.value).toBe(
     "basil, pine nuts, "
   )
