@@ -24,6 +24,9 @@ module.exports = {
     bundleIdentifier: id,
     supportsTablet: true,
     infoPlist: {
+      // The web view offers "Save to Photos", and iOS ends an app that gives no reason.
+      NSPhotoLibraryAddUsageDescription:
+        "Save a picture from a web page to your photos.",
       CFBundleDocumentTypes: [
         {
           CFBundleTypeName: "Cookbook or shopping list",
@@ -56,12 +59,14 @@ module.exports = {
   plugins: [
     // First in the list runs last, so it sees what the others have added.
     "./plugins/with-corrections",
+    "./plugins/with-current-intent",
     "@react-native-community/datetimepicker",
     "expo-asset",
     "expo-document-picker",
     "expo-font",
     "expo-sqlite",
     "expo-status-bar",
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-file-system", { supportsOpeningDocumentsInPlace: false }],
     [
       "expo-image-picker",

@@ -19,11 +19,18 @@ const PERMISSIONS = [
   "WRITE_EXTERNAL_STORAGE", // the camera, up to Android 9
 ].map((name) => `android.permission.${name}`)
 const FILE_TYPES = ["application/json", "application/octet-stream"]
+const SOURCES = `java/${config.android.package.replaceAll(".", "/")}`
 
 const root = path.join(__dirname, "..")
 const scratch = fs.mkdtempSync(path.join(tmpdir(), "native-config-"))
 const inApp = (file) => path.join(scratch, "android/app/src/main", file)
 const textOf = (file) => fs.readFileSync(file, "utf8")
+/** Source code on one line, without its comments. */
+const codeOf = (file) =>
+  textOf(file)
+    .replace(/^\s*\/\/.*/gm, "")
+    .replace(/\s+/g, " ")
+const infoPlist = () => textOf(IOSConfig.Paths.getInfoPlistPath(scratch))
 const readManifest = AndroidConfig.Manifest.readAndroidManifestAsync
 const valuesOf = (nodes = [], key = "name") =>
   nodes.flatMap(({ $ }) => $[`android:${key}`] ?? [])
@@ -39,15 +46,16 @@ const run = (cwd, program, ...args) =>
     env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   })
 
+const askLinker = (command) =>
+  JSON.parse(
+    run(root, "expo/bin/autolinking", command, "-p", "android", "--json")
+  )
+
 /** The manifests of the packages that Gradle would link. */
 function libraryManifests() {
-  const ask = (command) =>
-    JSON.parse(
-      run(root, "expo/bin/autolinking", command, "-p", "android", "--json")
-    )
-  const { dependencies } = ask("react-native-config")
+  const { dependencies } = askLinker("react-native-config")
   return [
-    ...ask("resolve").modules.flatMap(({ projects }) => projects),
+    ...askLinker("resolve").modules.flatMap(({ projects }) => projects),
     ...Object.values(dependencies).map(({ platforms }) => platforms.android),
     { sourceDir: path.join(root, "node_modules/react-native/ReactAndroid") },
   ]
@@ -110,7 +118,7 @@ test("Android: the widget is declared under the name that the app draws", () => 
     `${config.android.package}.WIDGET_CLICK`,
   ])
   for (const file of [
-    `java/${config.android.package.replaceAll(".", "/")}/widget/${name}.java`,
+    `${SOURCES}/widget/${name}.java`,
     `res/xml/widgetprovider_${name.toLowerCase()}.xml`,
     `res/drawable/${name.toLowerCase()}_preview.png`,
   ])
@@ -125,6 +133,50 @@ test("Android: shared files, tapped files and the widget's link open the app", (
   ])
 })
 
+test("Android: an intent that comes before JavaScript is kept, and a restored one is not", () => {
+  const activity = codeOf(inApp(`${SOURCES}/MainActivity.kt`))
+  assert.match(activity, /import android\.content\.Intent /)
+  assert.match(
+    activity,
+    /override fun onNewIntent\(intent: Intent\) { setIntent\(intent\) super\.onNewIntent\(intent\) }/
+  )
+  // The sharing library reads the intent in `super.onCreate`.
+  assert.match(
+    activity,
+    /savedInstanceState != null \|\| .*LAUNCHED_FROM_HISTORY.* intent = Intent\(Intent\.ACTION_MAIN\).* super\.onCreate\(/
+  )
+})
+
+test("Android: the web view that is linked gives no page the camera", () => {
+  const { dependencies } = askLinker("react-native-config")
+  const client = path.join(
+    dependencies["react-native-webview"].platforms.android.sourceDir,
+    "src/main/java/com/reactnativecommunity/webview/RNCWebChromeClient.java"
+  )
+  const [, answer] = codeOf(client).match(/ onPermissionRequest\(.*?{ (.*?) }/)
+  assert.equal(answer, "request.deny();")
+})
+
+test("Android: a transparent picture is saved on white", () => {
+  const library = "expo-image-manipulator"
+  const { configuration, modules } = askLinker("resolve")
+  // Otherwise Gradle takes the library's ready-made copy, which has no patch.
+  assert.deepEqual(configuration.buildFromSource, [library])
+  const { sourceDir } = modules
+    .flatMap(({ projects }) => projects)
+    .find(({ name }) => name === library)
+  const file =
+    "src/main/java/expo/modules/imagemanipulator/ImageManipulatorModule.kt"
+  assert.match(codeOf(path.join(sourceDir, file)), /Color\.WHITE, .*DST_OVER/)
+})
+
+test("Android: the phone's backup takes all of the app's data, as the guide says", () => {
+  const { $ } = AndroidConfig.Manifest.getMainApplicationOrThrow(app)
+  assert.equal($["android:allowBackup"], "true")
+  assert.equal($["android:fullBackupContent"], undefined)
+  assert.equal($["android:dataExtractionRules"], undefined)
+})
+
 test("Android: the system leaves the app's colours alone", () => {
   assert.match(
     textOf(inApp("res/values/styles.xml")),
@@ -132,17 +184,39 @@ test("Android: the system leaves the app's colours alone", () => {
   )
 })
 
-test("iOS: it opens copies of JSON files, and asks only for camera and photos", () => {
-  const plist = textOf(IOSConfig.Paths.getInfoPlistPath(scratch))
+test("iOS: the app starts in a scene, as the iOS 27 SDK demands", () => {
+  assert.match(
+    infoPlist(),
+    /UIApplicationSceneManifest<.*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</s
+  )
+  const delegate = codeOf(IOSConfig.Paths.getAppDelegateFilePath(scratch))
+  assert.match(
+    delegate,
+    /class AppDelegate: [^{]*ExpoReactNativeFactoryProvider/
+  )
+  assert.doesNotMatch(delegate, /startReactNative/)
+})
+
+test("iOS: it opens copies of JSON files", () => {
+  const plist = infoPlist()
   assert.match(
     plist,
     /LSItemContentTypes<\/key>\s*<array>\s*<string>public\.json</
   )
   assert.match(plist, /LSSupportsOpeningDocumentsInPlace<\/key>\s*<false\/>/)
-  assert.deepEqual(plist.match(/NS\w+UsageDescription/g).sort(), [
-    "NSCameraUsageDescription",
-    "NSPhotoLibraryUsageDescription",
-  ])
+})
+
+test("iOS: it asks only for camera and photos", () => {
+  assert.deepEqual(
+    infoPlist()
+      .match(/NS\w+UsageDescription/g)
+      .sort(),
+    [
+      "NSCameraUsageDescription",
+      "NSPhotoLibraryAddUsageDescription", // "Save to Photos" on a page's image
+      "NSPhotoLibraryUsageDescription",
+    ]
+  )
 })
 
 test("iOS: there is no push entitlement, app group or extension", () => {
