@@ -44,8 +44,8 @@ export function Tappable({
       style={({ pressed }) => [
         styles.target,
         style,
-        { backgroundColor: fill ?? (pressed ? theme.pressed : undefined) },
-        pressed && !!fill && styles.pressed,
+        !!fill && { backgroundColor: fill },
+        pressed && (fill ? styles.pressed : { backgroundColor: theme.pressed }),
         rest.disabled && styles.disabled,
       ]}
       {...rest}

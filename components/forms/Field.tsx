@@ -1,4 +1,4 @@
-import type { Ref } from "react"
+import { useState, type Ref } from "react"
 import {
   Platform,
   StyleSheet,
@@ -23,9 +23,11 @@ export function Field({
   error,
   frameStyle,
   style,
+  selectTextOnFocus,
   ...input
 }: FieldProps) {
   const theme = useTheme()
+  const [isFocused, setFocused] = useState(false)
   return (
     <FieldFrame {...{ label, hideLabel, error, frameStyle }}>
       <TextInput
@@ -39,6 +41,16 @@ export function Field({
           style,
         ]}
         {...input}
+        // Android would select all again when the field next moves, and lose a typed digit.
+        selectTextOnFocus={selectTextOnFocus && !isFocused}
+        onFocus={(event) => {
+          setFocused(true)
+          input.onFocus?.(event)
+        }}
+        onBlur={(event) => {
+          setFocused(false)
+          input.onBlur?.(event)
+        }}
       />
     </FieldFrame>
   )

@@ -1,5 +1,12 @@
 import type { ReactNode } from "react"
-import { Platform, Pressable, StyleSheet, View } from "react-native"
+import {
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { SIZES } from "@/constants/theme"
 import { useBackKey } from "@/hooks/useBackKey"
@@ -27,7 +34,9 @@ export function SheetHost({ children }: { children: ReactNode }) {
   return (
     <>
       <View
-        style={styles.app}
+        style={styles.grow}
+        // Otherwise it is a native view only while hidden, and each sheet re-adds all screens.
+        collapsable={false}
         aria-hidden={!!top}
         {...(Platform.OS === "web" && { inert: !!top })}
       >
@@ -70,6 +79,8 @@ function SheetFrame({
 }) {
   const theme = useTheme()
   const paddingBottom = useSafeAreaInsets().bottom + 8
+  // A long name in large text scrolls, to leave room for the rest.
+  const maxHeight = useWindowDimensions().height / 3
   return (
     <View
       role="dialog"
@@ -84,16 +95,20 @@ function SheetFrame({
     >
       <View style={[styles.handle, { backgroundColor: theme.outline }]} />
       <View style={[styles.header, { borderColor: theme.divider }]}>
-        <AppText
-          role="heading"
-          aria-level={2}
-          size="row"
-          bold
-          numberOfLines={3}
-          style={styles.title}
+        <ScrollView
+          style={[styles.grow, { maxHeight }]}
+          alwaysBounceVertical={false}
         >
-          {sheet.title}
-        </AppText>
+          <AppText
+            role="heading"
+            aria-level={2}
+            size="row"
+            bold
+            style={styles.title}
+          >
+            {sheet.title}
+          </AppText>
+        </ScrollView>
         <IconButton icon="close" label="Close" onPress={() => dismiss(sheet)} />
       </View>
       {sheet.content}
@@ -102,7 +117,7 @@ function SheetFrame({
 }
 
 const styles = StyleSheet.create({
-  app: { flex: 1 },
+  grow: { flex: 1 },
   lane: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   sheet: {
     flexShrink: 1,
@@ -125,5 +140,5 @@ const styles = StyleSheet.create({
     paddingBottom: 4,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  title: { flex: 1, paddingVertical: 6 },
+  title: { paddingVertical: 6 },
 })
