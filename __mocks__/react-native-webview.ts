@@ -1,14 +1,18 @@
-// A web view over pages that a test supplies. It raises events in the order of
-// the library's iOS source, and really runs the scripts that it is given.
+// A web view over pages that a test supplies. It raises events in the order that
+// the library's source gives for `Platform.OS`, and really runs the scripts that
+// it is given.
 import { runInNewContext } from "node:vm"
 import { Component, createElement } from "react"
-import { View } from "react-native"
+import { Platform, View } from "react-native"
 
 type Page = {
   title?: string
   jsonLd?: string[]
   status?: number
   redirect?: string
+  isDownload?: boolean
+  /** It shows, and its adverts never finish loading. */
+  isEndless?: boolean
 }
 type Props = { source: { uri?: string } } & Record<
   `on${string}`,
@@ -26,6 +30,7 @@ export const fakeWeb = {
 }
 
 const pageAt = (url: string) => fakeWeb.pages[url.replace(/#.*/, "")]
+const isAndroid = () => Platform.OS === "android"
 
 export class WebView extends Component<Props> {
   private trail: string[] = []
@@ -33,61 +38,84 @@ export class WebView extends Component<Props> {
 
   componentDidMount() {
     fakeWeb.view = this
-    if (this.props.source.uri) this.follow(this.props.source.uri)
+    if (this.props.source.uri) this.request(this.props.source.uri, this.append)
   }
 
   componentDidUpdate({ source }: Props) {
     const { uri } = this.props.source
     const isNew = JSON.stringify(source) !== JSON.stringify(this.props.source)
-    if (uri && isNew && uri !== this.url) this.follow(uri)
+    if (uri && isNew && uri !== this.url) this.request(uri, this.append)
   }
 
   get url() {
     return this.trail[this.at] ?? ""
   }
 
-  private navigation() {
-    return {
+  private append = (url: string) => {
+    this.trail = [...this.trail.slice(0, ++this.at), url]
+  }
+
+  /** Raises an event such as "onMessage". */
+  raise(name: `on${string}`, details: object = {}) {
+    const nativeEvent = {
       url: this.url,
       title: pageAt(this.url)?.title ?? "",
       canGoBack: this.at > 0,
       canGoForward: this.at < this.trail.length - 1,
       loading: false,
+      ...details,
     }
+    this.props[name]?.({ nativeEvent })
+    if (name === "onLoadStart" || name === "onLoad")
+      this.props.onNavigationStateChange?.(nativeEvent)
   }
 
-  /** Raises an event such as "onMessage". */
-  raise(name: `on${string}`, details: object = {}) {
-    this.props[name]?.({ nativeEvent: { ...this.navigation(), ...details } })
+  private request(url: string, commit: (url: string) => void, byPage = false) {
+    if (this.fetch(url, commit, byPage)?.isEndless) return
+    this.raise("onLoadProgress", { progress: 1 })
   }
 
-  private request(url: string, commit: (url: string) => void): void {
-    if (
-      this.props.onShouldStartLoadWithRequest?.({ url, isTopFrame: true }) ===
-      false
-    )
-      return
-    this.props.onNavigationStateChange?.({
-      ...this.navigation(),
-      url,
-      loading: true,
-    })
-    this.raise("onLoadProgress", { progress: 0.1 })
+  /** The page that comes on show, if any does. */
+  private fetch(
+    url: string,
+    commit: (url: string) => void,
+    byPage: boolean
+  ): Page | void {
+    // Android asks only about links and redirects, and says that one refused has loaded.
+    const question = isAndroid() ? byPage && { url } : { url, isTopFrame: true }
+    if (question && !this.props.onShouldStartLoadWithRequest?.(question))
+      return isAndroid() ? this.raise("onLoad", { url }) : undefined
+    if (!isAndroid()) this.raise("onLoadStart", { url })
+    this.raise("onLoadProgress", { url, progress: 0.1 })
     fakeWeb.requests.push(url)
     const page = pageAt(url)
-    if (!page) return this.raise("onError")
-    if (page.redirect) return this.request(page.redirect, commit)
+    if (!page) return this.fail(url, commit)
+    if (page.redirect) return this.fetch(page.redirect, commit, true)
+    if (page.isDownload) return
     if (page.status) this.raise("onHttpError", { url, statusCode: page.status })
     commit(url)
-    this.raise("onLoad")
-    this.props.onNavigationStateChange?.(this.navigation())
+    if (isAndroid()) this.raise("onLoadStart", { title: "", loading: true })
+    this.raise("onLoadProgress", { progress: 0.7 })
+    if (!page.isEndless) this.raise("onLoad")
+    return page
+  }
+
+  /** iOS stays on the page before. Android goes to an error page of its own. */
+  private fail(url: string, commit: (url: string) => void) {
+    if (!isAndroid()) return this.raise("onError")
+    this.raise("onLoad", { url })
+    this.raise("onError", { url })
+    commit(url)
+    this.raise("onLoadStart")
   }
 
   /** As a tap on a link does. */
-  follow(link: string) {
-    this.request(link, (url) => {
-      this.trail = [...this.trail.slice(0, ++this.at), url]
-    })
+  follow = (link: string) => this.request(link, this.append, true)
+
+  /** As a site does that changes its address without loading. */
+  pushState(url: string) {
+    this.append(url)
+    this.raise(isAndroid() ? "onLoadStart" : "onLoad")
   }
 
   private move(by: number) {
