@@ -75,3 +75,14 @@ export const sourceSchema = object({
     type === "photo" ? field : cleared
   ),
 })
+
+/** For the form only: a saved or received photo source may lack its photo. */
+export const enteredSourceSchema = sourceSchema.test(
+  ({ sourceType, sourcePhoto }, { createError }) =>
+    sourceType !== "photo" ||
+    !!sourcePhoto ||
+    createError({
+      path: "sourcePhoto",
+      message: "Add a photo, or choose another kind of source.",
+    })
+)
