@@ -1,5 +1,5 @@
 import { memo } from "react"
-import { planUsuals } from "@/api/trip/history-service"
+import { planUsuals } from "@/api/trip/plan-service"
 import { ChoiceRow } from "@/components/ChoiceRow"
 import { useCatalog } from "@/hooks/useCatalog"
 import type { GoodEntry } from "@/types/plan"

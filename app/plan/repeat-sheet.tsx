@@ -1,5 +1,6 @@
 import { useState } from "react"
-import { loadLastPlan, repeatLastPlan } from "@/api/trip/history-service"
+import { loadLastPlan } from "@/api/trip/history-service"
+import { repeatLastPlan } from "@/api/trip/plan-service"
 import { AppText } from "@/components/AppText"
 import { Button } from "@/components/Button"
 import { ChoiceRow } from "@/components/ChoiceRow"
