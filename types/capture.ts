@@ -1,4 +1,4 @@
-import type { Product, SizedAmount } from "./catalog"
+import type { SizedAmount } from "./catalog"
 
 /** One ingredient or good, as read from text. */
 export type ParsedRow = SizedAmount & {
@@ -37,13 +37,7 @@ export type ParsedPaste = {
   steps: string[]
 }
 
-export type ProductMatch =
-  /** Its name or a synonym: maps by itself. */
-  | { kind: "exact"; product: Product }
-  /** A singular or plural, or a near spelling: preselected in plain sight. */
-  | { kind: "inflected" | "near"; product: Product; suggestions: Product[] }
-  /** `categoryId` is null where the shelf guide has no idea. */
-  | { kind: "unknown"; categoryId: string | null; suggestions: Product[] }
+export type { ProductMatch } from "./goods"
 
 /** What the browser hands to Import Review. */
 export type CapturedRecipe = {

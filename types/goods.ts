@@ -24,11 +24,13 @@ export type Good = Shelving & {
   varieties?: string
   /** Words that add nothing: "cheese" for parmesan. */
   idle?: string
-  /** The word that is understood where it is measured so: a spoonful of ginger is "ground". */
-  implied?: { spoonful?: string; counted?: string }
+  /** The word that goes unsaid, by unit or by a cue in the note: a "tsp" of ginger is "ground". */
+  implied?: Partial<Record<string, string>>
   /** How it is bought: by "piece", "weight" or "volume", or in a starter unit such as "bunch". */
   sold: string
   grams?: Weights
+  /** A stick of it is exactly 8 tbsp, or 4 oz. */
+  hasSticks?: true
   /** What a measure of a part costs. */
   parts?: Partial<Record<Part, Weights>>
   /** The grams that most homes keep, if they keep it. Infinity for what comes from the tap. */
@@ -38,6 +40,8 @@ export type Good = Shelving & {
 /** What a row says besides its name. */
 export type RowFacts = Partial<SizedAmount> & {
   note?: string
+  /** The text that it was read from, which shows the order of its words. */
+  source?: string
   /** Typed as a good to buy, where "lemon juice" is a bottle and no part of a lemon. */
   isTyped?: boolean
 }

@@ -1,23 +1,25 @@
 import type { StarterCategoryId } from "@/constants/starter-categories"
+import type { Shelving } from "@/types/goods"
+import {
+  DRIED_AS_FRUIT,
+  DRIED_AS_MUSHROOM,
+  PERISHABLE,
+  PULSE,
+  SEASONING,
+} from "../goods/group"
 import * as fresh from "./fresh"
 import * as household from "./household"
 import * as pantry from "./pantry"
 import * as produce from "./produce"
 import { DRINKS, SNACKS } from "./snacks-and-drinks"
 
-/** The state in which a food is sold, which may move it to another shelf. */
-export type SoldAs =
-  "fresh" | "dried" | "ground" | "tinned" | "frozen" | "spoonful" | "counted"
-
-export type WordGroup = {
+export type WordGroup = Shelving & {
   /**
    * Comma-separated, lower case, singular, no accents or hyphens. The last
    * known words of a name decide, so a phrase is needed only where its last
    * word would mislead: "peanut butter", but not "unsalted butter".
    */
   words: string
-  shelf: StarterCategoryId
-  when?: Partial<Record<SoldAs, StarterCategoryId>>
   /** vague: counts only if no other word is known. decisive: beats the rest. */
   rank?: "vague" | "decisive"
 }
@@ -34,22 +36,12 @@ const vague = (shelf: StarterCategoryId, words: string): WordGroup => ({
   rank: "vague",
 })
 
-const PERISHABLE = { tinned: "tins", frozen: "frozen" } as const
-const SEASONING = { ...PERISHABLE, dried: "spices", ground: "spices" } as const
-
+/** Shelves for what the goods guide does not list. */
 export const SHELF_WORDS: WordGroup[] = [
-  on("produce", produce.FRUIT, { ...SEASONING, dried: "baking" }),
+  on("produce", produce.FRUIT, DRIED_AS_FRUIT),
   on("produce", produce.VEGETABLES, SEASONING),
-  on("produce", produce.MUSHROOMS, { ...SEASONING, dried: "grains" }),
-  on("produce", produce.FRESH_HERBS, {
-    ...SEASONING,
-    tinned: "spices",
-    spoonful: "spices",
-  }),
-  on("produce", "ginger, ginger root, gingerroot", {
-    ...SEASONING,
-    spoonful: "spices",
-  }),
+  on("produce", produce.MUSHROOMS, DRIED_AS_MUSHROOM),
+  on("produce", produce.FRESH_HERBS, { ...SEASONING, tinned: "spices" }),
   on("produce", produce.OTHER_PRODUCE),
   on("bakery", fresh.BAKERY, { frozen: "frozen" }),
   on("dairy", fresh.DAIRY, { dried: "baking", ground: "baking" }),
@@ -57,25 +49,14 @@ export const SHELF_WORDS: WordGroup[] = [
   on("meat", fresh.MEAT, PERISHABLE),
   on("meat", fresh.FISH, PERISHABLE),
   on("frozen", fresh.FROZEN),
-  on("frozen", "pea, petit pois, edamame, edamame bean", {
-    tinned: "tins",
-    fresh: "produce",
-    dried: "grains",
-  }),
   on("grains", pantry.GRAINS, PERISHABLE),
-  on("tins", pantry.PULSES, {
-    fresh: "produce",
-    dried: "grains",
-    frozen: "frozen",
-  }),
+  on("tins", pantry.PULSES, PULSE),
   on("tins", pantry.TINNED_FISH, { fresh: "meat", frozen: "frozen" }),
   on("tins", pantry.TINS),
   on("sauces", pantry.SAUCES),
   on("sauces", "mustard", { dried: "spices", ground: "spices" }),
   on("spices", pantry.DRIED_HERBS, { fresh: "produce" }),
   on("spices", pantry.SPICES),
-  on("spices", "pepper", { counted: "produce" }),
-  on("spices", pantry.SALT_AND_PEPPER_ABROAD),
   on("baking", pantry.BAKING),
   on("snacks", SNACKS),
   on("drinks", DRINKS),
@@ -96,7 +77,7 @@ export const SHELF_WORDS: WordGroup[] = [
   vague("spices", "clove, powder"),
   vague("baking", "glaze, meal, mix, starter"),
   vague("snacks", "lolly, sweet, treat, truffle"),
-  vague("drinks", "alcohol, bitters, mixer, pop, rose, spirit"),
+  vague("drinks", "alcohol, mixer, pop, rose, spirit"),
   vague("household", household.FORMS),
 ]
 
@@ -111,10 +92,3 @@ export const WORD_ENDINGS = [
   "milk",
   "wurst",
 ]
-
-/** Plurals that name another product than their singular, with a listed name for it. */
-export const PLURAL_MEANINGS = new Map([
-  ["peppers", "capsicum"],
-  ["mints", "candy"],
-  ["peppermints", "candy"],
-])

@@ -1,11 +1,11 @@
-import { LOOKALIKES } from "@/constants/words/name-words"
-import { nameKey } from "@/utils/text/names"
-import { stemKey } from "@/utils/text/words"
+import { identifyName } from "@/utils/goods-guide/identify-name"
+import { stemKey } from "@/utils/text/names"
 
-const lookalikes = new Set(LOOKALIKES.trim().split(/\s*[,/]\s*/))
-
-/** Equal for names of one product: "lime" and "Limes", but not "pepper" and "peppers". */
+/**
+ * Equal for names of one product: "scallion" and "Spring onions", but neither
+ * "pepper" and "peppers" nor two varieties that the user has spelt out.
+ */
 export function productKey(name: string) {
-  const key = nameKey(name)
-  return lookalikes.has(key) ? `=${key}` : stemKey(key)
+  const { key, remarks } = identifyName(name)
+  return [key, ...remarks.map(stemKey)].join("+")
 }

@@ -1,6 +1,5 @@
 import type { Catalog, Lookup, Product } from "@/types/catalog"
-import { byName, searchKey } from "@/utils/text/names"
-import { stemKey } from "@/utils/text/words"
+import { byName, searchKey, stemsOf } from "@/utils/text/names"
 
 /** By product id, the ids of the recipes that use it, joined by commas. */
 type ProductUses = ReadonlyMap<string, string>
@@ -31,12 +30,12 @@ const termsOf = (typed: string) =>
 
 /** The names that hold each word of the term whole, singular or plural. */
 function namesMatching(term: string, names: UsedName[]) {
-  const stems = stemKey(term).split(" ")
+  const stems = stemsOf(term)
   // Stemming is slow, so only names with the right first letters get that far.
   const starts = stems.map((stem) => stem.slice(0, 2))
   return names.filter((name) => {
     if (!starts.every((start) => name.key.includes(start))) return false
-    const own = (name.stems ??= stemKey(name.key).split(" "))
+    const own = (name.stems ??= stemsOf(name.key))
     return stems.every((stem) => own.includes(stem))
   })
 }

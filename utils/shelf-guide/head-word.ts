@@ -1,6 +1,6 @@
-import { PLURAL_MEANINGS, type WordGroup } from "@/constants/shelf-words"
-import { stemsOf } from "@/utils/text/words"
-import { groupOfCompound, groupOfPhrase } from "./word-index"
+import { LOOKALIKES } from "@/constants/goods/words"
+import { stemsOf } from "@/utils/text/names"
+import { groupOfCompound, groupOfPhrase, type Listing } from "./word-index"
 
 const LONGEST_PHRASE = 4
 
@@ -11,7 +11,7 @@ const CLAUSE_BREAK =
 
 /** The groups of a clause's known phrases, last first, each as long as it can be. */
 function groupsIn(stems: string[]) {
-  const groups: WordGroup[] = []
+  const groups: Listing[] = []
   let end = stems.length
   while (end > 0) {
     let start = Math.max(0, end - LONGEST_PHRASE)
@@ -49,8 +49,8 @@ function groupByClauses(name: string) {
 export function headGroup(name: string) {
   const head = groupByClauses(name)
   // Stems hide that "peppers" are never the spice.
-  for (const word of name.toLowerCase().split(/\W+/)) {
-    const meaning = PLURAL_MEANINGS.get(word)
+  for (const word of name.toLowerCase().split(/[\s,()]+/)) {
+    const meaning = LOOKALIKES.get(word)
     if (meaning && head === groupByClauses(word)) return groupByClauses(meaning)
   }
   return head

@@ -1,43 +1,51 @@
-import type { WordGroup } from "@/constants/shelf-words"
-import type { StarterCategoryId } from "@/constants/starter-categories"
 import type { Catalog } from "@/types/catalog"
+import type { RowFacts, Shelving, SoldAs } from "@/types/goods"
+import { identifyRow, type RowIdentity } from "@/utils/goods-guide/identify-row"
+import { stateOf } from "@/utils/goods-guide/words"
+import { stemsOf } from "@/utils/text/names"
 import { headGroup } from "./head-word"
-import { soldAsByHints, soldAsByName, type ShelfHints } from "./sold-as"
 
-const UNKNOWN_FOOD: WordGroup["when"] = {
+const UNKNOWN_FOOD: Shelving["when"] = {
   tinned: "tins",
   frozen: "frozen",
   ground: "spices",
 }
 
-function shelfOf(
-  name: string,
-  hints: ShelfHints
-): StarterCategoryId | undefined {
-  const group = headGroup(name)
-  if (group?.shelf === "household") return "household"
+const PRESERVED =
+  /\b(?:cans?|tins?|jars?|pickled|preserved|in (?:\w+ ){0,3}(?:oil|brine|syrup|juice|sauce|vinegar)|(?:oil|water)[ -]packed)\b/i
 
-  const named = soldAsByName(name)
-  // Any food is sold frozen if its name says so. A note may only mean "chill it".
-  if (named.includes("frozen")) return "frozen"
-
-  const moves = group ? group.when : UNKNOWN_FOOD
-  // "Fresh" settles it, whatever else a note allows.
-  const state = [...named, ...soldAsByHints(name, hints)].find(
-    (soldAs) => soldAs === "fresh" || moves?.[soldAs]
+/** The states that a row gives, with "fresh" last: "fresh ground mace" is ground. */
+function statesOf({ text, cue = "" }: RowIdentity) {
+  const firstChoice = text.replace(/\sor\s.*/i, "")
+  const states: SoldAs[] = stemsOf(`${firstChoice} ${cue}`).flatMap(
+    (stem) => stateOf(stem) ?? []
   )
+  if (PRESERVED.test(firstChoice)) states.push("tinned")
+  return states.sort((a, b) => Number(a === "fresh") - Number(b === "fresh"))
+}
+
+function shelfOf(row: RowIdentity) {
+  if (row.good && !row.state) return row.good.shelf
+  const group = row.good ?? headGroup(row.text)
+  if (group?.shelf === "household") return "household"
+  // Any food is sold frozen if its name says so. A note may only mean "chill it".
+  if (statesOf({ ...row, cue: "" }).includes("frozen")) return "frozen"
+  const moves = group ? group.when : UNKNOWN_FOOD
+  const state = statesOf(row).find((soldAs) => moves?.[soldAs])
   return (state && moves?.[state]) ?? group?.shelf
 }
 
 /**
- * The id of the starter category where a shopper would look for a product, or
- * null with no idea or where that category was deleted.
+ * The id of the starter category where a shopper would look for a row's good,
+ * or null with no idea or where that category was deleted.
  */
-export function suggestCategory(
-  name: string,
-  catalog: Catalog,
-  hints: ShelfHints = { unitId: null, note: "" }
-): string | null {
-  const shelf = shelfOf(name, hints)
+export function categoryOf(row: RowIdentity, catalog: Catalog): string | null {
+  const shelf = shelfOf(row)
   return shelf && catalog.categories.byId.has(shelf) ? shelf : null
 }
+
+export const suggestCategory = (
+  name: string,
+  catalog: Catalog,
+  row: RowFacts = {}
+) => categoryOf(identifyRow(name, row), catalog)

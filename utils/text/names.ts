@@ -1,3 +1,6 @@
+// Three keys compare names, each ignoring more than the one before:
+// nameKey case, searchKey accents too, and stemKey number, spacing and spelling.
+
 /** A name as it is stored: one line, single spaces, nothing invisible. */
 export const tidyName = (text: string) =>
   text
@@ -6,14 +9,48 @@ export const tidyName = (text: string) =>
     .replace(/[\s\p{Cc}]+/gu, " ")
     .trim()
 
-/** Names are unique by this key: Äpfel is äpfel, but pâte is not pâté. */
+/** Names are unique by this key, which is stored: Äpfel is äpfel, but pâte is not pâté. */
 export const nameKey = (text: string) => tidyName(text).toLowerCase()
 
-/** Search also ignores accents. */
-export const searchKey = (text: string) =>
-  nameKey(text)
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
+const PLAIN = /^[\0-~]*$/
+
+const unaccented = (text: string) =>
+  PLAIN.test(text)
+    ? text.toLowerCase()
+    : text
+        .normalize("NFKD")
+        .toLowerCase()
+        .replace(/[\u0300-\u036f]/g, "")
+        .replaceAll("œ", "oe")
+        .replaceAll("æ", "ae")
+        .replaceAll("ß", "ss")
+
+/** For text as it is typed: "creme" finds crème, and "oeuf" œuf. */
+export const searchKey = (text: string) => unaccented(nameKey(text))
+
+// Stems are not words: a singular and its plural both lose their ending. That
+// takes a few patterns for a whole list, where a dictionary takes dozens a word.
+const stemmed = (text: string) =>
+  unaccented(text.replace(/['’™\u00ad\u200b\u2060]/g, ""))
+    .replaceAll("y", "i")
+    .replace(/(ea|oa|al|kni)(?:ves|fe)\b/g, "$1f")
+    .replace(/(\B\wi|[cs]h|[su]s|[xo])es?\b/g, "$1")
+    .replace(/([cflmnprstz])\1/g, "$1")
+    .replace(/\Bs\b/g, "")
+    .replace(/(\d)[ .,/]+(?=\d)/g, "$1_")
+
+const BETWEEN_WORDS = /[^\0%\wÀ-\u1fff\u3041-\ud7ff]+/g
+
+/** The words of a text, each in one form for any case, accent or number. */
+export const stemsOf = (text: string) =>
+  stemmed(text).split(BETWEEN_WORDS).filter(Boolean)
+
+/** The `stemKey` of each text, far quicker than one by one. */
+export const stemKeys = (texts: string[]) =>
+  stemmed(texts.join("\0")).replace(BETWEEN_WORDS, "").split("\0")
+
+/** For goods: "Cornflakes" is "corn flake", and "chillies" "chili". */
+export const stemKey = (text: string) => stemsOf(text).join("")
 
 // One for the whole app, since Hermes is slow to make a collator.
 const collator = new Intl.Collator(undefined, { numeric: true })

@@ -1,76 +1,116 @@
-import { OPTIONAL_WORDS } from "@/constants/words/name-words"
-import type { ProductMatch } from "@/types/capture"
-import type { Catalog, ProductChoice } from "@/types/catalog"
-import { findProduct } from "@/utils/catalog/lookup"
-import type { ShelfHints } from "@/utils/shelf-guide/sold-as"
-import { suggestCategory } from "@/utils/shelf-guide/suggest-category"
-import { nameKey } from "@/utils/text/names"
-import { wordList } from "../tokens/phrases"
-import { textOf, tokenise } from "../tokens/tokens"
-import {
-  areLookalikes,
-  findInflected,
-  plainWords,
-  withSameInitials,
-  withSameLetters,
-} from "./product-index"
-import { isRespelling } from "./respelling"
+import type {
+  Catalog,
+  Product,
+  ProductChoice,
+  SizedAmount,
+} from "@/types/catalog"
+import type { ProductMatch, RowFacts } from "@/types/goods"
+import type { ItemDraft } from "@/types/recipe"
+import { findByName, findProduct } from "@/utils/catalog/lookup"
+import { identifyProduct } from "@/utils/goods-guide/find-good"
+import { identifyName } from "@/utils/goods-guide/identify-name"
+import { identifyRow, type RowIdentity } from "@/utils/goods-guide/identify-row"
+import { remarksOf } from "@/utils/goods-guide/words"
+import { categoryOf } from "@/utils/shelf-guide/suggest-category"
+import { stemKey, stemsOf } from "@/utils/text/names"
+import { namesWith } from "./product-index"
+import { findRespelled } from "./respelling"
+import { findSameGood } from "./same-good"
 import { similarProducts } from "./similar-products"
 
-const optionalWords = wordList(OPTIONAL_WORDS)
-
-/** "Ripe bananas" are bananas. */
-function findWithoutOptionalWords(key: string, catalog: Catalog) {
-  const tokens = tokenise(key)
-  const start = optionalWords.skip(tokens, 0)
-  return start ? findInflected(textOf(tokens.slice(start)), catalog) : undefined
+/** The product whose name or synonym differs only in number or punctuation. */
+function findInflected(text: string, catalog: Catalog) {
+  const key = stemKey(text)
+  return namesWith(`\n${key}\n`, catalog).find(
+    (other) => identifyName(other.text).key === identifyName(text).key
+  )?.product
 }
 
-function findRespelled(key: string, catalog: Catalog) {
-  const words = plainWords(key)
-  const found = [
-    ...withSameLetters(words, catalog).filter(() => !/\d/.test(key)),
-    ...withSameInitials(words, catalog).filter((other) =>
-      isRespelling(words, other.words)
-    ),
-  ].find((other) => !areLookalikes(key, other.key))
-  return found && catalog.products.byId.get(found.productId)
+/** Sprigs of thyme need their "fresh" where the user's "thyme" stands under Spices. */
+function clearOfNamesakes(row: RowIdentity, catalog: Catalog): RowIdentity {
+  const namesake = findByName(catalog.products, row.name)
+  if (!namesake || identifyProduct(namesake).key === row.key) return row
+  const isUnsaid = row.cue && !row.text.startsWith(row.cue)
+  const said = `${row.cue} ${row.text}`
+  const text = isUnsaid && identifyName(said).key === row.key ? said : row.text
+  return { ...row, text, name: text }
 }
 
-const findNear = (key: string, catalog: Catalog) =>
-  findRespelled(key, catalog) ?? findWithoutOptionalWords(key, catalog)
+function findKnown(row: RowIdentity, catalog: Catalog, { isTyped }: RowFacts) {
+  // A bracket may be a kind or a mere remark, so Review shows how it was read.
+  const isSure = isTyped || !row.text.includes("(")
+  const found = (
+    kind: Exclude<ProductMatch["kind"], "unknown">,
+    product: Product | undefined
+  ) => product && { kind, product }
+  return (
+    found("exact", findProduct(catalog, row.text)) ??
+    found("inflected", findInflected(row.text, catalog)) ??
+    found(isSure ? "same" : "near", findSameGood(row, catalog)?.product)
+  )
+}
 
-/** What `matchProduct` would preselect, without the cost of its suggestions. */
-export const findLikely = (name: string, catalog: Catalog) =>
-  findInflected(name, catalog) ?? findNear(nameKey(name), catalog)
+/** The row's note, after its remarks that neither the note nor the name has. */
+function noteBeside(name: string, { remarks, note }: RowIdentity) {
+  if (remarks.length === 0) return note
+  const named = stemsOf(name)
+  const noted = remarksOf(note.toLowerCase())
+  const isSaid = (remark: string) =>
+    noted.includes(remark.toLowerCase()) ||
+    stemsOf(remark).every((stem) => named.includes(stem))
+  return [...remarks.filter((remark) => !isSaid(remark)), note]
+    .filter(Boolean)
+    .join(", ")
+}
 
-/** The row's unit and note, as `hints`, sharpen the shelf of a new product. */
+/** The product that a row means. Its unit and note count: a can of tomatoes is not tomatoes. */
 export function matchProduct(
   name: string,
   catalog: Catalog,
-  hints?: ShelfHints
+  facts: RowFacts = {}
 ): ProductMatch {
-  const exact = findProduct(catalog, name)
-  if (exact) return { kind: "exact", product: exact }
+  const row = clearOfNamesakes(identifyRow(name, facts), catalog)
+  const known = findKnown(row, catalog, facts)
+  const match = {
+    text: row.text,
+    name: row.name,
+    categoryId: categoryOf(row, catalog),
+    note: noteBeside(known?.product.name ?? row.name, row),
+    suggestions: [],
+  }
+  if (known) return { ...match, ...known }
 
-  const key = nameKey(name)
-  const inflected = findInflected(key, catalog)
-  const product = inflected ?? findNear(key, catalog)
-  const suggestions = similarProducts(key, catalog, product)
-  return product
-    ? { kind: inflected ? "inflected" : "near", product, suggestions }
+  const guess = findRespelled(row, catalog)
+  const others = similarProducts(row, catalog).filter((one) => one !== guess)
+  // A typed good is saved with no review, so a guess is offered and not taken.
+  return guess && !facts.isTyped
+    ? { ...match, kind: "near", product: guess, suggestions: others }
     : {
+        ...match,
         kind: "unknown",
-        categoryId: suggestCategory(name, catalog, hints),
-        suggestions,
+        suggestions: guess ? [guess, ...others] : others,
       }
 }
 
+export function findLikely(name: string, catalog: Catalog) {
+  const match = matchProduct(name, catalog)
+  return match.kind === "unknown" ? undefined : match.product
+}
+
 /** The choice that accepting the suggestion gives. */
-export const acceptMatch = (
-  name: string,
-  match: ProductMatch
-): ProductChoice =>
+export const acceptMatch = (_: string, match: ProductMatch): ProductChoice =>
   match.kind === "unknown"
-    ? { kind: "new", name, categoryId: match.categoryId }
+    ? { kind: "new", name: match.name, categoryId: match.categoryId }
     : { kind: "known", productId: match.product.id }
+
+/** A row as it is saved once its match is accepted. */
+export const draftOf = (
+  { quantity, unitId, size }: SizedAmount,
+  match: ProductMatch
+): ItemDraft => ({
+  quantity,
+  unitId,
+  size,
+  product: acceptMatch("", match),
+  note: match.note,
+})

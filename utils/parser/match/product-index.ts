@@ -1,114 +1,55 @@
-import { distance } from "fastest-levenshtein"
-import { LOOKALIKES } from "@/constants/words/name-words"
 import type { Catalog, Lookup, Product } from "@/types/catalog"
-import { nameKey, searchKey } from "@/utils/text/names"
-import { stemKey } from "@/utils/text/words"
-import { splitList } from "../tokens/phrases"
+import { stemKeys } from "@/utils/text/names"
 
-/** A product's name or one of its synonyms. */
-export type IndexedName = { key: string; words: string[]; productId: string }
-
-// Stemming thousands of names is slow, so the index narrows the field by first
-// letters, and only what is left is stemmed.
-type NameIndex = {
-  byInitials: Map<string, IndexedName[]>
-  byWord: Map<string, IndexedName[]>
-  bySquashed: Map<string, IndexedName[]>
-  wordsByStart: Map<string, string[]>
-}
+/** A product's name or one of its synonyms, and the `stemKey` of that text. */
+export type KnownName = { text: string; key: string; product: Product }
 
 type NameRow = { id: string; productId?: string }
+
+// Reading thousands of names is slow, so one search through all their keys,
+// each on a line of its own, narrows the field first.
+type NameIndex = { lines: string; textsByKey: Map<string, string[]> }
+
 const indexes = new WeakMap<Lookup<NameRow>, NameIndex>()
-const lookalikes = new Set(splitList(LOOKALIKES))
-const LONGEST_ENDING = 4
-
-/** The words of a `nameKey`, without accents or punctuation. */
-export const plainWords = (key: string) =>
-  /^[a-z]+(?: [a-z]+)*$/.test(key)
-    ? key.split(" ")
-    : (searchKey(key)
-        .replace(/['’]/g, "")
-        .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [])
-
-function initialsOf(words: string[]) {
-  let initials = ""
-  for (const word of words) initials += word[0]
-  return initials
-}
-const startOf = (word: string) => word.slice(0, 3)
-const squashed = (words: string[]) => words.join("").replace(/s$/, "")
-
-function file<T>(map: Map<string, T[]>, key: string, value: T) {
-  const values = map.get(key)
-  if (values) values.push(value)
-  else map.set(key, [value])
-}
 
 function indexOf(lookup: Lookup<NameRow>) {
-  const cached = indexes.get(lookup)
-  if (cached) return cached
-  const index: NameIndex = {
-    byInitials: new Map(),
-    byWord: new Map(),
-    bySquashed: new Map(),
-    wordsByStart: new Map(),
+  let index = indexes.get(lookup)
+  if (!index) {
+    const texts = [...lookup.byKey.keys()]
+    const keys = stemKeys(texts)
+    const textsByKey = new Map<string, string[]>()
+    texts.forEach((text, at) => {
+      const key = keys[at] ?? ""
+      textsByKey.set(key, textsByKey.get(key)?.concat(text) ?? [text])
+    })
+    index = { lines: `\n${[...textsByKey.keys()].join("\n")}\n`, textsByKey }
+    indexes.set(lookup, index)
   }
-  lookup.byKey.forEach((row, key) => {
-    const words = plainWords(key)
-    const name = { key, words, productId: row.productId ?? row.id }
-    file(index.byInitials, initialsOf(words), name)
-    file(index.bySquashed, squashed(words), name)
-    for (const word of words) file(index.byWord, word, name)
-  })
-  for (const word of index.byWord.keys())
-    file(index.wordsByStart, startOf(word), word)
-  indexes.set(lookup, index)
   return index
 }
 
-const filedUnder = <T>(
+/** The names whose key holds these letters and passes the test. "\n" is a key's start. */
+export function namesWith(
+  letters: string,
   catalog: Catalog,
-  find: (index: NameIndex) => T[] | undefined
-) =>
-  (find(indexOf(catalog.products)) ?? []).concat(
-    find(indexOf(catalog.productSynonyms)) ?? []
-  )
-
-/** Names of as many words with the same first letters. */
-export const withSameInitials = (words: string[], catalog: Catalog) =>
-  filedUnder(catalog, ({ byInitials }) => byInitials.get(initialsOf(words)))
-
-/** Names that differ only in spaces: "corn flour" and "cornflour". */
-export const withSameLetters = (words: string[], catalog: Catalog) =>
-  filedUnder(catalog, ({ bySquashed }) => bySquashed.get(squashed(words)))
-
-export const withWord = (word: string, catalog: Catalog) =>
-  filedUnder(catalog, ({ byWord }) => byWord.get(word))
-
-/** The words in names that start as this one does. */
-export const wordsStartingLike = (word: string, catalog: Catalog) =>
-  filedUnder(catalog, ({ wordsByStart }) => wordsByStart.get(startOf(word)))
-
-const isListed = (a: string, b: string) =>
-  lookalikes.has(`${a}/${b}`) || lookalikes.has(`${b}/${a}`)
-
-export const areLookalikes = (a: string, b: string) =>
-  isListed(a, b) || isListed(stemKey(a), stemKey(b))
-
-/** The product whose name or synonym differs only in number or punctuation. */
-export function findInflected(
-  name: string,
-  catalog: Catalog
-): Product | undefined {
-  const key = nameKey(name)
-  const words = plainWords(key)
-  const letters = words.join(" ")
-  const found = withSameInitials(words, catalog).find(
-    (other) =>
-      other.words.every((word, at) => word[1] === words[at]?.[1]) &&
-      distance(letters, other.words.join(" ")) <= LONGEST_ENDING &&
-      stemKey(other.key) === stemKey(key) &&
-      !areLookalikes(key, other.key)
-  )
-  return found && catalog.products.byId.get(found.productId)
+  passes: (key: string) => boolean = () => true
+) {
+  const found: KnownName[] = []
+  if (!letters.trim()) return found
+  const lookups: Lookup<NameRow>[] = [catalog.products, catalog.productSynonyms]
+  for (const lookup of lookups) {
+    const { lines, textsByKey } = indexOf(lookup)
+    for (let at = lines.indexOf(letters); at >= 0;) {
+      const end = lines.indexOf("\n", at + 1)
+      const key = lines.slice(lines.lastIndexOf("\n", at) + 1, end)
+      for (const text of (passes(key) && textsByKey.get(key)) || []) {
+        const row = lookup.byKey.get(text)
+        const product =
+          row && catalog.products.byId.get(row.productId ?? row.id)
+        if (product) found.push({ text, key, product })
+      }
+      at = lines.indexOf(letters, end)
+    }
+  }
+  return found
 }

@@ -1,59 +1,50 @@
-import { distance } from "fastest-levenshtein"
+import { SPECIAL_KINDS, TELLING_WORDS } from "@/constants/goods/words"
 import type { Catalog, Product } from "@/types/catalog"
-import { descriptors, linkingWords } from "../tokens/vocabulary"
-import {
-  plainWords,
-  withWord,
-  wordsStartingLike,
-  type IndexedName,
-} from "./product-index"
+import { identifyName, type Identity } from "@/utils/goods-guide/identify-name"
+import { isIn, stateOf } from "@/utils/goods-guide/words"
+import { headGroup } from "@/utils/shelf-guide/head-word"
+import { groupOfPhrase } from "@/utils/shelf-guide/word-index"
+import { stemsOf } from "@/utils/text/names"
+import { namesWith } from "./product-index"
 
 const MOST_SUGGESTIONS = 3
 const MOST_WORDS = 8
+const MOST_COMPARED = 20
 
-/** Loose on purpose, since a suggestion is only offered: "leek" and "leeks". */
-const wordsLike = (word: string, catalog: Catalog) =>
-  wordsStartingLike(word, catalog).filter(
-    (other) =>
-      Math.abs(word.length - other.length) <= 2 &&
-      distance(word, other) <= (Math.max(word.length, other.length) + 1) / 4
+/** Whether a word plainly makes another good: "walnut" bread, "green" curry. */
+const isTelling = (stem: string) =>
+  isIn(TELLING_WORDS, stem) ||
+  isIn(SPECIAL_KINDS, stem) ||
+  !!(stateOf(stem) ?? groupOfPhrase([stem]))
+
+/** Whether one name is the other plus words that the app cannot judge. */
+function mayBeSame(a: Identity, b: Identity) {
+  if (a.good && b.good) return false
+  const [short = [], long = []] = [stemsOf(a.name), stemsOf(b.name)].sort(
+    (one, other) => one.length - other.length
   )
-
-/**
- * 2 for the same words, over 1 where one name holds the other, 0 for no kin.
- * `alike` has the catalog's words that are like each word of the name.
- */
-function likeness(alike: string[][], other: string[]) {
-  let shared = 0
-  for (const words of alike)
-    if (words.some((word) => other.includes(word))) shared++
-  const share = (2 * shared) / (alike.length + other.length)
-  if (shared >= Math.min(alike.length, other.length)) return 1 + share
-  return alike.at(-1)?.includes(other.at(-1) ?? "") ? share : 0
+  return (
+    short.every((stem) => long.includes(stem)) &&
+    long.every((stem) => short.includes(stem) || !isTelling(stem)) &&
+    headGroup(a.name) === headGroup(b.name)
+  )
 }
 
-/** Up to three products that a `nameKey` may mean, likeliest first. */
-export function similarProducts(
-  key: string,
-  catalog: Catalog,
-  except?: Product
-): Product[] {
-  const words = plainWords(key).slice(0, MOST_WORDS)
-  const alike = words.map((word) => wordsLike(word, catalog))
-  // Sharing only "fresh" or "red" makes no kin, so nouns find the candidates.
-  const nouns = alike.filter(
-    (_, at) => !descriptors.has(words[at]) && !linkingWords.has(words[at])
-  )
-  const candidates = new Set<IndexedName>(
-    nouns.flat().flatMap((word) => withWord(word, catalog))
-  )
-  const ranked: { productId: string; score: number }[] = []
-  for (const { productId, words: other } of candidates) {
-    const score = likeness(alike, other)
-    if (score > 0 && productId !== except?.id) ranked.push({ productId, score })
-  }
-  ranked.sort((a, b) => b.score - a.score)
-  return [...new Set(ranked.map(({ productId }) => productId))]
-    .slice(0, MOST_SUGGESTIONS)
-    .flatMap((id) => catalog.products.byId.get(id) ?? [])
+/** Up to three products that a cook would have to think about: lemons, for "Amalfi lemons". */
+export function similarProducts(wanted: Identity, catalog: Catalog): Product[] {
+  const stems = stemsOf(wanted.name).slice(0, MOST_WORDS)
+  const longestFirst = [...stems].sort((a, b) => b.length - a.length)
+  const holdsAll = (key: string) => stems.every((stem) => key.includes(stem))
+  const holdsNoOther = (key: string) =>
+    !longestFirst.reduce((rest, stem) => rest.replace(stem, ""), key)
+  const gap = (key: string) => Math.abs(key.length - stems.join("").length)
+  const products = [
+    ...namesWith(longestFirst[0] ?? "", catalog, holdsAll),
+    ...stems.flatMap((stem) => namesWith(`\n${stem}`, catalog, holdsNoOther)),
+  ]
+    .sort((a, b) => gap(a.key) - gap(b.key))
+    .slice(0, MOST_COMPARED)
+    .filter(({ text }) => mayBeSame(wanted, identifyName(text)))
+    .map(({ product }) => product)
+  return [...new Set(products)].slice(0, MOST_SUGGESTIONS)
 }

@@ -1,12 +1,14 @@
-import { plural } from "pluralize"
 import { SHELF_WORDS } from "@/constants/shelf-words"
-import { stemsOf } from "@/utils/text/words"
+import { stemKey, stemsOf } from "@/utils/text/names"
 import { headGroup } from "../head-word"
-import { fold, groupOfPhrase } from "../word-index"
+import { groupOfPhrase } from "../word-index"
 
 const listed = SHELF_WORDS.flatMap((group) =>
   group.words.split(",").map((words) => ({ words: words.trim(), group }))
 )
+
+const plural = (words) =>
+  words.replace(/(?<=[^aeiou])y$/, "ie").replace(/(ch|sh|x)$/, "$1e") + "s"
 
 const wordsWhere = (isFaulty) =>
   listed.filter(isFaulty).map(({ words }) => words)
@@ -33,6 +35,6 @@ test("every listed phrase is found in the plural too", () => {
 })
 
 test("no phrase is listed twice, in any spelling that folds alike", () => {
-  const keys = listed.map(({ words }) => fold(words))
+  const keys = listed.map(({ words }) => stemKey(words))
   expect(keys.filter((key, at) => keys.indexOf(key) !== at)).toEqual([])
 })

@@ -1,0 +1,102 @@
+import { group, PERISHABLE } from "./group"
+
+const dry = { shelf: "grains", when: PERISHABLE, sold: "weight" } as const
+
+// prettier-ignore
+export const PASTA = group({ ...dry, idle: "pasta, noodle", grams: { cup: 100, package: 500, box: 454, bag: 500, handful: 50 }, parts: { cooked: { cup: 60, g: 0.43 } } }, [
+  { names: "pasta", varieties: "short, long, shape",
+    abroad: { de: "Nudeln" } },
+  { names: "spaghetti", abroad: { es: "espagueti", sv: "spagetti" } },
+  { names: "linguine, linguini" },
+  { names: "fettuccine, fettuccini" },
+  { names: "tagliatelle", varieties: "egg", abroad: { de: "Bandnudeln" } },
+  { names: "pappardelle" },
+  { names: "bucatini" },
+  { names: "angel hair, capellini" },
+  { names: "penne, penne rigate" },
+  { names: "rigatoni", grams: { cup: 80 } },
+  { names: "ziti" },
+  { names: "fusilli, rotini, spiral pasta", grams: { cup: 85 } },
+  { names: "farfalle, bow tie pasta", grams: { cup: 75 } },
+  { names: "macaroni, elbow macaroni, elbow pasta, elbow noodle", grams: { cup: 110 }, abroad: { de: "Makkaroni", es: "macarrones", sv: "makaroner" } },
+  { names: "pasta shell, shell pasta, conchiglie", grams: { cup: 80 } },
+  { names: "orecchiette" },
+  { names: "ditalini", grams: { cup: 120 } },
+  { names: "orzo, risoni", grams: { cup: 180 }, parts: { cooked: { cup: 75, g: 0.43 } } },
+  { names: "lasagne, lasagna", idle: "sheet", varieties: "no boil, oven ready", grams: { sheet: 22, piece: 22 }, abroad: { de: "Lasagneplatten", nl: "lasagnebladen", sv: "lasagneplattor" } },
+  { names: "tortellini", varieties: "cheese, fresh", parts: {} },
+  { names: "ravioli", varieties: "cheese, fresh", parts: {} },
+  { names: "gnocchi", varieties: "potato, fresh", grams: { cup: 150 }, parts: {} },
+  { names: "noodle", grams: { package: 250 } },
+  { names: "egg noodle", varieties: "wide, extra wide", grams: { cup: 40, package: 340, bag: 340 } },
+  { names: "rice noodle, rice stick", varieties: "flat, wide", grams: { package: 250 } },
+  { names: "rice vermicelli, vermicelli rice noodle", grams: { package: 250 } },
+  { names: "ramen, instant noodle", varieties: "instant", grams: { package: 85, block: 85, piece: 85 } },
+  { names: "udon", grams: { package: 200 } },
+  { names: "soba, buckwheat noodle", grams: { package: 250 } },
+  { names: "glass noodle, cellophane noodle, bean thread", grams: { package: 200 } },
+])
+
+// prettier-ignore
+export const GRAINS = group({ ...dry, grams: { cup: 185, handful: 45 }, parts: { cooked: { cup: 60, g: 0.36 } } }, [
+  { names: "rice", varieties: "white, long grain, medium grain",
+    abroad: { de: "Reis, Langkornreis", fr: "riz", es: "arroz", it: "riso", nl: "rijst", sv: "ris" } },
+  { names: "basmati", idle: "rice", varieties: "white, long grain", abroad: { de: "Basmatireis", fr: "riz basmati", nl: "basmatirijst", sv: "basmatiris" } },
+  { names: "jasmine rice", varieties: "white, thai, long grain" },
+  { names: "brown rice, whole grain rice", varieties: "long grain, short grain" },
+  { names: "risotto rice, arborio, carnaroli", idle: "rice", grams: { cup: 200 }, abroad: { de: "Risottoreis", nl: "risottorijst" } },
+  { names: "sushi rice, short grain rice, short grain white rice", varieties: "japanese", grams: { cup: 200 } },
+  { names: "paella rice, bomba", idle: "rice", grams: { cup: 200 } },
+  { names: "sticky rice, glutinous rice" },
+  { names: "wild rice", grams: { cup: 160 } },
+  { names: "quinoa", varieties: "white, red, tricolor", grams: { cup: 170 } },
+  { names: "couscous", varieties: "instant", grams: { cup: 173 } },
+  { names: "pearl couscous, israeli couscous, giant couscous", grams: { cup: 150 } },
+  { names: "bulgur, bulgar, bulghur, burghul", idle: "wheat", grams: { cup: 140 } },
+  { names: "barley, pearl barley, pearled barley", grams: { cup: 200 } },
+  { names: "farro", varieties: "pearled" },
+  { names: "millet", grams: { cup: 200 } },
+  { names: "buckwheat, buckwheat groat, kasha", grams: { cup: 170 } },
+  { names: "polenta", varieties: "instant, quick cook", grams: { cup: 160 }, parts: { cooked: { cup: 40, g: 0.17 } } },
+  { names: "grit", varieties: "stone ground, quick, corn", grams: { cup: 156 }, parts: { cooked: { cup: 40, g: 0.17 } } },
+  { names: "semolina", idle: "flour", grams: { cup: 167 },
+    abroad: { de: "Grieß", fr: "semoule", es: "sémola", it: "semolino", nl: "griesmeel", sv: "mannagryn" } },
+  { names: "oat, rolled oat, porridge oat, oatmeal, oat flake", varieties: "old fashioned, quick, quick cooking, instant, whole grain, traditional", grams: { cup: 85, handful: 25 }, parts: { cooked: { cup: 40, g: 0.17 } },
+    abroad: { de: "Haferflocken", fr: "flocons d'avoine", es: "avena, copos de avena", it: "fiocchi d'avena", nl: "havermout", sv: "havregryn" } },
+  { names: "steel cut oat, pinhead oat", grams: { cup: 170 } },
+])
+
+// prettier-ignore
+export const DRIED_PULSES = group({ ...dry, grams: { cup: 195 }, parts: { cooked: { cup: 75, g: 0.4 } } }, [
+  { names: "lentil", varieties: "brown, green",
+    abroad: { de: "Linsen", fr: "lentille", es: "lenteja", it: "lenticchie", nl: "linzen", sv: "linser" } },
+  { names: "red lentil, red split lentil, masoor dal", varieties: "split",
+    abroad: { de: "rote Linsen", fr: "lentilles corail", es: "lenteja roja", it: "lenticchie rosse", nl: "rode linzen", sv: "röda linser" } },
+  { names: "puy lentil, french lentil, french green lentil" },
+  { names: "black lentil, beluga lentil" },
+  { names: "split pea", varieties: "green, yellow" },
+  { names: "chana dal" },
+  { names: "toor dal, tuvar dal, arhar dal" },
+  { names: "moong dal, mung dal", varieties: "yellow, split" },
+  { names: "urad dal", varieties: "split" },
+  { names: "mung bean" },
+  { names: "dried chickpea" },
+  { names: "dried black bean" },
+  { names: "dried white bean" },
+  { names: "dried kidney bean" },
+  { names: "dried pinto bean" },
+])
+
+// prettier-ignore
+export const PACKETS = group({ shelf: "grains", sold: "package" }, [
+  { names: "cereal, breakfast cereal", sold: "box", grams: { box: 375, cup: 35 } },
+  { names: "corn flake", idle: "cereal", sold: "box", grams: { box: 375, cup: 28 } },
+  { names: "rice krispie, crispy rice cereal, puffed rice, rice bubble", idle: "cereal", sold: "box", grams: { box: 340, cup: 27 } },
+  { names: "granola", grams: { package: 400, cup: 115, handful: 30 } },
+  { names: "muesli", grams: { package: 500, cup: 85 }, abroad: { de: "Müsli" } },
+  { names: "stuffing mix, stuffing", grams: { package: 170, box: 170, cup: 55 } },
+  { names: "taco shell", varieties: "hard, corn", sold: "piece", grams: { piece: 13, package: 155 } },
+  { names: "rice paper", idle: "wrapper, sheet", grams: { package: 200, piece: 9, sheet: 9 } },
+  { names: "dried porcini", idle: "mushroom", sold: "weight", grams: { cup: 30, handful: 12 } },
+  { names: "dried shiitake", idle: "mushroom", sold: "weight", grams: { cup: 30, piece: 3.6 } },
+])
