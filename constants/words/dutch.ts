@@ -53,5 +53,5 @@ export const DUTCH: Partial<Words> = {
   headingOpeners: `voor, verder`,
   dishParts: `deeg, vulling, saus, garnering`,
   dishPartEndings: `deeg, vulling, bodem`,
-  staples: `zout, peper`,
+  seasonings: `zout, peper`,
 }

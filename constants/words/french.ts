@@ -59,5 +59,5 @@ export const FRENCH: Partial<Words> = {
   nutrients: `protéines, glucides, lipides`,
   headingOpeners: `pour`,
   dishParts: `garniture`,
-  staples: `sel, poivre`,
+  seasonings: `sel, poivre`,
 }

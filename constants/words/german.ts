@@ -25,7 +25,7 @@ export const GERMAN: Partial<Words> = {
     sprig: "Thymian, Rosmarin",
   },
   ranges: `bis, oder`,
-  leadIns: `etwa, je, evtl`,
+  leadIns: `ca, etwa, je, evtl`,
   about: `ca, etwa`,
   vagueAmounts: `etwas, einige, ein paar, ein wenig, n. B., nach Belieben`,
   of: `von`,
@@ -91,5 +91,5 @@ export const GERMAN: Partial<Words> = {
   dishParts: `Teig, Füllung, Belag, Soße, Guss`,
   dishPartEndings: `
     teig, füllung, belag, guss, masse, boden, marinade, dressing`,
-  staples: `Salz, Pfeffer`,
+  seasonings: `Salz, Pfeffer`,
 }

@@ -40,5 +40,5 @@ export const ITALIAN: Partial<Words> = {
   nutrients: `proteine, carboidrati, grassi`,
   headingOpeners: `per`,
   dishParts: `impasto, ripieno`,
-  staples: `pepe`,
+  seasonings: `pepe`,
 }

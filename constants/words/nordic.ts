@@ -10,7 +10,6 @@ export const NORDIC: Partial<Words> = {
     förp: [1, "package"],
     fed: [1, "clove"],
   },
-  trailingUnits: { clove: "vitlöks, hvitløks, hvitløk, hvidløgs" },
   ranges: `til, till`,
   countWords: `st`,
   of: `af, av`,
@@ -38,5 +37,5 @@ export const NORDIC: Partial<Words> = {
   nutrients: `kolhydrater, kulhydrat, karbohydrater`,
   headingOpeners: `til, till`,
   dishParts: `fyllning, tilbehør, servering`,
-  staples: `peppar, peber`,
+  seasonings: `peppar, peber`,
 }

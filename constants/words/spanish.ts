@@ -52,5 +52,5 @@ export const SPANISH: Partial<Words> = {
   nutrients: `proteínas, carbohidratos, grasas`,
   headingOpeners: `para`,
   dishParts: `relleno`,
-  staples: `sal, pimienta`,
+  seasonings: `sal, pimienta`,
 }

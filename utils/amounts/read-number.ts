@@ -7,6 +7,7 @@ export type Numeral = {
 
 const FRACTION_GLYPHS = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]{1,2}[⁄/][₀-₉]{1,2}/g
 const FULL_WIDTH = /[０-９．，／]/g
+const SWISS_THOUSANDS = /(\d)['’](?=\d{3}(?!\d))/g
 
 /** Writes ½, ¹⁄₂ and １／２ as 1/2, and 1½ as 1 1/2 rather than eleven halves. */
 export const plainDigits = (text: string) =>
@@ -18,6 +19,7 @@ export const plainDigits = (text: string) =>
         (/\d/.test(all.charAt(at - 1)) ? " " : "") + glyphs.normalize("NFKC")
     )
     .replace(/[⁄∕]/g, "/")
+    .replace(SWISS_THOUSANDS, "$1")
 
 const FRACTION = /^(?:(\d+)(?: | ?[-‐‑–+&] ?| and ))?(\d+) ?\/ ?(\d+)/i
 const GROUPED = /^[1-9]\d{0,2}([.,])\d{3}(?:(?:\1\d{3})+|(?!\1)[.,]\d+)(?!\d)/

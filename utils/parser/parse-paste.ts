@@ -3,109 +3,135 @@ import type { Copy, ParsedPaste } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
 import type { Result } from "@/types/result"
 import { fail, succeed } from "@/utils/result"
-import { joinNotes } from "./name/read-row"
-import { readGoods } from "./name/split-goods"
-import { isHeading } from "./page/headings"
-import { joinCells } from "./page/join-cells"
-import { isNoteLine } from "./page/note-lines"
-import { pageLinesOf, splitLines, type PageLine } from "./page/page-lines"
-import { styleOf, type ReadLine } from "./page/page-style"
-import { servingsIn } from "./page/servings"
+import { tidyName } from "@/utils/text/names"
+import type { CopyLine } from "./copy/copy-line"
+import { copyLines } from "./copy/copy-lines"
+import { cleanLine } from "./page/clean-line"
+import { headsIngredients } from "./page/page-lines"
+import { readList } from "./page/read-list"
 import { readSteps } from "./page/steps"
-import { rowOf } from "./parse-line"
-import { noteOf } from "./tokens/tokens"
+import { findLists } from "./recipe/find-lists"
+import { findMethod } from "./recipe/find-method"
+import { findTitle, mayBeTitle } from "./recipe/find-title"
+import { findServings } from "./recipe/servings"
+import { areControls, skim } from "./recipe/skim"
+import { textOf, tokenise } from "./tokens/tokens"
+import { WORDS } from "./tokens/vocabulary"
 
 /** A page may give each ingredient a line for its bullet, number, unit, name and note. */
 const MOST_LINES = 6 * LIMITS.pasteRows
+/** Of a whole page, so many lines above and below the list are shown as skipped. */
+const NEAR = 2
 
 const tooMuch = () =>
   fail(
-    `That is too much text. Copy at most ${LIMITS.pasteRows} ingredients and ${LIMITS.pasteLength.toLocaleString("en")} characters.`
+    `That is too much text. Copy one recipe, with at most ${LIMITS.pasteRows} ingredients and ${LIMITS.pasteLength.toLocaleString("en")} characters.`
   )
 
-function readLine(line: PageLine, catalog: Catalog): ReadLine {
-  const readings =
-    line.kind === "text" || line.kind === "amount"
-      ? readGoods(line.tokens, catalog).filter(({ name }) => name)
-      : []
-  const hasAmount = readings.some(({ amountText }) => amountText)
-  return { ...line, readings, hasAmount }
+const joinSources = (lines: CopyLine[]) =>
+  lines.map(({ source }) => source).join("\n")
+
+function layoutOf(copy: Copy, catalog: Catalog) {
+  const lines = copyLines(copy)
+  return lines && lines.length <= LIMITS.copyLines
+    ? findLists(skim(lines, catalog))
+    : null
 }
 
-/** Empties the title above "Ingredients", and all that is under "Method". */
-function withinList(lines: ReadLine[]) {
-  const firstOpening = lines.findIndex(({ kind }) => kind === "opening")
-  const lastOpening = lines.findLastIndex(({ kind }) => kind === "opening")
-  const firstAmount = lines.findIndex(({ hasAmount }) => hasAmount)
-  // A title may open like a count: "3 ingredient pancakes".
-  const amountsAbove = lines
-    .slice(0, Math.max(firstOpening, 0))
-    .filter(({ hasAmount }) => hasAmount)
-  let isOutside =
-    firstOpening > 0 &&
-    amountsAbove.length <= 1 &&
-    !amountsAbove[0]?.readings[0]?.unitId &&
-    lines.slice(firstOpening).some(({ hasAmount }) => hasAmount)
-  return lines.map((line, at): ReadLine => {
-    if (line.kind === "opening") isOutside = false
-    // Tabs named "Ingredients" and "Method" may both come before the list.
-    if (line.kind === "closing") {
-      isOutside ||= at < lastOpening || (firstAmount >= 0 && firstAmount < at)
-    }
-    return isOutside && line.kind === "text"
-      ? { ...line, kind: "noise", readings: [], hasAmount: false }
-      : line
-  })
-}
-
-/** The ingredients in copied text. Each line ends up in a row or is skipped. */
-export function parsePaste(
-  { text }: Copy,
+/** A lone heading on top that names no part of the dish is its title. */
+function takeTitle(
+  paste: ParsedPaste,
+  top: CopyLine | undefined,
   catalog: Catalog
-): Result<ParsedPaste> {
-  if (text.length > LIMITS.pasteLength) return tooMuch()
-  const sources = splitLines(text)
-  if (sources.filter(Boolean).length > MOST_LINES) return tooMuch()
-  const lines = withinList(
-    joinCells(pageLinesOf(sources, catalog), catalog).map((line) =>
-      readLine(line, catalog)
-    )
+): ParsedPaste {
+  const { rows, skipped } = paste
+  const tokens = tokenise(
+    cleanLine(top?.source.slice(0, LIMITS.nameLength) ?? "", catalog).text
   )
-  const page = { lines, style: styleOf(lines, catalog), catalog }
+  const name = textOf(tokens)
+  if (
+    !top ||
+    !rows.length ||
+    WORDS.headingOpeners.end(tokens, 0) ||
+    headsIngredients(tokens)
+  )
+    return paste
+  if (
+    skipped[0]?.source === top.source &&
+    !WORDS.chatter.end(tokens, 0) &&
+    !areControls(tokens)
+  )
+    return { ...paste, name, skipped: skipped.slice(1) }
+  return rows.every(({ section }) => section === name) &&
+    WORDS.dishParts.skip(tokens, 0) < tokens.length
+    ? { ...paste, name, rows: rows.map((row) => ({ ...row, section: "" })) }
+    : paste
+}
+
+/** The recipe in a copy, be that a few ingredients, a note or a whole page. */
+export function parsePaste(copy: Copy, catalog: Catalog): Result<ParsedPaste> {
+  const layout = layoutOf(copy, catalog)
+  if (!layout) return tooMuch()
+  const { lines, lists, isPage } = layout
+  const listed = lists.flatMap(({ from, to }) => lines.slice(from, to))
+  if (
+    listed.length > MOST_LINES ||
+    joinSources(listed).length > LIMITS.pasteLength
+  )
+    return tooMuch()
+  const method = findMethod(layout)
+  if (method.join("\n").length > LIMITS.pasteLength) return tooMuch()
+  const title = findTitle(layout)
   const paste: ParsedPaste = {
     rows: [],
     skipped: [],
-    servings: null,
-    name: "",
-    steps: [],
+    servings: findServings(lines, lists[0]?.first ?? 0),
+    name: tidyName(title?.source ?? ""),
+    steps: readSteps(method.join("\n")),
   }
-  let section = ""
-  const { rows, skipped } = paste
-  let above: ReadLine | null = null
-  for (const [at, line] of lines.entries()) {
-    const { source, readings } = line
-    const last = rows.at(-1)
-    if (above && last && isNoteLine(line, above, page)) {
-      last.source += `\n${source}`
-      last.note = joinNotes([last.note, noteOf(line.tokens)])
-    } else if (readings.length && (line.hasAmount || !isHeading(at, page))) {
-      if (rows.length + readings.length > LIMITS.pasteRows) return tooMuch()
-      rows.push(...readings.map((reading) => rowOf(reading, source, section)))
-      above = line
-    } else {
-      skipped.push({ source, position: rows.length })
-      paste.servings ??= servingsIn(line.tokens)
-      if (line.kind === "text")
-        section = noteOf(line.tokens).slice(0, LIMITS.nameLength)
-      if (line.kind === "closing" && rows.length && !paste.steps.length)
-        paste.steps = readSteps(
-          lines
-            .slice(at + 1)
-            .map(({ source }) => source)
-            .join("\n")
-        )
-      above = null
-    }
+
+  const used = new Set([title?.source, ...method])
+  function skip(outside: CopyLine[]) {
+    for (const { source } of outside)
+      if (!used.has(source))
+        paste.skipped.push({ source, position: paste.rows.length })
   }
-  return succeed(paste)
+  let end = 0
+  for (const { from, to } of lists) {
+    skip(lines.slice(isPage ? Math.max(end, from - NEAR) : end, from))
+    const { rows, skipped } = readList(lines.slice(from, to), isPage, catalog)
+    if (paste.rows.length + rows.length > LIMITS.pasteRows) return tooMuch()
+    for (const { source, position } of skipped)
+      paste.skipped.push({ source, position: position + paste.rows.length })
+    paste.rows.push(...rows)
+    end = to
+  }
+  skip(lines.slice(end, end + (isPage ? NEAR : MOST_LINES)))
+  const top = lines[0] && mayBeTitle(lines[0]) ? lines[0] : undefined
+  return succeed(title ? paste : takeTitle(paste, top, catalog))
 }
+
+/** The steps in a copy: the method alone if it holds a whole recipe, or else every line. */
+export function parseMethod(copy: Copy, catalog: Catalog): Result<string[]> {
+  const layout = layoutOf(copy, catalog)
+  if (!layout) return tooMuch()
+  const {
+    lines,
+    lists: [list],
+  } = layout
+  // Amounts among steps are no list of ingredients.
+  const isRecipe =
+    list &&
+    (list.heading?.sort === "opening"
+      ? layout.isPage ||
+        !lines.slice(0, list.from).some(({ sort }) => sort === "step")
+      : list.size >= 2 &&
+        !list.heading &&
+        !lines.slice(0, list.last).some(({ sort }) => sort === "step"))
+  const text = (isRecipe && findMethod(layout).join("\n")) || joinSources(lines)
+  return text.length > LIMITS.pasteLength ? tooMuch() : succeed(readSteps(text))
+}
+
+/** A copy's text, which one read as HTML lacks. */
+export const plainTextOf = (copy: Copy) =>
+  copy.text || joinSources(copyLines(copy) ?? [])

@@ -1,9 +1,8 @@
 // Reads https://schema.org/Recipe in the shapes that sites really give it.
 import { LIMITS } from "@/constants/limits"
 import type { PageParser } from "@/types/browser"
-import { servingsIn } from "@/utils/parser/page/servings"
+import { servingsIn } from "@/utils/parser/recipe/servings"
 import { readSteps } from "@/utils/parser/page/steps"
-import { tokenise } from "@/utils/parser/tokens/tokens"
 import { tidyName } from "@/utils/text/names"
 import { textOfHtml } from "./html-text"
 import {
@@ -85,7 +84,7 @@ function servingsOf(recipe: JsonNode) {
   )
     .map((text) => tidyName(text.slice(0, LIMITS.nameLength)))
     .filter(Boolean)
-  const stated = yields.map((text) => servingsIn(tokenise(text))).find(Boolean)
+  const stated = yields.map(servingsIn).find(Boolean)
   if (stated) return stated
   const count = parseInt(yields[0] ?? "", 10)
   const isBare = yields.every((text) => BARE_COUNT.test(text))

@@ -63,7 +63,7 @@ export const AMOUNT_WORDS = {
   /** They come before an amount and do not change it. */
   leadIns: `
     about, approx, approximately, around, roughly, up to, at least, just over,
-    just under, ~, ±, ca, scant, a scant, generous, a generous, a good, heaping,
+    just under, ~, ±, scant, a scant, generous, a generous, a good, heaping,
     heaped, optional, optionally, another, additional, an additional, extra,
     an extra, a further, qty, buy, get, plus, and, serve with, garnish with,
     top with`,
@@ -78,11 +78,13 @@ export const AMOUNT_WORDS = {
     a drizzle, drizzle of, a sprinkle, a sprinkling, sprinkle of, sprinkling of,
     a squeeze, squeeze of, a glug, glug of, good glug, a good glug, a dollop,
     dollop of, a dusting, a grating, a grinding, a grind, a few grinds, lots,
-    loads, plenty, a lot, enough, as required, as needed, to taste`,
+    loads, plenty, a lot, enough, as required, as needed`,
   /** They may stand between a name and its amount: "chicken, about 2 kg". */
   about: `about, approx, approximately, around, roughly`,
   /** Between an amount and its product. */
   of: `of`,
+  /** Before it, an unknown word is likely a unit: "2 beakers of rice". */
+  afterUnit: `of`,
   from: `from`,
   articles: `a, an, the`,
   /** Between a count and what it counts: "half of a cup". */
@@ -150,6 +152,8 @@ export const AMOUNT_WORDS = {
   changesWeight: `
     cooked, uncooked, drained, soaked, dried, dry, raw, fresh, ground, frozen,
     canned`,
+  /** After an amount, it goes for every product: "1 tsp each salt and pepper". */
+  eachOf: `each, each of, each :`,
   per: `per`,
   perPerson: `
     per person, per serving, per serve, per portion, per head, per guest,

@@ -20,8 +20,7 @@ export const PAGE_WORDS = {
     notes, recipe notes, cook's notes, tips, key equipment, nutrition,
     nutrition facts, nutritional information, nutrition information,
     nutrition per serving, each serving contains, equipment, special equipment,
-    tools, utensils, Nährwerte pro Portion, gör så här, fremgangsmåde,
-    fremgangsmåte, note, tip, recipe tips, top tips, cook's note, cook's tip,
+    tools, utensils, note, tip, recipe tips, top tips, cook's note, cook's tip,
     chef's note, chef's notes, editor's note, variations, storage, macros,
     nutrition info, nutritional info, nutritional facts, nutritional analysis,
     nutritional value, nutritional values, nutrition values, equipment needed,
@@ -63,6 +62,9 @@ export const PAGE_WORDS = {
     serves, servings, serving, portions, portion, people, persons, person, feeds`,
   /** Before a number, they say how many pieces it gives. */
   makes: `makes, yield, yields`,
+  /** After the number, they show that it is no count of servings. */
+  notServings: `x, g, kg, ml, l, oz, lb, lbs, cup, cups, pints, quarts, litres,
+    liters, tbsp, tablespoons, kcal, inch, min, mins, minutes`,
   times: `min, mins, minute, minutes, hr, hrs, h, hour, hours`,
   /** A line of nothing but these words and numbers is a control or a figure. */
   controls: `
@@ -86,13 +88,13 @@ export const PAGE_WORDS = {
     ingredient amounts, ingredient substitution, add to, add all,
     add ingredients, get ingredients, get recipe, get the, shop the,
     shop ingredients, buy now, order the, order ingredients, save recipe,
-    save this, print recipe, jump to, click, tap to, sign up, subscribe, log in,
+    save this, print recipe, jump to, tap to, sign up, subscribe, log in,
     powered by, we may earn, as an amazon, affiliate, local offers, on sale,
     recipe by, adapted from, author, sent from, comment, before you,
     skill level, diet :, course :, cuisine, category, keyword, prep time,
     cook time, total time, preparation time, cooking time, ready in, yield,
     yields, makes, serves, servings, note, notes, tip :, nb, email,
-    want to save, enter your, can you, did you, have you, if you, in a, once,
+    want to save, enter your, did you, have you, if you, in a, once,
     when, while, meanwhile, how to, follow, published, updated, posted,
     allergens, allergy, difficulty, check off, step, special equipment,
     equipment :, www`,
@@ -101,6 +103,8 @@ export const PAGE_WORDS = {
     hi, hey, please, pls, can you, could you, would you, will you, can u,
     pick up, grab, bring me, bring home, get me, get us, buy me, we need,
     I need, we're out of, we are out of, don't forget, remember, also`,
+  /** They belong to a request only after one of those. */
+  fetching: `bring, get, buy, fetch, add`,
   /** A sentence that opens so is a step of the method. */
   cookingVerbs: `
     preheat, heat, mix, stir, whisk, beat, combine, add, pour, bake, cook,
@@ -152,7 +156,7 @@ export const PAGE_WORDS = {
     italian, salad, green, mixed, whipped, enchilada, taco, caramel, steak,
     cocktail`,
   /** Nobody asks for two of these, so a lone "2" is not theirs. */
-  uncounted: `salt, oil, water, butter, sugar, flour, milk, ice`,
+  uncounted: `salt, oil, water, butter, sugar, flour, milk, ice, spray`,
   /** With those, often listed with no amount. A line that ends in one is no heading. */
-  staples: `pepper, spray`,
+  seasonings: `salt, pepper`,
 }

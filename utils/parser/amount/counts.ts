@@ -1,12 +1,13 @@
-import {
-  FACTOR_WORDS,
-  NUMBER_WORDS,
-  RANGE_WORDS,
-} from "@/constants/words/amount-words"
+import { PLURAL } from "@/constants/words/english"
 import { MAX_DENOMINATOR, type Numeral } from "@/utils/amounts/read-number"
-import { wordList } from "../tokens/phrases"
-import { isDash, isOneOf, type Token } from "../tokens/tokens"
-import { andWords, namesLikeAmounts } from "../tokens/vocabulary"
+import {
+  factorWords,
+  isDash,
+  isOneOf,
+  numberWords,
+  type Token,
+} from "../tokens/tokens"
+import { WORDS } from "../tokens/vocabulary"
 
 /** A number in digits or words. Its value is NaN where it cannot be read. */
 type Count = Numeral & {
@@ -14,10 +15,6 @@ type Count = Numeral & {
   /** What "11/2" is worth if no space was lost from "1 1/2". */
   asWritten?: number
 }
-
-const numberWords = new Map(Object.entries(NUMBER_WORDS))
-const factorWords = new Map(Object.entries(FACTOR_WORDS))
-const rangeWords = wordList(RANGE_WORDS)
 
 const plain = (value: number, end: number): Count => ({
   value,
@@ -60,7 +57,7 @@ function readWords(tokens: Token[], start: number): Count | null {
 
 /** "And a half" or "y medio", after a number or its unit. */
 export function readAddedPart(tokens: Token[], start: number) {
-  if (!andWords.has(tokens[start]?.key)) return null
+  if (!WORDS.and.has(tokens[start]?.key)) return null
   const count = numberWords.get(tokens[start + 1]?.key ?? "")
   if (count && count < 1) return plain(count, start + 2)
   const at = count ? start + 2 : start + 1
@@ -70,10 +67,7 @@ export function readAddedPart(tokens: Token[], start: number) {
 
 /** "2 and a half", "half a dozen", "three quarters", "a hundred and ten". */
 function withFactors(tokens: Token[], count: Count): Count {
-  const factorAt = (at: number) =>
-    namesLikeAmounts.end(tokens, at)
-      ? undefined
-      : factorWords.get(tokens[at]?.key ?? "")
+  const factorAt = (at: number) => factorWords.get(tokens[at]?.key ?? "")
   let { value, end } = count
   const part = readAddedPart(tokens, end)
   if (part) {
@@ -81,37 +75,51 @@ function withFactors(tokens: Token[], count: Count): Count {
     end = part.end
   }
   for (;;) {
-    const at = tokens[end]?.key === "a" ? end + 1 : end
+    const at = WORDS.fillers.end(tokens, end) || end
     const factor = factorAt(at)
-    if (!factor) break
+    if (!factor || WORDS.namesLikeAmounts.end(tokens, at)) break
     value *= factor
     end = at + 1
   }
-  if (isOneOf(tokens[end - 1], "hundred")) {
-    const rest = readWords(tokens, isOneOf(tokens[end], "and") ? end + 1 : end)
+  if (factorAt(end - 1) === 100) {
+    const rest = readWords(tokens, WORDS.and.skip(tokens, end))
     if (rest) return plain(value + rest.value, rest.end)
   }
   return end === count.end ? count : plain(value, end)
 }
 
+/** "3 bean salad" is one thing, where "3 bean burgers" are three. */
+function opensName(tokens: Token[], { value, end }: Count) {
+  if (value < 3 || !WORDS.countedInNames.end(tokens, end)) return false
+  let last = end
+  while (
+    tokens[last + 1]?.kind === "word" &&
+    !WORDS.noteOpeners.end(tokens, last + 1)
+  ) {
+    if (PLURAL.test(tokens[++last]?.key ?? "")) return false
+  }
+  return last > end
+}
+
 function readSingle(tokens: Token[], start: number) {
   const token = tokens[start]
-  if (!token || namesLikeAmounts.end(tokens, start)) return null
+  if (!token || WORDS.namesLikeAmounts.end(tokens, start)) return null
   const count =
     token.kind === "number"
       ? readDigits(token, start + 1)
       : readWords(tokens, start)
-  if (!count || isOneOf(tokens[count.end], "%", "percent", "°")) {
-    return null
-  }
-  return withFactors(tokens, count)
+  return !count ||
+    WORDS.notCounts.end(tokens, count.end) ||
+    opensName(tokens, count)
+    ? null
+    : withFactors(tokens, count)
 }
 
 /** The index after a dash, "to" or both ("3- to 4-pound"), or 0. */
 export function rangeSignEnd(tokens: Token[], start: number) {
   let at = isDash(tokens[start]) ? start + 1 : start
   if (isOneOf(tokens[at], "~", "〜", "～")) return at + 1
-  if (rangeWords.has(tokens[at]?.key)) at += isDash(tokens[at + 1]) ? 2 : 1
+  if (WORDS.ranges.has(tokens[at]?.key)) at += isDash(tokens[at + 1]) ? 2 : 1
   return at > start ? at : 0
 }
 
@@ -120,7 +128,7 @@ export function readCount(tokens: Token[], start: number): Count | null {
   const low = readSingle(tokens, start)
   if (!low) return null
   // "2 à 3" is a range, but "half a 400 g tin" is not.
-  const isPartOf = low.value < 1 && isOneOf(tokens[low.end], "a")
+  const isPartOf = low.value < 1 && WORDS.fillers.end(tokens, low.end)
   const signEnd = isPartOf ? 0 : rangeSignEnd(tokens, low.end)
   const high = signEnd ? readSingle(tokens, signEnd) : null
   if (high && !(high.value < low.value)) return high

@@ -1,16 +1,10 @@
-import {
-  BARE_UNITS,
-  LEAD_INS,
-  LENGTH_PIECES,
-  PACK_WORDS,
-  SOLD_BY_LENGTH,
-  VAGUE_AMOUNTS,
-} from "@/constants/words/amount-words"
+import { PLURAL } from "@/constants/words/english"
+import { BARE_UNITS } from "@/constants/words/unit-kinds"
 import type { Catalog } from "@/types/catalog"
 import { readingsOf } from "@/utils/amounts/read-number"
-import { wordList } from "../tokens/phrases"
+import { traitsOf } from "@/utils/amounts/units"
 import { isOneOf, noteOf, textOf, type Token } from "../tokens/tokens"
-import { ofWords, sizes } from "../tokens/vocabulary"
+import { WORDS } from "../tokens/vocabulary"
 import { readCount } from "./counts"
 import {
   fillerEnd,
@@ -29,12 +23,6 @@ import {
 } from "./packs"
 import { readUnit } from "./unit-words"
 
-const leadIns = wordList(LEAD_INS)
-const vagueAmounts = wordList(VAGUE_AMOUNTS)
-const bareUnits = wordList(BARE_UNITS)
-const packWords = wordList(PACK_WORDS)
-const lengthPieces = wordList(LENGTH_PIECES)
-const soldByLength = wordList(SOLD_BY_LENGTH)
 const LONGEST_ABBREVIATION = 3
 const SHORTEST_SIDE = 8
 const SMALLEST_MULTIPACK = 4
@@ -66,7 +54,7 @@ function readSpacedThousands(
     unitWord?.gap === " " &&
     !readPack(tokens, next, catalog) &&
     (count === 1 ||
-      !tokens.slice(next, next + 2).some(({ key }) => key.endsWith("s")))
+      !tokens.slice(next, next + 2).some(({ key }) => PLURAL.test(key)))
   if (!isCertain && !isLikely) return null
 
   const factor = readUnit(tokens, start + 2, catalog)?.factor ?? 1
@@ -77,6 +65,21 @@ function readSpacedThousands(
   }
 }
 
+/** "1, 5 kg potatoes" holds a slip of the thumb, and "1, 5 kg bag" a count. */
+function readSpacedDecimal(tokens: Token[], start: number, catalog: Catalog) {
+  if (!isOneOf(tokens[start + 1], ",")) return null
+  const written = `${tokens[start]?.text}.${tokens[start + 2]?.text}`
+  const unit = readUnit(tokens, start + 3, catalog)
+  if (!unit || !/^(?:0\.\d+|\d\d?\.(?:\d|[27]5))$/.test(written)) return null
+  if (
+    traitsOf(unit.unitId)?.kind === "measure" ||
+    readPack(tokens, unit.end, catalog)
+  )
+    return null
+  const quantity = Number(written) * unit.factor
+  return { ...unit, quantity, otherQuantity: null, remark: "" }
+}
+
 /** Two inches of ginger are an amount, but a 9-inch crust is not nine of anything. */
 function readLength(
   tokens: Token[],
@@ -85,9 +88,9 @@ function readLength(
   catalog: Catalog
 ) {
   const at = restatementsEnd(tokens, from, catalog)
-  const end = lengthPieces.end(tokens, at) || at
+  const end = WORDS.lengthPieces.end(tokens, at) || at
   const isAmount =
-    end > at || soldByLength.end(tokens, ofWords.skip(tokens, at))
+    end > at || WORDS.soldByLength.end(tokens, WORDS.of.skip(tokens, at))
   return isAmount && measure.unitId
     ? { ...measure, notes: [noteOf(tokens.slice(from, end))], end }
     : null
@@ -101,6 +104,7 @@ function readNumbered(
   const measure =
     readDashedCount(tokens, start, catalog) ??
     readSpacedThousands(tokens, start, catalog) ??
+    readSpacedDecimal(tokens, start, catalog) ??
     readMeasure(tokens, start, catalog)
   if (!measure) return null
   // "2 x 9-inch crusts" are two, while "9 x 13-inch" is a size.
@@ -111,7 +115,7 @@ function readNumbered(
   if (!measure.unitId) return readCounted(tokens, measure, catalog)
   // "6 pack beer" is six beers.
   const isMultipack =
-    isOneOf(tokens[measure.end - 1], "pack") &&
+    WORDS.multipacks.end(tokens, measure.end - 1) &&
     measure.quantity >= SMALLEST_MULTIPACK
   return isMultipack
     ? {
@@ -155,15 +159,15 @@ function readUnnumbered(
   start: number,
   catalog: Catalog
 ): AmountReading | null {
-  const vagueEnd = vagueAmounts.end(tokens, start)
+  const vagueEnd = WORDS.vagueAmounts.end(tokens, start)
   const notes = [textOf(tokens.slice(start, vagueEnd || start))]
   const unit = readSizedUnit(tokens, vagueEnd || start, catalog)
   const isUnit =
     unit &&
     (vagueEnd ||
-      sizes.end(tokens, start) ||
-      (bareUnits.has(unit.unitId) && !isOneOf(tokens[start], "t")) ||
-      ofWords.end(tokens, unit.end))
+      WORDS.sizes.end(tokens, start) ||
+      (BARE_UNITS.has(unit.unitId) && tokens[start]?.key.length !== 1) ||
+      WORDS.of.end(tokens, unit.end))
   if (!isUnit) return vagueEnd ? { ...NO_AMOUNT, notes, end: vagueEnd } : null
   const end = restatementsEnd(tokens, unit.end, catalog)
   return {
@@ -176,13 +180,11 @@ function readUnnumbered(
 }
 
 function readAt(tokens: Token[], start: number, catalog: Catalog) {
-  // Some sites fill in a number that means nothing: "0 as required salt".
-  const isFiller =
-    isOneOf(tokens[start], "0", "1") &&
-    vagueAmounts.end(tokens, start + 1) &&
-    tokens[vagueAmounts.end(tokens, start + 1)]
-  const at = isFiller ? start + 1 : start
-  return vagueAmounts.end(tokens, at) || !readCount(tokens, at)
+  // No number counts what is vague: "1 squeeze of lime".
+  const isVague =
+    tokens[start]?.numeral && WORDS.vagueAmounts.end(tokens, start + 1)
+  const at = isVague ? start + 1 : start
+  return WORDS.vagueAmounts.end(tokens, at) || !readCount(tokens, at)
     ? (readUnitFirst(tokens, at, catalog) ??
         readUnnumbered(tokens, at, catalog))
     : readNumbered(tokens, at, catalog)
@@ -194,12 +196,12 @@ export function readAmount(
   start: number,
   catalog: Catalog
 ): AmountReading | null {
-  const at = leadIns.skip(tokens, start)
+  const at = WORDS.leadIns.skip(tokens, start)
   const isTimes = isOneOf(tokens[at], "x") && tokens[at + 1]?.kind === "number"
   const reading = readAt(tokens, isTimes ? at + 1 : at, catalog)
   if (!reading) return null
   const end =
-    (reading.unitId && packWords.end(tokens, reading.end)) || reading.end
+    (reading.unitId && WORDS.packWords.end(tokens, reading.end)) || reading.end
   return {
     ...reading,
     notes: [
@@ -207,6 +209,6 @@ export function readAmount(
       ...reading.notes,
       textOf(tokens.slice(reading.end, end)),
     ],
-    end: Math.max(fillerEnd(tokens, end), ofWords.end(tokens, end)),
+    end: Math.max(fillerEnd(tokens, end), WORDS.of.end(tokens, end)),
   }
 }

@@ -1,19 +1,10 @@
-import {
-  DIMENSIONS,
-  HEDGES,
-  MEASURE_WORDS,
-  MINUS_WORDS,
-  PLUS_WORDS,
-  UNIT_PAIRS,
-} from "@/constants/words/amount-words"
-import { MANNERS, PREPARATIONS, SIZES } from "@/constants/words/name-words"
+import { UNIT_PAIRS } from "@/constants/words/unit-kinds"
 import type { Catalog } from "@/types/catalog"
 import { readingsOf } from "@/utils/amounts/read-number"
 import { conversionFactor } from "@/utils/amounts/units"
 import { findProduct } from "@/utils/catalog/lookup"
-import { wordList } from "../tokens/phrases"
 import { isDash, isOneOf, textOf, type Token } from "../tokens/tokens"
-import { lengthWords, namesLikeAmounts } from "../tokens/vocabulary"
+import { WORDS } from "../tokens/vocabulary"
 import { rangeSignEnd, readAddedPart, readCount } from "./counts"
 import { readUnit } from "./unit-words"
 
@@ -27,18 +18,6 @@ export type Measure = {
   end: number
 }
 
-const measureWords = wordList(
-  MEASURE_WORDS,
-  HEDGES,
-  SIZES,
-  MANNERS,
-  PREPARATIONS
-)
-const hedges = wordList(HEDGES)
-const dimensions = wordList(DIMENSIONS)
-const plusWords = wordList(PLUS_WORDS)
-const minusWords = wordList(MINUS_WORDS)
-const unitPairs = wordList(UNIT_PAIRS)
 const LONGEST_REMARK = 5
 const LONGEST_NAME = 12
 const MOST_TERMS = 4
@@ -53,12 +32,12 @@ export function readSizedUnit(
 ) {
   let at = start
   while (at < start + LONGEST_REMARK && !readUnit(tokens, at, catalog)) {
-    const end = measureWords.end(tokens, at)
+    const end = WORDS.beforeUnit.end(tokens, at)
     if (!end) return null
-    at = isOneOf(tokens[end], "or", "to") ? end + 1 : end
+    at = WORDS.ranges.end(tokens, end) || end
   }
   const unit = readUnit(tokens, at, catalog)
-  if (!unit || namesLikeAmounts.end(tokens, at)) return null
+  if (!unit || WORDS.namesLikeAmounts.end(tokens, at)) return null
   const opensKnownName =
     tokens[unit.end]?.kind === "word" &&
     findProduct(catalog, textOf(tokens.slice(at, at + LONGEST_NAME)))
@@ -68,14 +47,10 @@ export function readSizedUnit(
 }
 
 /** The index after "of a", or after the comma in "1, 14 oz can". */
-export function fillerEnd(tokens: Token[], start: number) {
-  const next = tokens[start + 1]
-  if (isOneOf(tokens[start], ",", ";")) {
-    return next?.kind === "number" ? start + 1 : start
-  }
-  const at = isOneOf(tokens[start], "of") ? start + 1 : start
-  return isOneOf(tokens[at], "a", "an", "the") ? at + 1 : start
-}
+export const fillerEnd = (tokens: Token[], start: number) =>
+  isOneOf(tokens[start], ",", ";") && tokens[start + 1]?.kind === "number"
+    ? start + 1
+    : WORDS.fillers.end(tokens, start) || start
 
 function readTerm(
   tokens: Token[],
@@ -107,7 +82,7 @@ function readTerm(
 
 /** A measure in another unit, or null across families. */
 export function inUnit(
-  measure: Measure,
+  measure: Pick<Measure, "quantity" | "unitId">,
   unitId: string | null,
   catalog: Catalog
 ) {
@@ -118,9 +93,9 @@ export function inUnit(
 /** Takes in a second measure that adds to the first or ends its range. */
 function extend(tokens: Token[], first: Measure, catalog: Catalog) {
   const { quantity, unitId, end } = first
-  const plusEnd = plusWords.end(tokens, end)
-  const minusEnd = minusWords.end(tokens, end)
-  const rangeEnd = isOneOf(tokens[end], "or") ? 0 : rangeSignEnd(tokens, end)
+  const plusEnd = WORDS.and.end(tokens, end)
+  const minusEnd = WORDS.minus.end(tokens, end)
+  const rangeEnd = WORDS.or.end(tokens, end) ? 0 : rangeSignEnd(tokens, end)
   const next = isOneOf(tokens[end], ",") ? end + 1 : end
   const second = readTerm(
     tokens,
@@ -142,7 +117,9 @@ function extend(tokens: Token[], first: Measure, catalog: Catalog) {
   if (minusEnd) return to(quantity - value)
   if (rangeEnd) return to(isRepeat ? quantity : Math.max(quantity, value))
   const isRemainder =
-    !isRepeat && value < quantity && unitPairs.has(`${unitId} ${second.unitId}`)
+    !isRepeat &&
+    value < quantity &&
+    UNIT_PAIRS.has(`${unitId} ${second.unitId}`)
   return isRemainder ? to(quantity + value) : null
 }
 
@@ -160,12 +137,12 @@ export function readMeasure(tokens: Token[], start: number, catalog: Catalog) {
 /** The index after a length such as "9 x 13-inch" or "½-inch-thick", or 0. */
 export function lengthEnd(tokens: Token[], start: number) {
   let count = readCount(tokens, start)
-  if (count && isOneOf(tokens[count.end], "x", "by")) {
+  if (count && WORDS.by.end(tokens, count.end)) {
     const next = count.end + 1
     count = readCount(tokens, isDash(tokens[next]) ? next + 1 : next)
   }
-  const end = count ? lengthWords.end(tokens, count.end) : 0
-  return end && dimensions.skip(tokens, end)
+  const end = count ? WORDS.lengths.end(tokens, count.end) : 0
+  return end && WORDS.dimensions.skip(tokens, end)
 }
 
 /**
@@ -180,15 +157,17 @@ export function restatementsEnd(
   let at = start
   for (let terms = 0; terms < MOST_TERMS; terms++) {
     const token = tokens[at]
-    const from = isOneOf(token, "/", "or", "plus", "+") ? at + 1 : at
+    const from = isOneOf(token, "/")
+      ? at + 1
+      : WORDS.or.end(tokens, at) || WORDS.plus.end(tokens, at) || at
     const again =
       tokens[from]?.kind === "number" && !lengthEnd(tokens, from)
         ? readMeasure(tokens, from, catalog)
         : null
     const asLength = isOneOf(token, "/") ? lengthEnd(tokens, from) : 0
     if (token?.kind === "bracket" && /\d/.test(token.text)) at++
-    else if (asLength || hedges.end(tokens, at))
-      at = asLength || hedges.end(tokens, at)
+    else if (asLength || WORDS.hedges.end(tokens, at))
+      at = asLength || WORDS.hedges.end(tokens, at)
     else if (again && (again.unitId || isOneOf(token, "/"))) at = again.end
     else break
   }

@@ -1,7 +1,6 @@
 // Counts of things that have a size: "2 x 400 g cans", "4 (6 oz) fillets".
-import { COUNT_WORDS, PACK_UNITS } from "@/constants/words/amount-words"
+import { PACK_UNITS } from "@/constants/words/unit-kinds"
 import type { Amount, Catalog, Equivalent } from "@/types/catalog"
-import { wordList } from "../tokens/phrases"
 import {
   insideOf,
   isDash,
@@ -11,7 +10,7 @@ import {
   tokenise,
   type Token,
 } from "../tokens/tokens"
-import { sizes } from "../tokens/vocabulary"
+import { WORDS } from "../tokens/vocabulary"
 import {
   fillerEnd,
   lengthEnd,
@@ -30,15 +29,14 @@ export type AmountReading = Amount & {
   end: number
 }
 
-const countWords = wordList(COUNT_WORDS)
-const packUnits = wordList(PACK_UNITS)
 /** A size this many times the count before it is not the end of a range. */
 const BEYOND_RANGE = 2.5
 
 const isWeightOrVolume = (measure: Measure | null): measure is Measure =>
-  !!measure?.unitId && !packUnits.has(measure.unitId)
+  !!measure?.unitId && !PACK_UNITS.has(measure.unitId)
 
-const times = (value: number | null, factor: number) => value && value * factor
+export const times = (value: number | null, factor: number) =>
+  value && value * factor
 
 const sizeOf = (unitId: string | null, size: Measure): Equivalent => ({
   unitId,
@@ -46,17 +44,24 @@ const sizeOf = (unitId: string | null, size: Measure): Equivalent => ({
   inUnitId: size.unitId,
 })
 
+const packsOf = (count: number, packId: string | null, size: Measure) => ({
+  quantity: count * size.quantity,
+  otherQuantity: times(size.otherQuantity, count),
+  unitId: size.unitId,
+  size: sizeOf(packId, size),
+})
+
 /** The weight or volume of one pack: "400g", "(14 oz)". */
 function readPackSize(tokens: Token[], start: number, catalog: Catalog) {
   const token = tokens[start]
   const isBracket = token?.kind === "bracket"
-  if (isBracket && /total/i.test(token.text)) return null
   const [within, from] = isBracket
     ? [tokenise(insideOf(token)), 0]
     : [tokens, start]
-  const size = lengthEnd(within, from)
-    ? null
-    : readMeasure(within, from, catalog)
+  const size =
+    lengthEnd(within, from) || (isBracket && WORDS.total.isIn(within))
+      ? null
+      : readMeasure(within, from, catalog)
   if (!isWeightOrVolume(size)) return null
   const end = restatementsEnd(tokens, isBracket ? start + 1 : size.end, catalog)
   return { ...size, end }
@@ -64,7 +69,7 @@ function readPackSize(tokens: Token[], start: number, catalog: Catalog) {
 
 export function readPack(tokens: Token[], start: number, catalog: Catalog) {
   const pack = readSizedUnit(tokens, start, catalog)
-  return pack && packUnits.has(pack.unitId) ? pack : null
+  return pack && PACK_UNITS.has(pack.unitId) ? pack : null
 }
 
 /** "2 - 14 oz cans" is two cans, where "12 - 14 oz can" is a range. */
@@ -99,22 +104,18 @@ export function readCounted(
   const hasSign = isTimes || isDash(tokens[count.end])
   const at = hasSign
     ? count.end + 1
-    : countWords.end(tokens, count.end) || fillerEnd(tokens, count.end)
+    : WORDS.countWords.end(tokens, count.end) || fillerEnd(tokens, count.end)
   // "3-cheese blend"
   if (tokens[at]?.gap === "-" && !isTimes) return null
 
-  const sizeAt = sizes.skip(tokens, at)
+  const sizeAt = WORDS.sizes.skip(tokens, at)
   const size = readPackSize(tokens, sizeAt, catalog)
   const pack = size && readPack(tokens, size.end, catalog)
   if (size && (pack || isTimes)) {
-    const end = pack?.end ?? size.end
     return {
-      quantity: count.quantity * size.quantity,
-      otherQuantity: times(size.otherQuantity, count.quantity),
-      unitId: size.unitId,
-      size: sizeOf(pack?.unitId ?? null, size),
+      ...packsOf(count.quantity, pack?.unitId ?? null, size),
       notes: [textOf(tokens.slice(at, sizeAt)), pack?.remark ?? ""],
-      end,
+      end: pack?.end ?? size.end,
     }
   }
 
@@ -137,30 +138,39 @@ export function readCounted(
   }
 }
 
-/** A measure with a unit, then perhaps its packs: "400g/14oz tin", "400g x 2". */
+/** A measure with a unit, and any packs: "400g/14oz tin", "400g x 2", "2 tins of 400 g". */
 export function readMeasured(
   tokens: Token[],
   measure: Measure,
   catalog: Catalog
 ): AmountReading {
   const sign = restatementsEnd(tokens, measure.end, catalog)
-  const count = isOneOf(tokens[sign], "x") ? tokens[sign + 1]?.numeral : null
-  const restated = count ? sign + 2 : sign
-  const next = readSizedUnit(tokens, restated, catalog)
-  const isPack = next && isWeightOrVolume(measure) && packUnits.has(next.unitId)
-  // "2 tsp teaspoons", but not "200 g gram flour".
-  const isEcho = next?.unitId === measure.unitId && next.unitId !== "g"
-  const hasName = next && (tokens[next.end]?.kind ?? "mark") !== "mark"
-  const end = hasName && (isPack || isEcho) ? next.end : restated
-  return {
-    ...measure,
-    quantity: measure.quantity * (count?.value ?? 1),
-    otherQuantity: times(measure.otherQuantity, count?.value ?? 1),
-    size:
-      isPack || (count && isWeightOrVolume(measure))
-        ? sizeOf(isPack ? next.unitId : null, measure)
-        : undefined,
-    notes: [measure.remark, noteOf(tokens.slice(measure.end, sign))],
-    end,
+  const notes = [measure.remark, noteOf(tokens.slice(measure.end, sign))]
+  if (PACK_UNITS.has(measure.unitId)) {
+    const link = WORDS.sizeLinks.end(tokens, sign)
+    const size = link
+      ? readPackSize(tokens, WORDS.about.skip(tokens, link), catalog)
+      : null
+    return size
+      ? {
+          ...packsOf(measure.quantity, measure.unitId, size),
+          notes,
+          end: WORDS.each.skip(tokens, size.end),
+        }
+      : { ...measure, notes, end: sign }
   }
+  const count = isOneOf(tokens[sign], "x") ? tokens[sign + 1]?.numeral : null
+  const next = count ? sign + 2 : sign
+  const pack = readPack(tokens, next, catalog)
+  // In "500 g rolls" the pack is the product.
+  const isGood =
+    pack && !tokens[pack.end] && WORDS.unitsAlsoGoods.end(tokens, next)
+  const end = pack && !isGood ? pack.end : next
+  return end > sign
+    ? {
+        ...packsOf(count?.value ?? 1, pack?.unitId ?? null, measure),
+        notes,
+        end,
+      }
+    : { ...measure, notes, end }
 }

@@ -2,14 +2,8 @@
 import type { Catalog } from "@/types/catalog"
 import { isListedGood, namesGoods } from "../match/known-goods"
 import { isJoiner, isRemark, preparationEnd } from "../name/asides"
-import { isBreak, isOneOf, textOf, type Token } from "../tokens/tokens"
-import {
-  andWords,
-  articles,
-  ofWords,
-  parts,
-  unitsAlsoGoods,
-} from "../tokens/vocabulary"
+import { isBreak, textOf, type Token } from "../tokens/tokens"
+import { WORDS } from "../tokens/vocabulary"
 import { NO_AMOUNT, readAmount } from "./leading-amount"
 import { readTrailingAmount, type Placed } from "./trailing-amount"
 
@@ -36,24 +30,25 @@ export function partsEnd(tokens: Token[]) {
   let hasPart = false
   let at = 0
   for (let token = tokens[0]; token; token = tokens[at]) {
-    const isPart = parts.has(token.key)
+    const isPart = WORDS.parts.has(token.key)
     const isFiller =
       isJoiner(token) ||
-      andWords.has(token.key) ||
-      (!hasPart && (articles.has(token.key) || token.key === "fresh"))
+      WORDS.and.has(token.key) ||
+      (!hasPart &&
+        (WORDS.articles.has(token.key) || WORDS.states.has(token.key)))
     const end = preparationEnd(tokens, at) || (isPart || isFiller ? at + 1 : 0)
     if (!end) break
     hasPart ||= isPart
     at = end
   }
   // "2 white and 3 red onions" names no part.
-  return hasPart && !andWords.has(tokens[at - 1]?.key) ? at : 0
+  return hasPart && !WORDS.and.has(tokens[at - 1]?.key) ? at : 0
 }
 
 /** "Juice of 1 lemon" is one lemon. */
 function readPartOf(tokens: Token[], catalog: Catalog): Placed | null {
   const end = partsEnd(tokens)
-  const isOf = ofWords.has(tokens[end]?.key) || isOneOf(tokens[end], "from")
+  const isOf = WORDS.of.has(tokens[end]?.key) || WORDS.from.end(tokens, end)
   const amount = end ? readAmount(tokens, isOf ? end + 1 : end, catalog) : null
   const rest = tokens.slice(amount?.end)
   if (!amount || isRemark(rest)) return null
@@ -66,7 +61,7 @@ function readLeading(tokens: Token[], catalog: Catalog): Placed | null {
   if (!amount) return null
   const rest = tokens.slice(amount.end)
   const unitIsName =
-    unitsAlsoGoods.has(tokens[amount.end - 1]?.key) &&
+    WORDS.unitsAlsoGoods.has(tokens[amount.end - 1]?.key) &&
     (isRemark(rest) || isBreak(rest[0]))
   // "1 zest of one lime" says one twice.
   if (!unitIsName)

@@ -1,10 +1,21 @@
+import { STARTER_UNIT_SYNONYMS } from "@/constants/starter-unit-synonyms"
+import { STARTER_UNITS } from "@/constants/starter-units"
+import { entriesOf, splitList } from "@/constants/words"
+import { PACK_UNITS } from "@/constants/words/unit-kinds"
 import type { Catalog } from "@/types/catalog"
+import { traitsOf } from "@/utils/amounts/units"
 import { rowsOf } from "@/utils/catalog/lookup"
 import { addPhrase, findPhrase, type PhraseTable } from "../tokens/phrases"
 import { foldWords, tokenise, type Token } from "../tokens/tokens"
 
 /** A value in the written word times `factor` is the value in the unit. */
-type UnitWord = { unitId: string; factor: number; isPlural: boolean }
+type Worth = { unitId: string; factor: number }
+
+type UnitWord = Worth & {
+  isPlural: boolean
+  /** Of a pack that the user has made a synonym, such as a can of 400 g. */
+  worth?: Worth
+}
 
 type Built = { units: Catalog["units"]; table: PhraseTable<UnitWord> }
 const tables = new WeakMap<Catalog["unitSynonyms"], Built>()
@@ -27,20 +38,47 @@ const pluralsOf = (phrase: string) =>
         phrase.replace(" ", "s "),
       ]
 
-function buildTable({ units, unitSynonyms }: Catalog) {
+/** The words of starter packs that the catalog no longer has, with their ids. */
+const formerPacks = ({ units }: Catalog) =>
+  new Map(
+    STARTER_UNITS.filter(
+      ({ name }) => PACK_UNITS.has(name) && !units.byId.has(name)
+    ).flatMap(({ name }) =>
+      [name, ...(STARTER_UNIT_SYNONYMS[name] ?? [])].map((text) => [text, name])
+    )
+  )
+
+function buildTable(catalog: Catalog) {
   const table: PhraseTable<UnitWord> = new Map()
+  const units = rowsOf(catalog.units)
+  const packs = formerPacks(catalog)
   const words = [
-    ...rowsOf(units).map(({ id, name }) => ({
-      text: name,
-      unitId: id,
-      factor: 1,
-    })),
-    ...rowsOf(unitSynonyms).filter(({ unitId }) => units.byId.has(unitId)),
-  ].map(({ text, unitId, factor }) => {
-    const phrase = asPhrase(text)
-    addPhrase(table, phrase, { unitId, factor, isPlural: false })
-    return { phrase, plural: { unitId, factor, isPlural: true } }
-  })
+    ...units.map(({ id, name }) => ({ text: name, unitId: id, factor: 1 })),
+    ...rowsOf(catalog.unitSynonyms),
+    // Recipes go on saying "cup", whatever the user now calls it.
+    ...units
+      .filter(({ id, name }) => id !== name && traitsOf(id))
+      .map(({ id }) => ({ text: id, unitId: id, factor: 1 })),
+    ...entriesOf("measures").flatMap(([list, [factor, unitId]]) =>
+      splitList(list).map((text) => ({ text, unitId, factor }))
+    ),
+  ]
+    .filter(({ unitId }) => catalog.units.byId.has(unitId))
+    .map(({ text, unitId, factor }) => {
+      const phrase = asPhrase(text)
+      // It is still read as a pack, so that a stated weight can win over its worth.
+      const packId = !PACK_UNITS.has(unitId) && packs.get(text)
+      const word = packId
+        ? {
+            unitId: packId,
+            factor: 1,
+            isPlural: false,
+            worth: { unitId, factor },
+          }
+        : { unitId, factor, isPlural: false }
+      addPhrase(table, phrase, word)
+      return { phrase, plural: { ...word, isPlural: true } }
+    })
   // Plurals come last, so that none hides a word of the catalog.
   for (const { phrase, plural } of words)
     for (const form of pluralsOf(phrase)) addPhrase(table, form, plural)
@@ -59,10 +97,7 @@ function tableOf(catalog: Catalog) {
 /** T and t mean whatever the catalog now makes of tbsp and tsp. */
 function spoonLetter(token: Token | undefined, catalog: Catalog) {
   if (token?.key !== "t") return undefined
-  const name = token.text.startsWith("T") ? "tbsp" : "tsp"
-  return catalog.units.byId.has(name)
-    ? { unitId: name, factor: 1, isPlural: false }
-    : tableOf(catalog).get(name)
+  return tableOf(catalog).get(token.text.startsWith("T") ? "tbsp" : "tsp")
 }
 
 /** The catalog's unit or unit synonym that starts at a token. */
@@ -76,6 +111,10 @@ export function readUnit(
   const spoon = spoonLetter(tokens[start], catalog)
   return spoon ? { ...spoon, end: start + 1 } : null
 }
+
+/** Whether a folded word is a unit, or opens one. */
+export const opensUnit = (key: string, catalog: Catalog) =>
+  key === "t" || tableOf(catalog).has(key)
 
 /** Whether the whole text is a unit. */
 export function isUnitWord(text: string, catalog: Catalog) {

@@ -1,12 +1,11 @@
-import { SHARED_NOUNS, STATES } from "@/constants/words/name-words"
+import { entriesOf } from "@/constants/words"
 import { withPlurals, wordList } from "../tokens/phrases"
 import { noteOf, type Token } from "../tokens/tokens"
-import { descriptors, orWords, varieties } from "../tokens/vocabulary"
+import { WORDS } from "../tokens/vocabulary"
 
-const states = wordList(STATES)
-const sharedNouns = Object.entries(SHARED_NOUNS).map(([nouns, kinds]) => ({
-  nouns: wordList(withPlurals(nouns)),
-  kinds: wordList(kinds),
+const sharedNouns = entriesOf("sharedNouns").map(([nouns, kinds]) => ({
+  nouns: wordList(() => withPlurals(nouns)),
+  kinds: wordList(() => kinds),
 }))
 
 /**
@@ -14,16 +13,16 @@ const sharedNouns = Object.entries(SHARED_NOUNS).map(([nouns, kinds]) => ({
  * red bell pepper. Between states, as in "fresh or frozen peas", any will do.
  */
 export function firstOfDescriptors(kept: Token[], noun: Token[]) {
-  const or = kept.findIndex((token) => orWords.has(token.key))
+  const or = kept.findIndex((token) => WORDS.or.has(token.key))
   if (or < 0) return { name: [...kept, ...noun], note: "" }
   const comma = kept.findIndex((token) => token.key === ",")
   const first = kept.slice(0, comma >= 0 && comma < or ? comma : or)
   const right = [...kept.slice(or + 1), ...noun]
-  const otherEnd = descriptors.end(right, 0) || 1
+  const otherEnd = WORDS.descriptors.end(right, 0) || 1
   const choices = [...kept.slice(0, or + 1), ...right.slice(0, otherEnd)]
   const shared = right.slice(otherEnd)
   if (!shared.length) return { name: right, note: noteOf(choices) }
-  return states.has(first.at(-1)?.key)
+  return WORDS.states.has(first.at(-1)?.key)
     ? { name: [...first.slice(0, -1), ...shared], note: noteOf(choices) }
     : { name: [...first, ...shared], note: noteOf(choices.slice(first.length)) }
 }
@@ -33,11 +32,12 @@ const LONGEST_CHOICE = 10
 /** The noun that a name leaves to its alternative: "chicken | or beef stock". */
 export function sharedNoun(name: Token[], tail: Token[]): Token[] {
   const choices = tail.slice(0, LONGEST_CHOICE)
-  const or = choices.findIndex(({ key }) => orWords.has(key) || key === "/")
+  const or = choices.findIndex(({ key }) => WORDS.or.has(key) || key === "/")
   if (or < 0 || (or > 0 && choices[0]?.key !== ",")) return []
   // "Long-grain white | or brown rice"
   const isVariety =
-    varieties.has(name.at(-1)?.key) && varieties.has(choices[or + 1]?.key)
+    WORDS.varieties.has(name.at(-1)?.key) &&
+    WORDS.varieties.has(choices[or + 1]?.key)
   if (isVariety && choices[or + 2]?.kind === "word")
     return choices.slice(or + 2, or + 3)
   for (const { nouns, kinds } of sharedNouns) {

@@ -1,14 +1,6 @@
 // Tells the words before a product's noun apart: those that describe it stay in
 // its name, and asides go to the note.
-import {
-  ADVICE,
-  CUTS,
-  KEPT_NAMES,
-  MAKERS_CUTS,
-  PRESERVED,
-} from "@/constants/words/name-words"
 import { lengthEnd } from "../amount/measures"
-import { withPlurals, wordList } from "../tokens/phrases"
 import {
   insideOf,
   isBreak,
@@ -16,34 +8,24 @@ import {
   tokenise,
   type Token,
 } from "../tokens/tokens"
-import {
-  descriptors,
-  manners,
-  noteOpeners,
-  preparations,
-  sizes,
-  varieties,
-} from "../tokens/vocabulary"
+import { WORDS } from "../tokens/vocabulary"
 
-const advice = wordList(ADVICE)
-const cuts = wordList(CUTS)
-const keptNames = wordList(withPlurals(KEPT_NAMES))
-const makersCuts = wordList(MAKERS_CUTS)
-const preserved = wordList(PRESERVED)
 const MOST_MANNERS = 3
 
 export const isJoiner = (token?: Token) =>
-  isOneOf(token, ",", "and", "&", "or", "/", "to", "then", "but")
+  token?.key === "," || WORDS.joiners.has(token?.key)
 
 /** Whether a name cannot go on at this token. */
 export const isBoundary = (tokens: Token[], at: number) =>
-  at >= tokens.length || isBreak(tokens[at]) || noteOpeners.end(tokens, at) > 0
+  at >= tokens.length ||
+  isBreak(tokens[at]) ||
+  WORDS.noteOpeners.end(tokens, at) > 0
 
 /** "(sifted)" and "(red if you can)" are asides; "(red)" may change the product. */
 export function isAsideBracket(token?: Token) {
   if (token?.kind !== "bracket") return false
   const words = tokenise(insideOf(token)).filter(({ key }) => key !== ",")
-  return !words.length || varieties.skip(words, 0) < words.length
+  return !words.length || WORDS.varieties.skip(words, 0) < words.length
 }
 
 /** The index after a preparation with its manner ("very finely sliced"), or 0. */
@@ -53,17 +35,17 @@ export function preparationEnd(tokens: Token[], start: number) {
   const space = key.indexOf(" ")
   if (
     space > 0 &&
-    manners.has(key.slice(0, space)) &&
-    preparations.has(key.slice(space + 1))
+    WORDS.manners.has(key.slice(0, space)) &&
+    WORDS.preparations.has(key.slice(space + 1))
   )
     return start + 1
   for (let at = start; at <= start + MOST_MANNERS; at++) {
-    const end = preparations.end(tokens, at)
+    const end = WORDS.preparations.end(tokens, at)
     // Of "freshly ground beef", only the manner goes.
-    if (end && keptNames.end(tokens, end - 1)) {
-      return manners.has(tokens[start]?.key) ? end - 1 : 0
+    if (end && WORDS.keptNames.end(tokens, end - 1)) {
+      return WORDS.manners.has(tokens[start]?.key) ? end - 1 : 0
     }
-    if (end || !manners.has(tokens[at]?.key)) return end
+    if (end || !WORDS.manners.has(tokens[at]?.key)) return end
   }
   return 0
 }
@@ -71,30 +53,34 @@ export function preparationEnd(tokens: Token[], start: number) {
 /** "Very large", "1-inch pieces of", and the second half of "3 large or 4 small". */
 function sizeEnd(tokens: Token[], start: number) {
   const isRecount =
-    isOneOf(tokens[start], "or") && tokens[start + 1]?.kind === "number"
+    WORDS.or.has(tokens[start]?.key) && tokens[start + 1]?.kind === "number"
   if (isRecount)
     return (
-      start && (sizes.end(tokens, start + 2) || manners.end(tokens, start + 2))
+      start &&
+      (WORDS.sizes.end(tokens, start + 2) ||
+        WORDS.manners.end(tokens, start + 2))
     )
-  const at = isOneOf(tokens[start], "very") ? start + 1 : start
-  const end = sizes.end(tokens, at) || lengthEnd(tokens, at)
-  const cutEnd = end && cuts.end(tokens, end)
+  const at = WORDS.degrees.end(tokens, start) || start
+  const end = WORDS.sizes.end(tokens, at) || lengthEnd(tokens, at)
+  const cutEnd = end && WORDS.cuts.end(tokens, end)
   if (!cutEnd || tokens[cutEnd]?.kind !== "word") return end
   return isOneOf(tokens[cutEnd], "of") ? cutEnd + 1 : cutEnd
 }
 
 function asideEnd(tokens: Token[], start: number) {
-  if (keptNames.end(tokens, start)) return 0
+  if (WORDS.keptNames.end(tokens, start)) return 0
   if (isAsideBracket(tokens[start])) return start + 1
   return (
     sizeEnd(tokens, start) ||
     preparationEnd(tokens, start) ||
-    advice.end(tokens, isOneOf(tokens[start], "very") ? start + 1 : start)
+    WORDS.advice.end(tokens, WORDS.degrees.end(tokens, start) || start)
   )
 }
 
 const descriptorEnd = (tokens: Token[], start: number) =>
-  tokens[start]?.kind === "bracket" ? start + 1 : descriptors.end(tokens, start)
+  tokens[start]?.kind === "bracket"
+    ? start + 1
+    : WORDS.descriptors.end(tokens, start)
 
 type Opening = {
   /** Words that describe the product, with the commas between them. */
@@ -116,7 +102,8 @@ function joinerSide(
   if (descriptorEnd(tokens, next) || isJoiner(tokens[next])) return last
   // "Chopped, to serve" ends here; "pitted, brine-cured olives" goes on.
   const goesOn =
-    isOneOf(tokens[at], ",") || (last === "kept" && isOneOf(tokens[at], "or"))
+    isOneOf(tokens[at], ",") ||
+    (last === "kept" && WORDS.or.has(tokens[at]?.key))
   return goesOn && !isBoundary(tokens, next) ? last : null
 }
 
@@ -127,14 +114,14 @@ export function readOpening(tokens: Token[], isCanned = false): Opening {
   let side: "kept" | "asides" | null = null
   for (let token = tokens[0]; token; token = tokens[opening.end]) {
     const at = opening.end
-    const isCut = keepsCuts && makersCuts.has(token.key)
+    const isCut = keepsCuts && WORDS.makersCuts.has(token.key)
     const aside = isCut ? 0 : asideEnd(tokens, at)
     const descriptor = isCut ? at + 1 : descriptorEnd(tokens, at)
     side = aside ? "asides" : descriptor ? "kept" : joinerSide(tokens, at, side)
     if (!side) break
     opening.end = aside || descriptor || at + 1
     opening[side].push(...tokens.slice(at, opening.end))
-    keepsCuts ||= preserved.has(token.key)
+    keepsCuts ||= WORDS.preserved.has(token.key)
   }
   return opening
 }

@@ -1,31 +1,31 @@
 // Finds where a name ends, since many pages put no comma before the note.
-import { WEAK_OPENERS } from "@/constants/words/name-words"
+import { PARTICIPLE_OR_ADVERB } from "@/constants/words/english"
 import type { Catalog } from "@/types/catalog"
 import { lengthEnd, readMeasure } from "../amount/measures"
 import { isListedGood, namesGoods } from "../match/known-goods"
-import { wordList } from "../tokens/phrases"
-import { isOneOf, textOf, type Token } from "../tokens/tokens"
-import {
-  descriptors,
-  linkingWords,
-  manners,
-  sizes,
-  varieties,
-} from "../tokens/vocabulary"
+import { isBreak, isOneOf, textOf, type Token } from "../tokens/tokens"
+import { WORDS } from "../tokens/vocabulary"
 import { isBoundary, isJoiner, preparationEnd } from "./asides"
 
-const weakOpeners = wordList(WEAK_OPENERS)
 const LOOK_AHEAD = 4
-const PARTICIPLE_OR_ADVERB = /^[a-z]{2,}(?:[^e]ed|[^lr]ly)$/
 
-/** Cooks have more words for what they do than any list: "spooned", "neatly". */
-export const looksLikePreparation = (
-  token: Token | undefined,
-  catalog: Catalog
-) =>
+const looksLikePreparation = (token: Token | undefined, catalog: Catalog) =>
   !!token &&
   PARTICIPLE_OR_ADVERB.test(token.key) &&
   !isListedGood(token.text, catalog)
+
+/** "Sliced on the diagonal", "stalks chopped", "butterflied". */
+export function isInstruction(tokens: Token[], catalog: Catalog) {
+  const start = WORDS.trimmings.end(tokens, 0)
+  const end =
+    preparationEnd(tokens, start) ||
+    (looksLikePreparation(tokens[start], catalog) ? start + 1 : 0)
+  const next = tokens[end]
+  return (
+    end > 0 &&
+    (start > 0 || !next || isBreak(next) || WORDS.linking.has(next.key))
+  )
+}
 
 /** Whether the name goes on: "Acme shredded | cheese", "tuna in | olive oil". */
 function goodsFollow(tokens: Token[], start: number, catalog: Catalog) {
@@ -34,13 +34,13 @@ function goodsFollow(tokens: Token[], start: number, catalog: Catalog) {
     end < start + LOOK_AHEAD &&
     tokens[end]?.kind === "word" &&
     !isBoundary(tokens, end) &&
-    !linkingWords.has(tokens[end]?.key)
+    !WORDS.linking.has(tokens[end]?.key)
   ) {
     end++
   }
   return (
     end > start &&
-    !manners.has(tokens[start]?.key) &&
+    !WORDS.manners.has(tokens[start]?.key) &&
     namesGoods(textOf(tokens.slice(start, end)), catalog)
   )
 }
@@ -49,7 +49,7 @@ function goodsFollow(tokens: Token[], start: number, catalog: Catalog) {
 function endsInDescription(tokens: Token[], start: number) {
   let at = start
   while (at < start + LOOK_AHEAD) {
-    const end = descriptors.end(tokens, at) || sizes.end(tokens, at)
+    const end = WORDS.descriptors.end(tokens, at) || WORDS.sizes.end(tokens, at)
     if (!end) return false
     if (isBoundary(tokens, end) || tokens[end]?.kind === "bracket") return true
     if (preparationEnd(tokens, end)) return true
@@ -63,7 +63,7 @@ function weakOpenerEnd(tokens: Token[], at: number, catalog: Catalog) {
   const isUnlisted = looksLikePreparation(tokens[at], catalog)
   return (
     preparationEnd(tokens, at) ||
-    weakOpeners.end(tokens, at) ||
+    WORDS.weakOpeners.end(tokens, at) ||
     (isUnlisted ? at + 1 : 0)
   )
 }
@@ -76,11 +76,11 @@ function endsName(tokens: Token[], at: number, catalog: Catalog) {
       lengthEnd(tokens, at) || readMeasure(tokens, at, catalog)?.unitId
     return token.gap === " " && !!isMeasure
   }
-  if (token.kind !== "word" || varieties.end(tokens, at)) return false
+  if (token.kind !== "word" || WORDS.varieties.end(tokens, at)) return false
   const end = weakOpenerEnd(tokens, at, catalog)
   if (!end) return endsInDescription(tokens, at)
   // "Half and half" and "Head and Shoulders" go on, "peeled and diced" does not.
-  if (token.key === "and")
+  if (WORDS.and.has(token.key))
     return isBoundary(tokens, end) || preparationEnd(tokens, end) > 0
   return !goodsFollow(tokens, end, catalog)
 }

@@ -1,47 +1,30 @@
 import { LIMITS } from "@/constants/limits"
 import { STARTER_UNITS } from "@/constants/starter-units"
-import { UNIT_LIKE_WORDS } from "@/constants/words/amount-words"
-import type { ParsedRow } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
+import { times } from "../amount/packs"
 import { labelEnd, placeAmount } from "../amount/place-amount"
-import { takeSize } from "../amount/size"
-import {
-  readAddition,
-  splitMultiplier,
-  splitTrailingUnit,
-} from "../amount/trailing-amount"
-import { isListedGood } from "../match/known-goods"
+import { settleAmount, type RowReading } from "../amount/settle-amount"
+import { splitMultiplier, splitTrailingUnit } from "../amount/trailing-amount"
+import { isListedGood, namesGoods } from "../match/known-goods"
 import { hasLetter } from "../tokens/letters"
 import { withPlurals, wordList } from "../tokens/phrases"
 import {
   insideOf,
   isBreak,
-  isOneOf,
   noteOf,
   textOf,
   tokenise,
   type Token,
 } from "../tokens/tokens"
-import { namesLikeAmounts } from "../tokens/vocabulary"
+import { WORDS } from "../tokens/vocabulary"
 import { isRemark } from "./asides"
 import { readName } from "./product-name"
 
-/** One product's part of a line. Its quantity is as written, even 0 or NaN. */
-export type RowReading = Omit<ParsedRow, "source" | "section"> & {
-  /** The amount as written, even a vague one; "" for none. */
-  amountText: string
-}
-
 // A starter unit that the user deleted may still be meant as one.
-const unitLikeWords = wordList(
-  withPlurals(UNIT_LIKE_WORDS),
+const starterUnits = wordList(() =>
   withPlurals(STARTER_UNITS.map(({ name }) => name).join(", "))
 )
-
-const tinned = wordList("chopped tomatoes")
-
-export const joinNotes = (notes: string[]) => notes.filter(Boolean).join(", ")
 
 export const nameAlone = (name: string): RowReading => ({
   quantity: null,
@@ -68,11 +51,18 @@ function nameTokens(rest: Token[]) {
 function possibleUnitOf(name: Token[], catalog: Catalog) {
   const [word, next] = name
   if (word?.kind !== "word" || next?.kind !== "word") return null
-  if (namesLikeAmounts.end(name, 0)) return null
   const isAbbreviation = /^[a-zß-ÿ]{1,2}$|\.$/.test(word.text)
   const looksLikeUnit =
-    (isAbbreviation || isOneOf(next, "of")) && !isListedGood(word.text, catalog)
-  return looksLikeUnit || unitLikeWords.has(word.key) ? word.text : null
+    WORDS.unitLike.has(word.key) ||
+    starterUnits.has(word.key) ||
+    ((isAbbreviation || WORDS.afterUnit.has(next.key)) &&
+      !namesGoods(word.text, catalog) &&
+      !WORDS.trimmings.has(word.key))
+  return looksLikeUnit &&
+    !WORDS.namesLikeAmounts.end(name, 0) &&
+    !isListedGood(textOf(name), catalog)
+    ? word.text
+    : null
 }
 
 /** A name of a storable length; what is cut off goes to the note. */
@@ -88,57 +78,46 @@ function fitName(tokens: Token[]): [name: string, overflow: string] {
   return [text.slice(0, cut), text.slice(cut).trim()]
 }
 
-/** Reads the tokens as one product. The name is "" where they hold none. */
-export function readRow(line: Token[], catalog: Catalog): RowReading {
-  if (findProduct(catalog, textOf(line))) return nameAlone(textOf(line))
+/** Reads the tokens as one product, in one or two amounts. The name is "" where they hold none. */
+export function readRow(line: Token[], catalog: Catalog): RowReading[] {
+  if (findProduct(catalog, textOf(line))) return [nameAlone(textOf(line))]
   const start = labelEnd(line, catalog)
-  const { times, rest: tokens } = splitMultiplier(line.slice(start))
+  const { multiple, rest: tokens } = splitMultiplier(line.slice(start))
   const { amount, rest } = placeAmount(tokens, catalog)
-  const words = nameTokens(rest)
-  // Cups of chopped tomatoes are cut at home, and grams of them come in a tin.
-  const isCanned =
-    (amount.size?.unitId ?? amount.unitId) === "can" ||
-    ((amount.unitId === "g" || !amount.quantity) && tinned.end(words, 0) > 0)
-  const reading = readName(words, catalog, isCanned)
+  const isCanned = [amount.size?.unitId, amount.unitId].includes("can")
+  const reading = readName(nameTokens(rest), catalog, isCanned)
 
   const isCounted = !amount.unitId && !reading.isKnown
   const trailing = isCounted ? splitTrailingUnit(reading.name, catalog) : null
   const unitId = trailing?.unit.unitId ?? amount.unitId
-  const quantity = amount.quantity ?? (times === null ? null : 1)
-  const addition = quantity ? readAddition(reading.tail, unitId, catalog) : null
-  const factor = (trailing?.unit.factor ?? 1) * (times ?? 1)
-  const total = (value: number | null) =>
-    value === null ? null : value * factor + (addition?.quantity ?? 0)
-
+  const quantity = amount.quantity ?? (multiple === null ? null : 1)
+  const factor = (trailing?.unit.factor ?? 1) * (multiple ?? 1)
   const [name, overflow] = fitName(trailing?.rest ?? reading.name)
-  const { size, notes } = takeSize(
-    {
-      name,
-      unitId,
-      quantity: quantity && quantity * factor,
-      size: amount.size ?? null,
-    },
-    [
-      ...amount.notes,
-      overflow,
-      ...reading.notes,
-      noteOf(addition?.tail ?? reading.tail),
-    ],
-    catalog
-  )
   const others = new Set(rest)
-  return {
-    quantity: total(quantity),
-    otherQuantity: total(amount.otherQuantity),
+  const amountText = textOf(
+    line.slice(start).filter((token) => !others.has(token))
+  )
+  const row = {
+    ...nameAlone(name),
+    quantity: times(quantity, factor),
+    otherQuantity: times(amount.otherQuantity, factor),
     unitId,
-    name,
-    note: joinNotes([noteOf(line.slice(0, start)), ...notes]),
-    size,
-    isPerPerson: false,
+    size: amount.size ? { ...amount.size, ...(trailing && { unitId }) } : null,
     possibleUnit:
       isCounted && !trailing && quantity
         ? possibleUnitOf(reading.name, catalog)
         : null,
-    amountText: textOf(line.slice(start).filter((token) => !others.has(token))),
+    amountText,
   }
+  const label = noteOf(line.slice(0, start))
+  const notes = [
+    label,
+    ...amount.notes,
+    overflow,
+    ...reading.notes,
+    noteOf(reading.tail),
+  ]
+  return settleAmount(row, notes, line, catalog)
 }
+
+export { joinNotes } from "../tokens/tokens"

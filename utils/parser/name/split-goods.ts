@@ -1,34 +1,26 @@
 // Finds the lines that name several products. Where in doubt a line stays one
 // row, with the rest of it in the note.
-import { FLAVOURED_GOODS, KINDS_OF_GOODS } from "@/constants/words/name-words"
+import { PLURAL } from "@/constants/words/english"
 import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
 import { stemsOf } from "@/utils/text/words"
 import { readAmount } from "../amount/leading-amount"
 import { labelEnd } from "../amount/place-amount"
+import type { RowReading } from "../amount/settle-amount"
 import { isListedGood, namesGoods } from "../match/known-goods"
-import { withPlurals, wordList } from "../tokens/phrases"
-import { isOneOf, tokenise, type Token } from "../tokens/tokens"
 import {
-  andWords,
-  linkingWords,
-  ofWords,
-  orWords,
-  parts,
-  varieties,
-} from "../tokens/vocabulary"
+  isBreak,
+  joinNotes,
+  textOf,
+  tokenise,
+  type Token,
+} from "../tokens/tokens"
+import { WORDS } from "../tokens/vocabulary"
 import { isBoundary, isRemark, readOpening } from "./asides"
-import { joinNotes, readRow, type RowReading } from "./read-row"
-import {
-  isSign,
-  joinedNames,
-  nounStartOf,
-  stretchesOf,
-  type Stretch,
-} from "./stretches"
+import { isInstruction } from "./name-end"
+import { readRow } from "./read-row"
+import { isSign, nounStartOf, stretchesOf, type Stretch } from "./stretches"
 
-const flavouredGoods = wordList(withPlurals(FLAVOURED_GOODS))
-const kindsOfGoods = wordList(KINDS_OF_GOODS)
 const LONGEST_GOOD = 4
 
 type ReadStretch = Stretch & { row: RowReading }
@@ -42,20 +34,23 @@ function isPlainGood(stretch: ReadStretch | undefined, catalog: Catalog) {
   const noun = words.slice(readOpening(words).end)
   return (
     noun.length <= LONGEST_GOOD &&
-    !ofWords.has(noun[0]?.key) &&
-    (!parts.has(noun[0]?.key) || isOneOf(noun[0], "yolk", "yolks")) &&
-    (joinedNames.end(noun, 0) > 0 ||
-      !noun.some(({ key }) => linkingWords.has(key))) &&
+    !WORDS.of.has(noun[0]?.key) &&
+    (!WORDS.parts.has(noun[0]?.key) || WORDS.partsAlsoGoods.end(noun, 0) > 0) &&
+    (WORDS.joinedNames.end(noun, 0) > 0 ||
+      !noun.some(({ key }) => WORDS.linking.has(key))) &&
     namesGoods(stretch.row.name, catalog)
   )
 }
 
 /** "Cheese and onion crisps" are one product, unlike "salt and black pepper". */
-function isJoinedByAnd(left: string, right: string, catalog: Catalog) {
-  const words = tokenise(right)
+function isJoinedByAnd(left: string, right: ReadStretch, catalog: Catalog) {
+  const words = tokenise(right.row.name)
   const isFlavour =
-    words.length > 1 && flavouredGoods.closes(words) && !left.endsWith("s")
-  return isFlavour || isListedGood(`${left} and ${right}`, catalog)
+    words.length > 1 && WORDS.flavouredGoods.closes(words) && !PLURAL.test(left)
+  return (
+    isFlavour ||
+    isListedGood(`${left} ${textOf([...right.signs, ...words])}`, catalog)
+  )
 }
 
 /** "Oil, olive" and "100 g chocolate, hazelnut" say which kind is meant. */
@@ -65,11 +60,12 @@ function isKindAfterComma(
   isList: boolean,
   catalog: Catalog
 ) {
-  if (next.tokens.some(({ key }) => orWords.has(key))) return true
+  const isTrimming = last.amountText && WORDS.trimmings.has(next.row.name)
+  if (isTrimming || WORDS.or.isIn(next.tokens)) return true
   return (
     !isList &&
     (last.amountText !== "" ||
-      kindsOfGoods.has(last.name.toLowerCase()) ||
+      WORDS.kindsOfGoods.has(last.name.toLowerCase()) ||
       isListedGood(`${next.row.name} ${last.name}`, catalog))
   )
 }
@@ -89,38 +85,56 @@ const turnsToNote = ({ tokens }: Stretch, start: number) =>
       at >= start &&
       isBoundary(tokens, at) &&
       token.key !== ":" &&
-      !isOneOf(tokens[at + 1], "taste")
+      !WORDS.toTaste.end(tokens, at)
   )
+
+/** On a shopping list any name after a comma is a good, known or not. */
+function opensItem(last: ReadStretch, next: ReadStretch, catalog: Catalog) {
+  const { signs, tokens, row } = next
+  if (!row.name || isRemark(tokens)) return false
+  if (
+    !row.amountText &&
+    (WORDS.linking.end(tokens, 0) || isInstruction(tokens, catalog))
+  )
+    return false
+  // "Head and Shoulders" names no good on either side.
+  return (
+    signs.some(isBreak) ||
+    (tokens.length === 1 &&
+      [last, next].some((one) => isListedGood(one.row.name, catalog)) &&
+      !isJoinedByAnd(last.row.name, next, catalog))
+  )
+}
 
 /** The tokens of each product. */
 function groupStretches(
   stretches: ReadStretch[],
   nounStart: number,
-  catalog: Catalog
+  catalog: Catalog,
+  isShopping: boolean
 ) {
   const groups: Token[][] = []
   let head: ReadStretch | undefined
   let isListing = false
   // "Honey, syrup, or sugar" offers a choice.
   const lastChoice = stretches.findLastIndex(({ tokens }) =>
-    orWords.has(tokens[0]?.key)
+    WORDS.or.has(tokens[0]?.key)
   )
 
   function opensGroup(last: ReadStretch, next: ReadStretch, at: number) {
+    if (isShopping && opensItem(last, next, catalog)) return true
     if (!isPlainGood(next, catalog)) return false
-    const hasAnd = next.signs.some(({ key }) => andWords.has(key))
+    const hasAnd = next.signs.some(({ key }) => WORDS.and.has(key))
     if (next.row.quantity !== null) {
       return hasAnd || (isListing && !isRestated(last.row.name, next.row.name))
     }
-    const isMore = next.signs.some(({ key }) => key === "plus")
+    const isMore = next.signs.some(
+      ({ kind, key }) => kind === "word" && WORDS.plus.has(key)
+    )
     if (!isListing || isMore || !isPlainGood(last, catalog)) return false
-    if (hasAnd) return !isJoinedByAnd(last.row.name, next.row.name, catalog)
+    if (hasAnd) return !isJoinedByAnd(last.row.name, next, catalog)
     if (at < lastChoice) return false
-    const third = stretches[at + 1]
-    // "1 crab, claws cracked and meat picked" tells of the crab.
-    const isTrimming = last.row.amountText && /ed\b/.test(third?.row.note ?? "")
-    const isList =
-      groups.length > 1 || (isPlainGood(third, catalog) && !isTrimming)
+    const isList = groups.length > 1 || isPlainGood(stretches[at + 1], catalog)
     return !isKindAfterComma(last.row, next, isList, catalog)
   }
 
@@ -140,11 +154,10 @@ function groupStretches(
 
 /** A closing "to taste" or "for serving" goes for every product without an amount. */
 function shareClosingNote(rows: RowReading[]) {
-  const closing = /(?:^|, )((?:to|for|as) [^,]{1,40})$/i.exec(
-    rows.at(-1)?.note ?? ""
-  )?.[1]
+  const closing = rows.at(-1)?.note.split(", ").at(-1) ?? ""
+  if (!WORDS.sharedNotes.end(tokenise(closing), 0)) return rows
   return rows.map((row) =>
-    closing && !row.amountText && !row.note.endsWith(closing)
+    !row.amountText && !row.note.endsWith(closing)
       ? { ...row, note: joinNotes([row.note, closing]) }
       : row
   )
@@ -154,49 +167,60 @@ function shareClosingNote(rows: RowReading[]) {
 const shareNoun = (rows: RowReading[]) =>
   rows.map((row, at) => {
     const [variety, ...noun] = rows[at + 1]?.name.split(" ") ?? []
-    return varieties.has(row.name.toLowerCase()) &&
-      varieties.has(variety?.toLowerCase())
+    return WORDS.varieties.has(row.name.toLowerCase()) &&
+      WORDS.varieties.has(variety?.toLowerCase())
       ? { ...row, name: [row.name, ...noun].join(" ") }
       : row
   })
 
-function splitGoods(tokens: Token[], catalog: Catalog) {
-  const whole = readRow(tokens, catalog)
+function splitGoods(tokens: Token[], catalog: Catalog, isShopping: boolean) {
+  const read = (part: Token[]) => readRow(part, catalog)
+  const whole = read(tokens)
+  const name = whole[0]?.name
+  const mayPart = tokens.some(
+    (token, at) => (at > 1 && token.numeral) || isSign(token)
+  )
+  if (
+    !name ||
+    !mayPart ||
+    (findProduct(catalog, name) && tokenise(name).some(isSign))
+  )
+    return whole
   const nounStart = nounStartOf(tokens, catalog)
   const stretches = stretchesOf(tokens, nounStart, catalog)
-  if (stretches.length === 1 || !whole.name) return [whole]
-  if (findProduct(catalog, whole.name) && tokenise(whole.name).some(isSign))
-    return [whole]
+  if (
+    stretches
+      .slice(1)
+      .every((one) => isRemark(one.tokens) && !labelEnd(one.tokens, catalog))
+  )
+    return whole
   const groups = groupStretches(
-    stretches.map((one) => ({ ...one, row: readRow(one.tokens, catalog) })),
+    stretches.map((one) => ({
+      ...one,
+      row: read(one.tokens)[0] as RowReading,
+    })),
     nounStart,
-    catalog
+    catalog,
+    isShopping
   )
   return groups.length === 1
-    ? [whole]
-    : shareClosingNote(
-        shareNoun(groups.map((group) => readRow(group, catalog)))
-      )
+    ? whole
+    : shareClosingNote(shareNoun(groups.flatMap(read)))
 }
 
 /** One reading for each product: "salt and pepper", "2 eggs, 1 l milk". */
-export function readGoods(tokens: Token[], catalog: Catalog): RowReading[] {
-  const hasEach = tokens.some(({ key }) => key === "each")
-  const end = hasEach && readAmount(tokens, 0, catalog)?.end
-  if (!end || !isOneOf(tokens[end], "each")) return splitGoods(tokens, catalog)
+export function readGoods(
+  tokens: Token[],
+  catalog: Catalog,
+  isShopping = false
+): RowReading[] {
+  const end = WORDS.eachOf.isIn(tokens) && readAmount(tokens, 0, catalog)?.end
+  const start = end && WORDS.eachOf.end(tokens, end)
+  if (!end || !start) return splitGoods(tokens, catalog, isShopping)
 
   // "1 tsp each cumin and coriander" is read as if it said "1 tsp" twice.
-  const amount = tokens.slice(0, end)
-  const goods = tokens.slice(
-    isOneOf(tokens[end + 1], "of", ":") ? end + 2 : end + 1
-  )
-  const { quantity, otherQuantity, unitId, amountText } = readRow(
-    amount,
-    catalog
-  )
-  return splitGoods(goods, catalog).map((row) =>
-    row.amountText
-      ? row
-      : { ...row, quantity, otherQuantity, unitId, amountText }
+  const [amount] = readRow(tokens.slice(0, end), catalog)
+  return splitGoods(tokens.slice(start), catalog, isShopping).map((row) =>
+    row.amountText ? row : { ...row, ...amount, name: row.name, note: row.note }
   )
 }

@@ -1,24 +1,17 @@
 // Cuts a line wherever another product might start.
-import { JOINED_NAMES } from "@/constants/words/name-words"
 import type { Catalog } from "@/types/catalog"
 import { readAmount } from "../amount/leading-amount"
 import { labelEnd, partsEnd } from "../amount/place-amount"
 import { isListedGood } from "../match/known-goods"
-import { wordList } from "../tokens/phrases"
 import { isOneOf, type Token } from "../tokens/tokens"
-import { andWords, noteOpeners, ofWords } from "../tokens/vocabulary"
+import { WORDS } from "../tokens/vocabulary"
 import { readOpening } from "./asides"
 
 /** What lies between two commas or "and"s, and the signs before it. */
 export type Stretch = { signs: Token[]; tokens: Token[] }
 
-export const joinedNames = wordList(
-  JOINED_NAMES,
-  JOINED_NAMES.replaceAll("and", "&")
-)
-
 export const isSign = (token: Token) =>
-  isOneOf(token, ",", ";") || (andWords.has(token.key) && token.gap === " ")
+  isOneOf(token, ",", ";") || (WORDS.and.has(token.key) && token.gap === " ")
 
 /** A second amount straight after a name, as when a list loses its line breaks. */
 function runsOn(tokens: Token[], at: number, catalog: Catalog) {
@@ -28,7 +21,7 @@ function runsOn(tokens: Token[], at: number, catalog: Catalog) {
     token.gap === " " &&
     tokens[0]?.kind === "number" &&
     before?.kind === "word" &&
-    !noteOpeners.has(before.key) &&
+    !WORDS.noteOpeners.has(before.key) &&
     isListedGood(before.text, catalog)
   )
 }
@@ -43,7 +36,7 @@ export function stretchesOf(
   const stretches = [last]
   let joinedUntil = nounStart
   tokens.forEach((token, at) => {
-    joinedUntil = Math.max(joinedUntil, joinedNames.end(tokens, at))
+    joinedUntil = Math.max(joinedUntil, WORDS.joinedNames.end(tokens, at))
     if (at > joinedUntil && runsOn(tokens, at, catalog))
       stretches.push((last = { signs: [], tokens: [token] }))
     else if (at < joinedUntil || !isSign(token)) last.tokens.push(token)
@@ -58,7 +51,10 @@ export function nounStartOf(tokens: Token[], catalog: Catalog) {
   let at = labelEnd(tokens, catalog)
   at = readAmount(tokens, at, catalog)?.end ?? at
   const partEnd = at + partsEnd(tokens.slice(at))
-  if (ofWords.has(tokens[partEnd]?.key) || readAmount(tokens, partEnd, catalog))
+  if (
+    WORDS.of.has(tokens[partEnd]?.key) ||
+    readAmount(tokens, partEnd, catalog)
+  )
     at = partEnd
   return at + readOpening(tokens.slice(at)).end
 }

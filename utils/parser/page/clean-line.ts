@@ -1,20 +1,26 @@
 import type { Catalog } from "@/types/catalog"
 import { plainDigits } from "@/utils/amounts/read-number"
 import { tidyName } from "@/utils/text/names"
-import { isUnitWord } from "../amount/unit-words"
-import { isListedGood } from "../match/known-goods"
+import { keysOf } from "../recipe/skim"
 import { LETTERS } from "../tokens/letters"
+import { textOf, tokenise } from "../tokens/tokens"
+import { WORDS } from "../tokens/vocabulary"
+import { orderCells, spaceUnit } from "./cells"
 
 // Joiners stay, since emoji and some scripts need them.
 const INVISIBLE = /[\u200e\u200f\u202a-\u202e\u2061-\u2069\ufeff\ufffc]/g
 const TICK_BOX = /^(?:[-*] )?\[[ xX]?\]/
-const NUMBERING = /^\d{1,3}[.)] (?=\S)/
+const NUMBERING =
+  /^(?:\d{1,3}[.)](?:\s+|(?=[A-Za-zÀ-ž]{3}))|\d\ufe0f?\u20e3\s*)(?=\S)/
 const CHAT_STAMP =
-  /^\[?(?=[\d/., -]{0,16}:\d\d)[\d/.,: -]{10,22}(?:[ap]m)?(?:\]| -) [^:]{1,40}: /i
+  /^\[?(?=[\d/., -]{0,16}:\d\d)[\d/.,:\s-]{10,22}(?:[ap]m)?(?:\]| -) [^:]{1,40}: /i
 const MARKDOWN_LINK = /\[([^[\]]*)\](?=\(http)/g
 const ADDRESS = /\(?https?:\/\/[^\s)]*\)?|(?:#[a-z]\w* ?){2,}/g
 const FRACTION_ENDING = /(?<=\/\d)(?:rd|th)s?\b/g
-const GLUED_WORDS = /^([\d ./,-]*\d)([a-zA-Z]{4,30})/
+const STYLED_LETTERS = /[\ufb00-\ufb06]|\ud835[\udc00-\udfff]/g
+const BOXED_COUNT = /^\[ ?(\d[\d.,/]{0,5}) ?\]/
+// Scanned text has a letter for the digit.
+const SCANNED_ONE = /\b[lI](?=\/\d)/g
 // Anything before the text that cannot open a name, an amount or a note.
 const BULLET = new RegExp(
   `^(?:[^${LETTERS}\\d(["“‘'~±$€£.,]|\\.{2,}|\\.(?!\\d)|o (?=\\d))+`,
@@ -24,8 +30,9 @@ const PRICE = /\(? ?(?:[$€£] ?\d[\d.,]{0,8}|\b\d{1,4}[.,]\d\d ?€)\*{0,3} ?\
 const PLURAL_ENDING = /(?<=[a-zA-ZÀ-ž])(?:\((?:e?[snr]?|x|nen)\)|\/e?n\b)/g
 const FOOTNOTE = /[*†‡]+(?!\d)|[¹²³]/g
 const TIMES = /(?<=\d) ?[×*] ?|×/g
-const CELL_SEPARATOR = /[;\t|]|,(?!\d)|(?<!\d),/
 const CELL_EDGE = /\||\.{3,}|…/g
+
+const LONGEST_REQUEST = 16
 
 type CleanLine = {
   text: string
@@ -47,48 +54,39 @@ const withoutPrice = (price: string) =>
     ? " "
     : price.replace(/[^()]/g, "")
 
-/** A spreadsheet row, `250,flour,g` or `"2";"";"eggs"`, as it would be said. */
-function spaceCells(line: string, catalog: Catalog) {
-  const cells = line
-    .split(CELL_SEPARATOR)
-    .map((cell) => cell.trim().replace(/^"(.*)"$/, "$1"))
-  const numberAt = cells.findIndex((cell) => /^[\d\s.,/]+$/.test(cell))
-  if (cells.length !== 3 || numberAt < 0 || /[,;] /.test(line)) return line
-  const [first, second = "", third = ""] = cells
-  const isUnitLast =
-    numberAt === 0 && isUnitWord(third, catalog) && !isUnitWord(second, catalog)
-  return (isUnitLast ? [first, third, second] : cells).join(" ")
-}
-
-/** "200gflour", from a page that spaces its cells by style alone. */
-function spaceUnit(line: string, catalog: Catalog) {
-  const [, number = "", word] = GLUED_WORDS.exec(line) ?? []
-  if (!word || isUnitWord(word, catalog) || isListedGood(word, catalog))
-    return line
-  for (let cut = word.length - 3; cut > 0; cut--) {
-    const [unit, rest] = [word.slice(0, cut), word.slice(cut)]
-    const isWord = /^[A-Z][a-z]/.test(rest) || isListedGood(rest, catalog)
-    if (isWord && isUnitWord(unit, catalog))
-      return `${number} ${unit} ${line.slice(number.length + cut)}`
-  }
-  return line
+/** "Could you pick up 2 lemons?" */
+function withoutRequest(text: string) {
+  if (!WORDS.requests.end(keysOf(text.slice(0, LONGEST_REQUEST)), 0))
+    return text
+  const tokens = tokenise(text.replace(/[?!]+$/, ""))
+  let start = 0
+  for (
+    let end = WORDS.requests.end(tokens, 0);
+    end;
+    end = WORDS.requests.end(tokens, start) || WORDS.fetching.end(tokens, start)
+  )
+    start = tokens[end]?.kind === "mark" ? end + 1 : end
+  return textOf(tokens.slice(start))
 }
 
 /** One line in plain digits, less its bullet, links, prices and footnote marks. */
 export function cleanLine(source: string, catalog: Catalog): CleanLine {
-  const plain = plainDigits(source.replace(INVISIBLE, ""))
   const { text, bullet } = splitBullet(
-    tidyName(spaceCells(plain, catalog))
+    plainDigits(source.replace(INVISIBLE, ""))
+      .replace(STYLED_LETTERS, (letter) => letter.normalize("NFKC"))
       .replace(CHAT_STAMP, "")
       .replace(MARKDOWN_LINK, "$1")
       .replace(ADDRESS, "")
+      .replace(PLURAL_ENDING, "")
   )
+  const said = tidyName(orderCells(text, catalog))
   return {
     bullet,
-    text: spaceUnit(text, catalog)
+    text: withoutRequest(spaceUnit(said, catalog))
+      .replace(BOXED_COUNT, "$1 ")
+      .replace(SCANNED_ONE, "1")
       .replace(FRACTION_ENDING, "")
       .replace(PRICE, withoutPrice)
-      .replace(PLURAL_ENDING, "")
       .replace(FOOTNOTE, "")
       .replace(TIMES, " x ")
       .replace(CELL_EDGE, " ")

@@ -1,28 +1,20 @@
 // A line with no amount may be an ingredient or a heading. The rest of the
 // paste decides, and in doubt it is an ingredient.
-import {
-  DISH_PART_ENDINGS,
-  DISH_PARTS,
-  DISHES,
-  HEADING_OPENERS,
-  READY_MADE,
-  STAPLES,
-  UNCOUNTED,
-} from "@/constants/words/page-words"
+import { listOf, splitList } from "@/constants/words"
 import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
 import { stemsOf } from "@/utils/text/words"
 import { isListedGood, namesGoods } from "../match/known-goods"
 import { readOpening } from "../name/asides"
+import { isProse } from "../recipe/skim"
 import { hasLowerCase } from "../tokens/letters"
-import { splitList, withPlurals, wordList } from "../tokens/phrases"
-import { isOneOf, textOf } from "../tokens/tokens"
-import { articles } from "../tokens/vocabulary"
-import type { PageLine } from "./page-lines"
+import { foldLetters, textOf } from "../tokens/tokens"
+import { WORDS } from "../tokens/vocabulary"
 import {
   hasKnownGoods,
   isInCapitals,
   isInTitleCase,
+  isMarkedHeading,
   startsLow,
   type PageStyle,
   type ReadLine,
@@ -30,13 +22,8 @@ import {
 
 export type Page = { lines: ReadLine[]; style: PageStyle; catalog: Catalog }
 
-const headingOpeners = wordList(HEADING_OPENERS)
-const dishParts = wordList(withPlurals(DISH_PARTS))
-const dishes = wordList(withPlurals(DISH_PARTS), withPlurals(DISHES))
-const readyMade = wordList(READY_MADE)
-const staples = wordList(STAPLES, UNCOUNTED)
 const COMPOUND_PART = new RegExp(
-  `(?:${splitList(DISH_PART_ENDINGS).join("|")})$`
+  `(?:${splitList(foldLetters(listOf("dishPartEndings"))).join("|")})$`
 )
 const LONGEST_HEADING = 10
 const LONGEST_NAME = 9
@@ -46,36 +33,33 @@ const LOOK_AHEAD = 4
 const plainWordsOf = ({ tokens }: ReadLine) =>
   tokens.filter(({ kind }) => kind === "word")
 
-/** "For the sauce" or "Dressing:", unlike "for frying" under "oil". */
-export function isMarkedHeading(line: PageLine) {
-  const { tokens } = line
-  if (isOneOf(tokens.at(-1), ":")) return true
-  return (
-    headingOpeners.end(tokens, 0) > 0 &&
-    !tokens.some(({ key }) => key === ":") &&
-    (!startsLow(line) || articles.has(tokens[1]?.key))
-  )
-}
-
 /** "Topping", "The filling". */
 export function isDishPart(line: ReadLine) {
   const words = plainWordsOf(line)
-  const start = articles.end(words, 0)
-  return words.length > start && dishParts.skip(words, start) === words.length
+  const start = WORDS.articles.end(words, 0)
+  return (
+    words.length > start && WORDS.dishParts.skip(words, start) === words.length
+  )
 }
 
-function isProse({ readings, tokens }: ReadLine) {
+function isSentence({ readings, tokens }: ReadLine) {
   const words = readings[0]?.name.split(" ") ?? []
   return /[.!?]$/.test(tokens.at(-1)?.text ?? "")
-    ? words.length > LONGEST_NAME_IN_SENTENCE || words[1] === "the"
+    ? words.length > LONGEST_NAME_IN_SENTENCE || WORDS.articles.has(words[1])
     : words.length > LONGEST_NAME
 }
+
+export const isListItem = (line: ReadLine, style: PageStyle) =>
+  (style.usesBullets && line.bullet !== "") ||
+  (line.role === "item" && style.shapes.has("item"))
 
 /** Several words, none of them a good, among goods that are known: "By Sam Lee". */
 const isPageTalk = (line: ReadLine, { style, catalog }: Page) =>
   style.givesAmounts &&
-  !(style.usesBullets && line.bullet) &&
-  line.readings.every(({ name, note }) => name.includes(" ") && !note) &&
+  !isListItem(line, style) &&
+  line.readings.every(
+    ({ name, note }) => name.includes(" ") && (!note || isProse(line))
+  ) &&
   !hasKnownGoods(line, catalog) &&
   style.namesKnownGoods()
 
@@ -94,8 +78,8 @@ const standsOut = (line: ReadLine, { style }: Page) =>
 /** "Peanut sauce" heads its ingredients; "Soy sauce" is one. */
 function isHomeMade(line: ReadLine, page: Page) {
   const words = plainWordsOf(line)
-  return dishParts.closes(words)
-    ? standsOut(line, page) || !readyMade.has(words.at(-2)?.key)
+  return WORDS.dishParts.closes(words)
+    ? standsOut(line, page) || !WORDS.readyMade.has(words.at(-2)?.key)
     : COMPOUND_PART.test(words.at(-1)?.key ?? "")
 }
 
@@ -110,8 +94,8 @@ const isNamedLikeDish = (line: ReadLine, page: Page) =>
 function isTitle(line: ReadLine, page: Page) {
   const { catalog } = page
   return (
-    (dishes.closes(plainWordsOf(line)) &&
-      !readyMade.has(line.tokens.at(-2)?.key)) ||
+    (WORDS.dishes.closes(plainWordsOf(line)) &&
+      !WORDS.readyMade.has(line.tokens.at(-2)?.key)) ||
     standsOut(line, page) ||
     !namesGoods(textOf(line.tokens), catalog)
   )
@@ -128,15 +112,17 @@ function isUnmarkedHeading(at: number, next: ReadLine, page: Page) {
   if (
     !isBare ||
     startsLow(line) ||
-    staples.closes(line.tokens) ||
+    WORDS.staples.closes(line.tokens) ||
     findProduct(catalog, text)
   )
     return false
   const opensGroup =
-    line.followsBlank && !next.followsBlank && !style.usesBlankLines
+    (at ? line.followsBlank && !next.followsBlank : next.followsBlank) &&
+    !style.usesBlankLines
   return (
-    (opensGroup && !isListedGood(text, catalog)) ||
-    (articles.has(line.tokens[0]?.key) &&
+    (opensGroup &&
+      (WORDS.dishes.closes(line.tokens) || !isListedGood(text, catalog))) ||
+    (WORDS.articles.has(line.tokens[0]?.key) &&
       hasLowerCase(line.tokens[1]?.text[0])) ||
     isNamedBelow(line, next) ||
     isHomeMade(line, page) ||
@@ -145,11 +131,32 @@ function isUnmarkedHeading(at: number, next: ReadLine, page: Page) {
   )
 }
 
-/** Whether a line with no amount is something other than an ingredient. */
+/** What the markup says of a line, where it sets the ingredients apart from the rest. */
+function isSetApart(at: number, { lines, style, catalog }: Page) {
+  const line = lines[at] as ReadLine
+  const { role, shape, hasBold, hasPlain } = line
+  const isOther = shape !== undefined && !style.shapes.has(shape)
+  if (role && role !== "item" && isOther) return true
+  if (line.hasAmount || WORDS.staples.closes(line.tokens)) return false
+  if (hasBold && !hasPlain && !style.usesBold && style.givesAmounts) return true
+  // A selection may start or end inside a row, which then lacks its markup.
+  const isEdge = at === 0 || !lines[at + 1]?.readings.length
+  return (
+    isOther &&
+    style.shapes.size > 0 &&
+    role !== "item" &&
+    !line.readings.some(({ note }) => note) &&
+    !(isEdge && isListedGood(textOf(line.tokens), catalog))
+  )
+}
+
+/** Whether a line that would give a row is something other than an ingredient. */
 export function isHeading(at: number, page: Page) {
   const { lines, style, catalog } = page
   const line = lines[at] as ReadLine
-  if (isMarkedHeading(line) || isProse(line) || isPageTalk(line, page))
+  if (isSetApart(at, page)) return true
+  if (line.hasAmount) return false
+  if (isMarkedHeading(line) || isSentence(line) || isPageTalk(line, page))
     return true
   const [next, second] = lines
     .slice(at + 1, at + 1 + LOOK_AHEAD)
@@ -168,6 +175,6 @@ export function isHeading(at: number, page: Page) {
   if (!leadsAmounts) return false
   return (
     (isInCapitals(line) && !style.usesCapitals) ||
-    isUnmarkedHeading(at, next, page)
+    (line.role !== "item" && isUnmarkedHeading(at, next, page))
   )
 }

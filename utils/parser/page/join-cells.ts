@@ -1,16 +1,14 @@
 // Tables and flex layouts reach the clipboard with each cell on its own line.
-import { UNCOUNTED } from "@/constants/words/page-words"
 import type { Catalog } from "@/types/catalog"
 import { readAmount } from "../amount/leading-amount"
+import { splitTrailingUnit } from "../amount/trailing-amount"
 import { readUnit } from "../amount/unit-words"
-import { wordList } from "../tokens/phrases"
-import { isOneOf, textOf, tokenise } from "../tokens/tokens"
-import { unitsAlsoGoods } from "../tokens/vocabulary"
-import { isMarkedHeading } from "./headings"
+import { isNumber } from "../recipe/skim"
+import { textOf, tokenise } from "../tokens/tokens"
+import { WORDS } from "../tokens/vocabulary"
 import type { PageLine } from "./page-lines"
-import { isServingsLabel } from "./servings"
+import { isMarkedHeading } from "./page-style"
 
-const uncounted = wordList(UNCOUNTED)
 const LONGEST_AMOUNT = 8
 
 // Read again as one text, so that "1" and "1/2" make one number.
@@ -44,6 +42,13 @@ function continuesAmount(amount: PageLine, next: PageLine, catalog: Catalog) {
     : !isNumberAlone(next)
 }
 
+/** "Servings:", with its number on another line. */
+const isServingsLabel = ({ kind, tokens }: PageLine) =>
+  kind !== "text" &&
+  WORDS.yields.isIn(tokens) &&
+  !WORDS.headingOpeners.end(tokens, 0) &&
+  !tokens.some(({ numeral }) => numeral)
+
 const areServings = (first: PageLine, second: PageLine) =>
   (isServingsLabel(first) && isNumberAlone(second)) ||
   (isNumberAlone(first) &&
@@ -65,15 +70,21 @@ function joinAmounts(lines: PageLine[], catalog: Catalog) {
 }
 
 /** "4 cloves" is a whole ingredient, unless the page splits its other lines too. */
-function asGoodsUnlessSplit(lines: PageLine[]) {
+function asGoodsUnlessSplit(lines: PageLine[], catalog: Catalog) {
   const mayBeGoods = ({ kind, tokens }: PageLine) =>
-    kind === "amount" && tokens.some(({ key }) => unitsAlsoGoods.has(key))
+    kind === "amount" && tokens.some(({ key }) => WORDS.unitsAlsoGoods.has(key))
   const isSplit = lines.some(
     (line) => line.kind === "amount" && !mayBeGoods(line)
   )
   return lines.map((line, at): PageLine => {
     const next = lines[at + 1]
-    const isCell = isSplit || isOneOf(next?.tokens[0], "garlic")
+    const isCell =
+      isSplit ||
+      (!!next &&
+        !!splitTrailingUnit(
+          [...next.tokens.slice(0, 1), ...line.tokens.slice(-1)],
+          catalog
+        ))
     return mayBeGoods(line) && !isCell ? { ...line, kind: "text" } : line
   })
 }
@@ -85,7 +96,8 @@ function isAmountOf(
   catalog: Catalog
 ) {
   if (amount?.kind !== "amount" || line?.kind !== "text") return false
-  if (isMarkedHeading(line)) return false
+  if (isMarkedHeading(line) || (line.role === "item" && amount.role !== "item"))
+    return false
   const own =
     line.tokens[0]?.kind === "number"
       ? readAmount(line.tokens, 0, catalog)
@@ -102,7 +114,7 @@ function amountsComeLast(lines: PageLine[], catalog: Catalog) {
       const isOdd =
         isNumberAlone(line) &&
         name?.tokens.length === 1 &&
-        uncounted.closes(name.tokens)
+        WORDS.uncounted.closes(name.tokens)
       return !isOdd && isAmountOf(line, name, catalog)
     }).length
   return fits(-1) > fits(1)
@@ -110,7 +122,7 @@ function amountsComeLast(lines: PageLine[], catalog: Catalog) {
 
 /** Gives each lone amount to its name. One that finds none stays an "amount". */
 export function joinCells(cells: PageLine[], catalog: Catalog): PageLine[] {
-  const lines = asGoodsUnlessSplit(joinAmounts(cells, catalog))
+  const lines = asGoodsUnlessSplit(joinAmounts(cells, catalog), catalog)
   const namesFirst = amountsComeLast(lines, catalog)
   const joined: PageLine[] = []
   for (const line of lines) {
@@ -126,6 +138,7 @@ export function joinCells(cells: PageLine[], catalog: Catalog): PageLine[] {
       const tokens = tokensOf(amount, name)
       joined.splice(-1, 1, {
         ...joinLines(last, line),
+        shape: name.shape,
         tokens,
         kind: "text",
         isFromCells: true,

@@ -1,5 +1,7 @@
 import { foldWords, type Token } from "./tokens"
 
+export type Keyed = Pick<Token, "key">
+
 /** Phrases and their meanings. A phrase's opening words map to undefined. */
 export type PhraseTable<T> = Map<string, T | undefined>
 
@@ -16,7 +18,7 @@ export function addPhrase<T>(table: PhraseTable<T>, phrase: string, value: T) {
 /** The longest phrase that starts at a token, and the index after it. */
 export function findPhrase<T>(
   table: PhraseTable<T>,
-  tokens: Token[],
+  tokens: Keyed[],
   start: number
 ) {
   let found: { value: T; end: number } | null = null
@@ -29,34 +31,33 @@ export function findPhrase<T>(
   return found
 }
 
-export const splitList = (list: string) => list.trim().split(/,\s+/)
-
-type WordList = {
+export type WordList = {
   /** The index after the longest phrase that starts at `start`, or 0. */
-  end: (tokens: Token[], start: number) => number
+  end: (tokens: Keyed[], start: number) => number
   /** The index after all the phrases in a row from `start`. */
-  skip: (tokens: Token[], start: number) => number
+  skip: (tokens: Keyed[], start: number) => number
   /** Whether the tokens end in a phrase of one or two words. */
-  closes: (tokens: Token[]) => boolean
+  closes: (tokens: Keyed[]) => boolean
   /** Whether a phrase starts at any of the tokens. */
-  isIn: (tokens: Token[]) => boolean
+  isIn: (tokens: Keyed[]) => boolean
   /** Whether a folded word or phrase is listed. */
   has: (key: string | null | undefined) => boolean
 }
 
 // One fold of the whole text is far quicker than one for each phrase.
-function tableOf(lists: string[]) {
+function tableOf(list: string) {
   const table: PhraseTable<true> = new Map()
-  const text = foldWords(lists.join(",").replace(/\s+/g, " "))
+  const text = foldWords(list.replace(/\s+/g, " "))
   for (const phrase of text.split(",")) addPhrase(table, phrase.trim(), true)
   return table
 }
 
-/** Lists from constants/words, indexed on first use to keep the launch short. */
-export function wordList(...lists: string[]): WordList {
+/** A list that is indexed on first use to keep the launch short. */
+export function wordList(list: string | (() => string)): WordList {
   let built: PhraseTable<true> | undefined
-  const table = () => (built ??= tableOf(lists))
-  const end = (tokens: Token[], start: number) =>
+  const table = () =>
+    (built ??= tableOf(typeof list === "string" ? list : list()))
+  const end = (tokens: Keyed[], start: number) =>
     findPhrase(table(), tokens, start)?.end ?? 0
   return {
     end,
@@ -80,3 +81,5 @@ export const withPlurals = (list: string) =>
     list,
     ...["s", "es"].map((ending) => list.replace(/,|$/g, `${ending}$&`)),
   ].join(",")
+
+export { splitList } from "@/constants/words"

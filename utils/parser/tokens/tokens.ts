@@ -1,6 +1,5 @@
-import { FACTOR_WORDS, NUMBER_WORDS } from "@/constants/words/amount-words"
+import { entriesOf, listOf, splitList } from "@/constants/words"
 import { leadingNumeral, type Numeral } from "@/utils/amounts/read-number"
-import { searchKey } from "@/utils/text/names"
 import { hasLetter, LETTERS } from "./letters"
 
 export type Token = {
@@ -29,19 +28,39 @@ const LONGEST_NUMBER = 32
 const OPENING = "([{（【"
 const CLOSING = ")]}）】"
 
-/** A word or list in lower case, with no accents, hyphens or full stops. */
+/** A text in lower case, with no accents, ligatures or letters drawn in bold. */
+export const foldLetters = (text: string) =>
+  /[^ -~]/.test(text)
+    ? text
+        .normalize("NFKD")
+        .toLowerCase()
+        .replace(/[\u00ad\u0300-\u036f]|[®™]/g, "")
+        .replaceAll("’", "'")
+    : text.toLowerCase()
+
+/** The same, without hyphens and full stops. */
 export const foldWords = (text: string) =>
   /^[a-zA-Z]*$/.test(text)
     ? text.toLowerCase()
-    : (/^[ -~]*$/.test(text) ? text.toLowerCase() : searchKey(text))
-        .replace(/’/g, "'")
-        .replace(/[-. ]+/g, " ")
+    : foldLetters(text)
+        .replace(/[-.][-. ]*| [-. ]+/g, " ")
         .trim()
+
+const valuesOf = (name: "numbers" | "factors") =>
+  new Map(
+    entriesOf(name).flatMap(([list, value]) =>
+      splitList(list).map((word) => [foldWords(word), value])
+    )
+  )
+
+export const numberWords = valuesOf("numbers")
+export const factorWords = valuesOf("factors")
 
 // "two-pound" and "inch-thick" are read as two words, "sun-dried" as one.
 const endsAtHyphen = new Set([
-  ...Object.keys({ ...NUMBER_WORDS, ...FACTOR_WORDS }),
-  ...["inch", "in", "cm"],
+  ...numberWords.keys(),
+  ...factorWords.keys(),
+  ...splitList(listOf("lengths")),
 ])
 
 function matchAt(pattern: RegExp, text: string, at: number) {
@@ -107,9 +126,9 @@ export function tokenise(text: string): Token[] {
       at++
       continue
     }
-    const piece = bracketAt(text, at) ??
+    const piece = wordAt(text, at) ??
       numberAt(text, at) ??
-      wordAt(text, at) ?? { kind: "mark", text: char }
+      bracketAt(text, at) ?? { kind: "mark", text: char }
     const key = piece.kind === "word" ? foldWords(piece.text) : piece.text
     const { kind, numeral } = piece
     tokens.push({ kind, text: piece.text, key, gap, numeral })
@@ -156,3 +175,5 @@ export function noteOf(tokens: Token[]): string {
     ? insideOf(only).replace(/^[,;-] ?/, "")
     : textOf(kept)
 }
+
+export const joinNotes = (notes: string[]) => notes.filter(Boolean).join(", ")

@@ -1,21 +1,49 @@
-// The word lists that several stages share, ready to match against tokens.
-import * as amount from "@/constants/words/amount-words"
-import * as name from "@/constants/words/name-words"
-import { withPlurals, wordList } from "./phrases"
+// The word lists of all languages, ready to match against tokens.
+import { listOf, type ListName } from "@/constants/words"
+import { ENGLISH } from "@/constants/words/english"
+import { withPlurals, wordList, type WordList } from "./phrases"
 
-export const articles = wordList(amount.ARTICLES)
-export const ofWords = wordList(amount.OF_WORDS)
-export const lengthWords = wordList(amount.LENGTH_WORDS)
-export const parts = wordList(amount.PARTS)
-export const unitsAlsoGoods = wordList(amount.UNITS_ALSO_GOODS)
-export const namesLikeAmounts = wordList(withPlurals(amount.NAMES_LIKE_AMOUNTS))
+const anyOf = (...names: ListName[]) => wordList(() => listOf(...names))
+const inAnyNumber = (...names: ListName[]) =>
+  wordList(() => withPlurals(listOf(...names)))
 
-export const sizes = wordList(name.SIZES)
-export const manners = wordList(name.MANNERS)
-export const preparations = wordList(name.PREPARATIONS)
-export const descriptors = wordList(name.DESCRIPTORS, name.VARIETIES)
-export const varieties = wordList(name.VARIETIES)
-export const noteOpeners = wordList(name.NOTE_OPENERS)
-export const linkingWords = wordList(name.LINKING_WORDS)
-export const orWords = wordList(name.OR_WORDS)
-export const andWords = wordList(name.AND_WORDS)
+const asListed = Object.fromEntries(
+  (Object.keys(ENGLISH) as ListName[]).map((name) => [name, anyOf(name)])
+) as Record<ListName, WordList>
+
+export const WORDS = {
+  ...asListed,
+  namesLikeAmounts: inAnyNumber("namesLikeAmounts"),
+  keptNames: inAnyNumber("keptNames"),
+  flavouredGoods: inAnyNumber("flavouredGoods"),
+  unitLike: inAnyNumber("unitLike"),
+  dishParts: inAnyNumber("dishParts"),
+  dishes: inAnyNumber("dishParts", "dishes"),
+  descriptors: anyOf("qualities", "varieties"),
+  noteOpeners: anyOf("noteOpeners", "perPerson"),
+  hedges: anyOf("hedges", "perPerson"),
+  beforeUnit: anyOf(
+    "measureWords",
+    "hedges",
+    "sizes",
+    "manners",
+    "preparations"
+  ),
+  aroundSize: anyOf("sizeLeads", "about", "each", "total"),
+  staples: anyOf("seasonings", "uncounted"),
+  chatter: anyOf("chatter", "credits"),
+  anyNutrients: anyOf("nutrients", "nutrientsAlsoGoods"),
+  unfinished: anyOf("manners", "of", "or", "sharedNotes", "articles"),
+  yields: anyOf("servings", "makes"),
+  controls: anyOf(
+    "controls",
+    "times",
+    "servings",
+    "makes",
+    "ingredientHeadings",
+    "methodHeadings",
+    "closingHeadings"
+  ),
+}
+
+export const { descriptors, linking: linkingWords } = WORDS

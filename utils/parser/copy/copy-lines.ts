@@ -1,0 +1,90 @@
+import { Parser } from "htmlparser2"
+import { LIMITS } from "@/constants/limits"
+import type { Copy } from "@/types/capture"
+import { foldWords } from "../tokens/tokens"
+import { WORDS } from "../tokens/vocabulary"
+import type { CopyLine } from "./copy-line"
+import { htmlLines } from "./html-lines"
+
+const MARKUP = /^\s*<[a-z!?][^<>]*>|<\/[a-z][\w-]{0,20}>|<br ?\/?>/i
+const NEW_LINE = /\r\n?|[\v\f\u0085\u2028\u2029]/g
+const EMOJI = "(?:[\\u2600-\\u27bf\\ufe0f]|[\\ud83c-\\ud83e][\\udc00-\\udfff])"
+const MAY_RUN_ON = /[^ ][ ]?[•·\u25a1-\u27bf\ud83c-\ud83e]/
+// Some pages and captions run their lines together, and only bullets tell them apart.
+const NEXT_BULLET = new RegExp(
+  `(?=[▢☐□•]|(?<= )· |(?<= )${EMOJI}{1,4} ?[\\d¼-¾])`
+)
+const NEXT_EMOJI = new RegExp(`(?=[▢☐□•]|(?<= )${EMOJI}{1,4} ?[\\w¼-ž])`)
+const OPENS_WITH_EMOJI = new RegExp(`^${EMOJI}`)
+const MARKDOWN_HEADING = /^(#{1,6}) +(.+)|^\*\*([^\d*][^*]*)\*\*:?$/
+const LONGEST_CAPTION = 3000
+
+/** A phone that is asked for HTML gives plain text as it is, or escaped. */
+function unescaped(html: string) {
+  if (!html.includes("&")) return html
+  let text = ""
+  new Parser({ ontext: (piece) => void (text += piece) }).end(
+    html.replace(/&(?!#?\w{1,10};)/g, "&amp;").replaceAll("<", "&lt;")
+  )
+  return text
+}
+
+/** In a caption the list may follow its heading at once: "Ingredients: 2 eggs, milk". */
+function partHeadings(text: string) {
+  if (text.length > LONGEST_CAPTION) return text
+  return text.replace(
+    /(^|[\n.!\u2600-\u27bf\udc00-\udfff]) ?([A-Za-zÀ-ž'’ ]{5,20}?)(?: ?: ?(?=\S)| (?=\d\S* \D))/g,
+    (all, before: string, heading: string) => {
+      const key = foldWords(heading)
+      return WORDS.ingredientHeadings.has(key) || WORDS.methodHeadings.has(key)
+        ? `${before.replace("\n", "")}\n${heading}\n`
+        : all
+    }
+  )
+}
+
+function textLines(text: string) {
+  const lines: CopyLine[] = []
+  let followsBlank = false
+  for (const raw of partHeadings(text.replace(NEW_LINE, "\n")).split("\n")) {
+    const source = raw.trim()
+    if (source) lines.push({ source, followsBlank })
+    followsBlank = !source
+  }
+  return lines
+}
+
+function readMarks(line: CopyLine): CopyLine | CopyLine[] {
+  const { source } = line
+  const [, level, title, bold] = MARKDOWN_HEADING.exec(source) ?? []
+  const heading = title ?? bold
+  if (heading) {
+    const role = level === "#" ? "title" : level ? "heading" : undefined
+    return {
+      ...line,
+      source: heading,
+      role,
+      shape: "",
+      hasBold: true,
+      hasPlain: false,
+    }
+  }
+  if (!MAY_RUN_ON.test(source)) return line
+  return source
+    .split(OPENS_WITH_EMOJI.test(source) ? NEXT_EMOJI : NEXT_BULLET)
+    .map((part, at) => ({
+      ...line,
+      source: part.trim(),
+      followsBlank: line.followsBlank && !at,
+    }))
+}
+
+/** The lines of a copy, from its markup where that can be read. Null past the limits. */
+export function copyLines({ text, html = "" }: Copy): CopyLine[] | null {
+  const isMarkup = MARKUP.test(html)
+  const marked = isMarkup ? htmlLines(html) : []
+  if (marked?.length) return marked.flatMap(readMarks)
+  if (!text && isMarkup) return marked
+  if ((text || html).length > LIMITS.copyLength) return null
+  return textLines(text || unescaped(html)).flatMap(readMarks)
+}

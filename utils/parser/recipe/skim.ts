@@ -1,0 +1,169 @@
+// A page has thousands of lines, so each gets only a glance until the recipe is found.
+import type { Catalog } from "@/types/catalog"
+import { findProduct } from "@/utils/catalog/lookup"
+import { opensUnit } from "../amount/unit-words"
+import type { CopyLine } from "../copy/copy-line"
+import { hasLetter } from "../tokens/letters"
+import type { Keyed } from "../tokens/phrases"
+import { foldLetters } from "../tokens/tokens"
+import { WORDS } from "../tokens/vocabulary"
+
+export type Sort =
+  /** "Ingredients". */
+  | "opening"
+  | "method"
+  /** "Notes", "Nutrition". */
+  | "closing"
+  /** It has a number and a unit. */
+  | "measured"
+  /** It opens with a number. */
+  | "counted"
+  /** Buttons, times, servings and nutrients. */
+  | "figure"
+  /** A sentence that opens with a cook's verb. */
+  | "step"
+  | "sentence"
+  | "short"
+
+export type SkimmedLine = CopyLine & { sort: Sort }
+
+const NUMBER = "\\d¼-¾⅐-⅞０-９"
+const LEADING_NUMBER = new RegExp(
+  `^[^A-Za-z${NUMBER}$€£]{0,6}(?:[xX]\\] ?)?[${NUMBER}]`
+)
+const KEY = new RegExp(
+  `[${NUMBER}]+|[a-zß-öø-\\u1fff\\u3041-\\ud7ff]+(?:'(?:[a-z]{1,2}\\b)?)?`,
+  "g"
+)
+const NUMBERING = /^\d{1,3}[.)]\s/
+const SENTENCE_END = /[.!?。…]["”)*]? ?\W{0,4}$|[a-z]{3}[.!?] [A-Z]/
+const SHORTEST_SENTENCE = 70
+const LONGEST_NAME = 160
+const LONGEST_ROW = 400
+const LONGEST_HEADING = 12
+const GLANCE = 80
+
+/** A text's folded words and numbers, without the work of `tokenise`. */
+export const keysOf = (text: string): Keyed[] =>
+  (foldLetters(text).match(KEY) ?? []).map((key) => ({ key }))
+
+export const isNumber = (word?: Keyed) =>
+  !!word && (word.key < "a" || !hasLetter(word.key))
+
+export const isProse = ({ sort }: SkimmedLine) =>
+  sort === "step" || sort === "sentence"
+
+export const isAmount = ({ sort }: SkimmedLine) =>
+  sort === "measured" || sort === "counted"
+
+export const isPageHeading = ({ sort }: SkimmedLine) =>
+  sort === "opening" || sort === "method" || sort === "closing"
+
+/** Whether there is nothing but numbers and the words of buttons from here on. */
+export function areControls(keys: Keyed[], start = 0) {
+  for (let at = start; at < keys.length;) {
+    at = isNumber(keys[at]) ? at + 1 : WORDS.controls.end(keys, at)
+    if (!at) return false
+  }
+  return true
+}
+
+function headingSort(keys: Keyed[], text: string): Sort | null {
+  if (keys.length > LONGEST_HEADING || isNumber(keys[0])) return null
+  const fills = (end: number) =>
+    end > 0 &&
+    (areControls(keys, end) ||
+      (/^[^\d(]{1,25}\(/.test(text) &&
+        keysOf(text.split("(")[0] ?? "").length === end))
+  const opening = WORDS.ingredientHeadings.end(keys, 0)
+  if (fills(opening) || (opening && WORDS.headingOpeners.end(keys, opening)))
+    return "opening"
+  // "Preparation 15 min" and "4 reviews" are figures.
+  if (WORDS.times.isIn(keys)) return null
+  if (fills(WORDS.closingHeadings.end(keys, 0))) return "closing"
+  return fills(WORDS.methodHeadings.end(keys, 0)) ||
+    WORDS.methodOpeners.end(keys, 0)
+    ? "method"
+    : null
+}
+
+/** "Protein 9 g" or "9 g protein". Salt and fat are nutrients only among others. */
+function isNutrition(keys: Keyed[], followsOne: boolean) {
+  const list = followsOne ? WORDS.anyNutrients : WORDS.nutrients
+  const start = keys.findIndex((word) => !isNumber(word))
+  if (start < 1) return isNumber(keys[list.end(keys, 0)])
+  return (
+    list.end(keys, start) === keys.length ||
+    list.end(keys, start + 1) === keys.length
+  )
+}
+
+/** "Mix the eggs" or "2 Bake the pie", but not "stir fry vegetables". */
+export function isStep(keys: Keyed[]) {
+  const start = isNumber(keys[0]) ? 1 : 0
+  return (
+    WORDS.cookingVerbs.has(keys[start]?.key) &&
+    !WORDS.of.has(keys[start + 1]?.key) &&
+    !WORDS.notSteps.end(keys, start) &&
+    (start
+      ? WORDS.articles.has(keys[2]?.key)
+      : keys.some(
+          (word, at) =>
+            WORDS.linking.has(word.key) ||
+            (isNumber(word) && WORDS.times.has(keys[at + 1]?.key))
+        ))
+  )
+}
+
+/** Whether a unit follows the line's first number, or its last. */
+function hasMeasure(keys: Keyed[], isLeading: boolean, catalog: Catalog) {
+  const at = isLeading
+    ? keys.findIndex((word) => !isNumber(word))
+    : keys.findLastIndex(isNumber) + 1
+  const key = keys[at]?.key
+  return at > 0 && !!key && key !== "mg" && opensUnit(key, catalog)
+}
+
+export function skim(lines: CopyLine[], catalog: Catalog): SkimmedLine[] {
+  let followsNumber = false
+  let followsNutrient = false
+
+  function sortOf({ source, role }: CopyLine): Sort {
+    const text = source.replace(NUMBERING, "")
+    const isLeading = LEADING_NUMBER.test(text)
+    const isCell = followsNumber
+    const isLong =
+      text.length > LONGEST_NAME ||
+      (text.length >= SHORTEST_SENTENCE && SENTENCE_END.test(text))
+    followsNumber = false
+    if (text.length > LONGEST_ROW) return "sentence"
+    const keys = keysOf(text.slice(0, GLANCE))
+    followsNutrient = !isLong && isNutrition(keys, followsNutrient)
+    if (followsNutrient) return "figure"
+    if (isLeading && hasMeasure(keys, true, catalog)) return "measured"
+    if (isStep(keys) && !areControls(keys)) return "step"
+    // A capital after the number opens a numbered step.
+    if (isLong)
+      return isLeading &&
+        /^\W*[^ ]+ [a-z]/.test(text) &&
+        !WORDS.times.isIn(keys)
+        ? "counted"
+        : "sentence"
+    const heading = headingSort(keys, text)
+    if (heading && !findProduct(catalog, text)) return heading
+    if (keys.every(isNumber)) {
+      followsNumber = isLeading
+      return "short"
+    }
+    if (areControls(keys) || /^\d\d?:\d\d/.test(text)) return "figure"
+    if (
+      isCell
+        ? opensUnit(keys[0]?.key ?? "", catalog)
+        : hasMeasure(keys, false, catalog)
+    )
+      return "measured"
+    return (isLeading || isCell) && role !== "title" ? "counted" : "short"
+  }
+
+  return lines.map((line) => ({ ...line, sort: sortOf(line) }))
+}
