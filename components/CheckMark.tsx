@@ -1,9 +1,15 @@
 import { StyleSheet, View } from "react-native"
 import { useTheme } from "@/hooks/useTheme"
-import { Icon } from "./Icon"
+import { Icon, type IconName } from "./Icon"
 
 /** The round box of a row that can be ticked. The row is the control. */
-export function CheckMark({ isChecked }: { isChecked: boolean }) {
+export function CheckMark({
+  isChecked,
+  icon = "check",
+}: {
+  isChecked: boolean
+  icon?: IconName
+}) {
   const { accent } = useTheme()
   return (
     <View
@@ -13,7 +19,7 @@ export function CheckMark({ isChecked }: { isChecked: boolean }) {
         isChecked && { backgroundColor: accent },
       ]}
     >
-      {isChecked && <Icon name="check" size={17} tone="onAccent" />}
+      {isChecked && <Icon name={icon} size={17} tone="onAccent" />}
     </View>
   )
 }

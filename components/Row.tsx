@@ -12,6 +12,7 @@ export type RowProps = Omit<TappableProps, "children"> & {
   value?: string
   tone?: Tone
   subtitleTone?: Tone
+  subtitleLines?: number
   isStruck?: boolean
   /** Decoration at either end, inside the row's own target. */
   leading?: ReactNode
@@ -28,6 +29,7 @@ export function Row(props: RowProps) {
     value,
     tone,
     subtitleTone = "muted",
+    subtitleLines,
     isStruck,
     leading,
     trailing,
@@ -45,7 +47,11 @@ export function Row(props: RowProps) {
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText size="caption" tone={subtitleTone}>
+          <AppText
+            size="caption"
+            tone={subtitleTone}
+            numberOfLines={subtitleLines}
+          >
             {subtitle}
           </AppText>
         )}

@@ -12,6 +12,8 @@ import { Stack } from "./Stack"
 
 type Props = {
   title: string
+  /** A control under the title. */
+  subtitle?: ReactNode
   /** Buttons for the title bar, before Help. */
   actions?: ReactNode
   /** The main action, which stays at the foot. */
@@ -25,7 +27,7 @@ const TITLE_BAR = 56
 export const BarHeights = createContext({ top: 0, footer: 0 })
 
 /** The frame of every screen: title bar, Back, Help and the safe areas. */
-export function Screen({ title, actions, footer, children }: Props) {
+export function Screen({ title, subtitle, actions, footer, children }: Props) {
   const theme = useTheme()
   const insets = useSafeAreaInsets()
   const navigation = useNavigation()
@@ -61,19 +63,21 @@ export function Screen({ title, actions, footer, children }: Props) {
               onPress={() => navigation.goBack()}
             />
           )}
-          <AppText
-            role="heading"
-            aria-level={1}
-            size="title"
-            bold
-            // One word shrinks, where it would otherwise be cut in two.
-            numberOfLines={isOneWord ? 1 : 2}
-            adjustsFontSizeToFit={isOneWord}
-            maxFontSizeMultiplier={1.4}
-            style={styles.grow}
-          >
-            {title}
-          </AppText>
+          <View style={styles.grow}>
+            <AppText
+              role="heading"
+              aria-level={1}
+              size={subtitle ? "row" : "title"}
+              bold
+              // One word shrinks, where it would otherwise be cut in two.
+              numberOfLines={isOneWord ? 1 : 2}
+              adjustsFontSizeToFit={isOneWord}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </AppText>
+            {subtitle}
+          </View>
           {actions}
           <IconButton
             icon="help-outline"

@@ -4,10 +4,11 @@ type StarterUnit = {
   plural?: string
   base?: [unitId: string, factor: number]
   /**
-   * metric: written in decimals. spoon: too small to be a product's default
-   * unit. whole: bought in whole numbers. measure: none of these.
+   * metric: written in decimals. spoon: of no one system. trace: too little to
+   * add to an amount. whole: bought in whole numbers. portion: counted in whole
+   * numbers. measure: none of these.
    */
-  kind: "metric" | "spoon" | "whole" | "measure"
+  kind: "metric" | "spoon" | "trace" | "whole" | "portion" | "measure"
   /** One press of a stock stepper; 1 if left out. */
   step?: number
 }
@@ -60,13 +61,18 @@ export const STARTER_UNITS: StarterUnit[] = [
     step: 0.25,
   },
   { name: "cm", kind: "metric" },
-  ...withPlural("spoon", "pinch/pinches dash/dashes drop splash/splashes"),
+  ...withPlural("trace", "pinch/pinches dash/dashes drop splash/splashes"),
   ...withPlural(
     "whole",
     "can package jar bottle bag box/boxes carton tub container envelope sachet tube pot punnet block bar ball roll bunch/bunches head bulb ear loaf/loaves piece"
   ),
   ...withPlural(
-    "measure",
+    "portion",
     "clove slice sprig stalk stick sheet strip rasher spear leaf/leaves cube square wedge scoop shot handful knob inch/inches"
   ),
 ]
+
+/** Regions that shop in pounds and ounces. */
+export const CUSTOMARY_REGIONS = ["US", "PR", "LR"]
+
+export const IMPERIAL_PINT = { ml: 568, regions: ["GB", "IE", "AU", "NZ"] }

@@ -1,24 +1,25 @@
 import type { Reader } from "./connection"
-import { listLineTable } from "./tables"
+import type { Table } from "./table"
 
-/** The lines of any plan that are counted in a unit, or hold a need that is. */
-export const findLinesWithUnit = (db: Reader, unitId: string) =>
-  listLineTable.select(
-    db,
-    `WHERE unitId = ? OR EXISTS (
-       SELECT 1 FROM json_each(needs) WHERE json_extract(value, '$.unitId') = ?
-     )`,
-    [unitId, unitId]
-  )
-
-export const findRecipesWith = (
+/** The rows that name a unit, in `column` or anywhere in their JSON: a need, a size, an equivalent. */
+export function findRowsWithUnit<T extends { id: string }>(
   db: Reader,
-  column: "productId" | "unitId",
-  id: string
-) =>
+  table: Table<T>,
+  unitId: string,
+  column = "unitId"
+) {
+  const tests = table.json.map(
+    (json) => `instr(${json}, 'nitId":' || json_quote(?1))`
+  )
+  return table.select(
+    db,
+    `WHERE ${[`${column} = ?1`, ...tests].join(" OR ")}`,
+    [unitId]
+  )
+}
+
+export const findRecipeNames = (db: Reader, ids: string[]) =>
   db.all<{ name: string }>(
-    `SELECT name FROM recipes
-     WHERE id IN (SELECT recipeId FROM ingredients WHERE ${column} = ?)
-     ORDER BY name`,
-    [id]
+    "SELECT name FROM recipes WHERE id IN (SELECT value FROM json_each(?)) ORDER BY name",
+    [JSON.stringify(ids)]
   )

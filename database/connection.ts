@@ -14,6 +14,8 @@ export type Transaction = Reader & {
   run(sql: string, params: SqlValue[]): Promise<unknown>
   exec(sql: string): Promise<void>
   changes: Changes
+  /** Set it to collect the writes that take this transaction back. */
+  undoSteps?: ((later: Transaction) => Promise<void>)[]
 }
 
 const FILE_NAME = "planner.db"

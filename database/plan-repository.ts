@@ -1,4 +1,4 @@
-import type { NeedSource, PlannedItem } from "@/types/plan"
+import type { NeedSource } from "@/types/plan"
 import type { Reader } from "./connection"
 import { decode } from "./table"
 import { planEntryTable, planTable, reminderTable } from "./tables"
@@ -17,16 +17,12 @@ export async function findLastFinishedPlan(db: Reader) {
 export const findEntries = (db: Reader, planId: string) =>
   planEntryTable.select(db, "WHERE planId = ? ORDER BY position", [planId])
 
-/** A plan's entries, newest first, each with its recipe's name. */
-export const findPlannedItems = async (db: Reader, planId: string) =>
-  decode(
-    await db.all<PlannedItem>(
-      `SELECT e.*, r.name AS recipeName
-     FROM planEntries e LEFT JOIN recipes r ON r.id = e.recipeId
-     WHERE e.planId = ? ORDER BY e.position DESC`,
-      [planId]
-    ),
-    planEntryTable.json
+/** This phone's own, not those of a shared list. */
+export const findGoodsWithoutAmount = (db: Reader, planId: string) =>
+  planEntryTable.select(
+    db,
+    "WHERE planId = ? AND kind = 'good' AND quantity IS NULL AND tripId IS NULL",
+    [planId]
   )
 
 export async function nextPosition(db: Reader, planId: string) {
@@ -45,7 +41,7 @@ export const findNeedSources = async (
 ) =>
   decode(
     await db.all<NeedSource>(
-      `SELECT e.id AS entryId, r.name AS recipeName,
+      `SELECT e.id AS entryId, e.tripId, r.name AS recipeName,
        coalesce(e.servings, 1) AS plannedServings,
        coalesce(r.servings, 1) AS recipeServings,
        coalesce(i.productId, e.productId) AS productId,
@@ -64,19 +60,10 @@ export const findNeedSources = async (
     ["size"]
   )
 
-/** On how many finished trips each product was bought. */
-export const countPurchases = (db: Reader) =>
-  db.all<{ productId: string; trips: number }>(
-    `SELECT productId, count(DISTINCT planId) AS trips
-     FROM listLines JOIN plans ON plans.id = planId
-     WHERE plans.status = 'done' AND boughtQty > 0
-     GROUP BY productId ORDER BY trips DESC`
-  )
-
 export const findLiveReminders = (db: Reader) =>
   reminderTable.select(
     db,
-    "WHERE status <> 'cancelled' OR awaitsAnswer = 'true'"
+    "WHERE status <> 'cancelled' OR awaitsAnswer = 'true' OR isResting = 'true'"
   )
 
 export const hasAnyRecipe = async (db: Reader) =>

@@ -64,7 +64,9 @@ export function defineTable<T extends { id: string }>(
 
   function encode(row: T) {
     const values = columns.map((column) =>
-      json.includes(column) ? JSON.stringify(row[column] ?? null) : row[column]
+      json.includes(column)
+        ? JSON.stringify(row[column] ?? null)
+        : (row[column] ?? null)
     ) as SqlValue[]
     return keyed ? [...values, nameKey(labelOf(row as T & Named))] : values
   }
@@ -89,35 +91,56 @@ export function defineTable<T extends { id: string }>(
     return found.flat()
   }
 
+  /** Notes how to put these rows back, if the transaction can be undone. */
+  async function keepForUndo(tx: Transaction, ids: readonly string[]) {
+    if (!tx.undoSteps || ids.length === 0) return
+    const before = await having(tx, "id", [...ids])
+    const existed = new Set(before.map(({ id }) => id))
+    tx.undoSteps.unshift(async (later) => {
+      await save(later, before)
+      await remove(
+        later,
+        ids.filter((id) => !existed.has(id))
+      )
+    })
+  }
+
+  /** Inserts or updates. */
+  async function save(tx: Transaction, rows: readonly T[]) {
+    await keepForUndo(
+      tx,
+      rows.map(({ id }) => id)
+    )
+    for (const batch of batches(rows)) {
+      await tx.run(
+        `INSERT INTO ${name} (${stored.join()})
+           VALUES ${Array(batch.length).fill(marks(stored.length)).join()}
+           ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
+        batch.flatMap(encode)
+      )
+    }
+    for (const row of rows) record(tx, row.id, row)
+  }
+
+  async function remove(tx: Transaction, ids: readonly string[]) {
+    await keepForUndo(tx, ids)
+    for (const batch of batches(ids)) {
+      const sql = `DELETE FROM ${name} WHERE id IN ${marks(batch.length)}`
+      await tx.run(sql, batch)
+    }
+    for (const id of ids) record(tx, id, null)
+  }
+
   return {
     /** With a clause, only for the repositories: all SQL stays in this folder. */
     select,
     json,
     having,
+    save,
+    remove,
 
     get: async (db: Reader, id: string): Promise<T | undefined> =>
       (await having(db, "id", [id]))[0],
-
-    /** Inserts or updates. */
-    async save(tx: Transaction, rows: readonly T[]) {
-      for (const batch of batches(rows)) {
-        await tx.run(
-          `INSERT INTO ${name} (${stored.join()})
-           VALUES ${Array(batch.length).fill(marks(stored.length)).join()}
-           ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
-          batch.flatMap(encode)
-        )
-      }
-      for (const row of rows) record(tx, row.id, row)
-    },
-
-    async remove(tx: Transaction, ids: readonly string[]) {
-      for (const batch of batches(ids)) {
-        const sql = `DELETE FROM ${name} WHERE id IN ${marks(batch.length)}`
-        await tx.run(sql, batch)
-      }
-      for (const id of ids) record(tx, id, null)
-    },
 
     /** What a commit did to this table, leaving out cascaded deletes. */
     changesIn(changes: Changes): RowChanges<T> | undefined {

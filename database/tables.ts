@@ -87,7 +87,8 @@ export const ingredientTable = defineTable<Ingredient>("ingredients", {
 })
 
 export const planTable = defineTable<Plan>("plans", {
-  columns: ["id", "createdAt", "status"],
+  columns: ["id", "createdAt", "status", "isCombining", "sharedTrips"],
+  json: ["isCombining", "sharedTrips"],
 })
 
 export const planEntryTable = defineTable<PlanEntry>("planEntries", {
@@ -105,6 +106,7 @@ export const planEntryTable = defineTable<PlanEntry>("planEntries", {
     "note",
     "isOneOff",
     "isDismissed",
+    "tripId",
   ],
   json: ["size", "isOneOff", "isDismissed"],
 })
@@ -117,15 +119,29 @@ export const listLineTable = defineTable<ListLine>("listLines", {
     "unitId",
     "requiredQty",
     "ownQty",
+    "ownBaseQty",
+    "againQty",
     "stockQty",
+    "typedStockQty",
     "boughtQty",
     "lastTickQty",
+    "boughtFor",
+    "droppedQty",
     "status",
     "isDeleted",
     "isCleared",
+    "isUnavailable",
     "needs",
+    "buying",
   ],
-  json: ["isDeleted", "isCleared", "needs"],
+  json: [
+    "boughtFor",
+    "isDeleted",
+    "isCleared",
+    "isUnavailable",
+    "needs",
+    "buying",
+  ],
 })
 
 export const storeTable = defineTable<Store>("stores", {
@@ -141,12 +157,17 @@ export const reminderTable = defineTable<Reminder>("reminders", {
     "productId",
     "quantity",
     "unitId",
+    "size",
+    "note",
+    "lineId",
+    "heldQty",
     "dueAt",
     "notificationId",
     "status",
     "awaitsAnswer",
+    "isResting",
   ],
-  json: ["awaitsAnswer"],
+  json: ["size", "awaitsAnswer", "isResting"],
 })
 
 export const siteTable = defineTable<Site>("sites", {

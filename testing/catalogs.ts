@@ -12,6 +12,8 @@ export function catalogWith(products = [], synonyms = {}) {
           id: fields.name,
           categoryId: "other",
           defaultUnitId: null,
+          equivalents: [],
+          isStaple: null,
           ...fields,
         }
       })

@@ -5,6 +5,8 @@ export type Equivalent = {
   unitId: string | null
   quantity: number
   inUnitId: string | null
+  /** A usual size from the goods guide, which no recipe stated. */
+  isEstimate?: boolean
 }
 
 export type Product = {

@@ -1,8 +1,19 @@
-import type { SizedAmount } from "./catalog"
+import type { Equivalent, SizedAmount } from "./catalog"
 
 export type PlanStatus = "draft" | "listed" | "shopping" | "done"
 
-export type Plan = { id: string; createdAt: number; status: PlanStatus }
+/** Another phone's trip, as of the latest file that told of it. */
+export type SharedTrip = { phoneId: string; tripId: string; sentAt: number }
+
+export type Plan = {
+  id: string
+  createdAt: number
+  status: PlanStatus
+  /** The answer to Combine, or null. Each plan hands it to the next, as it does `sharedTrips`. */
+  isCombining: boolean | null
+  /** One for each phone, with the plan that it first joined. */
+  sharedTrips: (SharedTrip & { joinedPlanId: string })[]
+}
 
 type EntryBase = {
   id: string
@@ -11,6 +22,8 @@ type EntryBase = {
   note: string
   /** Carried over, received or the like: not part of the user's usual week. */
   isOneOff: boolean
+  /** The other phone's trip that it is a share of. */
+  tripId?: string | null
   /** A meal of a finished trip that the Plan no longer shows. */
   isDismissed?: boolean
 }
@@ -36,11 +49,28 @@ export type GoodEntry = EntryBase &
 export type PlanEntry = RecipeEntry | GoodEntry
 
 /** What one ingredient (already scaled) or one good asks for. */
-export type Need = SizedAmount & {
+export type Demand = SizedAmount & {
   entryId: string
   /** Null for a good. */
   recipeName: string | null
+  tripId: string | null
   note: string
+}
+
+/** A demand on a line, with what it comes to in the line's unit. */
+export type Need = Demand & { worth: number }
+
+/** How a line is bought. It is worked out with the list, so drawing one needs no guide. */
+export type Buying = {
+  /** "cooked" or "juice", while the line measures that and not the good as bought. */
+  part: string
+  /** `worth` is one pack in the line's unit. */
+  pack: (Equivalent & { worth: number }) | null
+  isEstimate: boolean
+  /** The remarks that matter in the aisle. */
+  note: string
+  /** Proposed by the guide; covered; needed beyond what a home keeps; running low. */
+  staple: "likely" | "kept" | "large" | "low" | null
 }
 
 export type LineStatus = "open" | "ticked" | "unavailable" | "removed"
@@ -51,27 +81,43 @@ export type ListLine = {
   planId: string
   productId: string
   unitId: string | null
-  /** Null on the line for needs without an amount. */
+  /** Null if none of its needs has an amount. */
   requiredQty: number | null
-  /** The user's own quantity, used in place of the required one. */
+  /** The user's own quantity, and what was required when they set it. */
   ownQty: number | null
+  ownBaseQty: number
+  /** What it took to open a good that was typed when there was enough already. */
+  againQty: number
   stockQty: number
+  /** The stock that was entered before "Have all". */
+  typedStockQty: number
   boughtQty: number
   /** The part of `boughtQty` that unticking takes back. */
   lastTickQty: number
+  /** The parts of `boughtQty` that were for other phones' trips, by trip id. */
+  boughtFor: Record<string, number>
+  /** What was open when the user deleted the line. */
+  droppedQty: number
   status: LineStatus
   /** Removed by the user, as opposed to covered by stock. */
   isDeleted: boolean
   /** Ticked and hidden by "Clear ticked". */
   isCleared: boolean
+  /** The mark outlasts a tick or a deletion, so that taking those back restores it. */
+  isUnavailable: boolean
   /** Empty once the plan no longer asks for the product. */
   needs: Need[]
+  buying: Buying
 }
 
-export type PlannedItem = GoodEntry | (RecipeEntry & { recipeName: string })
+/** What the plan asks of one line. */
+export type Requirement = Pick<
+  ListLine,
+  "productId" | "unitId" | "requiredQty" | "needs" | "buying"
+>
 
 /** An ingredient or a good of a plan, before scaling. */
-export type NeedSource = Need & {
+export type NeedSource = Demand & {
   productId: string
   plannedServings: number
   recipeServings: number

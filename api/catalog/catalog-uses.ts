@@ -1,9 +1,10 @@
 // The rows that point at a product or a unit, and how they are rewritten.
 import {
-  findLinesWithUnit,
-  findRecipesWith,
+  findRecipeNames,
+  findRowsWithUnit,
 } from "@/database/catalog-repository"
 import type { Reader, Transaction } from "@/database/connection"
+import type { Table } from "@/database/table"
 import {
   ingredientTable,
   listLineTable,
@@ -15,10 +16,7 @@ import type { Ingredient } from "@/types/recipe"
 import type { Reminder } from "@/types/reminder"
 import { someOf } from "@/utils/catalog/wording"
 import { isNeeded, isOnList } from "@/utils/list/line"
-import { joinTwinLines } from "@/utils/list/reconcile"
-import { compareWithPlan } from "../trip/rebuild"
 import { getTrip } from "../trip/trip-state"
-import { catalogIn } from "./catalog-state"
 
 type Column = "productId" | "unitId"
 
@@ -26,21 +24,33 @@ type AmountRow = Ingredient | GoodEntry | Reminder
 
 /** Finished plans and cancelled reminders included. */
 export async function findUses(db: Reader, column: Column, id: string) {
-  const entries = await planEntryTable.having(db, column, [id])
+  const rowsIn = <T extends { id: string } & Record<Column, unknown>>(
+    table: Table<T>
+  ) =>
+    column === "unitId"
+      ? findRowsWithUnit(db, table, id)
+      : table.having(db, column, [id])
   return {
-    ingredients: await ingredientTable.having(db, column, [id]),
-    goods: entries.filter((entry) => entry.kind === "good"),
-    reminders: await reminderTable.having(db, column, [id]),
-    lines: await (column === "unitId"
-      ? findLinesWithUnit(db, id)
-      : listLineTable.having(db, column, [id])),
+    ingredients: await rowsIn(ingredientTable),
+    goods: (await rowsIn(planEntryTable)).filter(
+      (entry) => entry.kind === "good"
+    ),
+    reminders: await rowsIn(reminderTable),
+    lines: await rowsIn(listLineTable),
   }
 }
 
 /** Where the user can see it in use, such as "the plan". History is left out. */
 export async function findVisibleUses(db: Reader, column: Column, id: string) {
-  const { goods, lines, reminders } = await findUses(db, column, id)
-  const recipes = await findRecipesWith(db, column, id)
+  const { ingredients, goods, lines, reminders } = await findUses(
+    db,
+    column,
+    id
+  )
+  const recipes = await findRecipeNames(
+    db,
+    ingredients.map(({ recipeId }) => recipeId)
+  )
   const trip = getTrip()
   const isShown = (line: ListLine) =>
     trip.lines.has(line.id) && (isNeeded(line) || isOnList(line))
@@ -67,27 +77,3 @@ export async function rewriteUses(
 }
 
 export const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id)
-
-/**
- * Runs a change that alters no real amount, then joins the lines that coincide.
- * A list that matched its plan still does; any other waits for the user's update.
- */
-export async function keepingListWhole(
-  tx: Transaction,
-  work: () => Promise<void>
-) {
-  const { plan } = getTrip()
-  const { isStale } = await compareWithPlan(tx, catalogIn(tx))
-  await work()
-  const changed = await listLineTable.having(tx, "planId", [plan.id])
-  const catalog = catalogIn(tx)
-  const whole = isStale
-    ? [...joinTwinLines(changed, catalog.units).values()]
-    : (await compareWithPlan(tx, catalog, { lines: changed })).lines
-  const kept = new Set(idsOf(whole))
-  await listLineTable.remove(
-    tx,
-    idsOf(changed).filter((id) => !kept.has(id))
-  )
-  await listLineTable.save(tx, whole)
-}

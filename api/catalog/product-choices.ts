@@ -7,7 +7,6 @@ import {
 } from "@/database/tables"
 import type { Product, ProductChoice, ProductSynonym } from "@/types/catalog"
 import type { ItemDraft } from "@/types/recipe"
-import { defaultUnitFor } from "@/utils/amounts/units"
 import { findByName, findProduct } from "@/utils/catalog/lookup"
 import { productKey } from "@/utils/catalog/product-key"
 import { nameKey } from "@/utils/text/names"
@@ -41,7 +40,7 @@ export async function saveProductChoices(tx: Transaction, drafts: ItemDraft[]) {
   const synonyms = new Map<string, ProductSynonym>()
   let otherId: string | undefined
 
-  async function resolve(choice: ProductChoice, unitId: string | null) {
+  async function resolve(choice: ProductChoice) {
     if (choice.kind === "known") {
       const { productId, synonym } = choice
       if (!catalog.products.byId.has(productId))
@@ -59,7 +58,7 @@ export async function saveProductChoices(tx: Transaction, drafts: ItemDraft[]) {
       id: newId(),
       name: freeName(catalog, "products", name),
       categoryId: choice.categoryId ?? (otherId ??= await fallbackCategory(tx)),
-      defaultUnitId: defaultUnitFor(unitId),
+      defaultUnitId: null,
       equivalents: [],
       isStaple: null,
     }
@@ -70,7 +69,7 @@ export async function saveProductChoices(tx: Transaction, drafts: ItemDraft[]) {
   const items = []
   for (const { product, quantity, unitId, size, note } of drafts) {
     items.push({
-      productId: await resolve(product, unitId),
+      productId: await resolve(product),
       quantity: unwrap(validate(quantityField, quantity)),
       unitId,
       size,

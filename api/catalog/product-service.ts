@@ -1,4 +1,5 @@
 import type { InferType } from "yup"
+import type { Transaction } from "@/database/connection"
 import {
   listLineTable,
   planEntryTable,
@@ -6,23 +7,22 @@ import {
   productTable,
   reminderTable,
 } from "@/database/tables"
-import { productSchema } from "@/utils/catalog/forms"
+import type { Equivalent } from "@/types/catalog"
+import { converterOf } from "@/utils/amounts/converter"
+import { equivalentSchema, productSchema } from "@/utils/catalog/forms"
 import { validate } from "@/utils/validation/fields"
 import { change, query, refuse, unwrap } from "../common/actions"
 import { newId } from "../common/ids"
+import { rebuildIfListed } from "../trip/rebuild"
+import { undoableChange } from "../trip/undoable"
 import {
   categoryWithId,
   claimName,
   productWithId,
   unitWithId,
 } from "./catalog-checks"
-import {
-  findUses,
-  findVisibleUses,
-  idsOf,
-  keepingListWhole,
-  rewriteUses,
-} from "./catalog-uses"
+import { getCatalog } from "./catalog-state"
+import { findUses, findVisibleUses, idsOf, rewriteUses } from "./catalog-uses"
 
 /** Creates a product, or changes the one with this id. */
 export const saveProduct = (
@@ -42,9 +42,8 @@ export const saveProduct = (
       ...fields,
       id: id ?? newId(),
     }
-    const save = () => productTable.save(tx, [product])
-    const changesUnit = old && old.defaultUnitId !== product.defaultUnitId
-    await (changesUnit ? keepingListWhole(tx, save) : save())
+    await productTable.save(tx, [product])
+    await rebuildIfListed(tx, product.id)
     return product
   })
 
@@ -78,16 +77,88 @@ export const deleteProduct = (id: string) =>
   })
 
 /** Deletes a product after handing all that points at it to another. */
+async function handOver(tx: Transaction, id: string, heirId: string) {
+  if (productWithId(id) === productWithId(heirId))
+    refuse("Choose a different product as the replacement.")
+  const moved = <T>(row: T) => ({ ...row, productId: heirId })
+  await rewriteUses(tx, await findUses(tx, "productId", id), {
+    row: moved,
+    line: moved,
+  })
+  const synonyms = await productSynonymTable.having(tx, "productId", [id])
+  await productSynonymTable.save(tx, synonyms.map(moved))
+  await productTable.remove(tx, [id])
+}
+
 export const replaceProduct = (id: string, replacementId: string) =>
-  change((tx) =>
-    keepingListWhole(tx, async () => {
-      if (productWithId(id) === productWithId(replacementId))
-        refuse("Choose a different product as the replacement.")
-      const moved = <T>(row: T) => ({ ...row, productId: replacementId })
-      const uses = await findUses(tx, "productId", id)
-      await rewriteUses(tx, uses, { row: moved, line: moved })
-      const synonyms = await productSynonymTable.having(tx, "productId", [id])
-      await productSynonymTable.save(tx, synonyms.map(moved))
-      await productTable.remove(tx, [id])
-    })
+  change(async (tx) => {
+    await handOver(tx, id, replacementId)
+    await rebuildIfListed(tx, replacementId)
+  })
+
+/** In each group the first product stays, and the others' names become its synonyms. */
+export const mergeProducts = (groups: string[][]) =>
+  undoableChange(async (tx) => {
+    for (const ids of groups) {
+      const all = ids.map((id) => productWithId(id))
+      const [kept, ...doubles] = all
+      if (!kept) continue
+      for (const { id } of doubles) await handOver(tx, id, kept.id)
+      await productSynonymTable.save(
+        tx,
+        doubles.map(({ name }) => ({
+          id: newId(),
+          text: name,
+          productId: kept.id,
+        }))
+      )
+      await productTable.save(tx, [
+        {
+          ...kept,
+          equivalents: withoutRepeats(
+            all.flatMap(({ equivalents }) => equivalents)
+          ),
+          isStaple:
+            all.find(({ isStaple }) => isStaple !== null)?.isStaple ?? null,
+        },
+      ])
+    }
+    await rebuildIfListed(tx)
+  })
+
+const withoutRepeats = (equivalents: Equivalent[]) =>
+  equivalents.filter(
+    (one, at) =>
+      equivalents.findIndex(({ unitId }) => unitId === one.unitId) === at
+  )
+
+const editEquivalents = (
+  productId: string,
+  edit: (old: Equivalent[]) => Equivalent[]
+) =>
+  change(async (tx) => {
+    const product = productWithId(productId)
+    await productTable.save(tx, [
+      { ...product, equivalents: edit(product.equivalents) },
+    ])
+    await rebuildIfListed(tx, productId)
+  })
+
+/** It comes first, so it wins over any that it contradicts. */
+export const saveEquivalent = (productId: string, typed: Equivalent) =>
+  editEquivalents(productId, (old) => {
+    const equivalent = unwrap(validate(equivalentSchema, typed))
+    const { unitId, inUnitId } = equivalent
+    for (const id of [unitId, inUnitId]) if (id) unitWithId(id)
+    if (converterOf(getCatalog().units).factor(unitId, inUnitId))
+      refuse(
+        "These two convert already. Choose another kind of unit, such as a weight for a count.",
+        "inUnitId"
+      )
+    return withoutRepeats([equivalent, ...old])
+  })
+
+export const removeEquivalent = (productId: string, unitId: string | null) =>
+  editEquivalents(productId, (old) =>
+    old.filter((one) => one.unitId !== unitId)
   )

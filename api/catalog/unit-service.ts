@@ -1,6 +1,7 @@
 import type { InferType } from "yup"
 import { LIMITS } from "@/constants/limits"
-import type { Reader } from "@/database/connection"
+import { findRowsWithUnit } from "@/database/catalog-repository"
+import type { Reader, Transaction } from "@/database/connection"
 import {
   listLineTable,
   planEntryTable,
@@ -16,32 +17,91 @@ import { EPSILON, traitsOf } from "@/utils/amounts/units"
 import { conversionSchema, unitSchema } from "@/utils/catalog/forms"
 import {
   rebasedUnits,
+  redefinitionFactor,
   restsOn,
   swapAmount,
+  swapEquivalent,
   swapLine,
   takeoverFactor,
+  type UnitSwap,
 } from "@/utils/catalog/unit-rules"
 import { inSeries, someOf } from "@/utils/catalog/wording"
 import { validate } from "@/utils/validation/fields"
 import { change, query, refuse, unwrap } from "../common/actions"
 import { newId } from "../common/ids"
+import { rebuildIfListed } from "../trip/rebuild"
 import { getTrip } from "../trip/trip-state"
 import { claimName, unitWithId } from "./catalog-checks"
 import { getCatalog } from "./catalog-state"
-import {
-  findUses,
-  findVisibleUses,
-  idsOf,
-  keepingListWhole,
-  rewriteUses,
-} from "./catalog-uses"
+import { findUses, findVisibleUses, idsOf, rewriteUses } from "./catalog-uses"
 
 /** A starter unit that is made again gets its id back, and so its steps and plural. */
 const idForNew = (name: string) =>
   traitsOf(name) && !getCatalog().units.byId.has(name) ? name : newId()
 
-/** Creates a unit, or changes the one with this id. */
-export const saveUnit = (typed: InferType<typeof unitSchema>, id?: string) =>
+async function placesUsing(db: Reader, id: string) {
+  const named = (rows: { name: string }[], noun: string) =>
+    rows.length > 0 ? [someOf(rows, noun)] : []
+  return [
+    ...(await findVisibleUses(db, "unitId", id)),
+    ...named(await productsUsing(db, id), "product"),
+    ...named(await unitTable.having(db, "baseUnitId", [id]), "unit"),
+  ]
+}
+
+const productsUsing = (db: Reader, id: string) =>
+  findRowsWithUnit(db, productTable, id, "defaultUnitId")
+
+/** Such as "the plan". */
+export const findUnitUses = (id: string) => query((db) => placesUsing(db, id))
+
+/** Rewrites every saved amount in a unit, so that it keeps its worth. */
+async function swapEverywhere(tx: Transaction, swap: UnitSwap, target: Unit) {
+  const { units } = getCatalog()
+  const uses = await findUses(tx, "unitId", swap.fromId)
+  const planned = uses.goods.filter(
+    ({ planId }) => planId === getTrip().plan.id
+  )
+  checkRange(
+    [...uses.ingredients, ...planned].filter(
+      ({ unitId }) => unitId === swap.fromId
+    ),
+    swap.factor,
+    target
+  )
+  await rewriteUses(tx, uses, {
+    row: (row) => {
+      const next = swapAmount(row, swap, units)
+      if (!("heldQty" in row) || !row.heldQty) return next
+      return {
+        ...next,
+        heldQty: swapAmount({ ...row, quantity: row.heldQty }, swap, units)
+          .quantity,
+      }
+    },
+    line: (line) => swapLine(line, swap, units),
+  })
+  await productTable.save(
+    tx,
+    (await productsUsing(tx, swap.fromId)).map((product) => ({
+      ...product,
+      defaultUnitId:
+        product.defaultUnitId === swap.fromId
+          ? swap.toId
+          : product.defaultUnitId,
+      equivalents: product.equivalents.flatMap(
+        (one) => swapEquivalent(one, swap, units) ?? []
+      ),
+    }))
+  )
+}
+
+/** Creates a unit, or changes the one with this id. `keeping` is what a new factor leaves of saved amounts. */
+export const saveUnit = (
+  typed: InferType<typeof unitSchema>,
+  id?: string,
+  keeping: "worth" | "number" = "worth"
+) =>
   change(async (tx) => {
     const fields = unwrap(validate(unitSchema, typed))
     const unit = {
@@ -57,19 +117,34 @@ export const saveUnit = (typed: InferType<typeof unitSchema>, id?: string) =>
           "baseUnitId"
         )
     }
+    const factor = id
+      ? redefinitionFactor(unitWithId(id), unit, getCatalog().units)
+      : 1
+    const places = factor === null ? await placesUsing(tx, unit.id) : []
+    if (places.length > 0)
+      refuse(
+        `“${unit.name}” is used by ${inSeries(places)}, so it can't become another kind of measure: those amounts would change. Add a new unit, or give the product an equivalent.`,
+        "baseUnitId"
+      )
+    if (factor && factor !== 1 && keeping === "worth") {
+      await swapEverywhere(tx, { fromId: unit.id, toId: unit.id, factor }, unit)
+      const children = await unitTable.having(tx, "baseUnitId", [unit.id])
+      await unitTable.save(
+        tx,
+        children.map((child) => ({
+          ...child,
+          factorToBase: child.factorToBase * factor,
+        }))
+      )
+    }
     await unitTable.save(tx, [unit])
+    if (id) await rebuildIfListed(tx)
     return unit
   })
 
 async function unusedUnit(db: Reader, id: string) {
   const unit = unitWithId(id)
-  const named = (rows: { name: string }[], noun: string) =>
-    rows.length > 0 ? [someOf(rows, noun)] : []
-  const places = [
-    ...(await findVisibleUses(db, "unitId", id)),
-    ...named(await productTable.having(db, "defaultUnitId", [id]), "product"),
-    ...named(await unitTable.having(db, "baseUnitId", [id]), "unit"),
-  ]
+  const places = await placesUsing(db, id)
   if (places.length > 0)
     refuse(`“${unit.name}” is used by ${inSeries(places)}.`)
   return unit
@@ -84,6 +159,7 @@ const withAmountAsNote = (good: GoodEntry) => ({
   ...good,
   quantity: null,
   unitId: null,
+  size: null,
   note: [formatAmount(good, getCatalog().units), good.note]
     .filter(Boolean)
     .join(", "),
@@ -94,18 +170,21 @@ export const deleteUnit = (id: string) =>
   change(async (tx) => {
     const { baseUnitId: toId, factorToBase: factor } = await unusedUnit(tx, id)
     const swap = { fromId: id, toId, factor }
+    const { units } = getCatalog()
     const { goods, lines, reminders } = await findUses(tx, "unitId", id)
     await planEntryTable.save(
       tx,
       goods.map((good) =>
-        toId ? swapAmount(good, swap) : withAmountAsNote(good)
+        toId || good.unitId !== id
+          ? swapAmount(good, swap, units)
+          : withAmountAsNote(good)
       )
     )
     // A finished line only tells whether its product was bought or in stock. A
     // hidden one on this list may come back, and its stock must not become a count.
     await listLineTable.save(
       tx,
-      lines.map((line) => swapLine(line, swap))
+      lines.map((line) => swapLine(line, swap, units))
     )
     if (!toId) {
       const hidden = idsOf(lines).filter((one) => getTrip().lines.has(one))
@@ -135,42 +214,29 @@ export const turnUnitIntoSynonym = (
   targetUnitId: string,
   typedFactor: number
 ) =>
-  change((tx) =>
-    keepingListWhole(tx, async () => {
-      const typed = unwrap(
-        validate(conversionSchema, {
-          unitId: targetUnitId,
-          factor: typedFactor,
-        })
-      )
-      const { units } = getCatalog()
-      const unit = unitWithId(id)
-      const target = unitWithId(typed.unitId, "unitId")
-      const factor = unwrap(takeoverFactor(unit, target, typed.factor, units))
-      claimName("unitSynonyms", unit.name, id)
-      const uses = await findUses(tx, "unitId", id)
-      const { plan } = getTrip()
-      const planned = uses.goods.filter(({ planId }) => planId === plan.id)
-      checkRange([...uses.ingredients, ...planned], factor, target)
-
-      const swap = { fromId: id, toId: target.id, factor }
-      await rewriteUses(tx, uses, {
-        row: (row) => swapAmount(row, swap),
-        line: (line) => swapLine(line, swap),
+  change(async (tx) => {
+    const typed = unwrap(
+      validate(conversionSchema, {
+        unitId: targetUnitId,
+        factor: typedFactor,
       })
-      const products = await productTable.having(tx, "defaultUnitId", [id])
-      await productTable.save(
-        tx,
-        products.map((product) => ({ ...product, defaultUnitId: target.id }))
-      )
-      const synonyms = await unitSynonymTable.having(tx, "unitId", [id])
-      await unitSynonymTable.save(
-        tx,
-        [...synonyms, { id: newId(), text: unit.name, factor: 1 }].map(
-          (one) => ({ ...one, unitId: target.id, factor: one.factor * factor })
-        )
-      )
-      await unitTable.save(tx, rebasedUnits(unit, target, factor, units))
-      await unitTable.remove(tx, [id])
-    })
-  )
+    )
+    const { units } = getCatalog()
+    const unit = unitWithId(id)
+    const target = unitWithId(typed.unitId, "unitId")
+    const factor = unwrap(takeoverFactor(unit, target, typed.factor, units))
+    claimName("unitSynonyms", unit.name, id)
+    await swapEverywhere(tx, { fromId: id, toId: target.id, factor }, target)
+    const synonyms = await unitSynonymTable.having(tx, "unitId", [id])
+    await unitSynonymTable.save(
+      tx,
+      [...synonyms, { id: newId(), text: unit.name, factor: 1 }].map((one) => ({
+        ...one,
+        unitId: target.id,
+        factor: one.factor * factor,
+      }))
+    )
+    await unitTable.save(tx, rebasedUnits(unit, target, factor, units))
+    await unitTable.remove(tx, [id])
+    await rebuildIfListed(tx)
+  })

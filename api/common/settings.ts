@@ -13,6 +13,8 @@ const DEFAULTS = {
   defaultSize: 16,
   /** Empty for the theme's text colour. */
   defaultColor: "",
+  /** Stock Check has offered to merge the products that are one good. */
+  hasSeenDoubles: false,
 }
 
 export type Settings = typeof DEFAULTS

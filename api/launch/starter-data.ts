@@ -1,4 +1,5 @@
 import { STARTER_SITES } from "@/constants/starter-sites"
+import { IMPERIAL_PINT } from "@/constants/starter-units"
 import type { Transaction } from "@/database/connection"
 import {
   categoryTable,
@@ -6,13 +7,20 @@ import {
   unitSynonymTable,
   unitTable,
 } from "@/database/tables"
+import type { Unit } from "@/types/catalog"
 import { rowsOf } from "@/utils/catalog/lookup"
 import { starterCatalog } from "@/utils/catalog/starter-catalog"
+import { regionCode } from "../device/region"
+
+const inRegion = (unit: Unit) =>
+  unit.id === "pint" && IMPERIAL_PINT.regions.includes(regionCode())
+    ? { ...unit, factorToBase: IMPERIAL_PINT.ml }
+    : unit
 
 export async function saveStarterData(tx: Transaction) {
   const { categories, units, unitSynonyms } = starterCatalog(Date.now())
   await categoryTable.save(tx, rowsOf(categories))
-  await unitTable.save(tx, rowsOf(units))
+  await unitTable.save(tx, rowsOf(units).map(inRegion))
   await unitSynonymTable.save(tx, rowsOf(unitSynonyms))
   await siteTable.save(
     tx,

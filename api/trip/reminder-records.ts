@@ -2,34 +2,42 @@
 // notifications follow the committed rows.
 import type { Transaction } from "@/database/connection"
 import { reminderTable } from "@/database/tables"
-import type { Reminder } from "@/types/reminder"
-import { getTrip } from "./trip-state"
+import { isAlike } from "@/utils/is-alike"
+import { ended, remindersAfter } from "@/utils/reminders/follow"
+import { withStatus } from "@/utils/reminders/match"
+import { catalogIn } from "../catalog/catalog-state"
+import { getTrip, tripIn } from "./trip-state"
 
-export const cancelled = (reminder: Reminder): Reminder => ({
-  ...reminder,
-  status: "cancelled",
-  awaitsAnswer: false,
-})
-
-const remindersFor = (productIds: Set<string>) =>
-  [...getTrip().reminders.values()].filter(({ productId }) =>
-    productIds.has(productId)
+/** Call it after every write to lines. */
+export async function followLines(
+  tx: Transaction,
+  heirs = new Map<string, string>()
+) {
+  if (getTrip().reminders.size === 0) return
+  const { lines, reminders } = tripIn(tx)
+  const { units } = catalogIn(tx)
+  const next = remindersAfter([...reminders.values()], {
+    lines,
+    heirs,
+    units,
+    now: Date.now(),
+  })
+  await reminderTable.save(
+    tx,
+    next.filter((reminder) => !isAlike(reminder, reminders.get(reminder.id)))
   )
+}
 
 /** These products are on a new list, so earlier plans' reminders come too late. */
-export const overtakeReminders = (tx: Transaction, productIds: Set<string>) =>
-  reminderTable.save(
+export function overtakeReminders(tx: Transaction, productIds: Set<string>) {
+  const { plan, reminders } = tripIn(tx)
+  return reminderTable.save(
     tx,
-    remindersFor(productIds)
+    withStatus(reminders, "scheduled")
       .filter(
-        ({ status, dueAt, planId }) =>
-          status === "scheduled" &&
-          dueAt > Date.now() &&
-          planId !== getTrip().plan.id
+        ({ productId, dueAt, planId }) =>
+          productIds.has(productId) && dueAt > Date.now() && planId !== plan.id
       )
-      .map((reminder) => ({ ...cancelled(reminder), awaitsAnswer: true }))
+      .map((reminder) => ({ ...ended(reminder), awaitsAnswer: true }))
   )
-
-/** These products were bought or found after all. */
-export const dropReminders = (tx: Transaction, productIds: Set<string>) =>
-  reminderTable.save(tx, remindersFor(productIds).map(cancelled))
+}

@@ -1,14 +1,12 @@
 // Setting and answering reminders, and keeping the phone's notifications in step.
 import type { Transaction } from "@/database/connection"
-import { findEntries } from "@/database/plan-repository"
 import { listLineTable, reminderTable } from "@/database/tables"
 import type { Reminder } from "@/types/reminder"
-import { isStillToBuy, revise, toBuy } from "@/utils/list/line"
+import { isStillToBuy, leftOn, withUnavailable } from "@/utils/list/line"
 import { dueAtField } from "@/utils/reminders/due-time"
+import { ended } from "@/utils/reminders/follow"
 import {
   describeWanted,
-  isSameGood,
-  wantedOn,
   withStatus,
   type Wanted,
 } from "@/utils/reminders/match"
@@ -23,7 +21,7 @@ import {
   scheduleNotification,
 } from "../device/notifications"
 import { appendEntries, goodEntry } from "./plan-entries"
-import { cancelled } from "./reminder-records"
+import { rebuildIfListed } from "./rebuild"
 import { getTrip } from "./trip-state"
 
 /** iOS keeps no more notifications than this for one app. */
@@ -44,14 +42,14 @@ function inTurn<T>(message: string, work: () => Promise<T>) {
   return turn
 }
 
-const isFor = (wanted: Wanted) => (other: Wanted) =>
-  isSameGood(wanted, other, getCatalog().units)
-
 const notify = (id: string, wanted: Wanted, dueAt: number) =>
   scheduleNotification(id, describeWanted(wanted, getCatalog()), dueAt)
 
-/** Cancels notifications that have no reminder, and mends missing or outdated ones. */
-export const syncNotifications = () =>
+/**
+ * Cancels notifications that have no reminder, and mends missing or outdated ones.
+ * At launch all are set again: after a force-stop Android lists alarms that it has dropped.
+ */
+export const syncNotifications = (isLaunch = false) =>
   inTurn(NOT_IN_STEP, async () => {
     const pending = await listNotifications()
     const live = [...getTrip().reminders.values()].filter(
@@ -64,17 +62,26 @@ export const syncNotifications = () =>
     for (const reminder of live) {
       const { notificationId, dueAt } = reminder
       const text = describeWanted(reminder, getCatalog())
-      if (dueAt > Date.now() && pending.get(notificationId) !== text)
+      if (
+        dueAt > Date.now() &&
+        (isLaunch || pending.get(notificationId) !== text)
+      )
         await notify(notificationId, reminder, dueAt)
     }
   })
 
-/** The reminder belongs to the current plan, and replaces any other for the same good. */
-const setReminder = (findWanted: () => Wanted, dueAt: number) =>
+type Subject = Wanted & Pick<Reminder, "lineId" | "heldQty" | "note">
+
+/** The reminder belongs to the current plan, whose list then leaves it alone. */
+const setReminder = (
+  findWanted: () => Subject,
+  isReplaced: (other: Reminder) => boolean,
+  dueAt: number
+) =>
   inTurn(NOT_SET, async () => {
     const checkTime = () => unwrap(validate(dueAtField(), dueAt, "dueAt"))
     const upcoming = withStatus(getTrip().reminders, "scheduled")
-    const isReplaced = isFor(findWanted())
+    findWanted()
     checkTime()
     if (upcoming.filter((one) => !isReplaced(one)).length >= MAX_UPCOMING)
       refuse(TOO_MANY)
@@ -84,15 +91,17 @@ const setReminder = (findWanted: () => Wanted, dueAt: number) =>
     const notificationId = await notify(newId(), findWanted(), dueAt)
     const saved = await change((tx) => {
       const { plan, reminders } = getTrip()
-      const { productId, quantity, unitId } = findWanted()
       return reminderTable.save(tx, [
-        ...[...reminders.values()].filter(isReplaced).map(cancelled),
+        ...[...reminders.values()].filter(isReplaced).map(ended),
         {
-          ...{ productId, quantity, unitId, dueAt, notificationId },
+          ...findWanted(),
+          dueAt,
+          notificationId,
           id: newId(),
           planId: plan.id,
           status: "scheduled",
           awaitsAnswer: false,
+          isResting: false,
         },
       ])
     })
@@ -100,22 +109,26 @@ const setReminder = (findWanted: () => Wanted, dueAt: number) =>
     unwrap(saved)
   })
 
-export const remindOfLine = (lineId: string, dueAt: number) =>
-  setReminder(() => {
+export function remindOfLine(lineId: string, dueAt: number) {
+  function findWanted() {
     const line = getTrip().lines.get(lineId)
     return line && isStillToBuy(line)
-      ? wantedOn(line)
+      ? { ...leftOn(line), lineId, heldQty: null }
       : refuse("That is no longer to buy.")
-  }, dueAt)
+  }
+  return setReminder(findWanted, (other) => other.lineId === lineId, dueAt)
+}
 
 /** Answers the prompt about a reminder that a new list overtook. */
-export const remindAgain = (id: string, dueAt: number) =>
-  setReminder(
-    () =>
-      getTrip().reminders.get(id) ??
-      refuse("That reminder is no longer needed."),
-    dueAt
-  )
+export function remindAgain(id: string, dueAt: number) {
+  function findWanted() {
+    const old = getTrip().reminders.get(id)
+    return old && !old.isResting
+      ? old
+      : refuse("That reminder is no longer needed.")
+  }
+  return setReminder(findWanted, (other) => other.id === id, dueAt)
+}
 
 /** Ends a reminder after `work`. One that has ended already is passed over. */
 const endReminder = (
@@ -124,41 +137,27 @@ const endReminder = (
 ) =>
   change(async (tx) => {
     const reminder = getTrip().reminders.get(id)
-    if (!reminder) return
+    if (!reminder || reminder.isResting) return
+    await reminderTable.save(tx, [ended(reminder)])
     await work?.(tx, reminder)
-    await reminderTable.save(tx, [cancelled(reminder)])
   })
 
 export const cancelReminder = (id: string) => endReminder(id)
 
-/** Puts a due good up for buying, without doubling one that the plan has already. */
+/** Puts a due good up for buying: on its line if it still has one, and else on the plan. */
 export const planReminder = (id: string) =>
-  endReminder(id, async (tx, reminder) => {
-    const { plan, lines } = getTrip()
-    const { productId, quantity, unitId } = reminder
-    const ownLine = [...lines.values()].find(
-      (line) =>
-        reminder.planId === line.planId &&
-        toBuy(line) > 0 &&
-        isFor(reminder)(wantedOn(line))
-    )
-    if (ownLine)
-      return listLineTable.save(tx, [
-        revise(ownLine, { status: "open", isDeleted: false }),
+  endReminder(
+    id,
+    async (tx, { lineId, productId, quantity, unitId, size, note }) => {
+      const { plan, lines } = getTrip()
+      const line = lines.get(lineId ?? "")
+      if (line) return listLineTable.save(tx, [withUnavailable(line, false)])
+      await appendEntries(tx, plan.id, [
+        goodEntry({ productId, quantity, unitId, size, note, isOneOff: true }),
       ])
-    const isCarriedOver =
-      reminder.planId !== plan.id &&
-      (await findEntries(tx, plan.id)).some(
-        (entry) =>
-          entry.productId === productId &&
-          entry.quantity === quantity &&
-          entry.unitId === unitId
-      )
-    if (isCarriedOver) return
-    await appendEntries(tx, plan.id, [
-      goodEntry({ productId, quantity, unitId, note: "" }),
-    ])
-  })
+      await rebuildIfListed(tx, productId)
+    }
+  )
 
 /** Goes by the clock, since a phone does not say which notifications it showed. */
 export const markFired = () =>

@@ -1,5 +1,10 @@
 import { createStore } from "zustand/vanilla"
-import { onCommit, type Reader } from "@/database/connection"
+import {
+  onCommit,
+  type Changes,
+  type Reader,
+  type Transaction,
+} from "@/database/connection"
 import { findLiveReminders } from "@/database/plan-repository"
 import type { RowChanges } from "@/database/table"
 import {
@@ -16,7 +21,7 @@ export type Trip = {
   plan: Plan
   lines: ReadonlyMap<string, ListLine>
   stores: ReadonlyMap<string, Store>
-  /** Those that are scheduled, due, or waiting for the user's answer. */
+  /** Those that are scheduled, due, resting or waiting for the user's answer. */
   reminders: ReadonlyMap<string, Reminder>
 }
 
@@ -25,7 +30,13 @@ export type Trip = {
  * a commit, so whatever a screen shows of it is already saved.
  */
 export const tripState = createStore<Trip>(() => ({
-  plan: { id: "", createdAt: 0, status: "draft" },
+  plan: {
+    id: "",
+    createdAt: 0,
+    status: "draft",
+    isCombining: null,
+    sharedTrips: [],
+  },
   lines: new Map(),
   stores: new Map(),
   reminders: new Map(),
@@ -60,11 +71,10 @@ function patched<T extends { id: string }>(
   return next
 }
 
-onCommit((changes) => {
-  const trip = getTrip()
+function withChanges(trip: Trip, changes: Changes): Trip {
   const savedPlans = planTable.changesIn(changes)?.saved
   const plan = savedPlans?.find(({ status }) => status !== "done") ?? trip.plan
-  tripState.setState({
+  return {
     plan,
     lines: patched(
       plan.id === trip.plan.id ? trip.lines : new Map<string, ListLine>(),
@@ -75,7 +85,15 @@ onCommit((changes) => {
     reminders: patched(
       trip.reminders,
       reminderTable.changesIn(changes),
-      (reminder) => reminder.status !== "cancelled" || reminder.awaitsAnswer
+      (reminder) =>
+        reminder.status !== "cancelled" ||
+        reminder.awaitsAnswer ||
+        reminder.isResting
     ),
-  })
-})
+  }
+}
+
+/** The trip with what this transaction has written so far. */
+export const tripIn = (tx: Transaction) => withChanges(getTrip(), tx.changes)
+
+onCommit((changes) => tripState.setState(withChanges(getTrip(), changes)))

@@ -45,6 +45,7 @@ export function CatalogTable<T>(props: Props<T>) {
           <Row
             title={item.name}
             subtitle={item.subtitle}
+            value={item.value}
             onPress={() => onEdit(item.record, item.name)}
           />
         )}

@@ -4,12 +4,15 @@ import {
   findProductUses,
   saveProduct,
 } from "@/api/catalog/product-service"
+import { Button } from "@/components/Button"
+import { ChoiceRow } from "@/components/ChoiceRow"
 import { NO_UNIT, pickCategory, pickUnit } from "@/components/sheets/pick"
 import { useCatalog } from "@/hooks/useCatalog"
 import type { Product } from "@/types/catalog"
 import { productSchema } from "@/utils/catalog/forms"
 import { productRows } from "@/utils/catalog/table-rows"
 import { CatalogTable } from "./CatalogTable"
+import { openEquivalents } from "./equivalents-sheet"
 import { LinkField, NameField } from "./fields"
 import { askForReplacement } from "./replacement-sheet"
 import { editorFor, RowForm } from "./RowForm"
@@ -33,12 +36,26 @@ function ProductForm({ record, name, close }: RowSheetProps<Product>) {
       name,
       categoryId: record?.categoryId ?? "",
       defaultUnitId: record?.defaultUnitId ?? null,
+      isStaple: record?.isStaple ?? null,
     },
     save: (values) => saveProduct(values, record?.id),
     close,
   })
+  const isStaple = !!form.watch("isStaple")
   return (
-    <RowForm form={form} remove={record && (() => removeProduct(record))}>
+    <RowForm
+      form={form}
+      remove={record && (() => removeProduct(record))}
+      after={
+        record && (
+          <Button
+            kind="outline"
+            label="Equivalents"
+            onPress={() => openEquivalents(record)}
+          />
+        )
+      }
+    >
       <NameField form={form} name="name" label="Name" isNew={!record} />
       <LinkField
         form={form}
@@ -54,6 +71,15 @@ function ProductForm({ record, name, close }: RowSheetProps<Product>) {
         table="units"
         placeholder={NO_UNIT}
         pick={pickUnit}
+      />
+      <ChoiceRow
+        role="switch"
+        title="Staple"
+        subtitle="Stays off the list until you run low"
+        isChecked={isStaple}
+        onPress={() =>
+          form.setValue("isStaple", !isStaple, { shouldDirty: true })
+        }
       />
     </RowForm>
   )

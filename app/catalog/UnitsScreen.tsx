@@ -12,6 +12,7 @@ import { knownFactorText, unitSchema } from "@/utils/catalog/forms"
 import { unitRows } from "@/utils/catalog/table-rows"
 import { CatalogTable } from "./CatalogTable"
 import { FactorField, LinkField, NameField } from "./fields"
+import { redefineUnit } from "./redefinition-sheet"
 import { editorFor, RowForm } from "./RowForm"
 import { askToTurnIntoSynonym } from "./takeover-sheet"
 import { deleteIfSure, useRowForm, type RowSheetProps } from "./useRowForm"
@@ -34,7 +35,8 @@ function UnitForm({ record, name, close }: RowSheetProps<Unit>) {
   const form = useRowForm({
     schema: unitSchema,
     values: { name, baseUnitId, factorToBase: factorFor(baseUnitId) },
-    save: (values) => saveUnit(values, record?.id),
+    save: (values) =>
+      record ? redefineUnit(record, values) : saveUnit(values),
     close,
   })
   const base = units.byId.get(form.watch("baseUnitId") ?? "")

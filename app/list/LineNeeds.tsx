@@ -4,25 +4,24 @@ import { Stack } from "@/components/Stack"
 import { useUnits } from "@/hooks/useCatalog"
 import { useTheme } from "@/hooks/useTheme"
 import type { ListLine } from "@/types/plan"
-import { formatAmount } from "@/utils/amounts/format"
+import { formatSized } from "@/utils/amounts/format"
 import { describeQuantity } from "@/utils/list/describe-line"
-import { isNeeded } from "@/utils/list/line"
+import { chosen } from "@/utils/list/line"
 
 /** Why a line is on the list: who needs how much, and what was taken off. */
 export function LineNeeds({ line }: { line: ListLine }) {
   const units = useUnits()
-  const own = (label: string, quantity: number | null) =>
+  const own = (label: string, quantity: number) =>
     quantity ? [[label, describeQuantity(line, quantity, units)]] : []
   const facts = [
     ...line.needs.map((need) => [
       [need.recipeName ?? "Added by you", need.note]
         .filter(Boolean)
         .join(" · "),
-      formatAmount(need, units),
+      formatSized(need, units),
     ]),
-    ...(isNeeded(line)
-      ? own("Your quantity", line.ownQty)
-      : [["No longer on the plan"]]),
+    ...(line.needs.length > 0 ? [] : [["No longer on the plan"]]),
+    ...own("Your quantity", line.ownQty === null ? 0 : chosen(line)),
     ...own("At home", line.stockQty),
     ...own("Bought", line.boughtQty),
   ]

@@ -6,7 +6,8 @@ import { Row } from "@/components/Row"
 import { useProductName, useUnits } from "@/hooks/useCatalog"
 import { report } from "@/hooks/useToast"
 import { useLine, useTrip } from "@/hooks/useTrip"
-import { describeAmount, describeDetails } from "@/utils/list/describe-line"
+import { capitalised } from "@/utils/catalog/wording"
+import { describeLine, inOneLine } from "@/utils/list/describe-line"
 import { formatDue } from "@/utils/reminders/format-due"
 import { findReminder } from "@/utils/reminders/match"
 import { markUnavailable, openLineMenu } from "./line-actions"
@@ -17,23 +18,25 @@ export const LineRow = memo(function LineRow({ id }: { id: string }) {
   const name = useProductName(line?.productId ?? "")
   const isUnavailable = line?.status === "unavailable"
   const dueAt = useTrip((trip) =>
-    isUnavailable ? findReminder(trip.reminders, line, units)?.dueAt : undefined
+    isUnavailable ? findReminder(trip.reminders, id)?.dueAt : undefined
   )
   if (!line) return null
 
   const isTicked = line.status === "ticked"
-  const details = [
+  const { amount, details } = describeLine(line, units)
+  const subtitle = inOneLine([
     isUnavailable && "Unavailable",
-    dueAt && `Reminder ${formatDue(dueAt)}`,
-    describeDetails(line, units),
-  ]
+    !!dueAt && `Reminder ${formatDue(dueAt)}`,
+    details,
+  ])
   return (
     <Row
       role="checkbox"
       aria-checked={isTicked}
-      title={name}
-      value={describeAmount(line, units)}
-      subtitle={details.filter(Boolean).join(" · ")}
+      title={capitalised(name)}
+      value={amount}
+      subtitle={subtitle}
+      subtitleLines={3}
       tone={line.status === "open" ? "text" : "muted"}
       subtitleTone={isUnavailable ? "attention" : "muted"}
       isStruck={isTicked}

@@ -1,20 +1,19 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native"
+import { useFocusEffect } from "@react-navigation/native"
 import { useCallback } from "react"
 import { keepScreenAwake } from "@/api/device/screen-awake"
-import { addGoodsToList } from "@/api/trip/list-service"
+import { addGoodsToList } from "@/api/trip/plan-entries"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
 import { GoodEntryBar } from "@/components/goods/GoodEntryBar"
-import { IconButton } from "@/components/IconButton"
 import { Screen } from "@/components/Screen"
 import type { SaveGoods } from "@/hooks/useGoodEntry"
 import { useActiveStore, useTrip } from "@/hooks/useTrip"
-import { isOnList, isStillToBuy } from "@/utils/list/line"
+import { isOnList } from "@/utils/list/line"
 import { succeed } from "@/utils/result"
 import { goToTab } from "../navigation/navigation-ref"
 import { DueReminders } from "../reminders/DueReminders"
 import { LineRow } from "./LineRow"
-import { ListToolbar } from "./ListToolbar"
+import { ListActions, StoreSelector } from "./ListToolbar"
 import { ShelfList } from "./ShelfList"
 import { StaleNotice } from "./StaleNotice"
 import { TripBar } from "./TripBar"
@@ -22,13 +21,11 @@ import { useShelfRows } from "./useShelfRows"
 
 const save: SaveGoods = async (goods) => {
   const added = await addGoodsToList(goods)
-  if (!added.ok) return added
-  return succeed(
-    added.value.every(isStillToBuy)
-      ? undefined
-      : "What you already have covers it."
-  )
+  return added.ok ? succeed(undefined) : added
 }
+
+const STORE = <StoreSelector />
+const ACTIONS = <ListActions />
 
 const NO_LIST = (
   <EmptyState
@@ -49,7 +46,6 @@ const NOTHING_LEFT = (
 )
 
 export function ListScreen() {
-  const navigation = useNavigation()
   const hasList = useTrip((trip) => trip.plan.status !== "draft")
   const storeId = useActiveStore()?.id
   const { rows, productIds } = useShelfRows(isOnList)
@@ -62,19 +58,7 @@ export function ListScreen() {
   )
 
   return (
-    <Screen
-      title="Shopping List"
-      actions={
-        hasList && (
-          <IconButton
-            icon="kitchen"
-            label="Stock Check"
-            onPress={() => navigation.navigate("StockCheck")}
-          />
-        )
-      }
-    >
-      <ListToolbar />
+    <Screen title="Shopping List" subtitle={STORE} actions={ACTIONS}>
       <GoodEntryBar save={save} wantedIds={productIds} />
       <StaleNotice />
       <DueReminders />

@@ -1,47 +1,66 @@
-import { memo } from "react"
-import { StyleSheet, View } from "react-native"
+// The List's controls, which share the title bar to leave the goods more room.
+import { useNavigation } from "@react-navigation/native"
+import { StyleSheet } from "react-native"
 import { AppText } from "@/components/AppText"
 import { Icon } from "@/components/Icon"
 import { IconButton } from "@/components/IconButton"
 import { Tappable } from "@/components/Tappable"
-import { SIZES } from "@/constants/theme"
-import { useTheme } from "@/hooks/useTheme"
-import { useActiveStore } from "@/hooks/useTrip"
+import { useActiveStore, useTrip } from "@/hooks/useTrip"
 import { printList, showListShareMenu } from "../exchange/share-actions"
 import { openStoreSheet } from "./store-sheet"
 
-export const ListToolbar = memo(function ListToolbar() {
+export function StoreSelector() {
   const store = useActiveStore()
   return (
-    <View style={[styles.bar, { backgroundColor: useTheme().sheet }]}>
-      <Tappable
-        aria-label={`Store: ${store?.name ?? "none"}`}
-        style={styles.store}
-        onPress={() => openStoreSheet()}
+    <Tappable
+      aria-label={`Store: ${store?.name ?? "none"}`}
+      style={styles.store}
+      onPress={() => openStoreSheet()}
+    >
+      <AppText
+        size="caption"
+        bold
+        tone="accent"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.name}
       >
-        <Icon name="storefront" tone="accent" />
-        <AppText bold tone="accent" numberOfLines={1} style={styles.name}>
-          {store?.name ?? "Choose a store"}
-        </AppText>
-        <Icon name="arrow-drop-down" tone="accent" />
-      </Tappable>
+        {store?.name ?? "Choose a store"}
+      </AppText>
+      <Icon name="arrow-drop-down" size={19} tone="accent" />
+    </Tappable>
+  )
+}
+
+export function ListActions() {
+  const navigation = useNavigation()
+  const hasList = useTrip((trip) => trip.plan.status !== "draft")
+  return (
+    <>
+      {hasList && (
+        <IconButton
+          icon="kitchen"
+          label="Stock Check"
+          onPress={() => navigation.navigate("StockCheck")}
+        />
+      )}
       <IconButton icon="print" label="Print" onPress={() => printList()} />
       <IconButton
         icon="share"
         label="Share"
         onPress={() => showListShareMenu()}
       />
-    </View>
+    </>
   )
-})
+}
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", paddingRight: 6 },
+  // Its target reaches up over the title.
   store: {
-    flex: 1,
     flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: SIZES.gutter,
+    alignItems: "flex-end",
+    marginTop: -24,
+    paddingTop: 24,
   },
-  name: { flexShrink: 1, marginLeft: 8 },
+  name: { flexShrink: 1 },
 })

@@ -1,6 +1,6 @@
 import { useCallback, type ComponentProps, type ComponentType } from "react"
-import { Band } from "@/components/Band"
 import { RowList } from "@/components/RowList"
+import { ShelfBand } from "./ShelfBand"
 import type { ShelfRow } from "./useShelfRows"
 
 type Props = Omit<ComponentProps<typeof RowList<ShelfRow>>, "renderItem"> & {
@@ -11,7 +11,11 @@ type Props = Omit<ComponentProps<typeof RowList<ShelfRow>>, "renderItem"> & {
 export function ShelfList({ Line, ...rest }: Props) {
   const renderItem = useCallback(
     ({ item }: { item: ShelfRow }) =>
-      item.heading ? <Band title={item.heading} /> : <Line id={item.id} />,
+      item.shelf ? (
+        <ShelfBand id={item.id} {...item.shelf} />
+      ) : (
+        <Line id={item.id} />
+      ),
     [Line]
   )
   return <RowList renderItem={renderItem} {...rest} />

@@ -12,7 +12,7 @@ export function StaleNotice() {
   }
   if (!isStale) return null
   return (
-    <Notice text="The plan has changed since this list was built.">
+    <Notice text="This list is not up to date with the plan.">
       <Button kind="plain" label="Update list" shields onPress={update} />
     </Notice>
   )

@@ -3,7 +3,8 @@ import { getCatalog } from "@/api/catalog/catalog-state"
 import {
   buildList,
   finishShopping,
-  getLeftovers,
+  getRemainingShelves,
+  unheldLineIds,
 } from "@/api/trip/list-service"
 import { getTrip } from "@/api/trip/trip-state"
 import { AppText } from "@/components/AppText"
@@ -13,29 +14,40 @@ import { RowList } from "@/components/RowList"
 import { Stack } from "@/components/Stack"
 import { openSheet } from "@/hooks/useSheets"
 import { hideToast, report } from "@/hooks/useToast"
+import type { ListLine } from "@/types/plan"
 import { productName } from "@/utils/catalog/lookup"
-import { describeAmount } from "@/utils/list/describe-line"
+import { capitalised } from "@/utils/catalog/wording"
+import { describeLine } from "@/utils/list/describe-line"
 import { goToTab } from "../navigation/navigation-ref"
 
-type Leftover = ReturnType<typeof getLeftovers>[number]
-type Props = { planId: string; lines: Leftover[]; onFinished: () => void }
+type Props = { planId: string; lines: ListLine[]; onFinished: () => void }
 
 function FinishForm({ planId, lines, onFinished }: Props) {
   const catalog = getCatalog()
-  const [carried, setCarried] = useState(
-    () => new Set(lines.filter(({ isHeld }) => !isHeld))
-  )
+  const ids = lines.map(({ id }) => id)
+  const [unheld] = useState(() => new Set(unheldLineIds(getTrip())))
+  const [carried, setCarried] = useState(unheld)
 
-  function toggle(line: Leftover) {
+  function toggle(id: string) {
     const next = new Set(carried)
-    if (!next.delete(line)) next.add(line)
+    if (!next.delete(id)) next.add(id)
     setCarried(next)
   }
 
   async function finish() {
-    const ids = lines.filter((line) => carried.has(line)).map(({ id }) => id)
-    if (await report(finishShopping(planId, ids))) onFinished()
+    if (
+      await report(
+        finishShopping(
+          planId,
+          ids.filter((id) => carried.has(id))
+        )
+      )
+    )
+      onFinished()
   }
+
+  const reminderText = (id: string) =>
+    carried.has(id) ? "In place of its reminder" : "Has a reminder"
 
   return (
     <>
@@ -52,11 +64,11 @@ function FinishForm({ planId, lines, onFinished }: Props) {
         renderItem={({ item }) => (
           <ChoiceRow
             role="checkbox"
-            title={productName(catalog, item.line.productId)}
-            value={describeAmount(item.line, catalog.units)}
-            subtitle={item.isHeld ? "Has a reminder" : undefined}
-            isChecked={carried.has(item)}
-            onPress={() => toggle(item)}
+            title={capitalised(productName(catalog, item.productId))}
+            value={describeLine(item, catalog.units).amount}
+            subtitle={unheld.has(item.id) ? undefined : reminderText(item.id)}
+            isChecked={carried.has(item.id)}
+            onPress={() => toggle(item.id)}
           />
         )}
       />
@@ -65,7 +77,7 @@ function FinishForm({ planId, lines, onFinished }: Props) {
           <Button
             kind="plain"
             label={carried.size > 0 ? "Select none" : "Select all"}
-            onPress={() => setCarried(new Set(carried.size > 0 ? [] : lines))}
+            onPress={() => setCarried(new Set(carried.size > 0 ? [] : ids))}
           />
         )}
         <Button
@@ -84,7 +96,8 @@ function FinishForm({ planId, lines, onFinished }: Props) {
 export async function openFinishSheet() {
   // Whatever was planned after the last build is offered too, and not dropped.
   if (!(await report(buildList()))) return
-  const lines = getLeftovers()
+  const { open, unavailable } = getRemainingShelves()
+  const lines = [...open, ...unavailable].flatMap((shelf) => shelf.lines)
   hideToast()
   const isFinished = await openSheet<boolean>("Finish shopping", (close) => (
     <FinishForm

@@ -1,23 +1,28 @@
+import { string } from "yup"
 import { getCatalog } from "@/api/catalog/catalog-state"
-import { moveProduct } from "@/api/catalog/product-service"
 import {
   setDeleted,
   setOwnQuantity,
   setShownAmount,
   setUnavailable,
 } from "@/api/trip/line-service"
-import { AMOUNT_KEYPAD } from "@/components/forms/Field"
 import { askText } from "@/components/sheets/ask-text"
 import { showMenu, type MenuItem } from "@/components/sheets/menu"
-import { pickCategory } from "@/components/sheets/pick"
 import { report, reportWithUndo } from "@/hooks/useToast"
 import type { ListLine } from "@/types/plan"
-import { formatQuantity } from "@/utils/amounts/format"
-import { shownQuantity, withUnitOf } from "@/utils/list/describe-line"
+import { capitalised } from "@/utils/catalog/wording"
+import { withUnitOf } from "@/utils/list/describe-line"
 import { hasAmount, isStillToBuy, wanted } from "@/utils/list/line"
-import { factorField, stockField, typedIn } from "@/utils/validation/fields"
+import {
+  fieldText,
+  listField,
+  needField,
+  type AmountField,
+} from "@/utils/list/own-amounts"
 import { openReminderSheet } from "../reminders/reminder-sheet"
+import { AMOUNT_AND_UNIT_KEYPAD } from "./keypad"
 import { LineNeeds } from "./LineNeeds"
+import { productItems } from "./product-actions"
 
 export async function markUnavailable(line: ListLine) {
   if (isStillToBuy(line) && (await report(setUnavailable(line.id, true)))) {
@@ -25,30 +30,23 @@ export async function markUnavailable(line: ListLine) {
   }
 }
 
-/** The field of a sheet that asks for one of a line's quantities. */
-function amountInput(line: ListLine, label: string, quantity: number) {
-  return {
+/** Asks for one of a line's quantities, in the unit that the screen shows it in. */
+const askAmount = (
+  line: ListLine,
+  name: string,
+  field: AmountField & { label: string },
+  save: typeof setOwnQuantity
+) =>
+  askText({
+    title: capitalised(name),
     input: {
-      label: withUnitOf(line, label, getCatalog().units),
-      ...AMOUNT_KEYPAD,
+      label: withUnitOf(field, field.label, getCatalog().units),
+      ...AMOUNT_AND_UNIT_KEYPAD,
     },
-    initial: hasAmount(line) ? formatQuantity(quantity, line.unitId) : "",
-  }
-}
-
-const moveItem = ({ productId }: ListLine, name: string): MenuItem => ({
-  label: "Move to another shelf",
-  icon: "swap-vert",
-  async run() {
-    const current = getCatalog().products.byId.get(productId)?.categoryId
-    const categoryId = await pickCategory(
-      getCatalog(),
-      `Shelf for ${name}`,
-      current
-    )
-    if (categoryId) await report(moveProduct(productId, categoryId))
-  },
-})
+    initial: hasAmount(line) ? fieldText(field.shown, field) : "",
+    rule: string().defined(),
+    save: (text) => save(line.id, text),
+  })
 
 const removeItem = (
   { id }: ListLine,
@@ -67,24 +65,22 @@ const removeItem = (
 /** The sheet of a line on the list. */
 export const openLineMenu = (line: ListLine, name: string) =>
   showMenu(
-    name,
+    capitalised(name),
     [
       {
         label: "Change amount",
         icon: "edit",
         run: () =>
-          askText({
-            title: name,
-            ...amountInput(
-              line,
-              line.status === "ticked" ? "Bought" : "To buy",
-              shownQuantity(line)
-            ),
-            rule: typedIn(line.unitId, factorField),
-            save: (quantity) => setShownAmount(line.id, quantity),
-          }),
+          askAmount(
+            line,
+            name,
+            {
+              label: line.status === "ticked" ? "Bought" : "To buy",
+              ...listField(line, getCatalog().units),
+            },
+            setShownAmount
+          ),
       },
-      moveItem(line, name),
       line.status === "open" && {
         label: "Mark unavailable",
         icon: "block",
@@ -100,6 +96,7 @@ export const openLineMenu = (line: ListLine, name: string) =>
         icon: "undo",
         run: () => report(setUnavailable(line.id, false)),
       },
+      ...productItems(line),
       removeItem(line, name, "Remove from list"),
     ],
     <LineNeeds line={line} />
@@ -108,25 +105,25 @@ export const openLineMenu = (line: ListLine, name: string) =>
 /** The sheet of a line in Stock Check. */
 export const openStockMenu = (line: ListLine, name: string) =>
   showMenu(
-    name,
+    capitalised(name),
     [
       {
         label: "Change quantity",
         icon: "edit",
         run: () =>
-          askText({
-            title: name,
-            ...amountInput(line, "Needed", wanted(line)),
-            rule: typedIn(line.unitId, stockField),
-            save: (quantity) => setOwnQuantity(line.id, quantity),
-          }),
+          askAmount(
+            line,
+            name,
+            { label: "Needed", ...needField(line, getCatalog().units) },
+            setOwnQuantity
+          ),
       },
       line.ownQty !== null && {
         label: "Use the plan's quantity",
         icon: "undo",
-        run: () => report(setOwnQuantity(line.id, null)),
+        run: () => report(setOwnQuantity(line.id, "")),
       },
-      moveItem(line, name),
+      ...productItems(line),
       line.isDeleted
         ? {
             label: "Restore line",

@@ -6,7 +6,10 @@ import type { ListLine } from "@/types/plan"
 import { groupByShelf } from "@/utils/list/shelf-order"
 
 /** A category's heading, or a line's id. */
-export type ShelfRow = { id: string; heading?: string }
+export type ShelfRow = {
+  id: string
+  shelf?: { name: string; lineIds: string[] }
+}
 
 /**
  * The lines that pass `isShown`, in shelf order under their headings. Rows hold
@@ -27,7 +30,10 @@ export function useShelfRows(isShown: (line: ListLine) => boolean) {
     const shown = ids.split(",").flatMap((id) => lines.get(id) ?? [])
     const rows = groupByShelf(shown, catalog, store).flatMap<ShelfRow>(
       ({ category, lines }) => [
-        { id: category.id, heading: category.name },
+        {
+          id: category.id,
+          shelf: { name: category.name, lineIds: lines.map(({ id }) => id) },
+        },
         ...lines.map(({ id }) => ({ id })),
       ]
     )

@@ -1,8 +1,12 @@
 import { useNavigation } from "@react-navigation/native"
 import { ScrollView } from "react-native"
-import type { IconName } from "@/components/Icon"
+import { setCombining } from "@/api/trip/combine-service"
+import { ChoiceRow } from "@/components/ChoiceRow"
+import { Icon, type IconName } from "@/components/Icon"
 import { Screen } from "@/components/Screen"
 import { MenuRow } from "@/components/sheets/menu"
+import { report } from "@/hooks/useToast"
+import { useTrip } from "@/hooks/useTrip"
 
 const PLACES = [
   ["Stores", "Stores & Shelves", "storefront"],
@@ -17,6 +21,7 @@ const PLACES = [
 
 export function MoreScreen() {
   const navigation = useNavigation()
+  const isCombining = useTrip(({ plan }) => !!plan.isCombining)
   return (
     <Screen title="More">
       <ScrollView>
@@ -28,6 +33,14 @@ export function MoreScreen() {
             run={() => navigation.navigate(route)}
           />
         ))}
+        <ChoiceRow
+          role="switch"
+          title="Combine amounts"
+          subtitle="Joins counts, weights and volumes by typical weights"
+          leading={<Icon name="scale" />}
+          isChecked={isCombining}
+          onPress={() => report(setCombining(!isCombining))}
+        />
       </ScrollView>
     </Screen>
   )

@@ -1,4 +1,3 @@
-import { getCatalog } from "@/api/catalog/catalog-state"
 import { cancelReminder, planReminder } from "@/api/trip/reminder-service"
 import type { Trip } from "@/api/trip/trip-state"
 import { Button } from "@/components/Button"
@@ -10,24 +9,14 @@ import { useCatalog } from "@/hooks/useCatalog"
 import { report } from "@/hooks/useToast"
 import { useTrip } from "@/hooks/useTrip"
 import type { Reminder } from "@/types/reminder"
-import {
-  describeWanted,
-  findReminder,
-  withStatus,
-} from "@/utils/reminders/match"
+import { describeWanted, withStatus } from "@/utils/reminders/match"
 import { countOf } from "@/utils/text/names"
 import { openUpcomingReminders } from "./upcoming-sheet"
 
 /** How many are upcoming; 0 while each shows on an Unavailable line anyway. */
-function countUpcoming({ reminders, lines }: Trip) {
+function countUpcoming({ reminders }: Trip) {
   const upcoming = withStatus(reminders, "scheduled")
-  if (upcoming.length === 0) return 0
-  const onLines = new Set(
-    [...lines.values()]
-      .filter((line) => line.status === "unavailable")
-      .map((line) => findReminder(reminders, line, getCatalog().units))
-  )
-  return upcoming.every((one) => onLines.has(one)) ? 0 : upcoming.length
+  return upcoming.every(({ lineId }) => lineId) ? 0 : upcoming.length
 }
 
 function DueNotice({ reminder, more }: { reminder: Reminder; more: number }) {

@@ -17,7 +17,7 @@ function useNotificationsInStep() {
   useEffect(() => {
     // Not reported: the next launch tries again, and the rows are right.
     const sync = () => void syncNotifications()
-    sync()
+    void syncNotifications(true)
     return watchTables(["reminders", "products", "units"], sync)
   }, [])
 }

@@ -10,9 +10,10 @@ import { openSheet } from "@/hooks/useSheets"
 import type { ListLine } from "@/types/plan"
 import type { Reminder } from "@/types/reminder"
 import { productName } from "@/utils/catalog/lookup"
+import { leftOn } from "@/utils/list/line"
 import { suggestDue } from "@/utils/reminders/due-time"
 import { formatDue } from "@/utils/reminders/format-due"
-import { describeWanted, findReminder, wantedOn } from "@/utils/reminders/match"
+import { describeWanted, findReminder } from "@/utils/reminders/match"
 import { ReminderForm } from "./ReminderForm"
 
 const NEEDED_SOONER = "This item is needed sooner — set an earlier reminder?"
@@ -20,7 +21,7 @@ const NEEDED_SOONER = "This item is needed sooner — set an earlier reminder?"
 /** Sets or changes a line's reminder. Closing the sheet changes nothing. */
 export async function openReminderSheet(line: ListLine) {
   const catalog = getCatalog()
-  const old = findReminder(getTrip().reminders, line, catalog.units)
+  const old = findReminder(getTrip().reminders, line.id)
   await openSheet("Reminder", (close) => (
     <ReminderForm
       initial={old?.status === "scheduled" ? old.dueAt : suggestDue(Date.now())}
@@ -35,7 +36,7 @@ export async function openReminderSheet(line: ListLine) {
     >
       <AppText>
         Remind me to buy{" "}
-        <AppText bold>{describeWanted(wantedOn(line), catalog)}</AppText>
+        <AppText bold>{describeWanted(leftOn(line), catalog)}</AppText>
       </AppText>
     </ReminderForm>
   ))

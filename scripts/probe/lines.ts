@@ -5,8 +5,9 @@ import { addGoodsToPlan } from "@/api/trip/plan-entries"
 import { getTrip } from "@/api/trip/trip-state"
 import type { Result } from "@/types/result"
 import { productName } from "@/utils/catalog/lookup"
+import { capitalised } from "@/utils/catalog/wording"
 import { readTypedGoods } from "@/utils/goods/typed-goods"
-import { describeAmount, describeDetails } from "@/utils/list/describe-line"
+import { describeLine } from "@/utils/list/describe-line"
 import { amountOf, toBuy } from "@/utils/list/line"
 import { matchProduct } from "@/utils/parser/match/match-product"
 
@@ -35,16 +36,13 @@ export function linesToBuy() {
   return [...open, ...unavailable].flatMap((shelf) =>
     shelf.lines.map((line) => {
       const product = productName(catalog, line.productId)
+      const { amount, details } = describeLine(line, catalog.units)
       return {
         category: shelf.category.name,
         product,
         quantity: amountOf(line, toBuy(line)).quantity,
         unit: catalog.units.byId.get(line.unitId ?? "")?.name ?? null,
-        shown: [
-          product,
-          describeAmount(line, catalog.units),
-          describeDetails(line, catalog.units),
-        ]
+        shown: [capitalised(product), amount, details]
           .filter(Boolean)
           .join(", "),
       }

@@ -2,6 +2,7 @@ import { getCatalog } from "@/api/catalog/catalog-state"
 import { saveCategory } from "@/api/catalog/category-service"
 import { moveProduct } from "@/api/catalog/product-service"
 import { unwrap } from "@/api/common/actions"
+import { setCombining } from "@/api/trip/combine-service"
 import { setStock } from "@/api/trip/line-service"
 import { buildList } from "@/api/trip/list-service"
 import { createStore, setShelfOrder } from "@/api/trip/store-service"
@@ -16,6 +17,7 @@ type Scenario = {
   stock?: Record<string, string>
   shelves?: Record<string, string>
   order?: string[]
+  combine?: boolean
 }
 
 async function categoryId(name: string) {
@@ -44,6 +46,7 @@ export async function answer(scenario: Scenario) {
   for (const text of goods) await typeGoods(text)
   await arrange(scenario)
   unwrap(await buildList())
+  if (scenario.combine) unwrap(await setCombining(true))
   for (const [product, text] of Object.entries(stock))
     await onLinesOf(product, (id) => setStock(id, text))
   return { lines: linesToBuy(), questions }

@@ -9,7 +9,7 @@ import {
 import {
   buildList,
   finishShopping,
-  getLeftovers,
+  unheldLineIds,
 } from "@/api/trip/list-service"
 import { loadPlan, setServings } from "@/api/trip/plan-service"
 import {
@@ -52,10 +52,7 @@ const STEPS = {
     await onLinesOf(name, (id) => remindOfLine(id, Date.now() + 3 * DAY_MS))
   },
   async finish() {
-    const carried = getLeftovers()
-      .filter(({ isHeld }) => !isHeld)
-      .map(({ id }) => id)
-    unwrap(await finishShopping(getTrip().plan.id, carried))
+    unwrap(await finishShopping(getTrip().plan.id, unheldLineIds(getTrip())))
   },
   async wait() {
     daysWaited += 7

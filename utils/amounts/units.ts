@@ -35,42 +35,91 @@ export function conversionFactor(
   return from.rootId === to.rootId ? from.factor / to.factor : null
 }
 
-/** A product first met in spoons or pinches is not bought in them. */
-export const defaultUnitFor = (unitId: string | null) =>
-  traitsOf(unitId)?.kind === "spoon" ? null : unitId
-
 export const isBoughtWhole = (unitId: string | null) =>
   unitId === null || traitsOf(unitId)?.kind === "whole"
 
 export const stepOf = (unitId: string | null) => traitsOf(unitId)?.step ?? 1
 
-const NEXT_SMALLER = new Map(
-  Object.entries({
-    kg: "g",
-    lb: "oz",
-    l: "ml",
-    gallon: "cup",
-    quart: "cup",
-    pint: "cup",
-    cup: "tbsp",
-    tbsp: "tsp",
-  })
-)
+const ladder = (steps: Record<string, string>) =>
+  new Map<string | null, string>(Object.entries(steps))
+const LARGER = ladder({
+  mg: "g",
+  g: "kg",
+  oz: "lb",
+  ml: "l",
+  cl: "l",
+  dl: "l",
+  tsp: "tbsp",
+  tbsp: "cup",
+  cup: "gallon",
+  quart: "gallon",
+})
+const SMALLER = ladder({
+  kg: "g",
+  lb: "oz",
+  l: "ml",
+  gallon: "cup",
+  quart: "cup",
+  pint: "fl oz",
+  cup: "tbsp",
+  tbsp: "tsp",
+})
 
-function readsWell(quantity: number, unitId: string | null) {
-  if (traitsOf(unitId)?.kind === "metric") return quantity > 0.1 - EPSILON
-  const isNeat = [8, 3].some(
-    (parts) => Math.abs(quantity * parts - Math.round(quantity * parts)) < 0.03
+export const isMetric = (unitId: string | null) =>
+  traitsOf(unitId)?.kind === "metric"
+
+const isWhole = (quantity: number) =>
+  Math.abs(quantity - Math.round(quantity)) < 0.001
+
+/** Whether a person would write this number with this unit. */
+export function isNeat(quantity: number, unitId: string | null) {
+  if (isMetric(unitId))
+    return Math.abs(Number(quantity.toPrecision(3)) / quantity - 1) < EPSILON
+  return (
+    quantity > 0.2 &&
+    (isWhole(quantity * 4) || (unitId === "cup" && isWhole(quantity * 3)))
   )
-  return quantity >= 1 || (isNeat && quantity > 0.25 - EPSILON)
 }
 
-/** For display: 0.44 cup reads better as 7 tbsp, and 0.005 kg as 5 g. */
+function stepped(
+  { quantity, unitId }: Amount,
+  steps: typeof LARGER,
+  units: Lookup<Unit>
+) {
+  const nextId = steps.get(unitId)
+  const factor =
+    nextId && units.byId.has(nextId) && conversionFactor(unitId, nextId, units)
+  // The user may have redefined a unit, so that it is no step in this direction.
+  if (!quantity || !factor || factor === 1 || factor < 1 !== (steps === LARGER))
+    return null
+  return { quantity: quantity * factor, unitId: nextId }
+}
+
+/** Fractions suit cups, pounds and gallons, but not litres or spoons. */
+const readsWell = (quantity: number, unitId: string | null) =>
+  quantity > 1 - EPSILON ||
+  (traitsOf(unitId)?.kind === "measure" && isNeat(quantity, unitId))
+
+/** The size that reads best in the same system: 16 cups are 1 gallon, and 0.3 l is 300 ml. */
 export function inHandyUnit(amount: Amount, units: Lookup<Unit>): Amount {
-  const { quantity, unitId } = amount
-  const smaller = NEXT_SMALLER.get(unitId ?? "")
-  if (!quantity || !smaller || readsWell(quantity, unitId)) return amount
-  const factor = conversionFactor(unitId, smaller, units)
-  if (!factor || !units.byId.has(smaller)) return amount
-  return inHandyUnit({ quantity: quantity * factor, unitId: smaller }, units)
+  const larger = stepped(amount, LARGER, units)
+  if (larger) {
+    const { quantity, unitId } = larger
+    const least = isNeat(quantity, unitId)
+      ? unitId === "cup"
+        ? 0.25
+        : 1
+      : isMetric(unitId)
+        ? 10
+        : 1
+    if (
+      quantity > least - EPSILON &&
+      (unitId !== "tbsp" || isNeat(quantity, unitId) || quantity > 2)
+    )
+      return inHandyUnit(larger, units)
+  }
+  const smaller = stepped(amount, SMALLER, units)
+  return smaller && !readsWell(amount.quantity ?? 1, amount.unitId)
+    ? inHandyUnit(smaller, units)
+    : amount
 }

@@ -1,5 +1,5 @@
 // The rules of the catalog's inputs, for its sheets and its services alike.
-import { object, string } from "yup"
+import { boolean, object, string } from "yup"
 import type { Lookup, Unit } from "@/types/catalog"
 import { leadingNumeral, plainDigits } from "@/utils/amounts/read-number"
 import { conversionFactor } from "@/utils/amounts/units"
@@ -49,6 +49,13 @@ export const productSchema = object({
   name: nameField,
   categoryId: string().required("Choose a category."),
   defaultUnitId: optionalId,
+  isStaple: boolean().nullable(),
+})
+
+export const equivalentSchema = object({
+  unitId: optionalId,
+  quantity: sizeField,
+  inUnitId: optionalId,
 })
 
 export const unitSchema = object({

@@ -6,6 +6,7 @@ import { asEquation } from "./wording"
 
 type Details = {
   subtitle?: string
+  value?: string
   /** What the row belongs to. A search for its name finds the row too. */
   owner?: { name: string }
 }
@@ -26,9 +27,13 @@ const tableOf = <T extends Named>(
     .sort(byName)
 
 export const productRows = ({ products, categories }: Catalog) =>
-  tableOf(products, ({ categoryId }) => {
+  tableOf(products, ({ categoryId, isStaple }) => {
     const owner = categories.byId.get(categoryId)
-    return { owner, subtitle: owner?.name }
+    return {
+      owner,
+      subtitle: owner?.name,
+      value: isStaple ? "Staple" : undefined,
+    }
   })
 
 export function categoryRows({ products, categories }: Catalog) {

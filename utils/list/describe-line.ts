@@ -1,65 +1,114 @@
 import type { Lookup, Unit } from "@/types/catalog"
 import type { ListLine } from "@/types/plan"
-import { formatAmount, formatQuantity, unitLabel } from "@/utils/amounts/format"
-import { EPSILON, inHandyUnit } from "@/utils/amounts/units"
-import { amountOf, hasAmount, toBuy, toPickUp } from "./line"
+import { describeBuyable, rounded, roughly } from "@/utils/amounts/buyable"
+import { formatAmount, unitLabel } from "@/utils/amounts/format"
+import { EPSILON, inHandyUnit, isBoughtWhole } from "@/utils/amounts/units"
+import {
+  amountOf,
+  atLeastZero,
+  hasAmount,
+  isAnyAmount,
+  isEstimated,
+  isGood,
+  settled,
+  sizedAmountOf,
+  wanted,
+} from "./line"
+import { shownQuantity, type AmountField } from "./own-amounts"
 
-/** A quantity of this line as a shopper would write it; "" for "some". */
-export const describeQuantity = (
+export const inOneLine = (parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(" · ")
+
+/** A quantity of this line, rounded only if it is an estimate; "" for "some". */
+export function describeQuantity(
   line: ListLine,
   quantity: number,
   units: Lookup<Unit>
-) => formatAmount(inHandyUnit(amountOf(line, quantity), units), units)
+) {
+  const { pack, isEstimate } = line.buying
+  if (pack && !pack.isEstimate)
+    return formatAmount(
+      { quantity: quantity / pack.worth, unitId: pack.unitId },
+      units
+    )
+  const amount = inHandyUnit(amountOf(line, quantity), units)
+  const exact = formatAmount(amount, units)
+  const rough = formatAmount(rounded(amount, units), units)
+  return isEstimate && rough !== exact ? roughly(rough, true) : exact
+}
 
 /** A field's label with the unit that it is typed in: "At home (cups)". */
-export function withUnitOf(line: ListLine, label: string, units: Lookup<Unit>) {
-  const unit = unitLabel({ quantity: 2, unitId: line.unitId }, units)
+export function withUnitOf(
+  { unitId }: AmountField,
+  label: string,
+  units: Lookup<Unit>
+) {
+  const unit = unitLabel({ quantity: 2, unitId }, units)
   return unit ? `${label} (${unit})` : label
 }
 
-/** What is to buy, or on a ticked line what was just bought. */
-export const shownQuantity = (line: ListLine) =>
-  line.status === "ticked" ? line.lastTickQty : toBuy(line)
+const buyable = (line: ListLine, quantity: number, units: Lookup<Unit>) =>
+  describeBuyable(sizedAmountOf(line, quantity), units, isEstimated(line))
 
-/** "400 g", "2⅔ · buy 3" or "". The screen, widget, print and share all show this. */
-export function describeAmount(line: ListLine, units: Lookup<Unit>) {
-  const text = describeQuantity(line, shownQuantity(line), units)
-  const [exact, whole] = [toBuy(line), toPickUp(line)].map((quantity) =>
-    formatQuantity(quantity, line.unitId)
-  )
-  return hasAmount(line) && exact !== whole ? `${text} · buy ${whole}` : text
+/** A tick buys whole packs, yet the row goes on saying what was needed. */
+function neededQuantity(line: ListLine) {
+  const shown = shownQuantity(line)
+  const spare =
+    line.status === "ticked" ? atLeastZero(settled(line) - wanted(line)) : 0
+  const whole = line.buying.pack?.worth ?? Number(isBoughtWhole(line.unitId))
+  return spare < Math.min(whole, shown) - EPSILON ? shown - spare : shown
 }
 
-/** The notes of a line's needs, each remark once: "small" and "small, chopped" give the latter. */
-export const describeNotes = (line: ListLine) =>
-  [
-    ...new Set(
-      line.needs.flatMap((need) => need.note.split(/[,;] (?![^(]*\))/))
-    ),
-  ]
-    .filter(Boolean)
-    .join(", ")
-
-/** For a line that reopened: "300 g already bought". */
-export function describeEarlierPurchase(line: ListLine, units: Lookup<Unit>) {
+/** What to pick up, and the line under the name. Screens, widget, print and text all show these. */
+export function describeLine(
+  line: ListLine,
+  units: Lookup<Unit>,
+  quantity = neededQuantity(line)
+) {
+  const { pack, note } = line.buying
+  let { amount, detail } = buyable(line, quantity, units)
+  if (amount && !pack && line.ownQty === null) {
+    const isTyped = line.needs.some((need) => isGood(need) && need.worth > 0)
+    if (line.needs.some(isAnyAmount) && !isTyped)
+      amount = `at least ${amount.replace("about ", "")}`
+    else if (line.needs.some((need) => need.quantity === null && !isGood(need)))
+      detail = inOneLine([detail, "plus a little"])
+  }
   const earlier =
     line.boughtQty - (line.status === "ticked" ? line.lastTickQty : 0)
-  if (earlier < EPSILON || !hasAmount(line)) return ""
-  return `${describeQuantity(line, earlier, units)} already bought`
+  const bought =
+    earlier > EPSILON &&
+    hasAmount(line) &&
+    `${buyable(line, earlier, units).amount} already bought`
+  return { amount, details: inOneLine([detail, bought, note]) }
 }
 
-/** The second line of a row. */
-export const describeDetails = (line: ListLine, units: Lookup<Unit>) =>
-  [describeEarlierPurchase(line, units), describeNotes(line)]
-    .filter(Boolean)
-    .join(" · ")
-
-/** What is left of a line after stock, for Stock Check. */
-export function describeRemainder(line: ListLine, units: Lookup<Unit>) {
-  if (line.isDeleted) return "Deleted"
-  if (line.status === "ticked") return "Already bought"
-  if (line.status === "removed")
-    return line.stockQty > 0 ? "All at home" : "None needed"
-  const isReduced = hasAmount(line) && line.stockQty + line.boughtQty > 0
-  return isReduced ? `${describeAmount(line, units)} to buy` : ""
+/** The same for Stock Check, which also says what came off the line. */
+export function describeStock(line: ListLine, units: Lookup<Unit>) {
+  if (line.status === "removed") {
+    const why = line.isDeleted
+      ? "Deleted"
+      : line.stockQty > 0
+        ? "All at home"
+        : "None needed"
+    return {
+      amount: describeLine(line, units, wanted(line)).amount,
+      details: why,
+    }
+  }
+  const { amount, details } = describeLine(line, units)
+  if (line.status === "ticked") return { amount, details: "Already bought" }
+  const of = (quantity: number) => describeQuantity(line, quantity, units)
+  return {
+    amount,
+    details: inOneLine([
+      line.stockQty > 0 && hasAmount(line)
+        ? `Need ${of(wanted(line))} · ${of(line.stockQty)} at home`
+        : details,
+      line.buying.staple === "large" && "More than a home usually keeps",
+      line.buying.staple === "low" && "Running low",
+    ]),
+  }
 }
+
+export const describeNotes = (line: ListLine) => line.buying.note

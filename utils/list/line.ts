@@ -1,33 +1,90 @@
-// A line's arithmetic. A line without an amount counts as needing one of
-// something, so that the same sums serve it.
-import type { Amount } from "@/types/catalog"
-import type { ListLine } from "@/types/plan"
-import { formatQuantity } from "@/utils/amounts/format"
+// A line's arithmetic. A line without an amount counts the times that it was
+// asked for, so that the same sums serve it.
+import type { Amount, SizedAmount } from "@/types/catalog"
+import type { Demand, ListLine, Need } from "@/types/plan"
+import { roundUp } from "@/utils/amounts/buyable"
+import { pour, sumOf } from "@/utils/amounts/pour"
 import { EPSILON, isBoughtWhole } from "@/utils/amounts/units"
 
-const atLeastZero = (quantity: number) => (quantity < EPSILON ? 0 : quantity)
+export const atLeastZero = (quantity: number) =>
+  quantity < EPSILON ? 0 : quantity
 
-export const hasAmount = (line: ListLine) =>
-  (line.ownQty ?? line.requiredQty) !== null
+export const isGood = (demand: Demand) => demand.recipeName === null
 
-export const isNeeded = (line: ListLine) => line.needs.length > 0
+/** "milk", typed with no amount: as much as the user usually buys. */
+export const isAnyAmount = (demand: Demand) =>
+  isGood(demand) && demand.quantity === null
 
-/** The user's own quantity, else the required one. */
-export const wanted = (line: ListLine) =>
-  isNeeded(line) ? (line.ownQty ?? line.requiredQty ?? 1) : 0
+export const worthOf = (needs: Need[]) => sumOf(needs.map(({ worth }) => worth))
+
+export const hasAmount = (line: ListLine) => line.requiredQty !== null
+
+export const isEstimated = (line: ListLine) =>
+  line.buying.isEstimate && line.ownQty === null
+
+export const required = ({
+  requiredQty,
+  needs,
+}: Pick<ListLine, "requiredQty" | "needs">) =>
+  requiredQty ?? Math.max(worthOf(needs), Math.min(needs.length, 1))
+
+/** An own quantity grows with the need. As that shrinks, only a lowered one follows. */
+export function chosen(line: ListLine, need = required(line)) {
+  const { ownQty, ownBaseQty } = line
+  if (ownQty === null) return need
+  if (need > ownBaseQty) return ownQty + need - ownBaseQty
+  return ownQty > ownBaseQty + EPSILON ? ownQty : Math.min(ownQty, need)
+}
+
+export const wanted = (line: ListLine) => chosen(line) + line.againQty
+
+export const isNeeded = (line: ListLine) =>
+  line.needs.length > 0 || wanted(line) > 0
+
+/** A staple covers what the recipes need, and never a typed good. */
+export const atHome = (line: ListLine) =>
+  line.buying.staple === "kept"
+    ? Math.max(
+        line.stockQty,
+        required(line) - worthOf(line.needs.filter(isGood))
+      )
+    : line.stockQty
+
+export const settled = (line: ListLine) =>
+  atHome(line) + line.boughtQty + line.droppedQty
 
 export const toBuy = (line: ListLine) =>
-  atLeastZero(wanted(line) - line.stockQty - line.boughtQty)
+  atLeastZero(wanted(line) - settled(line))
 
-/** Nobody buys two thirds of an egg. */
-export const toPickUp = (line: ListLine) =>
-  isBoughtWhole(line.unitId)
-    ? Math.ceil(toBuy(line) - EPSILON / 2)
+/** Nobody buys two thirds of an egg or of a can. */
+export function toPickUp(line: ListLine) {
+  const whole = line.buying.pack?.worth ?? Number(isBoughtWhole(line.unitId))
+  return whole
+    ? Math.max(roundUp(toBuy(line), whole), toBuy(line))
     : toBuy(line)
+}
 
 export const amountOf = (line: ListLine, quantity: number): Amount => ({
   quantity: hasAmount(line) ? quantity : null,
   unitId: line.unitId,
+})
+
+/** A quantity of the line with its pack, so that it reads the same away from the list. */
+export function sizedAmountOf(line: ListLine, quantity: number): SizedAmount {
+  if (!line.buying.pack) return { ...amountOf(line, quantity), size: null }
+  const { worth, ...size } = line.buying.pack
+  return {
+    quantity: quantity * (size.quantity / worth),
+    unitId: size.inUnitId,
+    size,
+  }
+}
+
+/** What is left to buy, as a good for a reminder or the next plan. */
+export const leftOn = (line: ListLine) => ({
+  productId: line.productId,
+  ...sizedAmountOf(line, toBuy(line)),
+  note: line.buying.note,
 })
 
 export const isOnList = (line: ListLine) =>
@@ -37,91 +94,74 @@ export const isStillToBuy = (line: ListLine) =>
   line.status === "open" || line.status === "unavailable"
 
 export const isCoveredByStock = (line: ListLine) =>
-  line.stockQty > 0 && toBuy(line) === 0 && isNeeded(line)
+  line.stockQty > 0 && toBuy(line) === 0 && !line.isDeleted && isNeeded(line)
 
 function statusOf(line: ListLine) {
-  if (line.isDeleted) return "removed"
-  if (toBuy(line) > 0)
-    return line.status === "unavailable" ? "unavailable" : "open"
-  return line.boughtQty > 0 ? "ticked" : "removed"
+  if (toBuy(line) > 0) return line.isUnavailable ? "unavailable" : "open"
+  return line.boughtQty > 0 && !line.isDeleted ? "ticked" : "removed"
 }
 
 /** The line with these changes, and the status that follows from them. */
 export function revise(line: ListLine, changed: Partial<ListLine>): ListLine {
   const next = { ...line, ...changed }
-  const status = statusOf(next)
-  return { ...next, status, isCleared: next.isCleared && status === "ticked" }
+  next.status = statusOf(next)
+  next.isDeleted &&= next.status === "removed"
+  next.isCleared &&= next.status === "ticked"
+  return next
+}
+
+/** The other phones' trips that have a share in the line. */
+export const tripIdsOn = ({ needs, boughtFor }: ListLine) => [
+  ...new Set([
+    ...Object.keys(boughtFor),
+    ...needs.flatMap(({ tripId }) => tripId ?? []),
+  ]),
+]
+
+/** Says which trips a purchase was for, so that two phones can tell one purchase from two. */
+export function withBought(
+  line: ListLine,
+  boughtQty: number,
+  lastTickQty: number
+) {
+  const { needs, boughtFor } = line
+  const tripIds = tripIdsOn(line)
+  const isMore = boughtQty > line.boughtQty
+  const shares = tripIds.map((id) =>
+    Math.max(
+      boughtFor[id] ?? 0,
+      isMore ? worthOf(needs.filter(({ tripId }) => tripId === id)) : 0
+    )
+  )
+  const hasOwn = needs.some(({ tripId }) => !tripId)
+  const parts = pour(boughtQty, [...shares, hasOwn ? Infinity : 0])
+  return revise(line, {
+    boughtQty,
+    lastTickQty,
+    boughtFor: Object.fromEntries(
+      tripIds.map((id, at) => [id, parts[at] ?? 0])
+    ),
+  })
 }
 
 export function tick(line: ListLine) {
   if (!isStillToBuy(line)) return line
-  const lastTickQty = toPickUp(line)
-  return revise(line, { lastTickQty, boughtQty: line.boughtQty + lastTickQty })
+  const picked = toPickUp(line)
+  return withBought(line, line.boughtQty + picked, picked)
 }
 
 /** Takes back the latest tick, and not what was bought before the line reopened. */
 export function untick(line: ListLine) {
   if (line.status !== "ticked") return line
-  const boughtQty = atLeastZero(line.boughtQty - line.lastTickQty)
-  return revise(line, { boughtQty, lastTickQty: boughtQty })
+  const earlier = atLeastZero(line.boughtQty - line.lastTickQty)
+  return withBought(line, earlier, earlier)
 }
 
 export const withUnavailable = (line: ListLine, isUnavailable: boolean) =>
-  isStillToBuy(line)
-    ? revise(line, { status: isUnavailable ? "unavailable" : "open" })
-    : line
+  isStillToBuy(line) ? revise(line, { isUnavailable }) : line
 
-export const withAllInStock = (line: ListLine) =>
-  revise(line, { stockQty: line.stockQty + toBuy(line), isDeleted: false })
-
-// The screen rounds, so typing the amount that it shows means that amount exactly.
-const looksLike = (line: ListLine, typed: number, exact: number) =>
-  hasAmount(line) &&
-  formatQuantity(typed, line.unitId) === formatQuantity(exact, line.unitId)
-
-export function withStock(line: ListLine, typed: number) {
-  if (!hasAmount(line) && typed > 0) return line
-  const isAll = looksLike(line, typed, wanted(line))
-  return revise(line, {
-    stockQty: isAll ? Math.max(typed, wanted(line)) : typed,
+export const withDeleted = (line: ListLine, isDeleted: boolean) =>
+  revise(line, {
+    isDeleted,
+    droppedQty: isDeleted ? line.droppedQty + toBuy(line) : 0,
   })
-}
-
-/** One press of the stepper: to the next multiple of the step, stopping once at "all". */
-export function withStockStep(line: ListLine, step: number) {
-  const next = (Math.floor(line.stockQty / step + EPSILON) + 1) * step
-  const all = wanted(line)
-  const passesAll =
-    (all - line.stockQty) * Math.sign(step) > EPSILON && (next - all) * step > 0
-  return withStock(line, passesAll ? all : atLeastZero(next))
-}
-
-/** Null goes back to the required quantity. */
-export function withOwnQuantity(line: ListLine, ownQty: number | null) {
-  // Without an amount, stock only said "I have some", which is no number to subtract.
-  const stockQty = hasAmount(line) || ownQty === null ? line.stockQty : 0
-  return revise(line, { ownQty, stockQty, isDeleted: false })
-}
-
-/** Makes the list show this amount, whatever is in stock or already bought. */
-export function withShownAmount(line: ListLine, quantity: number) {
-  if (line.status === "ticked") {
-    if (looksLike(line, quantity, line.lastTickQty)) return line
-    const boughtQty = atLeastZero(line.boughtQty - line.lastTickQty) + quantity
-    const ownQty = hasAmount(line) ? line.ownQty : quantity
-    return revise(line, { boughtQty, lastTickQty: quantity, ownQty })
-  }
-  return withOwnQuantity(line, quantity + line.stockQty + line.boughtQty)
-}
-
-/** For a good without an amount that the user asks for again. */
-export const askedAgain = (line: ListLine) =>
-  isStillToBuy(line)
-    ? line
-    : revise(line, {
-        ownQty: null,
-        stockQty: 0,
-        boughtQty: 0,
-        lastTickQty: 0,
-        isDeleted: false,
-      })

@@ -1,78 +1,151 @@
-import type { Amount, Catalog, Lookup, Unit } from "@/types/catalog"
-import type { ListLine, NeedSource } from "@/types/plan"
-import { rootOf } from "@/utils/amounts/units"
+// From one product's demands to the lines that they make.
+import type { Part } from "@/types/goods"
+import type { Demand, NeedSource, Requirement } from "@/types/plan"
+import { sumOf } from "@/utils/amounts/pour"
+import { rootOf, traitsOf } from "@/utils/amounts/units"
+import { buyingNotes } from "@/utils/goods-guide/buying-notes"
+import { partsIn } from "@/utils/goods-guide/parts"
+import { groupBy } from "@/utils/group-by"
+import { isGood } from "./line"
+import { choosePack, chooseUnit } from "./line-unit"
+import type { Measures, Reading } from "./measures"
+import { isFromTap, stapleStateOf } from "./staples"
 
-/** What the plan asks of one line. */
-export type Requirement = Pick<
-  ListLine,
-  "productId" | "unitId" | "requiredQty" | "needs"
->
+/** The key of a line without an amount. */
+export const SOME = ""
 
-/** Amounts with the same key share a line: one product, one unit family. */
-export function lineKey(
-  productId: string,
-  amount: Amount,
-  units: Lookup<Unit>
-) {
-  if (amount.quantity === null) return productId
-  return `${productId}|${rootOf(amount.unitId, units).rootId ?? ""}`
+const SHARED_PARTS: Part[][] = [
+  ["juice", "zest"],
+  ["yolk", "white"],
+]
+
+export const demandOf = ({
+  productId,
+  plannedServings,
+  recipeServings,
+  quantity,
+  ...rest
+}: NeedSource): Demand => ({
+  ...rest,
+  quantity:
+    quantity === null ? null : (quantity * plannedServings) / recipeServings,
+})
+
+/** By line. "Some" and a pinch go with the first real amount, and add nothing to it. */
+export function groupDemands(demands: Demand[], measures: Measures) {
+  const counted = demands.filter(({ quantity }) => quantity !== null)
+  const real = counted.filter(
+    ({ unitId }) =>
+      traitsOf(rootOf(unitId, measures.catalog.units).rootId)?.kind !== "trace"
+  )
+  const summed =
+    real.length > 0
+      ? real
+      : counted.filter(({ unitId }) => unitId === counted[0]?.unitId)
+  const groups = groupBy(summed.map(measures.read), ({ part, unitId }) =>
+    measures.keyOf(part, unitId)
+  )
+  if (groups.size === 0 && demands.length > 0) groups.set(SOME, [])
+  const isSummed = new Set(summed)
+  const riders = demands.filter((demand) => !isSummed.has(demand))
+  return [...groups].map(([key, readings], at) => ({
+    key,
+    readings,
+    riders: at === 0 ? riders : [],
+  }))
 }
 
-const scaled = ({ quantity, plannedServings, recipeServings }: NeedSource) =>
-  quantity === null ? null : (quantity * plannedServings) / recipeServings
+type Group = ReturnType<typeof groupDemands>[number]
 
-/** The default unit within its own family, and elsewhere the largest unit used. */
-function displayUnit(
-  { productId, needs }: Requirement,
-  { products, units }: Catalog
-) {
-  const used = needs.map(({ unitId }) => ({ unitId, ...rootOf(unitId, units) }))
-  const largest = used.reduce((a, b) => {
-    // The id settles a tie, so that the order of entries never does.
-    const isLarger =
-      b.factor === a.factor
-        ? `${b.unitId}` < `${a.unitId}`
-        : b.factor > a.factor
-    return isLarger ? b : a
-  })
-  const preferred = products.byId.get(productId)?.defaultUnitId ?? null
-  return rootOf(preferred, units).rootId === largest.rootId
-    ? preferred
-    : largest.unitId
-}
-
-/** Scales, converts and sums a plan's ingredients and goods, by `lineKey`. */
-export function sumNeeds(sources: NeedSource[], catalog: Catalog) {
-  const requirements = new Map<string, Requirement>()
-  for (const source of sources) {
-    const { productId, entryId, recipeName, unitId, size, note } = source
-    const key = lineKey(productId, source, catalog.units)
-    const requirement = requirements.get(key) ?? {
-      productId,
-      unitId: null,
-      requiredQty: null,
-      needs: [],
+/** Within one recipe, the lemon that is zested also gives its juice. */
+function shareWholes(priced: { reading: Reading; worth: number }[]) {
+  const single = priced.filter(({ reading }) => reading.parts.length === 1)
+  for (const ofRecipe of groupBy(
+    single,
+    ({ reading }) => reading.demand.entryId
+  ).values()) {
+    for (const pair of SHARED_PARTS) {
+      const sides = pair.map((part) =>
+        ofRecipe.filter(({ reading }) => reading.parts[0] === part)
+      )
+      const totals = sides.map((side) => sumOf(side.map(({ worth }) => worth)))
+      for (const one of sides.flat())
+        one.worth *= Math.max(...totals) / sumOf(totals)
     }
-    requirement.needs.push({
-      entryId,
-      recipeName,
-      quantity: scaled(source),
-      unitId,
-      note,
-      size,
-    })
-    requirements.set(key, requirement)
   }
-  for (const requirement of requirements.values()) {
-    if (requirement.needs[0]?.quantity === null) continue
-    requirement.unitId = displayUnit(requirement, catalog)
-    const size = (unitId: string | null) => rootOf(unitId, catalog.units).factor
-    requirement.requiredQty = requirement.needs.reduce(
-      (sum, need) =>
-        sum +
-        (need.quantity ?? 0) * (size(need.unitId) / size(requirement.unitId)),
-      0
-    )
-  }
-  return requirements
 }
+
+/** A typed note is shown whole. A part is left out once it is converted. */
+function noteOf(demands: Demand[], part: string, { good }: Measures) {
+  const isPart = (remark: string) =>
+    !!good?.parts && partsIn(remark).some((one) => good.parts?.[one])
+  const remarks = demands
+    .filter(({ note }) => note)
+    .flatMap((demand) =>
+      isGood(demand) ? demand.note.split(", ") : buyingNotes(demand.note)
+    )
+  return [...new Set([part, ...remarks.filter((remark) => !isPart(remark))])]
+    .filter(Boolean)
+    .join(", ")
+}
+
+export function requirementOf(
+  { key, readings, riders }: Group,
+  measures: Measures,
+  staple: Requirement["buying"]["staple"],
+  unitId = key === SOME ? null : chooseUnit(readings, measures)
+): Requirement {
+  const { all, exact } = measures
+  // The readings of one group have one root, so their sizes in it compare.
+  const sizeOf = (id: string | null) => all.place(id).factor
+  const priced = readings.map((reading) => ({
+    reading,
+    worth: reading.quantity * (sizeOf(reading.unitId) / sizeOf(unitId)),
+  }))
+  if (measures.guide?.parts) shareWholes(priced)
+  const needs = [
+    ...priced.map(({ reading, worth }) => ({ ...reading.demand, worth })),
+    ...riders.map((demand) => ({
+      ...demand,
+      worth: Number(key === SOME && isGood(demand)),
+    })),
+  ]
+  const total = sumOf(needs.map(({ worth }) => worth))
+  const part = readings[0]?.part ?? ""
+  return {
+    productId: measures.product.id,
+    unitId,
+    requiredQty: key === SOME ? null : total,
+    needs,
+    buying: {
+      part,
+      pack: key === SOME ? null : choosePack(readings, unitId, total, measures),
+      isEstimate: readings.some(
+        (one) => one.isCost || !exact.factor(one.unitId, unitId)
+      ),
+      note: noteOf(needs, part, measures),
+      staple,
+    },
+  }
+}
+
+/** Converts and sums one product's demands, by the key of their line. */
+export function sumNeeds(all: Demand[], measures: Measures) {
+  const demands = isFromTap(measures) ? all.filter(isGood) : all
+  const staple = stapleStateOf(demands, measures)
+  return new Map(
+    groupDemands(demands, measures).map((group) => [
+      group.key,
+      requirementOf(group, measures, staple),
+    ])
+  )
+}
+
+export const lineKey = (
+  productId: string,
+  amount: Pick<Demand, "quantity" | "unitId">,
+  units: Measures["catalog"]["units"]
+) =>
+  amount.quantity === null
+    ? productId
+    : `${productId}|${rootOf(amount.unitId, units).rootId ?? ""}`

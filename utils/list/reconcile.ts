@@ -1,71 +1,120 @@
-import type { Lookup, Unit } from "@/types/catalog"
-import type { ListLine } from "@/types/plan"
-import { conversionFactor } from "@/utils/amounts/units"
-import { lineKey, type Requirement } from "./needs"
+import type { ListLine, NeedSource, Requirement } from "@/types/plan"
+import { groupBy } from "@/utils/group-by"
+import { isAlike } from "@/utils/is-alike"
 import {
-  joined,
-  newLine,
-  rescaleLine,
-  retired,
-  withRequirement,
-} from "./plan-change"
+  hasAmount,
+  isAnyAmount,
+  isStillToBuy,
+  required,
+  revise,
+  settled,
+} from "./line"
+import { measuresOf, type Household, type Measures } from "./measures"
+import { demandOf, SOME, sumNeeds } from "./needs"
+import { askedAgain, newLine, retired, withRequirement } from "./plan-change"
+import { regroupLines } from "./remeasure"
 
-const inUnit = (line: ListLine, unitId: string | null, units: Lookup<Unit>) =>
-  rescaleLine(line, unitId, conversionFactor(line.unitId, unitId, units) ?? 1)
-
-/**
- * One plan's lines by `lineKey`. Two lines come to share a key when a product
- * is replaced or a unit joins another family; they are joined under the first id.
- */
-export function joinTwinLines(lines: Iterable<ListLine>, units: Lookup<Unit>) {
-  const byKey = new Map<string, ListLine>()
-  for (const line of lines) {
-    const amount = { quantity: line.requiredQty, unitId: line.unitId }
-    const key = lineKey(line.productId, amount, units)
-    const twin = byKey.get(key)
-    byKey.set(key, twin ? joined(twin, inUnit(line, twin.unitId, units)) : line)
-  }
-  return byKey
+type Context = {
+  planId: string
+  newId: () => string
+  heirs: Map<string, string>
 }
 
-const fieldsOf = (line: ListLine) => Object.keys(line) as (keyof ListLine)[]
+/** "Some" stays on a line to which the user gave an amount of their own. */
+function keepOwnAmount(
+  wanted: Map<string, Requirement>,
+  old: Map<string, ListLine>
+) {
+  const some = wanted.get(SOME)
+  const [key, line] =
+    [...old].find(
+      ([, one]) =>
+        hasAmount(one) && one.ownQty !== null && one.ownQty >= one.ownBaseQty
+    ) ?? []
+  if (!some || key === undefined || !line) return
+  const needs = some.needs.map((need) => ({ ...need, worth: 0 }))
+  wanted.delete(SOME)
+  wanted.set(key, { ...some, unitId: line.unitId, requiredQty: 0, needs })
+}
 
-export const isSameLine = (a: ListLine, b: ListLine) =>
-  fieldsOf(a).every(
-    (field) =>
-      a[field] === b[field] ||
-      JSON.stringify(a[field]) === JSON.stringify(b[field])
+function linesOfProduct(
+  oldLines: ListLine[],
+  wanted: Map<string, Requirement>,
+  measures: Measures,
+  context: Context
+) {
+  const make = (requirement: Requirement) =>
+    newLine(context.newId(), context.planId, requirement)
+  if (oldLines.length === 0) return [...wanted.values()].map(make)
+  const old = regroupLines(oldLines, measures, wanted, context)
+  keepOwnAmount(wanted, old)
+  const earlier = oldLines.flatMap((line) => line.needs)
+  const isInHouse = oldLines.some(
+    (line) => line.needs.length > 0 && settled(line) > 0 && !isStillToBuy(line)
   )
+  const lines = [...wanted].map(([key, requirement]) => {
+    const line = old.get(key)
+    if (line) return withRequirement(line, requirement, earlier)
+    if (key !== SOME || !isInHouse) return make(requirement)
+    // The amount that it went with is off the plan, but was seen to.
+    const covered = revise(make(requirement), {
+      stockQty: required(requirement),
+    })
+    return withRequirement(covered, requirement, earlier)
+  })
+
+  // An open line without an amount becomes part of the first with one.
+  const some = old.get(SOME)
+  const [first] = lines
+  if (some && first && !wanted.has(SOME) && isStillToBuy(some)) {
+    const marked = revise(first, {
+      isUnavailable: first.isUnavailable || some.isUnavailable,
+    })
+    lines[0] =
+      some.needs.some(isAnyAmount) && first.needs.some(isAnyAmount)
+        ? askedAgain(marked)
+        : marked
+    context.heirs.set(some.id, first.id)
+    old.delete(SOME)
+  }
+  return [
+    ...lines,
+    ...[...old].flatMap(([key, line]) =>
+      wanted.has(key) ? [] : retired(line)
+    ),
+  ]
+}
 
 /** The writes that bring a list in line with its plan; none if it already is. */
 export function reconcile(
   oldLines: ListLine[],
-  requirements: Map<string, Requirement>,
-  context: { planId: string; units: Lookup<Unit>; newId: () => string }
+  sources: NeedSource[],
+  household: Household,
+  ids: Omit<Context, "heirs">
 ) {
-  const { planId, units, newId } = context
-  const byKey = joinTwinLines(oldLines, units)
-  const lines: ListLine[] = []
-  for (const [key, requirement] of requirements) {
-    const old = byKey.get(key)
-    lines.push(
-      old
-        ? withRequirement(inUnit(old, requirement.unitId, units), requirement)
-        : newLine(newId(), planId, requirement)
+  const context = { ...ids, heirs: new Map<string, string>() }
+  const oldByProduct = groupBy(oldLines, ({ productId }) => productId)
+  const sourcesByProduct = groupBy(sources, ({ productId }) => productId)
+  const lines = [
+    ...new Set([...sourcesByProduct.keys(), ...oldByProduct.keys()]),
+  ].flatMap((id) => {
+    const product = household.catalog.products.byId.get(id)
+    if (!product) return []
+    const demands = (sourcesByProduct.get(id) ?? []).map(demandOf)
+    const measures = measuresOf(product, demands, household)
+    return linesOfProduct(
+      oldByProduct.get(id) ?? [],
+      sumNeeds(demands, measures),
+      measures,
+      context
     )
-  }
-  for (const [key, old] of byKey) {
-    const line = requirements.has(key) ? null : retired(old)
-    if (line) lines.push(line)
-  }
+  })
   const before = new Map(oldLines.map((line) => [line.id, line]))
   const keptIds = new Set(lines.map((line) => line.id))
   return {
     lines,
-    saved: lines.filter((line) => {
-      const old = before.get(line.id)
-      return !old || !isSameLine(old, line)
-    }),
+    saved: lines.filter((line) => !isAlike(before.get(line.id), line)),
     removedIds: [...before.keys()].filter((id) => !keptIds.has(id)),
+    heirs: context.heirs,
   }
 }

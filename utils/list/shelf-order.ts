@@ -1,3 +1,4 @@
+import { STARTER_CATEGORIES } from "@/constants/starter-categories"
 import type { Catalog, Category } from "@/types/catalog"
 import type { ListLine } from "@/types/plan"
 import type { Store } from "@/types/store"
@@ -6,9 +7,9 @@ import { byName, compareText } from "@/utils/text/names"
 
 export type Shelf = { category: Category; lines: ListLine[] }
 
-/** Every category: those in the store's order, then the rest by name. */
+/** Every category: those in the store's order or else the built-in one, then the rest by name. */
 export function orderCategories(catalog: Catalog, store: Store | undefined) {
-  const order = store?.categoryOrder ?? []
+  const order = store?.categoryOrder ?? Object.keys(STARTER_CATEGORIES)
   const listed = new Set(order)
   const rest = rowsOf(catalog.categories).filter(({ id }) => !listed.has(id))
   return [

@@ -16,8 +16,8 @@ small { color: #444 }`
 // The library leaves "&" alone, and "salt&notes" would print as "salt¬es".
 const escape = (text: string) => escapeHtml(text.replaceAll("&", "&amp;"))
 
-const rowHtml = ({ name, amount, note }: ListSection["rows"][number]) =>
-  `<li><b>${escape(amount)}</b><span>${escape(name)} <small>${escape(note)}</small></span></li>`
+const rowHtml = ({ name, amount, details }: ListSection["rows"][number]) =>
+  `<li><b>${escape(amount)}</b><span>${escape(name)} <small>${escape(details)}</small></span></li>`
 
 const sectionHtml = ({ heading, rows }: ListSection) =>
   `<h2>${escape(heading)}</h2><ul>${rows.map(rowHtml).join("")}</ul>`

@@ -1,14 +1,15 @@
 import type { Catalog } from "@/types/catalog"
 import type { ListLine } from "@/types/plan"
 import { productName } from "@/utils/catalog/lookup"
-import { describeAmount, describeNotes } from "@/utils/list/describe-line"
+import { capitalised } from "@/utils/catalog/wording"
+import { describeLine } from "@/utils/list/describe-line"
 import type { Shelf } from "@/utils/list/shelf-order"
 
 export const LIST_TITLE = "Shopping list"
 
 export type ListSection = {
   heading: string
-  rows: { name: string; amount: string; note: string }[]
+  rows: { name: string; amount: string; details: string }[]
 }
 
 /** What is still to buy, shelf by shelf, then what is unavailable. */
@@ -19,9 +20,8 @@ export function listSections(
   const section = (heading: string, lines: ListLine[]) => ({
     heading,
     rows: lines.map((line) => ({
-      name: productName(catalog, line.productId),
-      amount: describeAmount(line, catalog.units),
-      note: describeNotes(line),
+      name: capitalised(productName(catalog, line.productId)),
+      ...describeLine(line, catalog.units),
     })),
   })
   return [

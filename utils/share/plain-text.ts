@@ -19,8 +19,8 @@ export const listText = (sections: ListSection[]) =>
     ...sections.map(({ heading, rows }) =>
       under(
         heading,
-        rows.map(({ name, amount, note }) =>
-          bullet(amount ? `${name}: ${amount}` : name, note)
+        rows.map(({ name, amount, details }) =>
+          bullet(amount ? `${name}: ${amount}` : name, details)
         )
       )
     ),

@@ -2,7 +2,8 @@ import type { Catalog } from "@/types/catalog"
 import type { ListLine } from "@/types/plan"
 import type { Store } from "@/types/store"
 import { productName } from "@/utils/catalog/lookup"
-import { describeAmount } from "@/utils/list/describe-line"
+import { capitalised } from "@/utils/catalog/wording"
+import { describeLine } from "@/utils/list/describe-line"
 import { describeProgress, progressOf } from "@/utils/list/progress"
 import { groupByShelf, orderCategories } from "@/utils/list/shelf-order"
 import { byName } from "@/utils/text/names"
@@ -57,8 +58,8 @@ export function takeSnapshot(
       .slice(0, WIDGET_LINES)
       .map((line) => ({
         id: line.id,
-        name: productName(catalog, line.productId),
-        amount: describeAmount(line, catalog.units),
+        name: capitalised(productName(catalog, line.productId)),
+        amount: describeLine(line, catalog.units).amount,
       })),
   }
 }

@@ -1,0 +1,3 @@
+export const locale = { regionCode: "US" }
+
+export const getLocales = () => [locale]
