@@ -6,6 +6,7 @@ import { loadCatalog } from "../catalog/catalog-state"
 import { attempt, refuse } from "../common/actions"
 import { loadSettings } from "../common/settings"
 import { claimDatabase } from "../device/single-instance"
+import { removeStrayImages } from "../recipes/image-service"
 import { startPlan } from "../trip/plan-entries"
 import { loadTrip } from "../trip/trip-state"
 import { saveStarterData } from "./starter-data"
@@ -25,6 +26,7 @@ async function openEverything() {
   if (schema === "newer") refuse(NEWER)
   const plan = (await read(findPlanInProgress)) ?? (await transact(startPlan))
   await read((db) => Promise.all([loadCatalog(db), loadTrip(db, plan)]))
+  void removeStrayImages()
 }
 
 /** Opens the database and reads everything afresh. */

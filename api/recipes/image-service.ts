@@ -1,6 +1,7 @@
 // A file is deleted only if no saved recipe refers to it. Clearing up also
 // spares files that an open editor holds, and files stored since launch that
 // no recipe has been saved with yet. Those that never are go after a restart.
+import AsyncStorage from "@react-native-async-storage/async-storage"
 import { onCommit } from "@/database/connection"
 import { findImagesInUse, imagesOf } from "@/database/image-repository"
 import { recipeTable } from "@/database/tables"
@@ -25,6 +26,9 @@ const UNREADABLE = "Couldn't read that photo. Try another one."
 export const CAMERA_OFF =
   "The app isn't allowed to use the camera. Allow it in Settings, or choose a photo instead."
 
+// Stored while a file may belong to no recipe, so that other launches need not look.
+const MAY_HAVE_STRAYS = "mayHaveStrayImages"
+
 const unsaved = new Set<string>()
 const holds = new Set<readonly string[]>()
 
@@ -38,6 +42,7 @@ export const storeImage = (base64: string) =>
   attempt(NOT_SAVED, async () => {
     if (!base64 || /[^A-Za-z0-9+/=]/.test(base64)) refuse(UNREADABLE)
     const name = `${newId()}.jpg`
+    if (unsaved.size === 0) await AsyncStorage.setItem(MAY_HAVE_STRAYS, "yes")
     unsaved.add(name)
     await writeImageFile(name, base64)
     return name
@@ -65,8 +70,10 @@ const deleteUnreferenced = (candidates: () => Promise<readonly string[]>) =>
     const inUse = await findImagesInUse(db)
     for (const name of await candidates()) {
       const isHeld = [...holds].some((names) => names.includes(name))
-      if (isImageName(name) && !inUse.has(name) && !isHeld)
+      if (isImageName(name) && !inUse.has(name) && !isHeld) {
         await deleteImageFile(name)
+        unsaved.delete(name)
+      }
     }
   })
 
@@ -76,9 +83,21 @@ export const deleteImages = (names: readonly string[]) =>
 
 /** Call it after recipes were changed or deleted, outside the transaction. */
 export const removeUnusedImages = () =>
-  deleteUnreferenced(async () =>
-    (await listImageFiles()).filter((name) => !unsaved.has(name))
-  )
+  attempt(NOT_SAVED, async () => {
+    unwrap(
+      await deleteUnreferenced(async () =>
+        (await listImageFiles()).filter((name) => !unsaved.has(name))
+      )
+    )
+    if (unsaved.size === 0) await AsyncStorage.removeItem(MAY_HAVE_STRAYS)
+  })
+
+/** At launch: the files of an import or an edit that the last run did not finish. */
+export const removeStrayImages = () =>
+  attempt(NOT_SAVED, async () => {
+    unsaved.clear()
+    if (await AsyncStorage.getItem(MAY_HAVE_STRAYS)) await removeUnusedImages()
+  })
 
 /**
  * Keeps the files on this list, whatever happens to their recipe, until the
