@@ -11,6 +11,16 @@ type CreateOptions = {
 const DOCUMENTS = "file:///documents"
 const CACHE = "file:///cache"
 
+// An estimate of what Android's Java heap can take in one call.
+const HEAP_BYTES = 40_000_000
+
+export const FileMode = { ReadOnly: "r", WriteOnly: "w" }
+
+function throughHeap(bytes: Buffer) {
+  if (bytes.length > HEAP_BYTES) throw new Error("OutOfMemoryError")
+  return bytes
+}
+
 const files = new Map<string, Buffer>()
 const folders = new Set([DOCUMENTS, CACHE])
 let beforeWrite: ((uri: string) => void) | undefined
@@ -109,7 +119,7 @@ export class File extends Item {
     beforeWrite?.(this.path)
     const bytes =
       typeof content === "string"
-        ? Buffer.from(content, options.encoding)
+        ? throughHeap(Buffer.from(content, options.encoding))
         : Buffer.from(content)
     files.set(
       this.path,
@@ -119,9 +129,27 @@ export class File extends Item {
     )
   }
 
-  text = async () => this.content().toString()
-  base64 = async () => this.content().toString("base64")
-  bytes = async () => new Uint8Array(this.content())
+  text = async () => throughHeap(this.content()).toString()
+  base64 = async () => throughHeap(this.content()).toString("base64")
+  bytes = async () => new Uint8Array(throughHeap(this.content()))
+
+  open(mode: string) {
+    if (this.path.startsWith("content:"))
+      throw new Error(`File handle is not supported for ${this.path}`)
+    const content = this.content()
+    let offset = 0
+    return {
+      readBytes: (length: number) => {
+        if (mode !== FileMode.ReadOnly) throw new Error("Cannot read")
+        return throughHeap(content.subarray(offset, (offset += length)))
+      },
+      writeBytes: (bytes: Uint8Array) => {
+        if (mode !== FileMode.WriteOnly) throw new Error("Cannot write")
+        this.write(throughHeap(Buffer.from(bytes)), { append: true })
+      },
+      close: () => void (mode = "closed"),
+    }
+  }
 
   async copy(destination: Directory | File, options?: CreateOptions) {
     const target =
@@ -130,7 +158,8 @@ export class File extends Item {
         : new File(destination, this.name)
     const content = this.content()
     target.create(options)
-    target.write(content)
+    // Android takes a pipe's length for 0, and copies that much.
+    if (!this.path.startsWith("content://pipe/")) target.write(content)
   }
 
   delete() {

@@ -1,6 +1,18 @@
 import type { Ingredient, Recipe } from "@/types/recipe"
 import type { Reader } from "./connection"
+import { defineTable } from "./table"
 import { ingredientTable } from "./tables"
+
+/** What a sender's product or cookbook became here. */
+export const originTable = defineTable<{ id: string; localId: string }>(
+  "origins",
+  { columns: ["id", "localId"] }
+)
+
+export const findOrigins = async (db: Reader) =>
+  new Map(
+    (await originTable.select(db)).map(({ id, localId }) => [id, localId])
+  )
 
 export type FullRecipe = Recipe & { ingredients: Ingredient[] }
 

@@ -17,6 +17,7 @@ export type TableName =
   | "stores"
   | "reminders"
   | "sites"
+  | "origins"
 
 type Column<T> = keyof T & string
 

@@ -11,8 +11,8 @@ import { read } from "@/database/connection"
 import { withIngredients } from "@/database/exchange-repository"
 import { recipeTable } from "@/database/tables"
 import { rootOf } from "@/utils/amounts/units"
-import { NO_ANSWERS } from "@/utils/exchange/answers"
-import { install, ok } from "./install"
+import { hasWork, NO_ANSWERS } from "@/utils/exchange/answers"
+import { dumpDatabase, install, ok } from "./install"
 
 export const RECEIVED = "content://mail/attachment/1"
 
@@ -46,10 +46,31 @@ export async function receive(json, answers = {}) {
   return reviewed
 }
 
+/** Sets up the sender, exports their cookbook, and moves to a new device. */
+export async function sendFrom(setUp) {
+  await setUp()
+  const json = await exported()
+  await newDevice()
+  return json
+}
+
+export async function expectNothingNew(json) {
+  const before = [await dumpDatabase(), storedImages()]
+  const again = await receive(json)
+  expect([again.fresh, again.changed]).toEqual([[], []])
+  expect(hasWork(again, NO_ANSWERS)).toBe(false)
+  expect([await dumpDatabase(), storedImages()]).toEqual(before)
+}
+
 /** Every recipe as a cook sees it: names for ids, and content for image files. */
 export async function recipesHere() {
   const { products, categories, units } = getCatalog()
   const unitName = (id) => units.byId.get(id)?.name ?? null
+  const worded = ({ unitId, quantity, inUnitId }) => [
+    unitName(unitId),
+    quantity,
+    unitName(inUnitId),
+  ]
   const recipes = await read(async (db) =>
     withIngredients(db, await recipeTable.select(db, "ORDER BY name, rowid"))
   )
@@ -71,7 +92,10 @@ export async function recipesHere() {
           product: product.name,
           category: categories.byId.get(product.categoryId).name,
           defaultUnit: unitName(product.defaultUnitId),
+          equivalents: product.equivalents.map(worded),
+          size: item.size && worded(item.size),
           note: item.note,
+          section: item.section,
         }
       }),
     }))

@@ -1,20 +1,25 @@
 // docs/file-format.md describes the file.
-import type { Amount, Category, Product, Unit } from "./catalog"
+import type { Category, Product, SizedAmount, Unit } from "./catalog"
 import type { Recipe } from "./recipe"
 
 /** An ingredient or a line of a list. */
-export type Item = Amount & { productId: string; note: string }
+export type Item = SizedAmount & { productId: string; note: string }
+
+export type FileIngredient = Item & { section: string }
+
+/** What a household always keeps is its own affair. */
+export type FileProduct = Omit<Product, "isStaple">
 
 export type FileRecipe = Omit<
   Recipe,
   "id" | "cookbookId" | "originId" | "instructionImages"
-> & { originId: string; ingredients: Item[] }
+> & { originId: string; ingredients: FileIngredient[] }
 
 /** A unit's base is always a root. */
 export type FileCatalog = {
   categories: Omit<Category, "createdAt">[]
   units: Unit[]
-  products: Product[]
+  products: FileProduct[]
 }
 
 type FileBase = FileCatalog & { format: string; version: number }

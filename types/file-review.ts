@@ -1,5 +1,12 @@
 import type { Catalog, Category, Product, ProductChoice, Unit } from "./catalog"
-import type { CookbookFile, FileRecipe, Item, ListFile } from "./exchange"
+import type {
+  CookbookFile,
+  FileProduct,
+  FileRecipe,
+  Item,
+  ListFile,
+} from "./exchange"
+import type { ProductMatch } from "./goods"
 import type { GoodEntry } from "./plan"
 import type { Recipe } from "./recipe"
 import type { CookbookChoice } from "./recipe-draft"
@@ -13,22 +20,37 @@ export type ReceivedFile =
 /** One of a file's unit is `factor` of `unit`, which may not be saved yet. */
 export type UnitMatch = { from: Unit; unit: Unit; factor: number }
 
+/** The ids that senders' products and cookbooks were given here. Some may be gone. */
+export type Origins = ReadonlyMap<string, string>
+
+export type ReceivedProduct = {
+  /** The file's product, or the good that its row makes of it: "canned tomatoes". */
+  theirs: FileProduct
+  /** Its category as the sender names it. */
+  shelfThere: string
+  /** Where it would be added. The category may not be saved yet. */
+  category: Category
+  match: ProductMatch
+  /** The product that it matches. */
+  mine?: Product
+  /** What a past import made of it. */
+  earlier?: Product
+}
+
+/** `note` is the row's note if it takes the product that it matches. */
+export type RowMatch = { product: ReceivedProduct; note: string }
+
 /** How a file's ids read on this device. */
 export type Matches = {
   /** This device's catalog, with the units that the file would add. */
   catalog: Catalog
   units: ReadonlyMap<string, UnitMatch>
-  /** A category may not be saved yet. */
-  categories: ReadonlyMap<string, Category>
-  /** Where its name or a synonym is known. A conflict unless the category agrees. */
-  products: ReadonlyMap<string, { mine: Product; isConflict: boolean }>
+  rowOf: (item: Item) => RowMatch
 }
 
-export type ProductQuestion = {
+export type ProductQuestion = ReceivedProduct & {
   kind: "category" | "synonym" | "spelling" | "unknown"
-  theirs: Product
-  category: Category
-  /** What its name or spelling matches here, then what a past import made of it. */
+  /** The known products that its picker offers. */
   candidates: Product[]
   /** What is saved unless the user chooses otherwise. */
   suggested: ProductChoice

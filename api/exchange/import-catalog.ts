@@ -1,15 +1,26 @@
 // The products, categories and units that an import adds. It never edits existing ones.
 import { LIMITS } from "@/constants/limits"
 import type { Transaction } from "@/database/connection"
+import { originTable } from "@/database/exchange-repository"
 import { categoryTable, productTable, unitTable } from "@/database/tables"
-import type { Product } from "@/types/catalog"
+import type { Category, Product } from "@/types/catalog"
 import type { Item } from "@/types/exchange"
-import type { Answers, FileReview } from "@/types/file-review"
+import type { Answers, FileReview, ReceivedProduct } from "@/types/file-review"
 import type { ItemDraft } from "@/types/recipe"
 import { rowsOf } from "@/utils/catalog/lookup"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
-import { choiceFor, itemsToSave, openQuestions } from "@/utils/exchange/answers"
-import { convertAmount } from "@/utils/exchange/match-catalog"
+import {
+  choiceFor,
+  itemsToSave,
+  openQuestions,
+  productsToSave,
+} from "@/utils/exchange/answers"
+import {
+  convertAmount,
+  convertEquivalent,
+} from "@/utils/exchange/match-catalog"
+import { noteWith, productOrigin } from "@/utils/exchange/match-products"
+import { unitIdsIn } from "@/utils/exchange/pack"
 import { nameKey } from "@/utils/text/names"
 import { catalogIn } from "../catalog/catalog-state"
 import { saveProductChoices } from "../catalog/product-choices"
@@ -18,9 +29,11 @@ import { risingIds } from "./rising-ids"
 
 export function planCatalog(review: FileReview, answers: Answers) {
   const { matches } = review
-  const productIds = new Map(
-    [...matches.products].map(([id, { mine }]) => [id, mine.id])
-  )
+  const received = productsToSave(review, answers)
+  const productIds = new Map<string, string>()
+  const idOf = ({ theirs, mine }: ReceivedProduct) =>
+    productIds.get(theirs.id) ?? mine?.id ?? ""
+  const categories = new Map<string, Category>()
   const nextId = risingIds()
   const added = new Map<string, Product>()
   const synonyms: ItemDraft[] = []
@@ -46,12 +59,15 @@ export function planCatalog(review: FileReview, answers: Answers) {
       id: nextId(),
       name: choice.name,
       categoryId: category.id,
-      equivalents: [],
+      equivalents: theirs.equivalents.flatMap(
+        (one) => convertEquivalent(one, matches) ?? []
+      ),
       isStaple: null,
       defaultUnitId:
         matches.units.get(theirs.defaultUnitId ?? "")?.unit.id ?? null,
     }
     added.set(key, product)
+    categories.set(category.id, category)
     productIds.set(theirs.id, product.id)
   }
   const products = [...added.values()]
@@ -60,26 +76,21 @@ export function planCatalog(review: FileReview, answers: Answers) {
   function localise(item: Item): Item {
     const amount = convertAmount(item, matches)
     const quantity = amount.quantity ?? 1
-    if (!(quantity > 0 && quantity <= LIMITS.quantity)) {
-      const theirs = review.file.products.find(
-        ({ id }) => id === item.productId
-      )
+    const row = matches.rowOf(item)
+    if (!(quantity > 0 && quantity <= LIMITS.quantity))
       refuse(
-        `The amount of ${theirs?.name} must be above 0 and at most 1,000,000.`
+        `The amount of ${row.product.theirs.name} must be above 0 and at most 1,000,000.`
       )
-    }
-    const productId = productIds.get(item.productId) ?? ""
-    return { productId, ...amount, note: item.note }
+    const productId = idOf(row.product)
+    return { productId, ...amount, note: noteWith(productId, item, row) }
   }
 
   function unitsInUse() {
     const { units } = matches.catalog
-    const ids = new Set([
-      ...products.map((product) => product.defaultUnitId),
-      ...itemsToSave(review, answers).map(
-        (item) => convertAmount(item, matches).unitId
-      ),
-    ])
+    const ids = unitIdsIn(
+      itemsToSave(review, answers).map((item) => convertAmount(item, matches)),
+      products
+    )
     for (const id of ids) ids.add(units.byId.get(id ?? "")?.baseUnitId ?? null)
     return rowsOf(units).filter(({ id }) => ids.has(id))
   }
@@ -90,11 +101,10 @@ export function planCatalog(review: FileReview, answers: Answers) {
       const clash = clashInCatalog(catalog, "products", name)
       if (clash) refuse(clash)
     }
-    const categoryIds = new Set(products.map((product) => product.categoryId))
     await categoryTable.save(
       tx,
-      [...matches.categories.values()].filter(
-        ({ id }) => categoryIds.has(id) && !catalog.categories.byId.has(id)
+      [...categories.values()].filter(
+        ({ id }) => !catalog.categories.byId.has(id)
       )
     )
     await unitTable.save(
@@ -103,6 +113,13 @@ export function planCatalog(review: FileReview, answers: Answers) {
     )
     await productTable.save(tx, products)
     await saveProductChoices(tx, synonyms)
+    await originTable.save(
+      tx,
+      received.map((one) => ({
+        id: productOrigin(one.theirs),
+        localId: idOf(one),
+      }))
+    )
   }
 
   return { localise, save }

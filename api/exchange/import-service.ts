@@ -1,5 +1,5 @@
 import type { Transaction } from "@/database/connection"
-import { findRecipeOrigins } from "@/database/exchange-repository"
+import { findRecipeOrigins, originTable } from "@/database/exchange-repository"
 import { imagesOf } from "@/database/image-repository"
 import { ingredientTable, recipeTable } from "@/database/tables"
 import type { OnProgress } from "@/types/exchange"
@@ -36,9 +36,11 @@ async function saveDestination(
 ) {
   if (!destination) return ""
   const choice = answers.cookbook ?? destination.suggested
-  return choice.kind === "new"
-    ? (await insertCookbook(tx, choice.name, cookbook.originId)).id
-    : saveCookbookChoice(tx, choice)
+  if (choice.kind === "new")
+    return (await insertCookbook(tx, choice.name, cookbook.originId)).id
+  const localId = await saveCookbookChoice(tx, choice)
+  await originTable.save(tx, [{ id: cookbook.originId, localId }])
+  return localId
 }
 
 /** The review was made earlier, and the same file may have been imported since. */
@@ -79,8 +81,7 @@ async function saveCookbook(
       ...catalog.localise(item),
       id: nextId(),
       recipeId: recipe.id,
-      size: null,
-      section: "",
+      section: item.section,
       position,
     }))
     return { recipe, items }
@@ -134,7 +135,7 @@ async function importCookbook(
     unwrap(await saveCookbook(file, review, answers, stored, rest))
   })
   if (!result.ok) await deleteImages([...stored.values()])
-  else if (answers.replaced.size > 0) await removeUnusedImages()
+  else if (answers.replaced.size + stored.size > 0) await removeUnusedImages()
   return result
 }
 

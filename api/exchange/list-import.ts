@@ -34,7 +34,7 @@ function entryIdsFor(file: ListFile, planId: string) {
   }
 }
 
-/** The lines to save, and the product that each line already here was given. */
+/** The lines to save. */
 export async function compareList(file: ListFile, matches: Matches) {
   const { plan, lines: ownLines } = getTrip()
   const entries = unwrap(await query((db) => findEntries(db, plan.id)))
@@ -49,16 +49,14 @@ export async function compareList(file: ListFile, matches: Matches) {
   )
   const entryIdOf = entryIdsFor(file, plan.id)
   const lines: ReceivedLine[] = []
-  const earlier = new Map<string, string>()
   for (const theirs of file.lines) {
     if (ownProductIds.has(theirs.productId)) continue
     const entryId = entryIdOf(theirs)
     const mine = goods.get(entryId)
-    if (mine) earlier.set(theirs.productId, mine.productId)
     if (!mine || !isSameAmount(theirs, mine, matches))
       lines.push({ theirs, mine, entryId })
   }
-  return { lines, earlier }
+  return { lines }
 }
 
 export const importList = (review: FileReview, answers: Answers) =>

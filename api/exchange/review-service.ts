@@ -1,4 +1,5 @@
 import {
+  findOrigins,
   findRecipeOrigins,
   withIngredients,
   type FullRecipe,
@@ -8,10 +9,12 @@ import type { OnProgress } from "@/types/exchange"
 import type {
   ChangedRecipe,
   Matches,
+  Origins,
   ReceivedFile,
   ReceivedRecipe,
   FileReview,
 } from "@/types/file-review"
+import { itemsIn } from "@/utils/exchange/check-file"
 import { pairImages, readsTheSame } from "@/utils/exchange/compare-recipes"
 import { matchCatalog } from "@/utils/exchange/match-catalog"
 import { originOf } from "@/utils/exchange/pack"
@@ -45,6 +48,7 @@ const loadOwn = (recipes: ReceivedRecipe[], onProgress: OnProgress) =>
 async function compareCookbook(
   file: ReceivedFile & { kind: "cookbook" },
   matches: Matches,
+  origins: Origins,
   onProgress: OnProgress
 ) {
   const { cookbooks, copies } = unwrap(
@@ -61,41 +65,50 @@ async function compareCookbook(
 
   const fresh: ReceivedRecipe[] = []
   const changed: ChangedRecipe[] = []
-  const earlier = new Map<string, string | undefined>()
   await mapPaced(file.recipes, stretch(onProgress, 0.7, 1), async (theirs) => {
     const mine = copies.get(theirs.originId)
     if (!mine) fresh.push(theirs)
     else if (!(await isSame(theirs, mine))) changed.push({ theirs, mine })
-    else
-      theirs.ingredients.forEach(({ productId }, at) =>
-        earlier.set(productId, mine.ingredients[at]?.productId)
-      )
   })
-  const place = destinationOf(file.cookbook, cookbooks)
+  const place = destinationOf(file.cookbook, cookbooks, origins)
   const isNewAndEmpty =
     file.recipes.length === 0 && place.suggested.kind === "new"
   const destination = fresh.length > 0 || isNewAndEmpty ? place : null
-  return { fresh, changed, destination, earlier }
+  return { fresh, changed, destination }
+}
+
+async function compare(
+  file: ReceivedFile,
+  onProgress: OnProgress
+): Promise<FileReview> {
+  const origins = unwrap(await query(findOrigins))
+  const matches = matchCatalog(file, getCatalog(), origins, newId)
+  const rows = await mapPaced(
+    itemsIn(file),
+    stretch(onProgress, 0, 0.5),
+    matches.rowOf
+  )
+  const questions = [...new Set(rows.map((row) => row.product))].flatMap(
+    (product) => questionAbout(product, matches.catalog) ?? []
+  )
+  const work =
+    file.kind === "cookbook"
+      ? await compareCookbook(
+          file,
+          matches,
+          origins,
+          stretch(onProgress, 0.5, 1)
+        )
+      : await compareList(file, matches)
+  return { ...NO_WORK, ...work, file, matches, questions }
 }
 
 /** Reads a file and sets it against this device's data. It writes nothing. */
-export const reviewFile = (uri: string, onProgress: OnProgress) =>
-  attempt("Couldn't open this file", async (): Promise<FileReview> => {
-    const file = await readExchangeFile(uri, stretch(onProgress, 0, 0.7))
-    const matches = matchCatalog(file, getCatalog(), newId)
-    const { earlier, ...work } =
-      file.kind === "cookbook"
-        ? await compareCookbook(file, matches, stretch(onProgress, 0.7, 0.85))
-        : await compareList(file, matches)
-    const questions = await mapPaced(
-      file.products,
-      stretch(onProgress, 0.85, 1),
-      (product) =>
-        questionAbout(
-          product,
-          matches,
-          matches.catalog.products.byId.get(earlier.get(product.id) ?? "")
-        ) ?? []
-    )
-    return { ...NO_WORK, ...work, file, matches, questions: questions.flat() }
-  })
+export async function reviewFile(uri: string, onProgress: OnProgress) {
+  const file = await readExchangeFile(uri, stretch(onProgress, 0, 0.7))
+  return file.ok
+    ? attempt("Couldn't open this file", () =>
+        compare(file.value, stretch(onProgress, 0.7, 1))
+      )
+    : file
+}

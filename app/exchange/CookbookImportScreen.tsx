@@ -18,13 +18,12 @@ import { ImportChoices } from "./ImportChoices"
 import { openExchangeFile } from "./share-actions"
 import { newProgress, Working } from "./Working"
 
-const TITLE = "Cookbook Import"
-
 function Reviewing({ review }: { review: FileReview }) {
   const navigation = useNavigation()
   const [answers, setAnswers] = useState(NO_ANSWERS)
   const [progress, setProgress] = useState<ReturnType<typeof newProgress>>()
   const isList = review.file.kind === "list"
+  const title = isList ? "List Import" : "Cookbook Import"
   const canImport = hasWork(review, answers)
   const [isSaved, setIsSaved] = useState(false)
   useLeaveGuard(answers !== NO_ANSWERS && canImport && !progress, () =>
@@ -52,13 +51,13 @@ function Reviewing({ review }: { review: FileReview }) {
 
   if (progress)
     return (
-      <Screen title={TITLE}>
+      <Screen title={title}>
         <Working label="Importing" progress={progress} />
       </Screen>
     )
   return (
     <Screen
-      title={isList ? "List Import" : TITLE}
+      title={title}
       footer={
         canImport ? (
           <Button label={isList ? "Add to plan" : "Import"} onPress={save} />
@@ -81,12 +80,12 @@ function FileImport({ uri }: { uri: string }) {
 
   if (result?.ok) return <Reviewing review={result.value} />
   return (
-    <Screen title={TITLE}>
+    <Screen title="Open a file">
       {result ? (
         <EmptyState
           icon="error-outline"
           title={result.problem.message}
-          text="Nothing was changed."
+          text={`${result.problem.cause ?? ""} Nothing was changed.`.trim()}
         >
           <Button label="Choose another file" onPress={openExchangeFile} />
         </EmptyState>

@@ -27,7 +27,7 @@ import {
   KEEP_MINE,
   TAKE_THEIRS,
 } from "@/utils/exchange/describe-import"
-import { nameToAdd, productsToOffer } from "@/utils/exchange/questions"
+import { nameToAdd } from "@/utils/exchange/questions"
 import { fail, succeed } from "@/utils/result"
 import { nameKey } from "@/utils/text/names"
 
@@ -58,13 +58,13 @@ function ProductChoices({
   onChoose,
 }: Asking & { onChoose: (choice: ProductChoice) => void }) {
   const { theirs, category } = question
-  const { catalog, products } = review.matches
+  const { catalog } = review.matches
   const current = choiceFor(question, answers)
   const currentId = current.kind === "known" ? current.productId : undefined
   const [remembers, setRemembers] = useState(
     current.kind === "known" && !!current.synonym
   )
-  const isConflict = products.has(theirs.id)
+  const isConflict = question.match.kind === "exact"
   const newName =
     current.kind === "new" ? current.name : nameToAdd(theirs, category, catalog)
   const asNew = (name: string) =>
@@ -76,8 +76,7 @@ function ProductChoices({
       synonym: remembers ? theirs.name : undefined,
     }) as const
 
-  const [offered] = useState(() => productsToOffer(question, catalog))
-  const knownIds = new Set(offered.map(({ id }) => id))
+  const knownIds = new Set(question.candidates.map(({ id }) => id))
   if (currentId) knownIds.add(currentId)
   const options: ProductChoice[] = [...knownIds].map(asKnown)
   if (!isConflict || current.kind === "new") options.unshift(asNew(newName))

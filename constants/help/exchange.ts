@@ -4,7 +4,7 @@ export const EXCHANGE_HELP = {
   CookbookImport: {
     title: "Cookbook Import",
     summary:
-      "Opens a cookbook, a recipe or a list from another device. Tap the file in a mail or a message, share it to this app, or open it from Cookbooks. Nothing is saved until you import, and recipes that you already have are skipped.",
+      "Opens a cookbook, a recipe or a list from another device. Tap the file in a mail or a message, share it to this app, or tap Open a file in Cookbooks. Nothing is saved until you import, and recipes that you already have are skipped. Your own products never change: their scallions become your spring onions, and their tinned tomatoes stay apart from your fresh ones.",
     controls: {
       Import:
         "Saves the recipes with every choice as shown, so you can accept all unknown products together.",
@@ -18,9 +18,9 @@ export const EXCHANGE_HELP = {
       "Rename and add":
         "Adds the file's product or cookbook beside yours, under a name that you type and save.",
       "Merge into":
-        "The recipes use the product named, and no new product is added.",
+        "The recipes use the product named, and no new product is added. What you chose for it in an earlier import is preselected.",
       "Add as new":
-        "Adds the product, in the category that it has in the file.",
+        "Adds the product, with the category and the equivalents that it has in the file.",
       "Choose a known product":
         "Lists all your products, to merge into one that was not suggested.",
       "Remember as a synonym":
@@ -32,12 +32,13 @@ export const EXCHANGE_HELP = {
       "Replace with the file's":
         "Overwrites your copy of the recipe. It stays in its cookbook and on your plan.",
       "Add the recipes to my cookbook":
-        "Where a cookbook of yours has the same name: puts the recipes in it.",
+        "Where a cookbook of yours has the same name: puts the recipes in it, and later ones from the same cookbook too.",
       "Units that differ here":
         "Shows how amounts are converted, so that they mean what they meant on the other device.",
       "Leave, Stay":
         "Asked if you go back after making choices. Leave discards them and imports nothing.",
-      "Choose another file": "Opens the file picker again.",
+      "Choose another file":
+        "Shown with the reason when a file can't be opened. Opens the file picker again.",
     },
   },
   Sharing: {
@@ -48,7 +49,7 @@ export const EXCHANGE_HELP = {
       "Share as text":
         "Sends a list or a recipe as words that anyone can read.",
       "Share as file":
-        "Sends a list or a recipe as a file that this app opens on another device.",
+        "Sends a list or a recipe as a file that this app opens on another device. It doesn't say which products are your staples.",
       "Export cookbook":
         "Shows while a cookbook and its images are packed into a file. Close it to cancel.",
     },

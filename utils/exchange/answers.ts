@@ -22,8 +22,18 @@ export const itemsToSave = (review: FileReview, answers: Answers) =>
     : recipesToSave(review, answers).flatMap((recipe) => recipe.ingredients)
 
 /** A product that only a skipped recipe uses is neither asked about nor added. */
+export const productsToSave = (review: FileReview, answers: Answers) => [
+  ...new Set(
+    itemsToSave(review, answers).map(
+      (item) => review.matches.rowOf(item).product
+    )
+  ),
+]
+
 export function openQuestions(review: FileReview, answers: Answers) {
-  const used = new Set(itemsToSave(review, answers).map((i) => i.productId))
+  const used = new Set(
+    productsToSave(review, answers).map(({ theirs }) => theirs.id)
+  )
   return review.questions.filter(({ theirs }) => used.has(theirs.id))
 }
 

@@ -1,7 +1,8 @@
 // A received file is untrusted. Each check gives its part in tidy form, or throws.
 // Shapes are tested by hand, since a schema for each ingredient took seconds.
 import { LIMITS } from "@/constants/limits"
-import type { Item } from "@/types/exchange"
+import type { Equivalent } from "@/types/catalog"
+import type { FileProduct, Item } from "@/types/exchange"
 import type { ReceivedFile, ReceivedRecipe } from "@/types/file-review"
 import { imagesAmong } from "@/utils/instructions/images"
 import { readBlocks } from "@/utils/instructions/read-blocks"
@@ -9,10 +10,11 @@ import { toStoredHtml } from "@/utils/instructions/sanitise"
 import { nameKey, tidyName } from "@/utils/text/names"
 import { nameField, servingsField } from "@/utils/validation/fields"
 import { sourceSchema } from "@/utils/validation/source"
-import { MARKER } from "./pack"
+import { unitIdsIn } from "./pack"
 
 // Two chained factors at their limit. Far beyond it, a list's sums overflow.
 const MOST_FACTOR = LIMITS.quantity ** 2
+const MOST_EQUIVALENTS = 100
 
 function need(isTrue: boolean, fault: string): asserts isTrue {
   if (!isTrue) throw new Error(fault)
@@ -44,6 +46,12 @@ function numberOf(value: unknown, least: number, most: number) {
   return value
 }
 
+const factorOf = (value: unknown) =>
+  numberOf(value, 1 / MOST_FACTOR, MOST_FACTOR)
+
+const freeTextOf = (value: unknown) =>
+  value === "" ? value : tidyName(checkedText(value))
+
 function idOf(value: unknown) {
   need(value !== "", "An empty id")
   return checkedText(value, LIMITS.nameLength)
@@ -57,16 +65,6 @@ function distinct(values: string[]) {
   const set = new Set(values)
   need(set.size === values.length, "An id or a name occurs twice")
   return set
-}
-
-export function checkHeader(json: string) {
-  const header = fieldsOf(JSON.parse(json.trimStart()))
-  need(
-    header.format === MARKER.format && header.version === MARKER.version,
-    "Another marker or version"
-  )
-  need(header.kind === "cookbook" || header.kind === "list", "Another kind")
-  return header
 }
 
 export function checkCookbook(value: unknown) {
@@ -85,24 +83,37 @@ export function checkUnit(value: unknown) {
     id: idOf(row.id),
     name: nameOf(row.name),
     baseUnitId: idOrNull(row.baseUnitId),
-    factorToBase: numberOf(row.factorToBase, 1 / MOST_FACTOR, MOST_FACTOR),
+    factorToBase: factorOf(row.factorToBase),
   }
 }
 
-export function checkProduct(value: unknown) {
+function checkEquivalent(value: unknown): Equivalent {
   const row = fieldsOf(value)
+  return {
+    unitId: idOrNull(row.unitId),
+    quantity: factorOf(row.quantity),
+    inUnitId: idOrNull(row.inUnitId),
+  }
+}
+
+export function checkProduct(value: unknown, version: number): FileProduct {
+  const row = fieldsOf(value)
+  const defaultUnitId = idOrNull(row.defaultUnitId)
   return {
     id: idOf(row.id),
     name: nameOf(row.name),
     categoryId: idOf(row.categoryId),
-    defaultUnitId: idOrNull(row.defaultUnitId),
-    equivalents: [],
-    isStaple: null,
+    // In version 1 the app chose it, not the user.
+    defaultUnitId: version === 1 ? null : defaultUnitId,
+    equivalents:
+      version === 1
+        ? []
+        : listOf(row.equivalents, MOST_EQUIVALENTS).map(checkEquivalent),
   }
 }
 
-export function checkItem(value: unknown): Item {
-  const { productId, quantity, unitId, note } = fieldsOf(value)
+export function checkItem(value: unknown, version: number): Item {
+  const { productId, quantity, unitId, size, note } = fieldsOf(value)
   return {
     productId: idOf(productId),
     quantity:
@@ -110,9 +121,15 @@ export function checkItem(value: unknown): Item {
         ? null
         : numberOf(quantity, Number.MIN_VALUE, Number.MAX_VALUE),
     unitId: idOrNull(unitId),
-    note: note === "" ? note : tidyName(checkedText(note)),
+    size: version === 1 || size === null ? null : checkEquivalent(size),
+    note: freeTextOf(note),
   }
 }
+
+const checkIngredient = (value: unknown, version: number) => ({
+  ...checkItem(value, version),
+  section: version === 1 ? "" : freeTextOf(fieldsOf(value).section),
+})
 
 export function checkImage(value: unknown) {
   const row = fieldsOf(value)
@@ -127,7 +144,7 @@ export function checkImage(value: unknown) {
   return { name: idOf(row.name), base64 }
 }
 
-export function checkRecipe(value: unknown): ReceivedRecipe {
+export function checkRecipe(value: unknown, version: number): ReceivedRecipe {
   const row = fieldsOf(value)
   const blocks = readBlocks(checkedText(row.instructionsHtml))
   need(Number.isSafeInteger(row.updatedAt), "Not a time")
@@ -141,7 +158,9 @@ export function checkRecipe(value: unknown): ReceivedRecipe {
     originId: idOf(row.originId),
     name: nameOf(row.name),
     servings: servingsField.validateSync(row.servings, { strict: true }),
-    ingredients: listOf(row.ingredients, LIMITS.pasteRows).map(checkItem),
+    ingredients: listOf(row.ingredients, LIMITS.pasteRows).map((item) =>
+      checkIngredient(item, version)
+    ),
     instructionsHtml: toStoredHtml(blocks),
     instructionImages: imagesAmong(blocks),
     updatedAt: numberOf(row.updatedAt, 0, Infinity),
@@ -153,25 +172,27 @@ function idsOf(rows: { id: string; name: string }[]) {
   return distinct(rows.map((row) => row.id))
 }
 
+export const itemsIn = (file: ReceivedFile): Item[] =>
+  file.kind === "list"
+    ? file.lines
+    : file.recipes.flatMap((recipe) => recipe.ingredients)
+
 /** Everything that one part of the file names must be in another, once. */
 export function checkReferences(file: ReceivedFile) {
   const categoryIds = idsOf(file.categories)
   const productIds = idsOf(file.products)
   const unitIds = idsOf(file.units)
   const rootIds = idsOf(file.units.filter((unit) => unit.baseUnitId === null))
-  const isUnit = (unitId: string | null) =>
-    unitId === null || unitIds.has(unitId)
 
   for (const { baseUnitId } of file.units)
     need(baseUnitId === null || rootIds.has(baseUnitId), "A base is no root")
-  for (const { categoryId, defaultUnitId } of file.products)
-    need(categoryIds.has(categoryId) && isUnit(defaultUnitId), "Bad product")
-  const items =
-    file.kind === "list"
-      ? file.lines
-      : file.recipes.flatMap((recipe) => recipe.ingredients)
-  for (const { productId, unitId } of items)
-    need(productIds.has(productId) && isUnit(unitId), "Bad item")
+  for (const { categoryId } of file.products)
+    need(categoryIds.has(categoryId), "A lost category")
+  const items = itemsIn(file)
+  for (const { productId } of items)
+    need(productIds.has(productId), "A lost product")
+  for (const id of unitIdsIn(items, file.products))
+    need(id === null || unitIds.has(id), "A lost unit")
 
   if (file.kind === "list") return
   distinct(file.recipes.map((recipe) => recipe.originId))

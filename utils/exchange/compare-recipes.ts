@@ -1,10 +1,18 @@
-import type { Item } from "@/types/exchange"
-import type { Matches, ReceivedRecipe } from "@/types/file-review"
+import type { FileIngredient } from "@/types/exchange"
+import type {
+  Matches,
+  ReceivedProduct,
+  ReceivedRecipe,
+} from "@/types/file-review"
 import type { Recipe } from "@/types/recipe"
+import { productName } from "@/utils/catalog/lookup"
 import { renameImages } from "@/utils/instructions/images"
+import { matchProduct } from "@/utils/parser/match/match-product"
+import { nameKey } from "@/utils/text/names"
 import { isSameAmount } from "./match-catalog"
+import { noteWith, shelvedName } from "./match-products"
 
-type OwnRecipe = Recipe & { ingredients: Item[] }
+type OwnRecipe = Recipe & { ingredients: FileIngredient[] }
 
 const SAME_FIELDS = [
   "name",
@@ -14,22 +22,48 @@ const SAME_FIELDS = [
   "sourceUrl",
 ] as const
 
-/**
- * An import may have renamed or merged a product, or renamed a unit. That is no
- * difference as long as neither side has edited the recipe since.
- */
-function isSameItem(
-  theirs: Item,
-  mine: Item | undefined,
-  isSameEdit: boolean,
+/** Whether the two name one good, though some phone's import may have added its shelf. */
+function isNamedAlike(
+  { theirs, shelfThere }: ReceivedProduct,
+  mine: FileIngredient,
+  { catalog }: Matches
+) {
+  const { text } = matchProduct(
+    productName(catalog, mine.productId),
+    catalog,
+    mine
+  )
+  const keysOf = (name: string) =>
+    [name, shelvedName(name, shelfThere)].map(nameKey)
+  return keysOf(text).some((key) => keysOf(theirs.name).includes(key))
+}
+
+function isSameGood(
+  theirs: FileIngredient,
+  mine: FileIngredient,
   matches: Matches
 ) {
-  if (theirs.note !== mine?.note) return false
-  const known = matches.products.get(theirs.productId)
-  const wasAsked = isSameEdit && (!known || known.isConflict)
-  if (known?.mine.id !== mine.productId && !wasAsked) return false
-  return isSameAmount(theirs, mine, matches) ?? isSameEdit
+  const row = matches.rowOf(theirs)
+  const { product } = row
+  const isKnown = [product.mine?.id, product.earlier?.id].includes(
+    mine.productId
+  )
+  return (
+    (isKnown && mine.note === noteWith(mine.productId, theirs, row)) ||
+    (mine.note === theirs.note && isNamedAlike(product, mine, matches))
+  )
 }
+
+const isSameItem = (
+  theirs: FileIngredient,
+  mine: FileIngredient | undefined,
+  isSameEdit: boolean,
+  matches: Matches
+) =>
+  theirs.section === mine?.section &&
+  isSameGood(theirs, mine, matches) &&
+  // An import may have renamed a unit: no difference, unless someone has edited since.
+  (isSameAmount(theirs, mine, matches) ?? isSameEdit)
 
 /** The file's image names, each with the one in the same place here. */
 export function pairImages(theirs: ReceivedRecipe, mine: Recipe) {

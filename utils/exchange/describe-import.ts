@@ -1,5 +1,11 @@
 // The words of Cookbook Import.
-import type { Amount, Catalog, Product, ProductChoice } from "@/types/catalog"
+import type {
+  Amount,
+  Catalog,
+  Product,
+  ProductChoice,
+  SizedAmount,
+} from "@/types/catalog"
 import type {
   Answers,
   ChangedRecipe,
@@ -21,10 +27,10 @@ const shelfOf = (product: Product | undefined, catalog: Catalog) =>
   catalog.categories.byId.get(product?.categoryId ?? "")?.name ?? ""
 
 export function describeQuestion(
-  { kind, category, candidates: [mine] }: ProductQuestion,
+  { kind, shelfThere, mine }: ProductQuestion,
   catalog: Catalog
 ) {
-  const there = `In the file it is in ${category.name}.`
+  const there = `In the file it is in ${shelfThere}.`
   if (kind === "category")
     return `${there} Yours is in ${shelfOf(mine, catalog)}.`
   if (kind === "synonym")
@@ -34,7 +40,7 @@ export function describeQuestion(
 
 export function describeChoice(
   choice: ProductChoice,
-  { kind, theirs, category, candidates }: ProductQuestion,
+  { kind, theirs, category, mine }: ProductQuestion,
   catalog: Catalog
 ) {
   if (choice.kind === "new") {
@@ -42,7 +48,7 @@ export function describeChoice(
     return { action: `Add as ${as}`, shelf: category.name }
   }
   const product = catalog.products.byId.get(choice.productId)
-  const isOriginal = kind === "category" && product === candidates[0]
+  const isOriginal = kind === "category" && product === mine
   return {
     action: isOriginal ? "Keep the original" : `Merge into “${product?.name}”`,
     shelf: shelfOf(product, catalog),
@@ -72,7 +78,7 @@ export const describeUnitChange = ({ from, unit, factor }: UnitMatch) =>
 
 /** "4 on your plan becomes 6". */
 export function describeNewAmount(
-  theirs: Amount,
+  theirs: SizedAmount,
   mine: Amount,
   matches: Matches
 ) {

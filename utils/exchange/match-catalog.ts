@@ -1,62 +1,77 @@
-import { STARTER_CATEGORIES } from "@/constants/starter-categories"
-import type { Amount, Catalog, Category } from "@/types/catalog"
-import type { FileCatalog } from "@/types/exchange"
-import type { Matches } from "@/types/file-review"
+import type { Amount, Catalog, Equivalent, SizedAmount } from "@/types/catalog"
+import type { Matches, Origins, ReceivedFile } from "@/types/file-review"
 import { conversionFactor } from "@/utils/amounts/units"
-import { findByName, findProduct } from "@/utils/catalog/lookup"
+import { rowMatcher } from "./match-products"
 import { isSameNumber, matchUnits } from "./match-units"
 
-const starterIds = new Set(Object.keys(STARTER_CATEGORIES))
-
-export function matchCatalog(
-  file: FileCatalog,
+export const matchCatalog = (
+  file: ReceivedFile,
   catalog: Catalog,
+  origins: Origins,
   newId: () => string
-): Matches {
-  function matchCategory(id: string, name: string): Category {
-    // Either device may have renamed a starter category, whose id stays.
-    const ownId = starterIds.has(id) ? id : newId()
-    return (
-      findByName(catalog.categories, name) ??
-      catalog.categories.byId.get(ownId) ?? {
-        id: ownId,
-        name,
-        createdAt: Date.now(),
-      }
-    )
-  }
-  const categories = new Map(
-    file.categories.map(({ id, name }) => [id, matchCategory(id, name)])
+): Matches => ({
+  ...matchUnits(file.units, catalog, newId),
+  rowOf: rowMatcher(file, catalog, origins, newId),
+})
+
+function unitHere(unitId: string | null, { units }: Matches) {
+  const match = units.get(unitId ?? "")
+  return { id: match?.unit.id ?? null, factor: match?.factor ?? 1 }
+}
+
+/** Null where it would contradict this device's units: their can may arrive as grams. */
+export function convertEquivalent(
+  theirs: Equivalent,
+  matches: Matches
+): Equivalent | null {
+  const one = unitHere(theirs.unitId, matches)
+  const other = unitHere(theirs.inUnitId, matches)
+  if (
+    one.factor !== 1 &&
+    conversionFactor(one.id, other.id, matches.catalog.units)
   )
-  const products = new Map(
-    file.products.flatMap(({ id, name, categoryId }) => {
-      const mine = findProduct(catalog, name)
-      if (!mine) return []
-      const isConflict = mine.categoryId !== categories.get(categoryId)?.id
-      return [[id, { mine, isConflict }]]
-    })
-  )
-  return { ...matchUnits(file.units, catalog, newId), categories, products }
+    return null
+  const quantity = (theirs.quantity * other.factor) / one.factor
+  return { unitId: one.id, quantity, inUnitId: other.id }
 }
 
 /** A file's amount in this device's units. */
 export function convertAmount(
-  { quantity, unitId }: Amount,
-  { units }: Matches
-): Amount {
-  const match = units.get(unitId ?? "")
-  return {
-    quantity: quantity === null ? null : quantity * (match?.factor ?? 1),
-    unitId: match?.unit.id ?? null,
+  theirs: SizedAmount,
+  matches: Matches
+): SizedAmount {
+  let { quantity, unitId } = theirs
+  const size = theirs.size && convertEquivalent(theirs.size, matches)
+  // A stated weight wins over the usual size of its unit.
+  if (!size && theirs.size?.unitId === unitId) {
+    quantity &&= quantity * theirs.size.quantity
+    unitId = theirs.size.inUnitId
   }
+  const { id, factor } = unitHere(unitId, matches)
+  return { quantity: quantity && quantity * factor, unitId: id, size }
 }
 
-/** Whether a file's amount is one of this device's. Null if their units don't convert. */
-export function isSameAmount(theirs: Amount, mine: Amount, matches: Matches) {
-  const { quantity, unitId } = convertAmount(theirs, matches)
-  const factor = conversionFactor(unitId, mine.unitId, matches.catalog.units)
+function isSame(a: Amount, b: Amount, { units }: Catalog) {
+  const factor = conversionFactor(a.unitId, b.unitId, units)
   if (factor === null) return null
-  return quantity === null || mine.quantity === null
-    ? quantity === mine.quantity
-    : isSameNumber(quantity * factor, mine.quantity)
+  return a.quantity === null || b.quantity === null
+    ? a.quantity === b.quantity
+    : isSameNumber(a.quantity * factor, b.quantity)
+}
+
+const contentOf = ({ quantity, size }: SizedAmount): Amount => ({
+  quantity: size && size.quantity * (quantity ?? 1),
+  unitId: size?.inUnitId ?? null,
+})
+
+/** Whether a file's amount is one of this device's. Null if their units don't convert. */
+export function isSameAmount(
+  theirs: SizedAmount,
+  mine: SizedAmount,
+  matches: Matches
+) {
+  const here = convertAmount(theirs, matches)
+  return isSame(contentOf(here), contentOf(mine), matches.catalog)
+    ? isSame(here, mine, matches.catalog)
+    : false
 }

@@ -1,6 +1,13 @@
 // From the app's rows to a file's.
-import type { Catalog, Unit } from "@/types/catalog"
-import type { FileCatalog, FileRecipe, Item, ListFile } from "@/types/exchange"
+import type { Catalog, SizedAmount, Unit } from "@/types/catalog"
+import type {
+  FileCatalog,
+  FileIngredient,
+  FileProduct,
+  FileRecipe,
+  Item,
+  ListFile,
+} from "@/types/exchange"
 import type { ListLine } from "@/types/plan"
 import type { Recipe } from "@/types/recipe"
 import { rootOf } from "@/utils/amounts/units"
@@ -8,7 +15,7 @@ import { rowsOf } from "@/utils/catalog/lookup"
 import { describeNotes } from "@/utils/list/describe-line"
 import { amountOf, toBuy } from "@/utils/list/line"
 
-export const MARKER = { format: "shopping-list-planner", version: 1 }
+export const MARKER = { format: "shopping-list-planner", version: 2 }
 
 const FILE_NAME_LENGTH = 50
 
@@ -22,17 +29,35 @@ export function fileNameFor(title: string) {
   return `${[...words.join("-")].slice(0, FILE_NAME_LENGTH).join("")}.json`
 }
 
+/** Every unit that these amounts and products name. */
+export function unitIdsIn(amounts: SizedAmount[], products: FileProduct[]) {
+  const ids = new Set<string | null>()
+  for (const { unitId, size } of amounts) {
+    ids.add(unitId)
+    if (size) ids.add(size.unitId).add(size.inUnitId)
+  }
+  for (const { defaultUnitId, equivalents } of products) {
+    ids.add(defaultUnitId)
+    for (const { unitId, inUnitId } of equivalents)
+      ids.add(unitId).add(inUnitId)
+  }
+  return ids
+}
+
 /** The part of the catalog that these items use. */
 export function packCatalog(items: Item[], catalog: Catalog): FileCatalog {
   const productIds = new Set(items.map((item) => item.productId))
-  const products = rowsOf(catalog.products).filter(({ id }) =>
-    productIds.has(id)
-  )
+  const products = rowsOf(catalog.products)
+    .filter(({ id }) => productIds.has(id))
+    .map(({ id, name, categoryId, defaultUnitId, equivalents }) => ({
+      id,
+      name,
+      categoryId,
+      defaultUnitId,
+      equivalents,
+    }))
   const categoryIds = new Set(products.map((product) => product.categoryId))
-  const unitIds = new Set([
-    ...items.map((item) => item.unitId),
-    ...products.map((product) => product.defaultUnitId),
-  ])
+  const unitIds = unitIdsIn(items, products)
   for (const id of unitIds) unitIds.add(rootOf(id, catalog.units).rootId)
 
   function flattened({ id, name }: Unit): Unit {
@@ -52,17 +77,19 @@ export function packCatalog(items: Item[], catalog: Catalog): FileCatalog {
 }
 
 export const packRecipe = (
-  recipe: Recipe & { ingredients: Item[] }
+  recipe: Recipe & { ingredients: FileIngredient[] }
 ): FileRecipe => ({
   originId: originOf(recipe),
   name: recipe.name,
   servings: recipe.servings,
   ingredients: recipe.ingredients.map(
-    ({ productId, quantity, unitId, note }) => ({
+    ({ productId, quantity, unitId, size, note, section }) => ({
       productId,
       quantity,
       unitId,
+      size,
       note,
+      section,
     })
   ),
   instructionsHtml: recipe.instructionsHtml,
@@ -73,10 +100,18 @@ export const packRecipe = (
   updatedAt: recipe.updatedAt,
 })
 
+/** The pack size of a line's unit, if all its needs state the same one. */
+function sizeOf({ needs, unitId }: ListLine) {
+  const sizes = new Set(needs.map(({ size }) => JSON.stringify(size)))
+  const size = needs[0]?.size
+  return sizes.size === 1 && size?.unitId === unitId ? size : null
+}
+
 export function packList(listLines: ListLine[], catalog: Catalog): ListFile {
   const lines = listLines.map((line) => ({
     productId: line.productId,
     ...amountOf(line, toBuy(line)),
+    size: sizeOf(line),
     note: describeNotes(line),
   }))
   return { ...MARKER, kind: "list", ...packCatalog(lines, catalog), lines }

@@ -1,22 +1,21 @@
 // What Cookbook Import asks, and what it suggests.
-import type { Catalog, Category, Product, ProductChoice } from "@/types/catalog"
-import type { CookbookFile } from "@/types/exchange"
-import type { Destination, Matches, ProductQuestion } from "@/types/file-review"
+import type { Catalog, Category } from "@/types/catalog"
+import type { CookbookFile, FileProduct } from "@/types/exchange"
+import type {
+  Destination,
+  Origins,
+  ProductQuestion,
+  ReceivedProduct,
+} from "@/types/file-review"
 import type { Cookbook } from "@/types/recipe"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
-import { findLikely, matchProduct } from "@/utils/parser/match/match-product"
 import { nameKey } from "@/utils/text/names"
 import { originOf } from "./pack"
 import { spareName } from "./spare-name"
 
-const keep = ({ id }: Product): ProductChoice => ({
-  kind: "known",
-  productId: id,
-})
-
 /** Its own name if that is free here, else one such as "Cream (baking)". */
 export function nameToAdd(
-  { name }: Product,
+  { name }: FileProduct,
   category: Category,
   catalog: Catalog
 ) {
@@ -26,54 +25,43 @@ export function nameToAdd(
     : name
 }
 
-function whatItMayBe(theirs: Product, { catalog, products }: Matches) {
-  const mine = products.get(theirs.id)?.mine
-  if (mine) {
-    const isSameName = nameKey(mine.name) === nameKey(theirs.name)
-    const kind = isSameName ? "category" : "synonym"
-    return { kind, candidates: [mine] } as const
-  }
-  const likely = findLikely(theirs.name, catalog)
-  return likely
-    ? ({ kind: "spelling", candidates: [likely] } as const)
-    : ({ kind: "unknown", candidates: [] } as const)
+/** Nothing if it is known, on the same shelf, and never became anything else. */
+function doubtAbout({
+  theirs,
+  category,
+  match,
+  mine,
+  earlier,
+}: ReceivedProduct) {
+  if (!mine) return earlier ? "spelling" : "unknown"
+  // The file's own id is a starter category's if the sender renamed that.
+  if ([category.id, theirs.categoryId].includes(mine.categoryId))
+    return match.kind === "near" || (earlier && earlier !== mine)
+      ? "spelling"
+      : undefined
+  if (match.kind !== "exact") return "spelling"
+  return nameKey(mine.name) === nameKey(theirs.name) ? "category" : "synonym"
 }
 
-/** The known products that its picker offers. Slow, so worked out as that opens. */
-export function productsToOffer(
-  { theirs, candidates }: ProductQuestion,
-  catalog: Catalog
-) {
-  const match = matchProduct(theirs.name, catalog)
-  return match.kind === "exact"
-    ? candidates
-    : [...candidates, ...match.suggestions]
-}
-
-/**
- * Nothing if it is known and in the same category. `earlier` is what a past
- * import made of it, and is suggested again.
- */
 export function questionAbout(
-  theirs: Product,
-  matches: Matches,
-  earlier: Product | undefined
+  product: ReceivedProduct,
+  catalog: Catalog
 ): ProductQuestion | undefined {
-  const category = matches.categories.get(theirs.categoryId)
-  if (!category || matches.products.get(theirs.id)?.isConflict === false)
-    return undefined
-  const { kind, candidates } = whatItMayBe(theirs, matches)
-  const likeliest = earlier ?? candidates[0]
+  const kind = doubtAbout(product)
+  if (!kind) return undefined
+  const { theirs, category, match, mine, earlier } = product
+  const likeliest = earlier ?? mine
   return {
-    kind: kind === "unknown" && earlier ? "spelling" : kind,
-    theirs,
-    category,
-    candidates: [...new Set(earlier ? [...candidates, earlier] : candidates)],
+    ...product,
+    kind,
+    candidates: [...new Set([mine, earlier, ...match.suggestions])].filter(
+      (one) => one !== undefined
+    ),
     suggested: likeliest
-      ? keep(likeliest)
+      ? { kind: "known", productId: likeliest.id }
       : {
           kind: "new",
-          name: nameToAdd(theirs, category, matches.catalog),
+          name: nameToAdd(theirs, category, catalog),
           categoryId: category.id,
         },
   }
@@ -81,10 +69,13 @@ export function questionAbout(
 
 export function destinationOf(
   { originId, name }: CookbookFile["cookbook"],
-  cookbooks: Cookbook[]
+  cookbooks: Cookbook[],
+  origins: Origins
 ): Destination {
   const takenNames = new Set(cookbooks.map((book) => nameKey(book.name)))
-  const same = cookbooks.find((book) => originOf(book) === originId)
+  const same =
+    cookbooks.find((book) => originOf(book) === originId) ??
+    cookbooks.find((book) => book.id === origins.get(originId))
   if (same) {
     const suggested = { kind: "known" as const, cookbookId: same.id }
     return { suggested, name: same.name, takenNames }

@@ -1,3 +1,4 @@
+import { Buffer } from "node:buffer"
 import { readFileSync } from "node:fs"
 import { disk } from "expo-file-system"
 import { exportCookbook } from "@/api/exchange/export-service"
@@ -19,8 +20,16 @@ import { reviewFile } from "../review-service"
 // Made by release 1.0. Every later release must open it, so never make it again.
 const V1 = readFileSync("testing/fixtures/cookbook-v1.json", "utf8")
 
-function altered(edit) {
-  const file = JSON.parse(V1)
+const V2 = altered((file) => {
+  const size = { unitId: null, quantity: 150, inUnitId: "g" }
+  file.version = 2
+  for (const product of file.products) product.equivalents = [size]
+  for (const item of file.recipes.flatMap((recipe) => recipe.ingredients))
+    Object.assign(item, { size, section: "Batter" })
+})
+
+function altered(edit, json = V1) {
+  const file = JSON.parse(json)
   edit(file)
   return JSON.stringify(file)
 }
@@ -61,7 +70,7 @@ test("a cookbook from release 1.0 opens whole", async () => {
           unit: "mug",
           unitSize: [300, "ml"],
           product: "milk",
-          defaultUnit: "mug",
+          defaultUnit: null,
         },
         { quantity: null, unit: null, product: "cinnamon", note: "to taste" },
       ],
@@ -107,7 +116,7 @@ test.each([
   ["half a file", V1.slice(0, V1.length / 2)],
   ...Object.entries({
     "another marker": (file) => (file.format = "other"),
-    "a newer version": (file) => (file.version = 2),
+    "version 0": (file) => (file.version = 0),
     "another kind": (file) => (file.kind = "plan"),
     "a lost product": (file) => file.products.pop(),
     "a lost unit": (file) => file.units.pop(),
@@ -137,26 +146,72 @@ test.each([
   expect([await dumpDatabase(), storedImages()]).toEqual([before, []])
 })
 
-test("no field may be missing or of another type", async () => {
-  const pathsIn = (value, path = []) =>
-    Object.entries(value).flatMap(([key, inner]) => [
-      [...path, key],
-      ...(inner && typeof inner === "object"
-        ? pathsIn(inner, [...path, key])
-        : []),
-    ])
-  const accepted = []
-  for (const path of pathsIn(JSON.parse(V1))) {
-    for (const wrong of [undefined, true, [[]]]) {
-      const json = altered((file) => {
-        path.slice(0, -1).reduce((part, key) => part[key], file)[path.at(-1)] =
-          wrong
-      })
-      if ((await review(json)).ok) accepted.push([path.join("."), wrong])
-    }
-  }
-  expect(accepted).toEqual([])
+const bytes = Buffer.from(V1)
+
+test.each([
+  ["Windows-1252", Buffer.from(V1, "latin1"), /isn't UTF-8/],
+  ["UTF-16", Buffer.from(`\ufeff${V1}`, "utf16le"), /isn't UTF-8/],
+  ["an empty file", "", /cut off/],
+  ["a file without its end", V1.trim().slice(0, -1), /cut off/],
+  [
+    "a file cut inside a letter",
+    bytes.subarray(0, bytes.indexOf("Ä") + 1),
+    /cut off/,
+  ],
+  [
+    "a newer file",
+    altered((file) => Object.assign(file, { version: 3, kind: "menu" })),
+    /newer version/,
+  ],
+  ["a letter", "Dear Sam", /another kind of file/],
+  [
+    "a size in a lost unit",
+    altered(
+      (file) => (file.recipes[0].ingredients[0].size.inUnitId = "lost"),
+      V2
+    ),
+    /part of it is missing/,
+  ],
+  [
+    "an equivalent of 0",
+    altered((file) => (file.products[0].equivalents[0].quantity = 0), V2),
+    /wrong value/,
+  ],
+])("%s is refused with its cause", async (_, content, cause) => {
+  expect((await review(content)).problem).toEqual({
+    message: "This file isn't a cookbook from this app",
+    cause: expect.stringMatching(cause),
+  })
 })
+
+test.each([
+  [1, V1],
+  [2, V2],
+])(
+  "no field of version %d may be missing or of another type",
+  async (_, whole) => {
+    await ok(review(whole))
+    const pathsIn = (value, path = []) =>
+      Object.entries(value).flatMap(([key, inner]) => [
+        [...path, key],
+        ...(inner && typeof inner === "object"
+          ? pathsIn(inner, [...path, key])
+          : []),
+      ])
+    const accepted = []
+    for (const path of pathsIn(JSON.parse(whole))) {
+      for (const wrong of [undefined, true, [[]]]) {
+        const json = altered((file) => {
+          path.slice(0, -1).reduce((part, key) => part[key], file)[
+            path.at(-1)
+          ] = wrong
+        }, whole)
+        if ((await review(json)).ok) accepted.push([path.join("."), wrong])
+      }
+    }
+    expect(accepted).toEqual([])
+  }
+)
 
 test("markup is cleaned, and no name in the file reaches the file system", async () => {
   const json = altered((file) => {

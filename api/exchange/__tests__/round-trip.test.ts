@@ -7,11 +7,13 @@ import { saveCategory } from "@/api/catalog/category-service"
 import { saveProductSynonym } from "@/api/catalog/synonym-service"
 import { saveUnit, turnUnitIntoSynonym } from "@/api/catalog/unit-service"
 import { change } from "@/api/common/actions"
+import * as imageFiles from "@/api/device/image-files"
 import { createCookbook, loadCookbooks } from "@/api/recipes/cookbook-service"
 import { deleteImages, storeImage } from "@/api/recipes/image-service"
 import { loadPlan, planRecipe } from "@/api/trip/plan-service"
-import { recipeTable } from "@/database/tables"
+import { ingredientTable, productTable, recipeTable } from "@/database/tables"
 import {
+  expectNothingNew,
   exported,
   jpeg,
   newDevice,
@@ -19,12 +21,19 @@ import {
   receive,
   recipesHere,
   review,
+  sendFrom,
   storedImages,
 } from "@/testing/exchange"
-import { dumpDatabase, failWrite, ok } from "@/testing/install"
+import {
+  dumpDatabase,
+  failWrite,
+  ok,
+  restart,
+  settled,
+} from "@/testing/install"
 import { item, productNamed, seedGoods, seedRecipe } from "@/testing/seed"
 import { findByName } from "@/utils/catalog/lookup"
-import { hasWork, NO_ANSWERS } from "@/utils/exchange/answers"
+import { NO_ANSWERS } from "@/utils/exchange/answers"
 import {
   describeUnitChange,
   unitChanges,
@@ -35,6 +44,7 @@ import { importFile } from "../import-service"
 import { shareRecipeFile } from "../share-service"
 
 beforeEach(() => newDevice())
+afterEach(() => jest.restoreAllMocks())
 
 const unitId = (name) => findByName(getCatalog().units, name)?.id
 const defineUnit = (name, baseUnitId = null, factorToBase = 1) =>
@@ -52,20 +62,17 @@ async function withImages(contents) {
   }
 }
 
-async function sendFrom(setUp) {
-  await setUp()
-  const json = await exported()
-  await newDevice()
-  return json
-}
+const editProduct = (name, fields) =>
+  ok(
+    change((tx) =>
+      productTable.save(tx, [{ ...productNamed(name), ...fields }])
+    )
+  )
 
-async function expectNothingNew(json) {
-  const before = [await dumpDatabase(), storedImages()]
-  const again = await receive(json)
-  expect([again.fresh, again.changed]).toEqual([[], []])
-  expect(hasWork(again, NO_ANSWERS)).toBe(false)
-  expect([await dumpDatabase(), storedImages()]).toEqual(before)
-}
+const sized = (draft, quantity, inUnitId) => ({
+  ...draft,
+  size: { unitId: draft.unitId, quantity, inUnitId },
+})
 
 test("a random cookbook arrives whole, and a second time adds nothing", async () => {
   const words = fc.string({ unit: "grapheme", maxLength: 8 }).map(tidyName)
@@ -183,8 +190,8 @@ test("a changed recipe stays unless its replacement is saved, and then keeps its
   const reviewed = await ok(review(second))
   const answers = { ...NO_ANSWERS, replaced: new Set([recipe.id]) }
   const before = [await dumpDatabase(), storedImages()]
-  // The old ingredients, the recipe, the new ingredients, the commit.
-  for (let nth = 1; nth <= 4; nth++) {
+  // The origins, the old ingredients, the recipe, the new ingredients, the commit.
+  for (let nth = 1; nth <= 5; nth++) {
     failWrite(nth)
     expect((await importFile(reviewed, answers, quietly)).ok).toBe(false)
     expect([await dumpDatabase(), storedImages()]).toEqual(before)
@@ -312,8 +319,8 @@ test("a failure at any step leaves no rows and no files", async () => {
     expect((await importFile(reviewed, NO_ANSWERS, quietly)).ok).toBe(false)
     expect([await dumpDatabase(), storedImages()]).toEqual([before, []])
   }
-  // A category, a unit, a product, the cookbook, a recipe, an ingredient, the commit.
-  for (let nth = 1; nth <= 7; nth++) {
+  // A category, a unit, a product, its origin, the cookbook, a recipe, an ingredient, the commit.
+  for (let nth = 1; nth <= 8; nth++) {
     failWrite(nth)
     await expectFailure()
   }
@@ -327,4 +334,88 @@ test("a failure at any step leaves no rows and no files", async () => {
   await ok(importFile(reviewed, NO_ANSWERS, quietly))
   expect((await importFile(reviewed, NO_ANSWERS, quietly)).ok).toBe(false)
   expect([(await recipesHere()).length, storedImages().length]).toEqual([1, 2])
+})
+
+test("a restart during an import leaves no photos, and other launches don't look for any", async () => {
+  const json = await sendFrom(async () =>
+    seedRecipe("Soup", 2, [], await withImages(["a", "b"]))
+  )
+  const write = imageFiles.writeImageFile
+  jest
+    .spyOn(imageFiles, "writeImageFile")
+    .mockImplementationOnce(write)
+    .mockImplementationOnce(() => new Promise(quietly))
+  void importFile(await ok(review(json)), NO_ANSWERS, quietly)
+  await settled()
+  expect(storedImages()).toHaveLength(1)
+  await restart()
+  await settled()
+  expect(storedImages()).toEqual([])
+
+  await receive(json)
+  const list = jest.spyOn(imageFiles, "listImageFiles")
+  await restart()
+  await settled()
+  expect(storedImages()).toHaveLength(2)
+  expect(list).not.toHaveBeenCalled()
+})
+
+test("sizes, sections and equivalents travel with their units, and staples stay at home", async () => {
+  const json = await sendFrom(async () => {
+    await defineUnit("mug", "ml", 300)
+    await defineUnit("ladle")
+    await defineUnit("cup", "ml", 300)
+    await seedRecipe("Soup", 2, [
+      sized(item(2, "can", "chickpeas"), 1.5, unitId("mug")),
+      sized(item(2, "cup", "flour"), 150, "g"),
+    ])
+    const equivalents = [
+      { unitId: unitId("ladle"), quantity: 90, inUnitId: "g" },
+    ]
+    for (const name of ["chickpeas", "flour"])
+      await editProduct(name, {
+        equivalents,
+        isStaple: true,
+        defaultUnitId: "kg",
+      })
+    await change(async (tx) => {
+      const [last] = await ingredientTable.having(tx, "position", [1])
+      await ingredientTable.save(tx, [{ ...last, section: "Dumplings" }])
+    })
+  })
+  expect(json).not.toMatch(/staple/i)
+  await seedGoods(item(1, null, "flour"))
+  const flour = productNamed("flour")
+  await receive(
+    json.replaceAll('"equivalents"', '"isStaple":true,"equivalents"')
+  )
+  expect((await recipesHere())[0].ingredients).toMatchObject([
+    {
+      size: ["can", 1.5, "mug"],
+      section: "",
+      equivalents: [["ladle", 90, "g"]],
+      defaultUnit: "kg",
+    },
+    { quantity: 2.5, size: ["cup", 120, "g"], section: "Dumplings" },
+  ])
+  expect(productNamed("chickpeas").isStaple).toBeNull()
+  expect(productNamed("flour")).toEqual(flour)
+  await expectNothingNew(json)
+  for (const edit of [
+    ["Dumplings", "Crust"],
+    ['"quantity":1.5', '"quantity":3'],
+  ])
+    expect((await ok(review(json.replace(...edit)))).changed).toHaveLength(1)
+})
+
+test("a stated weight wins where the sender's can arrives as grams", async () => {
+  await defineUnit("can", "g", 400)
+  const json = await sendFrom(() =>
+    seedRecipe("Soup", 2, [sized(item(2, "can", "chickpeas"), 800, "g")])
+  )
+  await receive(json)
+  expect((await recipesHere())[0].ingredients).toMatchObject([
+    { quantity: 1600, unit: "g", size: null },
+  ])
+  await expectNothingNew(json)
 })

@@ -67,15 +67,15 @@ test("acceptance 7: rename and add keeps both creams, and the recipe uses the ne
 
 test("unknown products are checked one by one, and a spelling is remembered only when asked", async () => {
   const json = await fileWith(
-    item(2, null, "eggs"),
-    item(1, null, "scallion"),
+    item(2, null, "tumeric"),
+    item(1, null, "sybies"),
     item(5, "g", "sumac")
   )
-  await seedGoods(item(1, null, "egg"), item(1, null, "spring onion"))
+  await seedGoods(item(1, null, "turmeric"), item(1, null, "spring onion"))
   await openFile(json)
   await tap("Check one by one")
-  await see("eggs (1 of 3)")
-  await tap(/^Merge into “egg”/, "radio")
+  await see("tumeric (1 of 3)")
+  await tap(/^Merge into “turmeric”/, "radio")
   await tap(/^Remember as a synonym/)
   await tap("Choose a known product")
   await tap(/^spring onion/, "radio")
@@ -84,12 +84,12 @@ test("unknown products are checked one by one, and a spelling is remembered only
   await see("Imported 1 recipe")
   const [{ ingredients }] = await recipesHere()
   expect(ingredients.map(({ product }) => product)).toEqual([
-    "egg",
+    "turmeric",
     "spring onion",
     "sumac",
   ])
-  expect([...getCatalog().productSynonyms.byKey.keys()]).toEqual(["scallion"])
-  expect(findProduct(getCatalog(), "scallion").name).toBe("spring onion")
+  expect([...getCatalog().productSynonyms.byKey.keys()]).toEqual(["sybies"])
+  expect(findProduct(getCatalog(), "sybies").name).toBe("spring onion")
 })
 
 test("a taken cookbook name is asked about, and a failed save keeps the answer", async () => {
@@ -142,6 +142,7 @@ test("a wrong file that starts the app is refused, and another can be chosen", a
     .mockResolvedValueOnce("file:///cache/wrong")
   await openApp()
   await see("This file isn't a cookbook from this app")
+  await see("It is another kind of file. Nothing was changed.")
   disk.put(FILE, json)
   documentsToPick.push(FILE)
   await tap("Choose another file")
