@@ -13,6 +13,8 @@ export type Shelving = {
   shelf: StarterCategoryId
   /** The states that move it to another shelf. */
   when?: Partial<Record<SoldAs, StarterCategoryId>>
+  /** Words that add nothing: "cheese" for parmesan. */
+  idle?: string
 }
 
 /** All that the app knows of one everyday good. Lists of words are parted by commas. */
@@ -22,8 +24,6 @@ export type Good = Shelving & {
   abroad?: Partial<Record<"de" | "fr" | "es" | "it" | "nl" | "sv", string>>
   /** Words that make no other good, and go to the note: "russet" for potatoes. */
   varieties?: string
-  /** Words that add nothing: "cheese" for parmesan. */
-  idle?: string
   /** The word that goes unsaid, by unit or by a cue in the note: a "tsp" of ginger is "ground". */
   implied?: Partial<Record<string, string>>
   /** How it is bought: by "piece", "weight" or "volume", or in a starter unit such as "bunch". */

@@ -66,7 +66,7 @@ export const BAKING_AIDS = group({ shelf: "baking", sold: "package" }, [
   { names: "food colouring, food coloring, food dye", varieties: "gel, liquid", sold: "bottle", grams: { bottle: 30, cup: 240 } },
   { names: "cocoa, cocoa powder, cacao powder, cacao", varieties: "unsweetened, dutch process, dutch processed, dutch, dark, baking", grams: { package: 225, cup: 88 },
     abroad: { de: "Kakao, Kakaopulver, Backkakao", fr: "cacao en poudre", es: "cacao en polvo", it: "cacao amaro", nl: "cacaopoeder" } },
-  { names: "milk powder, dried milk, ground milk", varieties: "skim, skimmed, instant", grams: { package: 340, cup: 110 } },
+  { names: "milk powder, dried milk, ground milk, dried nonfat milk, ground skimmed milk", varieties: "skim, skimmed, instant", grams: { package: 340, cup: 110 } },
   { names: "custard powder", grams: { package: 300, cup: 130 } },
   { names: "shortening, vegetable shortening, crisco", sold: "weight", grams: { cup: 205 } },
   { names: "golden syrup", sold: "bottle", grams: { bottle: 450, can: 450, cup: 340 } },
@@ -114,7 +114,8 @@ export const NUTS_AND_SEEDS = group({ shelf: "baking", sold: "weight", idle: "nu
   { names: "pumpkin seed, pepita", grams: { cup: 129 }, abroad: { de: "Kürbiskerne", fr: "graines de courge", nl: "pompoenpitten", sv: "pumpafrön" } },
   { names: "sunflower seed", grams: { cup: 140 }, abroad: { de: "Sonnenblumenkerne", fr: "graines de tournesol", nl: "zonnebloempitten", sv: "solrosfrön" } },
   { names: "chia seed, chia", grams: { cup: 175 }, abroad: { de: "Chiasamen", nl: "chiazaad", sv: "chiafrön" } },
-  { names: "flaxseed, linseed, flax", varieties: "meal, golden, milled", abroad: { de: "Leinsamen", nl: "lijnzaad", sv: "linfrön" } },
+  { names: "flaxseed, linseed, flax", varieties: "golden, brown", abroad: { de: "Leinsamen", nl: "lijnzaad", sv: "linfrön" } },
+  { names: "ground flaxseed, flaxseed meal, flax meal, milled flaxseed", varieties: "golden", grams: { cup: 112 } },
   { names: "hemp seed, hemp heart", grams: { cup: 160 } },
   { names: "desiccated coconut, shredded coconut, coconut flake, flaked coconut, coconut", varieties: "unsweetened, sweetened", when: { fresh: "produce" }, implied: { piece: "fresh" }, grams: { cup: 85, handful: 15 }, abroad: { de: "Kokosraspeln", fr: "noix de coco râpée", es: "coco rallado", sv: "kokosflingor" } },
 ])

@@ -6,7 +6,7 @@ const dairy = {
 } as const
 
 // prettier-ignore
-export const MILKS = group({ ...dairy, sold: "volume", grams: { cup: 242 } }, [
+export const MILKS = group({ ...dairy, sold: "volume", varieties: "hot", grams: { cup: 242 } }, [
   { names: "milk, cows milk", varieties: "full cream", grams: { carton: 1000, bottle: 1000 },
     abroad: { de: "Milch, Vollmilch", fr: "lait, lait entier", es: "leche, leche entera", it: "latte intero", nl: "melk, volle melk", sv: "mjölk" } },
   { names: "semi skimmed milk, semi skimmed, 2% milk, reduced fat milk",
@@ -70,7 +70,8 @@ export const CHEESES = group({ ...cheese, varieties: "block, shaving, crumble", 
   { names: "pecorino, pecorino romano, romano", grams: { cup: 95 } },
   { names: "grana padano", grams: { cup: 95 } },
   { names: "cheddar, tasty cheese", varieties: "sharp, extra sharp, mild, mature, extra mature, strong, aged, vintage, white, yellow, orange" },
-  { names: "mozzarella, fior di latte", varieties: "part skim, whole milk, low moisture, buffalo, fresh, ball, pearl", grams: { ball: 125, piece: 125 } },
+  { names: "mozzarella", varieties: "part skim, whole milk, low moisture", grams: { ball: 125, piece: 125 } },
+  { names: "fresh mozzarella, buffalo mozzarella, mozzarella ball, fior di latte, bocconcini", varieties: "ball, pearl", grams: { ball: 125, piece: 125 } },
   { names: "monterey jack, jack cheese" },
   { names: "pepper jack" },
   { names: "colby jack, colby" },

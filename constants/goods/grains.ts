@@ -1,6 +1,11 @@
 import { group, PERISHABLE } from "./group"
 
-const dry = { shelf: "grains", when: PERISHABLE, sold: "weight" } as const
+const dry = {
+  shelf: "grains",
+  when: PERISHABLE,
+  sold: "weight",
+  varieties: "hot",
+} as const
 
 // prettier-ignore
 export const PASTA = group({ ...dry, idle: "pasta, noodle", grams: { cup: 100, package: 500, box: 454, bag: 500, handful: 50 }, parts: { cooked: { cup: 60, g: 0.43 } } }, [
@@ -21,6 +26,11 @@ export const PASTA = group({ ...dry, idle: "pasta, noodle", grams: { cup: 100, p
   { names: "macaroni, elbow macaroni, elbow pasta, elbow noodle", grams: { cup: 110 }, abroad: { de: "Makkaroni", es: "macarrones", sv: "makaroner" } },
   { names: "pasta shell, shell pasta, conchiglie", grams: { cup: 80 } },
   { names: "orecchiette" },
+  { names: "cavatappi" },
+  { names: "gemelli" },
+  { names: "casarecce" },
+  { names: "vermicelli" },
+  { names: "cannelloni, manicotti", idle: "tube, shell", grams: { piece: 14 } },
   { names: "ditalini", grams: { cup: 120 } },
   { names: "orzo, risoni", grams: { cup: 180 }, parts: { cooked: { cup: 75, g: 0.43 } } },
   { names: "lasagne, lasagna", idle: "sheet", varieties: "no boil, oven ready", grams: { sheet: 22, piece: 22 }, abroad: { de: "Lasagneplatten", nl: "lasagnebladen", sv: "lasagneplattor" } },
@@ -39,7 +49,7 @@ export const PASTA = group({ ...dry, idle: "pasta, noodle", grams: { cup: 100, p
 
 // prettier-ignore
 export const GRAINS = group({ ...dry, grams: { cup: 185, handful: 45 }, parts: { cooked: { cup: 60, g: 0.36 } } }, [
-  { names: "rice", varieties: "white, long grain, medium grain",
+  { names: "rice", varieties: "white, long grain, medium grain, easy cook",
     abroad: { de: "Reis, Langkornreis", fr: "riz", es: "arroz", it: "riso", nl: "rijst", sv: "ris" } },
   { names: "basmati", idle: "rice", varieties: "white, long grain", abroad: { de: "Basmatireis", fr: "riz basmati", nl: "basmatirijst", sv: "basmatiris" } },
   { names: "jasmine rice", varieties: "white, thai, long grain" },

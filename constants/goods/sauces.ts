@@ -3,7 +3,7 @@ import { group } from "./group"
 const bottle = { shelf: "sauces", sold: "bottle" } as const
 
 // prettier-ignore
-export const OILS = group({ ...bottle, varieties: "virgin, extra virgin, cold pressed, refined, unrefined, light, mild", grams: { cup: 218, bottle: 460 } }, [
+export const OILS = group({ ...bottle, varieties: "virgin, extra virgin, cold pressed, refined, unrefined, light, mild, italian, spanish, greek, chinese", grams: { cup: 218, bottle: 460 } }, [
   { names: "olive oil, evoo", varieties: "fruity", kept: 400,
     abroad: { de: "Olivenöl", fr: "huile d'olive", es: "aceite de oliva, aceite de oliva virgen extra", it: "olio d'oliva, olio di oliva, olio extravergine d'oliva, olio extravergine di oliva, olio evo", nl: "olijfolie", sv: "olivolja" } },
   { names: "vegetable oil, oil, cooking oil, neutral oil, frying oil, salad oil, veg oil, flavourless oil", varieties: "neutral, neutral flavored, neutral tasting", kept: 450, grams: { bottle: 920 },
@@ -34,12 +34,14 @@ export const VINEGARS = group({ ...bottle, grams: { cup: 240, bottle: 470 } }, [
     abroad: { de: "Balsamico, Balsamicoessig", fr: "vinaigre balsamique", es: "vinagre balsámico", it: "aceto balsamico", nl: "balsamicoazijn", sv: "balsamvinäger" } },
   { names: "rice vinegar, rice wine vinegar", varieties: "unseasoned, seasoned, white", grams: { bottle: 300 } },
   { names: "sherry vinegar" },
+  { names: "black vinegar, black rice vinegar, chinkiang vinegar", varieties: "chinese" },
+  { names: "white balsamic vinegar, white balsamic" },
   { names: "malt vinegar" },
   { names: "balsamic glaze, balsamic reduction", grams: { cup: 300, bottle: 250 } },
 ])
 
 // prettier-ignore
-export const BOTTLED_SAUCES = group({ ...bottle, idle: "sauce", grams: { cup: 260, bottle: 300 } }, [
+export const BOTTLED_SAUCES = group({ ...bottle, idle: "sauce", varieties: "bottled, chinese, asian", grams: { cup: 260, bottle: 300 } }, [
   { names: "soy sauce, soya sauce, soy, shoyu", varieties: "light, all purpose, japanese", kept: 200,
     abroad: { de: "Sojasauce, Sojasoße", fr: "sauce soja", es: "salsa de soja", it: "salsa di soia", nl: "sojasaus", sv: "soja, sojasås" } },
   { names: "dark soy sauce, dark soy" },
@@ -70,7 +72,7 @@ export const BOTTLED_SAUCES = group({ ...bottle, idle: "sauce", grams: { cup: 26
 ])
 
 // prettier-ignore
-export const JARRED_SAUCES = group({ shelf: "sauces", sold: "jar", grams: { cup: 250, jar: 200 } }, [
+export const JARRED_SAUCES = group({ shelf: "sauces", sold: "jar", varieties: "bottled", grams: { cup: 250, jar: 200 } }, [
   { names: "mayonnaise, mayo", varieties: "light, whole egg, japanese, kewpie", kept: 250, grams: { cup: 225, jar: 430 },
     abroad: { es: "mayonesa", it: "maionese", sv: "majonnäs" } },
   { names: "mustard, yellow mustard, american mustard", varieties: "mild", when: { dried: "spices", ground: "spices" }, kept: 100,
@@ -84,6 +86,7 @@ export const JARRED_SAUCES = group({ shelf: "sauces", sold: "jar", grams: { cup:
   { names: "pizza sauce", grams: { jar: 400 } },
   { names: "alfredo sauce", grams: { jar: 425 } },
   { names: "enchilada sauce", varieties: "red, mild", sold: "can", grams: { can: 283 } },
+  { names: "green enchilada sauce", sold: "can", grams: { can: 283 } },
   { names: "salsa", varieties: "tomato, red, chunky, mild, hot", grams: { jar: 450 } },
   { names: "salsa verde, green salsa, tomatillo salsa", grams: { jar: 450 } },
   { names: "relish, pickle relish", varieties: "sweet, dill", grams: { jar: 280 } },
@@ -93,7 +96,7 @@ export const JARRED_SAUCES = group({ shelf: "sauces", sold: "jar", grams: { cup:
   { names: "black bean sauce, black bean garlic sauce" },
   { names: "sambal oelek, sambal, chili paste, chile paste" },
   { names: "chili garlic sauce, garlic chili sauce, chile garlic sauce" },
-  { names: "chili crisp, chili crunch, chile crisp" },
+  { names: "chili crisp, chili crunch, chile crisp, crispy chili oil" },
   { names: "harissa", idle: "paste", varieties: "rose", grams: { jar: 130 } },
   { names: "chipotle paste", grams: { jar: 95 } },
   { names: "curry paste" },

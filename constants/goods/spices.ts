@@ -1,12 +1,12 @@
 import { group } from "./group"
 
-const jar = { shelf: "spices", sold: "jar" } as const
+const jar = { shelf: "spices", sold: "jar", idle: "spice" } as const
 
 // prettier-ignore
 export const EVERYDAY_SPICES = group({ ...jar, kept: 40, grams: { jar: 45, cup: 110 } }, [
-  { names: "salt", varieties: "kosher, sea, table, cooking, iodized, iodised, himalayan, pink, rock, flaky, flaked, flake, maldon, celtic, fine grain, fine grained, grain, crystal, white", sold: "package", kept: 400, grams: { package: 500, cup: 280 },
+  { names: "salt", varieties: "kosher, sea, table, cooking, iodized, iodised, himalayan, pink, rock, flaky, flaked, flake, maldon, celtic, fine grain, fine grained, grain, crystal, white, pickling, canning", sold: "package", kept: 400, grams: { package: 500, cup: 280 },
     abroad: { de: "Salz, Meersalz", fr: "sel, sel fin, gros sel", es: "sal", it: "sale, sale fino, sale grosso", nl: "zout, zeezout", sv: "flingsalt, havssalt" } },
-  { names: "black pepper, pepper", varieties: "cracked, milled", implied: { piece: "bell" },
+  { names: "black pepper, pepper", idle: "black", varieties: "cracked, milled", implied: { piece: "bell" },
     abroad: { de: "Pfeffer, schwarzer Pfeffer", fr: "poivre, poivre noir", es: "pimienta, pimienta negra", it: "pepe, pepe nero", nl: "zwarte peper", sv: "peppar, svartpeppar" } },
   { names: "peppercorn, black peppercorn, whole black pepper", varieties: "cracked", grams: { cup: 140, piece: 0.05 }, abroad: { de: "Pfefferkörner", nl: "peperkorrel", sv: "pepparkorn" } },
   { names: "white pepper", abroad: { de: "weißer Pfeffer", fr: "poivre blanc", es: "pimienta blanca", it: "pepe bianco", nl: "witte peper", sv: "vitpeppar" } },
@@ -18,7 +18,7 @@ export const EVERYDAY_SPICES = group({ ...jar, kept: 40, grams: { jar: 45, cup: 
     abroad: { de: "Paprikapulver, Paprikapulver edelsüß", es: "pimentón dulce", nl: "paprikapoeder" } },
   { names: "smoked paprika, pimenton, smoked sweet paprika, smoked spanish paprika", varieties: "sweet, hot, spanish, mild" },
   { names: "cayenne, cayenne pepper, ground red pepper", varieties: "red", grams: { cup: 86 }, abroad: { de: "Cayennepfeffer", fr: "piment de Cayenne", es: "cayena", sv: "cayennepeppar" } },
-  { names: "chili powder, chile powder, ground chili, ground red chili", varieties: "red, mild, hot, kashmiri", grams: { cup: 128 }, abroad: { de: "Chilipulver", nl: "chilipoeder" } },
+  { names: "chili powder, chile powder, ground chili, ground red chili", varieties: "red, mild, hot", grams: { cup: 128 }, abroad: { de: "Chilipulver", nl: "chilipoeder" } },
   { names: "chili flake, chile flake, red pepper flake, pepper flake, crushed red pepper, crushed chili, chili pepper flake, crushed red chili", idle: "flake", varieties: "red, hot", grams: { cup: 90 }, abroad: { de: "Chiliflocken", nl: "chilivlokken", sv: "chiliflingor" } },
   { names: "cinnamon", varieties: "ceylon", grams: { cup: 125, stick: 3, inch: 1, piece: 3 },
     abroad: { de: "Zimt", fr: "cannelle", es: "canela", nl: "kaneel", sv: "kanel" }, implied: { stick: "whole", inch: "whole" } },
@@ -39,7 +39,7 @@ export const EVERYDAY_SPICES = group({ ...jar, kept: 40, grams: { jar: 45, cup: 
 ])
 
 // prettier-ignore
-export const DRIED_HERBS = group({ ...jar, idle: "leaf, flake", varieties: "rubbed, ground", kept: 15, grams: { jar: 18, cup: 48 } }, [
+export const DRIED_HERBS = group({ ...jar, idle: "leaf, flake, spice", varieties: "rubbed, ground", kept: 15, grams: { jar: 18, cup: 48 } }, [
   { names: "oregano", varieties: "greek, mexican, italian", when: { fresh: "produce" }, implied: { cut: "fresh" }, abroad: { fr: "origan", it: "origano" } },
   { names: "marjoram", when: { fresh: "produce" }, implied: { cut: "fresh" }, grams: { cup: 28 }, abroad: { de: "Majoran", fr: "marjolaine", sv: "mejram" } },
   { names: "dried thyme, ground thyme" },
@@ -67,6 +67,8 @@ export const OTHER_SPICES = group({ ...jar, grams: { jar: 45, cup: 110 } }, [
   { names: "celery seed" },
   { names: "nigella, kalonji", idle: "seed" },
   { names: "fenugreek", idle: "seed", grams: { cup: 178 } },
+  { names: "ground fenugreek", idle: "seed" },
+  { names: "ground caraway", idle: "seed" },
   { names: "cardamom", varieties: "green, seed", implied: { piece: "whole" }, grams: { cup: 95 }, abroad: { de: "Kardamom", fr: "cardamome", es: "cardamomo", nl: "kardemom", sv: "kardemumma" } },
   { names: "cardamom pod, whole cardamom", varieties: "green", grams: { piece: 0.2, jar: 28 } },
   { names: "star anise", idle: "pod", grams: { piece: 1, jar: 15 }, abroad: { de: "Sternanis", fr: "badiane", nl: "steranijs", sv: "stjärnanis" } },
@@ -79,6 +81,8 @@ export const OTHER_SPICES = group({ ...jar, grams: { jar: 45, cup: 110 } }, [
   { names: "sichuan pepper, sichuan peppercorn, szechuan pepper, szechuan peppercorn", grams: { cup: 70 } },
   { names: "aleppo pepper, pul biber", idle: "flake" },
   { names: "gochugaru, korean chili flake, korean red pepper flake, korean chili powder" },
+  { names: "kashmiri chili powder, kashmiri red chili powder, kashmiri chile powder" },
+  { names: "hot paprika" },
   { names: "chipotle powder, ground chipotle, chipotle chili powder, chipotle chile powder" },
   { names: "ancho chili powder, ancho chile powder, ancho powder" },
   { names: "dried chili, dried red chili", idle: "pepper", grams: { piece: 0.6, cup: 37, jar: 25 } },
@@ -89,7 +93,8 @@ export const OTHER_SPICES = group({ ...jar, grams: { jar: 45, cup: 110 } }, [
   { names: "celery salt", grams: { cup: 240, jar: 90 } },
   { names: "seasoned salt, seasoning salt", grams: { cup: 230, jar: 200 } },
   { names: "msg, monosodium glutamate", grams: { cup: 190, jar: 100 } },
-  { names: "sesame seed, sesame", varieties: "white, black", grams: { cup: 144, jar: 70 }, abroad: { de: "Sesam, Sesamsamen", fr: "graines de sésame", es: "sésamo", nl: "sesamzaad", sv: "sesamfrön" } },
+  { names: "sesame seed, sesame", varieties: "white", grams: { cup: 144, jar: 70 }, abroad: { de: "Sesam, Sesamsamen", fr: "graines de sésame", es: "sésamo", nl: "sesamzaad", sv: "sesamfrön" } },
+  { names: "black sesame seed, black sesame", grams: { cup: 144, jar: 70 } },
   { names: "poppy seed", grams: { cup: 140, jar: 70 }, abroad: { de: "Mohn", nl: "maanzaad" } },
   { names: "nori", idle: "sheet, seaweed", sold: "package", grams: { package: 25, sheet: 2.5, piece: 2.5, cup: 15 } },
   { names: "kombu", sold: "package", grams: { package: 50, piece: 10, sheet: 10 } },

@@ -17,6 +17,7 @@ export const BEANS = group({ ...can, when: PULSE, idle: "bean", implied: { soake
   { names: "pinto" },
   { names: "borlotti, cranberry bean" },
   { names: "black eyed pea, black eyed bean" },
+  { names: "chili bean" },
   { names: "baked bean" },
   { names: "refried bean" },
   { names: "sweetcorn, corn", idle: "kernel, whole kernel", varieties: "yellow, white", implied: { piece: "fresh", ear: "fresh" }, grams: { can: 285, cup: 165, handful: 50 },
@@ -25,7 +26,7 @@ export const BEANS = group({ ...can, when: PULSE, idle: "bean", implied: { soake
 
 // prettier-ignore
 export const CANS = group({ ...can, grams: { can: 400, cup: 245 } }, [
-  { names: "canned tomato, chopped tomato, diced tomato", varieties: "petite, fire roasted, italian, in juice, with juice", implied: { drained: "canned", piece: "fresh", cup: "fresh", tbsp: "fresh" },
+  { names: "canned tomato, chopped tomato, diced tomato, fire roasted tomato", varieties: "petite, fire roasted, italian, in juice, with juice", implied: { drained: "canned", piece: "fresh", cup: "fresh", tbsp: "fresh" },
     abroad: { de: "Dosentomaten, gehackte Tomaten, stückige Tomaten", fr: "tomates concassées", es: "tomate troceado", it: "polpa di pomodoro", nl: "tomatenblokjes" } },
   { names: "crushed tomato", varieties: "fire roasted, italian, san marzano", abroad: { es: "tomate triturado", sv: "krossade tomater" } },
   { names: "peeled tomato, peeled plum tomato, canned plum tomato, canned whole tomato, san marzano tomato, pelati", varieties: "italian, san marzano", implied: { piece: "fresh" },
@@ -33,10 +34,10 @@ export const CANS = group({ ...can, grams: { can: 400, cup: 245 } }, [
   { names: "tomato sauce", grams: { can: 425 } },
   { names: "passata, tomato passata, strained tomato, sieved tomato", sold: "jar", grams: { jar: 680, bottle: 680, carton: 500 },
     abroad: { de: "passierte Tomaten", fr: "coulis de tomate", it: "passata di pomodoro", nl: "gezeefde tomaten", sv: "passerade tomater" } },
-  { names: "tomato paste, tomato concentrate", varieties: "double concentrated", grams: { can: 170, tube: 130, cup: 260 },
+  { names: "tomato paste, tomato concentrate, concentrated tomato puree", varieties: "double concentrated", grams: { can: 170, tube: 130, cup: 260 },
     abroad: { de: "Tomatenmark", fr: "concentré de tomate", es: "concentrado de tomate", it: "concentrato di pomodoro", nl: "tomatenpuree", sv: "tomatpuré" } },
-  // A paste in Britain and a sauce in America, so it joins neither.
-  { names: "tomato puree", sold: "weight", grams: { tube: 200, cup: 250 } },
+  // A paste in Britain and a sauce in America, so only a spoonful is surely paste.
+  { names: "tomato puree", implied: { tsp: "concentrated", tbsp: "concentrated" }, sold: "weight", grams: { tube: 200, cup: 250 } },
   { names: "coconut milk", varieties: "light, lite, unsweetened", grams: { cup: 235 },
     abroad: { de: "Kokosmilch", fr: "lait de coco", es: "leche de coco", it: "latte di cocco", nl: "kokosmelk", sv: "kokosmjölk" } },
   { names: "coconut cream", varieties: "unsweetened" },
@@ -122,7 +123,8 @@ export const JARS = group({ shelf: "tins", sold: "jar", grams: { jar: 340 } }, [
   { names: "gherkin, pickle, dill pickle, cornichon, pickled cucumber", varieties: "spear, chip, juice, brine", grams: { cup: 150, piece: 40, slice: 7, spear: 35 },
     abroad: { de: "Gewürzgurke, Gewürzgurken", es: "pepinillo", it: "cetriolini", nl: "augurk, augurken" } },
   { names: "pickled jalapeno, canned jalapeno", idle: "pepper", grams: { cup: 120, jar: 200, slice: 2 } },
-  { names: "pepperoncini", idle: "pepper", grams: { cup: 120, piece: 10 } },
+  { names: "pickled onion", varieties: "red", grams: { cup: 160, piece: 15 } },
+  { names: "pepperoncini", idle: "pepper", varieties: "ring", grams: { cup: 120, piece: 10 } },
   { names: "roasted red pepper, roasted pepper, roasted red bell pepper, canned red bell pepper", grams: { cup: 180, piece: 80 } },
   { names: "sun dried tomato, dried tomato, semi dried tomato, sunblush tomato", varieties: "in oil, in olive oil, oil packed", grams: { cup: 110, piece: 4, jar: 200 },
     abroad: { de: "getrocknete Tomaten", fr: "tomates séchées", es: "tomate seco", it: "pomodori secchi", nl: "zongedroogde tomaten", sv: "soltorkade tomater" } },

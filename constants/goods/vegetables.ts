@@ -4,7 +4,7 @@ const produce = { shelf: "produce", when: SEASONING } as const
 const GROUND_BY_SPOON = { cut: "fresh", tsp: "ground", pinch: "ground" }
 
 // prettier-ignore
-export const ONIONS = group({ ...produce, sold: "piece" }, [
+export const ONIONS = group({ ...produce, sold: "piece", varieties: "baby" }, [
   { names: "onion", varieties: "yellow, brown, white, spanish, sweet, vidalia, cooking, mild", grams: { piece: 130, cup: 160, slice: 14, bag: 1000 },
     abroad: { de: "Zwiebel, Zwiebeln, Gemüsezwiebel", fr: "oignon, oignon jaune", es: "cebolla", it: "cipolla, cipolle", nl: "ui, uien", sv: "lök, lökar, gul lök, gula lökar" } },
   { names: "red onion, purple onion", grams: { piece: 130, cup: 160, slice: 14, bag: 1000 },
@@ -21,6 +21,7 @@ export const ONIONS = group({ ...produce, sold: "piece" }, [
   { names: "ginger, ginger root, gingerroot, root ginger", varieties: "young", implied: GROUND_BY_SPOON, sold: "weight", grams: { piece: 30, knob: 30, inch: 12, cm: 5, slice: 2.5, cup: 96 },
     abroad: { de: "Ingwer", fr: "gingembre", es: "jengibre", it: "zenzero", nl: "gember", sv: "ingefära" } },
   { names: "fresh turmeric, turmeric root", sold: "weight", grams: { piece: 15, inch: 6, cm: 2.5, cup: 100 } },
+  { names: "fresh horseradish, horseradish root", sold: "weight", grams: { inch: 15, cup: 150 } },
   { names: "galangal", idle: "root", sold: "weight", grams: { piece: 30, inch: 12, cm: 5, slice: 3, cup: 96 } },
   { names: "lemongrass", idle: "stalk, stem, stick", grams: { piece: 20, stalk: 20, stick: 20, cup: 67 } },
   { names: "fennel, florence fennel", idle: "bulb", varieties: "frond", implied: GROUND_BY_SPOON, grams: { piece: 235, bulb: 235, head: 235, cup: 87 },
@@ -28,7 +29,7 @@ export const ONIONS = group({ ...produce, sold: "piece" }, [
 ])
 
 // prettier-ignore
-export const ROOTS = group({ ...produce, sold: "piece" }, [
+export const ROOTS = group({ ...produce, sold: "piece", varieties: "baby" }, [
   { names: "potato, spud", varieties: "russet, yukon gold, yukon, gold, golden, yellow, white, red, red skinned, idaho, baking, waxy, floury, starchy, boiling, all purpose, maris piper, king edward, desiree, sebago", sold: "weight", grams: { piece: 200, cup: 150, bag: 2000 },
     abroad: { de: "Kartoffel, Kartoffeln", fr: "pomme de terre", es: "patata, papa", it: "patate", nl: "aardappel, aardappelen", sv: "potatis, potatisar" } },
   { names: "new potato, baby potato, salad potato, fingerling potato, chat potato, creamer potato", varieties: "baby, red, gold, yellow, white, yukon gold, waxy", sold: "weight", grams: { piece: 45, cup: 150 } },
@@ -39,9 +40,9 @@ export const ROOTS = group({ ...produce, sold: "piece" }, [
   { names: "baby carrot", sold: "weight", grams: { piece: 10, cup: 140, bag: 450 } },
   { names: "parsnip", grams: { piece: 130, cup: 133 },
     abroad: { de: "Pastinake, Pastinaken", fr: "panais", es: "chirivía", it: "pastinaca", nl: "pastinaak", sv: "palsternacka, palsternackor" } },
-  { names: "beetroot, beet", varieties: "red, golden, baby", grams: { piece: 95, cup: 136, bunch: 400 },
+  { names: "beetroot, beet", varieties: "red, golden", grams: { piece: 95, cup: 136, bunch: 400 },
     abroad: { de: "Rote Bete, Rote Beete", fr: "betterave", es: "remolacha", it: "barbabietola, barbabietole", nl: "biet, bieten, rode biet, rode bieten", sv: "rödbeta, rödbetor" } },
-  { names: "turnip", varieties: "white, baby", grams: { piece: 122, cup: 130 } },
+  { names: "turnip", varieties: "white", grams: { piece: 122, cup: 130 } },
   { names: "swede, rutabaga", grams: { piece: 450, cup: 140 } },
   { names: "celeriac, celery root", grams: { piece: 600, head: 600, cup: 156 },
     abroad: { de: "Knollensellerie", fr: "céleri-rave", es: "apionabo", it: "sedano rapa", nl: "knolselderij", sv: "rotselleri" } },
@@ -55,29 +56,29 @@ export const ROOTS = group({ ...produce, sold: "piece" }, [
 ])
 
 // prettier-ignore
-export const VEGETABLES = group({ ...produce, sold: "piece" }, [
+export const VEGETABLES = group({ ...produce, sold: "piece", varieties: "baby" }, [
   { names: "tomato", varieties: "roma, plum, vine, vine ripened, vine ripe, on the vine, beef, beefsteak, heirloom, salad, red, truss, round", implied: { drained: "canned" }, grams: { piece: 120, cup: 180, slice: 20 },
     abroad: { de: "Tomate, Tomaten", es: "jitomate", it: "pomodoro, pomodori", nl: "tomaat", sv: "tomat, tomater" } },
   { names: "cherry tomato, grape tomato, baby tomato, baby plum tomato, cocktail tomato", varieties: "red, yellow, vine, on the vine, mixed, sweet", sold: "weight", grams: { piece: 17, cup: 149, punnet: 250, handful: 80 },
     abroad: { de: "Kirschtomate, Kirschtomaten, Cherrytomaten, Cocktailtomaten", fr: "tomate cerise", es: "tomate cherry", it: "pomodorini", nl: "cherrytomaatje, kerstomaatje", sv: "körsbärstomater" } },
   { names: "tomatillo", sold: "weight", grams: { piece: 34, cup: 132 } },
-  { names: "cucumber", varieties: "english, persian, lebanese, hothouse, kirby, continental, mini, baby, japanese", grams: { piece: 280, cup: 120, slice: 7 },
+  { names: "cucumber", varieties: "english, persian, lebanese, hothouse, kirby, continental, japanese", grams: { piece: 280, cup: 120, slice: 7 },
     abroad: { de: "Gurke, Gurken, Salatgurke", fr: "concombre", es: "pepino", it: "cetriolo, cetrioli", nl: "komkommer", sv: "gurka, gurkor" } },
-  { names: "courgette, zucchini, zucchini squash", varieties: "green, baby", grams: { piece: 200, cup: 124 },
+  { names: "courgette, zucchini, zucchini squash", varieties: "green", grams: { piece: 200, cup: 124 },
     abroad: { es: "calabacín, calabacines", it: "zucchina, zucchine" } },
-  { names: "aubergine, eggplant, brinjal", varieties: "globe, italian, japanese, chinese, asian, baby", grams: { piece: 430, cup: 82 },
+  { names: "aubergine, eggplant, brinjal", varieties: "globe, italian, japanese, chinese, asian", grams: { piece: 430, cup: 82 },
     abroad: { de: "Auberginen", es: "berenjena", it: "melanzana, melanzane" } },
-  { names: "bell pepper, sweet pepper, capsicum, mixed pepper", varieties: "sweet, mixed, mini", grams: { piece: 130, cup: 149 },
+  { names: "bell pepper, sweet pepper, capsicum, mixed pepper", idle: "bell", varieties: "sweet, mixed, mini", grams: { piece: 130, cup: 149 },
     abroad: { de: "Paprikaschote, Paprikaschoten", fr: "poivron", it: "peperone" } },
-  { names: "red bell pepper, red pepper, red capsicum, red sweet pepper", varieties: "sweet", implied: { tsp: "ground", pinch: "ground" }, grams: { piece: 130, cup: 149 },
+  { names: "red bell pepper, red pepper, red capsicum, red sweet pepper", idle: "bell", varieties: "sweet", implied: { tsp: "ground", pinch: "ground" }, grams: { piece: 130, cup: 149 },
     abroad: { de: "rote Paprika, rote Paprikaschote", fr: "poivron rouge", es: "pimiento rojo", it: "peperone rosso, peperoni rossi", nl: "rode paprika", sv: "röd paprika" } },
-  { names: "green bell pepper, green pepper, green capsicum, green sweet pepper", varieties: "sweet", grams: { piece: 130, cup: 149 },
+  { names: "green bell pepper, green pepper, green capsicum, green sweet pepper", idle: "bell", varieties: "sweet", grams: { piece: 130, cup: 149 },
     abroad: { de: "grüne Paprika", fr: "poivron vert", es: "pimiento verde", it: "peperone verde", nl: "groene paprika", sv: "grön paprika" } },
-  { names: "yellow bell pepper, yellow pepper, yellow capsicum", varieties: "sweet", grams: { piece: 150, cup: 149 } },
-  { names: "orange bell pepper, orange pepper, orange capsicum", varieties: "sweet", grams: { piece: 150, cup: 149 } },
+  { names: "yellow bell pepper, yellow pepper, yellow capsicum", idle: "bell", varieties: "sweet", grams: { piece: 150, cup: 149 } },
+  { names: "orange bell pepper, orange pepper, orange capsicum", idle: "bell", varieties: "sweet", grams: { piece: 150, cup: 149 } },
   { names: "celery", idle: "stalk, rib, stick", varieties: "heart, leaf", sold: "bunch", grams: { stalk: 45, stick: 45, cup: 105, bunch: 450, head: 450, piece: 450 },
     abroad: { de: "Staudensellerie, Stangensellerie, Sellerie", es: "apio", it: "sedano", nl: "bleekselderij", sv: "blekselleri" } },
-  { names: "broccoli, calabrese", idle: "floret, crown", sold: "head", grams: { head: 400, piece: 400, bunch: 600, stalk: 150, cup: 88 },
+  { names: "broccoli, calabrese", idle: "floret, crown", varieties: "stem, stalk", sold: "head", grams: { head: 400, piece: 400, bunch: 600, stalk: 150, cup: 88 },
     abroad: { de: "Brokkoli", es: "brécol" } },
   { names: "broccolini, tenderstem, tenderstem broccoli, sprouting broccoli, baby broccoli, long stem broccoli", varieties: "purple", sold: "weight", grams: { bunch: 200, piece: 20, stalk: 20, spear: 20, cup: 88 } },
   { names: "broccoli rabe, rapini", sold: "bunch", grams: { bunch: 450, cup: 40 } },
@@ -91,7 +92,7 @@ export const VEGETABLES = group({ ...produce, sold: "piece" }, [
   { names: "napa cabbage, chinese cabbage, chinese leaf, wombok", sold: "head", grams: { head: 900, piece: 900, cup: 76, leaf: 30 } },
   { names: "brussels sprout", sold: "weight", grams: { piece: 19, cup: 88 },
     abroad: { de: "Rosenkohl", fr: "choux de Bruxelles", es: "coles de Bruselas", it: "cavoletti di Bruxelles", nl: "spruitje, spruiten", sv: "brysselkål" } },
-  { names: "bok choy, pak choi, buk choy", varieties: "baby, shanghai", grams: { piece: 150, head: 150, bunch: 400, cup: 70 } },
+  { names: "bok choy, pak choi, buk choy", varieties: "shanghai", grams: { piece: 150, head: 150, bunch: 400, cup: 70 } },
   { names: "asparagus", varieties: "green, tip", idle: "spear, stalk", sold: "bunch", grams: { spear: 16, stalk: 16, piece: 16, bunch: 350, cup: 134 },
     abroad: { de: "Spargel", fr: "asperge", es: "espárrago", it: "asparagi", sv: "sparris" } },
   { names: "green bean, string bean, french bean, fine bean, haricot vert", varieties: "french", sold: "weight", grams: { piece: 5.5, cup: 110, handful: 70, can: 410 },
@@ -106,9 +107,9 @@ export const VEGETABLES = group({ ...produce, sold: "piece" }, [
   { names: "acorn squash", grams: { piece: 450, cup: 140 } },
   { names: "spaghetti squash", grams: { piece: 1200, cup: 101 } },
   { names: "yellow squash, summer squash, yellow summer squash", grams: { piece: 200, cup: 120 } },
-  { names: "pumpkin", varieties: "sugar, pie, kent", sold: "weight", grams: { piece: 2000, cup: 116 },
+  { names: "pumpkin", varieties: "sugar, pie, kent, hokkaido", sold: "weight", grams: { piece: 2000, cup: 116 },
     abroad: { de: "Kürbis", fr: "potiron, citrouille", es: "calabaza", it: "zucca", nl: "pompoen", sv: "pumpa" } },
-  { names: "artichoke, globe artichoke", varieties: "baby", grams: { piece: 128 } },
+  { names: "artichoke, globe artichoke", grams: { piece: 128 } },
   { names: "okra, bhindi", sold: "weight", grams: { piece: 12, cup: 100 } },
   { names: "bean sprout, mung bean sprout", sold: "weight", grams: { cup: 104, handful: 40, bag: 300 } },
   { names: "avocado, avacado", varieties: "hass, haas", grams: { piece: 170, cup: 150, slice: 15 },
@@ -138,7 +139,7 @@ export const CHILLIES = group({ ...produce, sold: "piece", idle: "pepper, chili,
 
 // prettier-ignore
 export const MUSHROOMS = group({ shelf: "produce", when: DRIED_AS_MUSHROOM, sold: "weight", idle: "mushroom, cap", grams: { cup: 75, handful: 50 } }, [
-  { names: "mushroom, cremini, crimini", varieties: "button, white, brown, chestnut, cremini, crimini, baby bella, baby portobello, closed cup, swiss brown, baby", grams: { piece: 19, package: 227, punnet: 250 },
+  { names: "mushroom, cremini, crimini", varieties: "button, white, brown, chestnut, cremini, crimini, baby bella, baby portobello, closed cup, cup, swiss brown, baby", grams: { piece: 19, package: 227, punnet: 250 },
     abroad: { de: "Pilze", fr: "champignon, champignon de Paris", es: "champiñones", it: "funghi", nl: "paddenstoelen", sv: "champinjon, champinjoner" } },
   { names: "shiitake, shitake", grams: { piece: 19 } },
   { names: "portobello, portabella, portabello, flat mushroom, field mushroom", sold: "piece", grams: { piece: 84 } },
@@ -212,7 +213,7 @@ export const HERBS = group({ ...herb, implied: DRIED_BY_SPOON }, [
   { names: "fresh oregano", grams: { cup: 40, bunch: 20 } },
   { names: "fresh marjoram", grams: { cup: 35, bunch: 20 } },
   { names: "chervil", implied: {}, grams: { cup: 30 } },
-  { names: "herb", varieties: "soft", grams: { cup: 35 } },
+  { names: "herb, fresh mixed herb", varieties: "soft", grams: { cup: 35 } },
   { names: "curry leaf", implied: {}, sold: "package", grams: { package: 10, piece: 0.1, leaf: 0.1, cup: 15, handful: 4 } },
   { names: "lime leaf, kaffir lime leaf, makrut lime leaf", implied: {}, sold: "package", grams: { package: 10, piece: 0.4, leaf: 0.4 } },
 ])

@@ -48,10 +48,13 @@ export const CUES = {
   soaked: `soaked`,
 }
 
+/** With preparations, steps that after a name do not make another good of it. */
+export const COOKING_STEPS = `roasted, baked, whipped, creamed, pureed, flaked, riced`
+
 /** Praise that tells the shopper nothing. */
 export const PRAISE = `
   good quality, best quality, top quality, high quality, quality, your favorite,
-  your favourite, favorite, favourite, of choice, ordinary, standard`
+  your favourite, favorite, favourite, of choice, ordinary, standard, organics`
 
 /** What a good comes in. Where one of these is idle, it leaves the name. */
 export const PIECES = `
@@ -62,7 +65,8 @@ export const PIECES = `
 export const QUALITIES = `
   ripe, organic, bio, free range, cage free, pasture raised, grass fed, unwaxed,
   unsalted, salted, lightly salted, no salt added, no added salt, low salt,
-  reduced salt, salt reduced, low sodium, reduced sodium, lower sodium,
+  reduced salt, salt reduced, low sodium, reduced sodium, sodium reduced,
+  lower sodium,
   less sodium, extra virgin, unbleached, boneless, skinless, bone in, skin on,
   seedless, pitted, lean, extra lean, full fat, low fat, reduced fat, nonfat,
   fat free, homemade, store bought, shop bought, ready made`
@@ -71,10 +75,13 @@ export const QUALITIES = `
 export const LOOSE_QUALITIES = `
   whole, plain, natural, pure, real, regular, raw, firm, soft, hard, juicy,
   roasted, unroasted, blanched, boned, skinned, unpeeled, stale, day old, cold,
-  warm, prepared, extra, good, nice, thick cut, thin cut`
+  warm, prepared, extra, good, nice, thick cut, thin cut, young, mini, tiny,
+  smooth, creamy, softly, deeply`
 
 /** Shapes that the cook or the shop cuts a good into. */
-export const SHAPES = `half, piece, chunk, slice, wedge, strip, cube`
+export const SHAPES = `
+  half, piece, chunk, slice, wedge, strip, cube, shaving, piece of, chunk of,
+  slice of, wedge of, strip of, shaving of`
 
 export const BRANDS = `
   barilla, best foods, bertolli, bobs red mill, campbells, colmans, de cecco,
@@ -129,4 +136,5 @@ export const KITCHEN_WORDS = `
   to, for, as, more, less, so, taste, needed, cut, cold, warm, hot, boiling, cool,
   ice, iced, filtered, reserved, fresh, cracked, ground, fried, poached, juice,
   leaf, stem, stalk, leaves and stems, leaves and tender stems, top, seed,
-  shaving, crumble, wheel, twist, brewed, well shaken, cooking, all purpose`
+  shaving, crumble, wheel, twist, brewed, well shaken, cooking, all purpose,
+  heaped, heaping, level, scant, generous, rounded`

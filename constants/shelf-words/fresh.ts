@@ -6,10 +6,10 @@ petit filou, pudding, skyr, smetana, sunflower spread, taramasalata, tiramisu,
 trifle, yakult`
 
 export const CHEESES = `
-babybel, bocconcini, boursin, caerphilly, cambozola, cheshire, curd, dairylea,
-dolcelatte, gloucester, jarlsberg, kefalotyri, leerdammer, maasdam, muenster,
-port salut, raclette, reblochon, red leicester, reggiano, roquefort,
-saint agur, scamorza, taleggio, tilsit, velveeta, wensleydale`
+babybel, boursin, caerphilly, cambozola, cheshire, curd, dairylea, dolcelatte,
+gloucester, jarlsberg, kefalotyri, leerdammer, maasdam, muenster, port salut,
+raclette, reblochon, red leicester, reggiano, roquefort, saint agur, scamorza,
+taleggio, tilsit, velveeta, wensleydale`
 
 export const MEAT = `
 back rib, biltong, bison, black pudding, boar, bologna, brat, bresaola, burger,

@@ -1,14 +1,13 @@
 export const GRAINS = `
 acini di pepe, agnolotti, amaranth, anelli, bran, bran flake, campanelle,
-cannelloni, casarecce, cavatappi, cavatelli, cheerio, coco pop, cream of wheat,
-dal, dhal, einkorn, farina, freekeh, fregola, froot loop, frostie, gemelli,
-gigli, groat, hamburger helper, kamut, krispie, lumache, mac and cheese,
-macaroni and cheese, macaroni cheese, mafalde, maftoul, manicotti, matzo ball,
-moong, mostaccioli, paccheri, pastina, perciatelli, poha, porridge, puy,
-ready brek, risotto, sago, shreddie, sorghum, spaetzle, spaghettini, special k,
-spelt, spring roll wrapper, strozzapreti, tagliolini, teff, toor, tortelloni,
-tostada, trofie, tubetti, urad, vermicelli, weetabix, wheat, wheat berry,
-wheat germ`
+cavatelli, cheerio, coco pop, cream of wheat, dal, dhal, einkorn, farina,
+freekeh, fregola, froot loop, frostie, gigli, groat, hamburger helper, kamut,
+krispie, lumache, mac and cheese, macaroni and cheese, macaroni cheese,
+mafalde, maftoul, matzo ball, moong, mostaccioli, paccheri, pastina,
+perciatelli, poha, porridge, puy, ready brek, risotto, sago, shreddie, sorghum,
+spaetzle, spaghettini, special k, spelt, spring roll wrapper, strozzapreti,
+tagliolini, teff, toor, tortelloni, tostada, trofie, tubetti, urad, weetabix,
+wheat, wheat berry, wheat germ`
 
 /** Bought in a tin unless the name says dried or fresh. */
 export const PULSES = `
@@ -24,14 +23,14 @@ adobo, ajvar, apple butter, au jus, biscoff spread, bisto, bovril, branston,
 caperberry, cashew butter, chili con carne, chowder, chutney, cocktail onion,
 coconut butter, compote, confit, conserve, consomme, cream of celery,
 cream of coconut, cream of tomato, creamed coconut, demi glace, dill spear,
-dolma, duck fat, fig spread, fire roasted tomato, fruit cocktail, fruit spread,
-giardiniera, goose fat, grape leaf, gravy, gravy granule, guava paste,
-heart of palm, honeycomb, jelly, marmite, membrillo, mushy pea, nicoise,
-nut butter, oxo, palm heart, pancake syrup, peppadew, peppadew pepper,
-piccalilli, pie filling, pimento, pimiento, piquillo, piquillo pepper,
-preserved lemon, puree, quince paste, rice pudding, seed butter, soup,
-soup mix, spaghetti hoop, spam, stewed tomato, stock pot, sun butter, tapenade,
-umeboshi, vegemite, vine leaf, yeast extract`
+dolma, duck fat, fig spread, fruit cocktail, fruit spread, giardiniera,
+goose fat, grape leaf, gravy, gravy granule, guava paste, heart of palm,
+honeycomb, jelly, marmite, membrillo, mushy pea, nicoise, nut butter, oxo,
+palm heart, pancake syrup, peppadew, peppadew pepper, piccalilli, pie filling,
+pimento, pimiento, piquillo, piquillo pepper, preserved lemon, puree,
+quince paste, rice pudding, seed butter, soup, soup mix, spaghetti hoop, spam,
+stewed tomato, stock pot, sun butter, tapenade, umeboshi, vegemite, vine leaf,
+yeast extract`
 
 export const SAUCES = `
 aioli, aji amarillo, alfredo, amba, amino, bearnaise, bechamel, canola,

@@ -28,5 +28,4 @@ borage, epazote, lemon balm, lovage, peppermint, perilla, shiso, sorrel,
 verbena`
 
 export const OTHER_PRODUCE = `
-bouquet, cut flower, daffodil, edible flower, fresh horseradish,
-horseradish root, nasturtium, seitan, tulip`
+bouquet, cut flower, daffodil, edible flower, nasturtium, seitan, tulip`

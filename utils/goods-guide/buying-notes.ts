@@ -35,6 +35,8 @@ const forTheAisle = remembering((remark) => {
   const words = wordsOf(remark)
   if (words.some(({ key }) => key === "optional")) return "optional"
   if (words.length > MOST_WORDS || /[\d¼-¾⅐-⅞](?![\d%])/.test(remark)) return ""
+  // The stem of an egg's "whites" is that of a "white" onion.
+  if (/^whites$/i.test(remark)) return ""
   const phrases = phrasesOf(words, roleOf)
   const roles = phrases.map(({ role }) => role)
   if (roles[0] === "opener")

@@ -6,13 +6,21 @@ import {
   PRAISE,
   QUALITIES,
   SHAPES,
+  SPECIAL_KINDS,
+  TELLING_WORDS,
   USUAL_STATES,
 } from "@/constants/goods/words"
 import { listOf } from "@/constants/words"
 import type { Good, Shelving, SoldAs } from "@/types/goods"
 import { headGroup } from "@/utils/shelf-guide/head-word"
 import { groupOfPhrase } from "@/utils/shelf-guide/word-index"
-import { nameKey, stemKey, stemKeys } from "@/utils/text/names"
+import {
+  nameKey,
+  stemKey,
+  stemKeys,
+  stemsOf,
+  tidyName,
+} from "@/utils/text/names"
 import { remembering } from "@/utils/text/remember"
 import { goodNamed } from "./guide-index"
 import {
@@ -55,6 +63,12 @@ const LOOSE_WORDS = [
 
 const isUsual = (state: SoldAs, { shelf, when }: Shelving) =>
   (when?.[state] ?? shelf) === shelf && USUAL_STATES[shelf]?.includes(state)
+
+/** Whether a word plainly makes another good: "walnut" bread, "green" curry. */
+export const isTelling = (stem: string) =>
+  isIn(TELLING_WORDS, stem) ||
+  isIn(SPECIAL_KINDS, stem) ||
+  !!(stateOf(stem) ?? groupOfPhrase([stem]))
 
 function roleBesideAnything(key: string, place?: Shelving): Role | undefined {
   const state = stateOf(key)
@@ -150,6 +164,8 @@ function identifyUnlisted(name: string, words: Word[]): Identity {
   const telling = phrases
     .flatMap((phrase) => (phrase.role ? [] : phrase.words))
     .map((word) => ({ ...word, key: stateOf(word.key) ?? word.key }))
+  const kind = groupOfPhrase(telling.slice(0, -1).map(({ key }) => key))
+  if (isIn(kind?.idle, telling.at(-1)?.key ?? "")) telling.pop()
   return telling.length
     ? { key: keyOfName(telling), ...wording(name, words, phrases) }
     : { key: nameKey(name), name, remarks: [] }
@@ -163,12 +179,16 @@ function identifyInverted(name: string) {
     : undefined
 }
 
-/** Whatever stands before ® or ™ is a brand. */
+// A brand that is not listed still shows: Acme®, Acme Organic, AcmeFarm, Acme's.
+const BRAND =
+  /(?:[A-Z]\S* ){0,3}(?:[A-Z]\S*[®™]|[A-Z]\S*(?= Organics? )|[A-Z][a-z]+(?:[A-Z][a-z]+|['’]s)\b)/
+
 function identifyBranded(name: string) {
-  const at = name.search(/[®™]/)
-  const rest = name.slice(at + 1).trim()
-  const found = at > 0 ? identifyListed(rest, wordsOf(rest)) : undefined
-  return found && { ...found, remarks: [name.slice(0, at), ...found.remarks] }
+  const [brand] = BRAND.exec(name) ?? []
+  if (!brand || stemsOf(brand).some(isTelling)) return undefined
+  const rest = tidyName(name.replace(brand, ""))
+  const found = identifyListed(rest, wordsOf(rest))
+  return found && { ...found, remarks: [brand, ...found.remarks] }
 }
 
 export const identifyName = remembering((name): Identity => {

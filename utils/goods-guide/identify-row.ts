@@ -1,5 +1,10 @@
 // Says which good a row stands for, since its unit and note may tell more than its name.
-import { CUES, SPECIAL_KINDS, STATE_BY_UNIT } from "@/constants/goods/words"
+import {
+  COOKING_STEPS,
+  CUES,
+  SPECIAL_KINDS,
+  STATE_BY_UNIT,
+} from "@/constants/goods/words"
 import { listOf } from "@/constants/words"
 import type { RowFacts } from "@/types/goods"
 import { headGroup } from "@/utils/shelf-guide/head-word"
@@ -29,7 +34,7 @@ const NOTE_START = 120
 const MOST_KIND_WORDS = 2
 const PREPARATIONS = listOf("preparations")
 const NO_STATEMENT =
-  /\b(?:or|and|then|if|not|never|for|you|pat\w*|spun|squeezed|well)\b/i
+  /\b(?:or|and|then|if|not|never|for|you|I|we|such|like|pat\w*|spun|squeezed|well)\b/i
 const WASHED = /\b(?:wash|rins|clean|scrubb|drain)ed\b/i
 
 /** Whether a remark makes another good of a name: "sugar, brown". */
@@ -42,9 +47,8 @@ function isKindOf(name: string, remark: string, source = "") {
   if (other.key === identifyName(name).key) return false
   if (!other.good) return isIn(SPECIAL_KINDS, key)
   // "Chopped tomatoes" come in a can, and "tomatoes, chopped" do not.
-  return (
-    !isIn(PREPARATIONS, key) || stemKey(source).includes(key + stemKey(name))
-  )
+  const isStep = isIn(PREPARATIONS, key) || isIn(COOKING_STEPS, key)
+  return !isStep || stemKey(source).includes(key + stemKey(name))
 }
 
 /** The state that a remark ends on, "from a jar", unless it is a choice or a step. */
@@ -104,17 +108,20 @@ export function identifyRow(name: string, row: RowFacts): RowIdentity {
   let text = name
   const take = (word: string) => {
     taken.push(word.toLowerCase())
-    text = `${word} ${text}`
+    text = `${word.toLowerCase()} ${text}`
   }
-  for (const remark of remarks)
+  for (const remark of remarks) {
+    if (NO_STATEMENT.test(remark)) break
     if (isKindOf(text, remark, row.source)) take(remark)
+  }
 
   const stated = wordsOf(text).find(({ key }) => stateOf(key))
   const cue = stated ? undefined : cueOf(text, remarks, row)
   if (cue && leadsElsewhere(cue, text)) take(cue)
 
   const isWhole = row.isTyped || row.unitId === "bottle"
-  const found = (isWhole ? null : identifyPart(text)) ?? identifyName(text)
+  const found =
+    (isWhole ? null : identifyPart(text, remarks)) ?? identifyName(text)
   // Without its "fresh", a saved teaspoon of thyme would later be read as dried.
   const unsaid = found.good?.implied?.[unitOf(row)]
   const reminder =

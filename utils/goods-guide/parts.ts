@@ -37,7 +37,10 @@ export const partsIn = (note: string): Part[] => [
 ]
 
 /** The whole good that a name is a part of, with the part as its first remark. */
-export function identifyPart(name: string): Identity | undefined {
+export function identifyPart(
+  name: string,
+  remarks: string[]
+): Identity | undefined {
   const phrases = phrasesOf(wordsOf(name), (key) => listWith(PART_WORDS, key))
   // Only "cooked" comes first, so "white eggs" are whole.
   const named = phrases.filter(({ role }, at) =>
@@ -52,8 +55,10 @@ export function identifyPart(name: string): Identity | undefined {
   const isPart = ({ role }: (typeof named)[number]) =>
     role === "cooked" || (role && good?.parts?.[role])
   if (!good || !named.every(isPart)) return undefined
-  // Orange juice is fetched from another shelf than oranges.
-  if ((identifyName(name).good ?? good).shelf !== good.shelf) return undefined
+  // Orange juice is fetched from another shelf, unless it is to be squeezed.
+  const isElsewhere = (identifyName(name).good ?? good).shelf !== good.shelf
+  if (isElsewhere && !/fresh|squeezed/i.test([name, ...remarks].join()))
+    return undefined
 
   const part = named.map(({ words }) => textOfWords(words)).join(" and ")
   const isPlural = /s$/i.test(part) && !/s$/i.test(whole.name)

@@ -33,7 +33,7 @@ export const searchKey = (text: string) => unaccented(nameKey(text))
 const stemmed = (text: string) =>
   unaccented(text.replace(/['’™\u00ad\u200b\u2060]/g, ""))
     .replaceAll("y", "i")
-    .replace(/(ea|oa|al|kni)(?:ves|fe)\b/g, "$1f")
+    .replace(/(ea|oa|al|kni)(?:ves|fes?)\b/g, "$1f")
     .replace(/(\B\wi|[cs]h|[su]s|[xo])es?\b/g, "$1")
     .replace(/([cflmnprstz])\1/g, "$1")
     .replace(/\Bs\b/g, "")

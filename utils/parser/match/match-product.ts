@@ -10,9 +10,9 @@ import { findByName, findProduct } from "@/utils/catalog/lookup"
 import { identifyProduct } from "@/utils/goods-guide/find-good"
 import { identifyName } from "@/utils/goods-guide/identify-name"
 import { identifyRow, type RowIdentity } from "@/utils/goods-guide/identify-row"
-import { remarksOf } from "@/utils/goods-guide/words"
+import { noteBeside } from "@/utils/goods-guide/kept-words"
 import { categoryOf } from "@/utils/shelf-guide/suggest-category"
-import { stemKey, stemsOf } from "@/utils/text/names"
+import { stemKey } from "@/utils/text/names"
 import { namesWith } from "./product-index"
 import { findRespelled } from "./respelling"
 import { findSameGood } from "./same-good"
@@ -46,21 +46,8 @@ function findKnown(row: RowIdentity, catalog: Catalog, { isTyped }: RowFacts) {
   return (
     found("exact", findProduct(catalog, row.text)) ??
     found("inflected", findInflected(row.text, catalog)) ??
-    found(isSure ? "same" : "near", findSameGood(row, catalog)?.product)
+    found(isSure ? "same" : "near", findSameGood(row, catalog))
   )
-}
-
-/** The row's note, after its remarks that neither the note nor the name has. */
-function noteBeside(name: string, { remarks, note }: RowIdentity) {
-  if (remarks.length === 0) return note
-  const named = stemsOf(name)
-  const noted = remarksOf(note.toLowerCase())
-  const isSaid = (remark: string) =>
-    noted.includes(remark.toLowerCase()) ||
-    stemsOf(remark).every((stem) => named.includes(stem))
-  return [...remarks.filter((remark) => !isSaid(remark)), note]
-    .filter(Boolean)
-    .join(", ")
 }
 
 /** The product that a row means. Its unit and note count: a can of tomatoes is not tomatoes. */

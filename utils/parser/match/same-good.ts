@@ -1,11 +1,12 @@
-import type { Catalog } from "@/types/catalog"
+import { LOOKALIKES } from "@/constants/goods/words"
+import type { Catalog, Product } from "@/types/catalog"
 import { identifyProduct } from "@/utils/goods-guide/find-good"
 import { namesOf } from "@/utils/goods-guide/guide-index"
 import { identifyName, type Identity } from "@/utils/goods-guide/identify-name"
 import { stateOf } from "@/utils/goods-guide/words"
 import { stemKey, stemsOf } from "@/utils/text/names"
 import { remembering } from "@/utils/text/remember"
-import { namesWith, type KnownName } from "./product-index"
+import { namesWith } from "./product-index"
 
 /** The stems that any wording of a name must hold, longest first. */
 const neededStems = remembering((name) =>
@@ -14,40 +15,44 @@ const neededStems = remembering((name) =>
     .sort((a, b) => b.length - a.length)
 )
 
-function namesLike(name: string, catalog: Catalog) {
-  const [longest = "", ...others] = neededStems(name)
+function namesHolding([longest = "", ...others]: string[], catalog: Catalog) {
   return namesWith(longest, catalog, (key) =>
     others.every((stem) => key.includes(stem))
   )
 }
 
+/** The known names that hold the letters of any name of a good. */
+export function namesLike({ key, name, good }: Identity, catalog: Catalog) {
+  if (!good) {
+    const stems = neededStems(name).filter((stem) => key.includes(stem))
+    return namesHolding(stems, catalog)
+  }
+  const lookalikes = [...LOOKALIKES.keys()].filter(
+    (word) => identifyName(word).good === good
+  )
+  return [name, ...namesOf(good), ...lookalikes].flatMap((one) =>
+    namesHolding(neededStems(one), catalog)
+  )
+}
+
 /**
- * The known name that is the same good and fits best. "Butter" takes the user's
+ * The product that is the same good and fits best. "Butter" takes the user's
  * "unsalted butter", but "salted butter" does not.
  */
-export function findSameGood(
-  wanted: Identity,
-  catalog: Catalog
-): KnownName | undefined {
+export function findSameGood(wanted: Identity, catalog: Catalog) {
   const remarks = wanted.remarks.map(stemKey)
-  const names = [wanted.name, ...(wanted.good ? namesOf(wanted.good) : [])]
-  let best: { known: KnownName; fit: number } | undefined
-  for (const known of names.flatMap((name) => namesLike(name, catalog))) {
-    const other = catalog.products.byKey.has(known.text)
-      ? identifyProduct(known.product)
-      : identifyName(known.text)
+  let best: { product: Product; fit: number } | undefined
+  for (const { text, product } of namesLike(wanted, catalog)) {
+    const isSynonym = !catalog.products.byKey.has(text)
+    const other = isSynonym ? identifyName(text) : identifyProduct(product)
     if (other.key !== wanted.key) continue
     const isAskedFor = other.remarks.every((remark) =>
       remarks.includes(stemKey(remark))
     )
     // A synonym speaks only for the variety that it names.
-    if (
-      !isAskedFor &&
-      (remarks.length || !catalog.products.byKey.has(known.text))
-    )
-      continue
+    if (!isAskedFor && (remarks.length || isSynonym)) continue
     const fit = (isAskedFor ? 1 : -1) * other.remarks.length
-    if (!best || fit > best.fit) best = { known, fit }
+    if (!best || fit > best.fit) best = { product, fit }
   }
-  return best?.known
+  return best?.product
 }

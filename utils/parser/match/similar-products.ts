@@ -1,21 +1,16 @@
-import { SPECIAL_KINDS, TELLING_WORDS } from "@/constants/goods/words"
 import type { Catalog, Product } from "@/types/catalog"
-import { identifyName, type Identity } from "@/utils/goods-guide/identify-name"
-import { isIn, stateOf } from "@/utils/goods-guide/words"
+import {
+  identifyName,
+  isTelling,
+  type Identity,
+} from "@/utils/goods-guide/identify-name"
 import { headGroup } from "@/utils/shelf-guide/head-word"
-import { groupOfPhrase } from "@/utils/shelf-guide/word-index"
 import { stemsOf } from "@/utils/text/names"
 import { namesWith } from "./product-index"
 
 const MOST_SUGGESTIONS = 3
 const MOST_WORDS = 8
 const MOST_COMPARED = 20
-
-/** Whether a word plainly makes another good: "walnut" bread, "green" curry. */
-const isTelling = (stem: string) =>
-  isIn(TELLING_WORDS, stem) ||
-  isIn(SPECIAL_KINDS, stem) ||
-  !!(stateOf(stem) ?? groupOfPhrase([stem]))
 
 /** Whether one name is the other plus words that the app cannot judge. */
 function mayBeSame(a: Identity, b: Identity) {

@@ -1,0 +1,45 @@
+import { buyingNotes } from "../buying-notes"
+import { partsIn } from "../parts"
+
+test.each([
+  ["juice", ["juice"]],
+  ["finely grated zest and juice", ["zest", "juice"]],
+  ["unwaxed, zested, juiced", ["zest", "juice"]],
+  ["juice only, plus wedges to serve", ["juice"]],
+  ["yolks, beaten", ["yolk"]],
+  ["cold cooked", ["cooked"]],
+  ["cooked according to the packet", []],
+  ["cooked and drained", []],
+  ["uncooked", []],
+  ["peeled", []],
+  ["or lime juice", []],
+  ["white and green parts", []],
+  ["", []],
+])("the parts in “%s” are %j", (note, parts) => {
+  expect(partsIn(note)).toEqual(parts)
+})
+
+test.each([
+  ["large, lightly beaten", ["large"]],
+  ["very ripe, mashed", ["very ripe"]],
+  ["unsalted, cold, cut into large cubes", ["unsalted"]],
+  ["Yukon Gold, peeled (or russet)", ["Yukon Gold", "or russet"]],
+  ["small finely chopped", ["small"]],
+  ["preferably organic; divided", ["preferably organic"]],
+  ["optional for serving", ["optional"]],
+  ["70%, about 100 g", ["70%"]],
+  ["or 2 small", []],
+  ["or more to taste", []],
+  ["large dice", []],
+  ["heaped", []],
+  ["juice, freshly squeezed", []],
+  ["whites", []],
+])("the shopper reads “%s” as %j", (note, remarks) => {
+  expect(buyingNotes(note)).toEqual(remarks)
+})
+
+test("a note of any length is read by its start", () => {
+  const note = `ripe, juice, ${"(or, ".repeat(500_000)}`
+  expect(buyingNotes(note)).toEqual(["ripe"])
+  expect(partsIn(note)).toEqual(["juice"])
+})
