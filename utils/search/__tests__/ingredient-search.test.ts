@@ -14,13 +14,22 @@ const uses = new Map(
     "crème fraîche": "cake",
     "bay leaf": "stew",
     cherries: "cake",
+    flour: "cake,stew",
+    "unsalted butter": "cake,omelette",
+    "skimmed milk": "cake",
+    "egg noodles": "laksa",
+    "coconut milk": "laksa",
+    "spring onions": "laksa",
+    "chicken thighs": "laksa",
+    "chicken stock": "stew",
+    peanuts: "cake",
   })
 )
-const catalog = catalogWith([...uses.keys(), "egg noodles"], {
+const catalog = catalogWith([...uses.keys(), "eggnog"], {
   aubergine: "eggplant",
 })
 const index = indexIngredients(catalog, uses)
-const recipes = ["cake", "omelette", "stew"].map((id) => ({ id }))
+const recipes = ["cake", "omelette", "stew", "laksa"].map((id) => ({ id }))
 
 test.each([
   ["egg", "cake omelette"],
@@ -30,8 +39,20 @@ test.each([
   ["aubergines", "stew"],
   ["creme fraiche,cherry", "cake"],
   ["bay leaves", "stew"],
-  [" , ", "cake omelette stew"],
-  ["eg", ""],
+  [" , ", "cake omelette stew laksa"],
+  ["flour butter", "cake"],
+  ["flour and butter", "cake"],
+  ["flour & bay leaves", "stew"],
+  ["eggs, milk", "cake"],
+  ["coconut milk noodles", "laksa"],
+  ["peanut butter", ""],
+  ["scallion", "laksa"],
+  ["red capsicum", "omelette stew"],
+  ["chicken", "laksa"],
+  ["chick", "stew laksa"],
+  ["flour butt", "cake"],
+  ["coconut mi", "laksa"],
+  ["flour and", "cake stew"],
   ["eggs, eggplant", ""],
   ["%", ""],
 ])("“%s” finds: %s", (typed, expected) => {
@@ -40,8 +61,9 @@ test.each([
 })
 
 test.each([
-  ["eg", ["eggplant", "eggs"]],
-  ["egg", ["eggplant"]],
+  ["eg", ["egg noodles", "eggplant", "eggs"]],
+  ["egg", ["egg noodles", "eggplant"]],
+  ["flour and spring o", ["spring onions"]],
   ["eggs, pep", ["red bell pepper"]],
   ["aub", ["eggplant"]],
   ["eggs, ", []],
@@ -52,4 +74,5 @@ test.each([
 test("completing replaces the last term alone", () => {
   expect(completeTerm("eg", "eggs")).toBe("eggs, ")
   expect(completeTerm("eggs,ch", "cherries")).toBe("eggs, cherries, ")
+  expect(completeTerm("eggs bay l", "bay leaf")).toBe("eggs bay leaf, ")
 })
