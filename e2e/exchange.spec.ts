@@ -37,7 +37,11 @@ test("a cookbook goes to a second browser as a download, and arrives once", asyn
   await tap(other, /^Family/)
   await tap(other, /^Apfelküchle/)
   await expect(control(other, "Add to plan")).toBeVisible()
-  await expect(other.locator('img[src^="data:image/jpeg"]')).toHaveCount(1)
+  await expect(
+    other
+      .getByLabel("Photo", { exact: true })
+      .locator('img[src^="data:image/jpeg"]')
+  ).toHaveCount(1)
   await other.close()
 })
 
