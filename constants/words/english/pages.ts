@@ -65,7 +65,7 @@ export const PAGE_WORDS = {
   /** After the number, they show that it is no count of servings. */
   notServings: `x, g, kg, ml, l, oz, lb, lbs, cup, cups, pints, quarts, litres,
     liters, tbsp, tablespoons, kcal, inch, min, mins, minutes`,
-  times: `min, mins, minute, minutes, hr, hrs, h, hour, hours`,
+  times: `min, mins, minute, minutes, hr, hrs, h, hour, hours, time`,
   /** A line of nothing but these words and numbers is a control or a figure. */
   controls: `
     x, us, uk, customary, metric, imperial, original, standard, units, unit,
@@ -81,7 +81,8 @@ export const PAGE_WORDS = {
     prep, total, active, rest, resting, time, ready, calories, calorie, kcal,
     kj, cal, easy, difficulty, advertisement, ad, ads, sponsored, skip,
     continue, close, substitutions, swaps, info, instacart, walmart, amazon,
-    page, tap, day, part, option, enjoy, vote, star, photos, shares, checklist`,
+    page, tap, day, part, option, enjoy, vote, star, photos, shares, checklist, ml, waiting, chill,
+    additional`,
   /** A line that opens so is the page talking. */
   chatter: `
     original recipe, this recipe, oops, something went wrong,

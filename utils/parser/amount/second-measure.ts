@@ -2,7 +2,7 @@
 import { SEALED_PACKS } from "@/constants/words/unit-kinds"
 import type { Catalog, Equivalent, SizedAmount } from "@/types/catalog"
 import { rootOf } from "@/utils/amounts/units"
-import { stemsOf } from "@/utils/text/words"
+import { stemsOf } from "@/utils/text/names"
 import { readOpening } from "../name/asides"
 import { joinNotes, noteOf, type Token } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"

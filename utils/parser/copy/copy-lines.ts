@@ -36,7 +36,10 @@ function partHeadings(text: string) {
     /(^|[\n.!\u2600-\u27bf\udc00-\udfff]) ?([A-Za-zÀ-ž'’ ]{5,20}?)(?: ?: ?(?=\S)| (?=\d\S* \D))/g,
     (all, before: string, heading: string) => {
       const key = foldWords(heading)
-      return WORDS.ingredientHeadings.has(key) || WORDS.methodHeadings.has(key)
+      const isHeading =
+        WORDS.ingredientHeadings.has(key) || WORDS.methodHeadings.has(key)
+      // A step may say "You will need 2 tins".
+      return isHeading && (all.includes(":") || before !== ".")
         ? `${before.replace("\n", "")}\n${heading}\n`
         : all
     }

@@ -27,6 +27,12 @@ export function firstOfDescriptors(kept: Token[], noun: Token[]) {
     : { name: [...first, ...shared], note: noteOf(choices.slice(first.length)) }
 }
 
+/** "Olive" is a kind of "oil". */
+export const isKindOf = (kind: Token, noun: Token) =>
+  sharedNouns.some(
+    ({ nouns, kinds }) => nouns.has(noun.key) && kinds.has(kind.key)
+  )
+
 const LONGEST_CHOICE = 10
 
 /** The noun that a name leaves to its alternative: "chicken | or beef stock". */

@@ -12,6 +12,7 @@ import { withPlurals, wordList } from "../tokens/phrases"
 import {
   insideOf,
   isBreak,
+  joinNotes,
   noteOf,
   textOf,
   tokenise,

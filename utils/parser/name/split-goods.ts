@@ -3,7 +3,7 @@
 import { PLURAL } from "@/constants/words/english"
 import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
-import { stemsOf } from "@/utils/text/words"
+import { stemsOf } from "@/utils/text/names"
 import { readAmount } from "../amount/leading-amount"
 import { labelEnd } from "../amount/place-amount"
 import type { RowReading } from "../amount/settle-amount"

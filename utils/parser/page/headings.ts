@@ -3,7 +3,7 @@
 import { listOf, splitList } from "@/constants/words"
 import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
-import { stemsOf } from "@/utils/text/words"
+import { stemsOf } from "@/utils/text/names"
 import { isListedGood, namesGoods } from "../match/known-goods"
 import { readOpening } from "../name/asides"
 import { isProse } from "../recipe/skim"

@@ -1,6 +1,7 @@
 // A PDF or an email breaks a long line wherever the margin falls.
 import type { Catalog } from "@/types/catalog"
 import { isListedGood, namesGoods } from "../match/known-goods"
+import { isKindOf } from "../name/alternatives"
 import { isRemark } from "../name/asides"
 import { textOf, tokenise } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
@@ -44,7 +45,7 @@ function joinedText(
   const endsName =
     isFull &&
     !WORDS.seasonings.has(start.key) &&
-    isListedGood(`${end.text} ${start.text}`, catalog)
+    (isListedGood(`${end.text} ${start.text}`, catalog) || isKindOf(end, start))
   return endsName || (isFull && WORDS.unfinished.has(end.key))
     ? `${first} ${second}`
     : null

@@ -1,18 +1,8 @@
 // Finds the recipe's ingredients in a copy that may hold a whole page.
-import { stepNumberOf } from "../page/steps"
-import { WORDS } from "../tokens/vocabulary"
+import { listAround, type List } from "./list-bounds"
 import { runsOf, type Run } from "./runs"
 import { tellsServings } from "./servings"
-import {
-  isAmount,
-  isPageHeading,
-  isProse,
-  keysOf,
-  type SkimmedLine,
-} from "./skim"
-
-/** One list of ingredients: its lines run from `from` to before `to`. */
-export type List = Run & { from: number; to: number }
+import { headsSteps, isAmount, isProse, type SkimmedLine } from "./skim"
 
 export type Layout = {
   lines: SkimmedLine[]
@@ -22,179 +12,119 @@ export type Layout = {
   lists: List[]
 }
 
+/** The runs of one recipe, and the openings of their lines. */
+type Candidate = { first: Run; last: Run; runs: Run[]; listed: Set<string> }
+
 const MOST_OTHER_LINES = 30
 const METHOD_REACH = 60
 const CARD_REACH = 25
-const MOST_UNCOUNTED = 25
 const REPEAT_SHARE = 0.7
+const FULL_SIZE = 12
+const CARD_SCORE = 20
 
 const isOpened = ({ heading }: Run) => heading?.sort === "opening"
 
-function leadsToMethod({ last }: Run, lines: SkimmedLine[]) {
-  const next = lines
-    .slice(last, last + METHOD_REACH)
-    .find(({ sort }) => sort === "method" || sort === "step")
-  return next !== undefined
-}
-
-/** A list is printed again for other screens, and in part under each step. */
-function repeats(run: Run, earlier: Set<string>, lines: SkimmedLine[]) {
-  const own = amountsOf(run, lines)
-  return (
-    own.filter((key) => earlier.has(key)).length >= own.length * REPEAT_SHARE
-  )
-}
-
-const amountsOf = ({ first, last }: Run, lines: SkimmedLine[]) =>
+/** An ingredient is known again by its first words. */
+const openingsOf = ({ first, last }: Run, lines: SkimmedLine[]) =>
   lines
     .slice(first, last + 1)
     .filter(isAmount)
-    .map(({ source }) => openingOf(source))
-
-/** The first words of an ingredient, by which it is known when it comes again. */
-export const openingOf = (source: string) =>
-  keysOf(source.slice(0, 40))
-    .slice(0, 4)
-    .map(({ key }) => key)
-    .join(" ")
+    .map(({ source }) => source.replace(/^\W+/, "").slice(0, 14).toLowerCase())
 
 /** Whether a run lists the next part of the same dish. */
 function goesOn(
-  before: Run,
+  { first, last }: Candidate,
   run: Run,
-  { lines, isPage }: Omit<Layout, "lists">
+  lines: SkimmedLine[],
+  isPage: boolean
 ) {
   // A title may open like a count: "3 spice buns".
-  if (!isOpened(before) && (before.heading || before.size < (isPage ? 2 : 1)))
+  if (!isOpened(first) && (first.heading || first.size < (isPage ? 2 : 1)))
     return false
   if (!isPage)
     return isOpened(run) || (run.size >= 2 && run.heading?.sort !== "closing")
-  const between = lines.slice(before.last + 1, run.heading?.at)
+  const between = lines.slice(last.last + 1, run.heading?.at)
   return (
     isOpened(run) &&
+    last.size * run.size > 0 &&
     between.length < CARD_REACH &&
     !between.some(({ sort }) => sort === "closing" || sort === "figure")
   )
 }
 
-/** The runs of each recipe that the copy may hold. */
-function recipesOf(copy: Omit<Layout, "lists">) {
-  const recipes: Run[][] = []
-  let listed = new Set<string>()
-  for (const run of runsOf(copy.lines, copy.isPage)) {
-    const parts = recipes.at(-1)
-    const before = parts?.at(-1)
+function candidatesOf(lines: SkimmedLine[], isPage: boolean) {
+  const candidates: Candidate[] = []
+  for (const run of runsOf(lines, isPage)) {
+    const before = candidates.at(-1)
+    const openings = openingsOf(run, lines)
+    // A list is printed again for other screens, and in part under each step.
+    const repeated = openings.filter((opening) => before?.listed.has(opening))
     if (
-      parts?.[0] &&
       before &&
-      goesOn({ ...parts[0], last: before.last }, run, copy)
+      repeated.length <= openings.length * REPEAT_SHARE &&
+      goesOn(before, run, lines, isPage)
     ) {
-      for (const key of amountsOf(before, copy.lines)) listed.add(key)
-      if (!repeats(run, listed, copy.lines)) {
-        parts.push(run)
-        continue
-      }
-    }
-    recipes.push([run])
-    listed = new Set()
+      before.runs.push((before.last = run))
+      for (const opening of openings) before.listed.add(opening)
+    } else
+      candidates.push({
+        first: run,
+        last: run,
+        runs: [run],
+        listed: new Set(openings),
+      })
   }
-  return recipes
+  return candidates
 }
 
-/** A recipe card has its servings, its heading and its method, however short it is. */
-function scoreOf(parts: Run[], lines: SkimmedLine[]) {
-  const [run, end] = [parts[0], parts.at(-1)] as [Run, Run]
-  const size = parts.reduce((sum, part) => sum + part.size, 0)
-  const hasMethod = leadsToMethod(end, lines)
-  const isCard =
-    isOpened(run) &&
-    hasMethod &&
-    size >= 1 &&
-    lines
-      .slice(Math.max(run.first - CARD_REACH, 0), run.first)
-      .some(tellsServings)
-  if (isCard) return 20 + Math.min(size, 1)
-  const frame = isOpened(run) ? 4 : run.heading ? -4 : 0
-  return 2 * Math.log2(1 + Math.min(size, 12)) + frame + (hasMethod ? 2 : 0)
-}
-
-/** Takes in the lines with no amount above and below a run. */
-function listAround(
-  run: Run,
-  limit: number,
-  { lines, isPage }: Omit<Layout, "lists">
-): List {
-  let from = run.first
-  const reach =
-    !isPage || isOpened(run) || from < MOST_UNCOUNTED / 2 ? Infinity : 1
-  const top = Math.max(run.heading?.at ?? 0, run.first - reach)
-  while (
-    from > top &&
-    (run.heading?.sort !== "method" || lines[from - 1]?.sort === "short")
+/** A menu has "Ingredients" too, but only the recipe has its servings and method around it. */
+function scoreOf({ first, last, runs }: Candidate, lines: SkimmedLine[]) {
+  const size = runs.reduce((sum, run) => sum + run.size, 0)
+  const reach = size < 1 ? CARD_REACH : METHOD_REACH
+  const next = lines
+    .slice(last.last + 1, last.last + reach)
+    .findIndex(
+      ({ sort }, at) =>
+        sort === "step" ||
+        (size < 2 && sort === "opening") ||
+        headsSteps(lines, last.last + 1 + at)
+    )
+  const hasMethod = next >= 0 && lines[last.last + 1 + next]?.sort !== "opening"
+  const above = lines.slice(Math.max(first.first - CARD_REACH, 0), first.first)
+  if (isOpened(first) && hasMethod && size >= 1 && above.some(tellsServings))
+    return CARD_SCORE
+  const frame = isOpened(first)
+    ? hasMethod || size >= 2
+      ? 4
+      : 0.5
+    : first.heading
+      ? -4
+      : 0
+  return (
+    2 * Math.log2(1 + Math.min(size, FULL_SIZE)) + frame + (hasMethod ? 2 : 0)
   )
-    from--
-
-  const below = lines.slice(
-    run.last + 1,
-    isPage ? Math.min(limit, run.last + 1 + MOST_UNCOUNTED) : limit
-  )
-  const headingAt = below.findIndex(isPageHeading)
-  const hasMethodHeading = below[headingAt]?.sort === "method"
-  // One long line may still be an ingredient, but two are the method.
-  const end = below.findIndex(
-    (line, at) =>
-      at === headingAt ||
-      (!hasMethodHeading &&
-        (line.sort === "step" ||
-          (isProse(line) &&
-            (isPage ||
-              below.slice(at + 1, at + 3).some(isProse) ||
-              WORDS.cookingVerbs.isIn(keysOf(line.source)))) ||
-          (stepNumberOf(line.source) === 1 &&
-            below.slice(at, at + 2).some(isProse))))
-  )
-  return { ...run, from, to: run.last + 1 + (end < 0 ? below.length : end) }
 }
 
 export function findLists(lines: SkimmedLine[]): Layout {
-  const others = lines.filter((line) => !isAmount(line))
   const isPage =
-    others.length > MOST_OTHER_LINES &&
-    others.filter((line) => isProse(line) || line.sort === "method").length > 2
-  const copy = { lines, isPage }
-  let best: Run[] = []
-  let bestScore = -Infinity
-  for (const parts of recipesOf(copy)) {
-    const score = scoreOf(parts, lines)
-    if (score > bestScore) [best, bestScore] = [parts, score]
-  }
-  // A list may have no amounts at all.
-  const method = lines.findLastIndex(({ sort }) => sort === "method")
-  const at = isPage
-    ? lines
-        .slice(0, Math.max(method, 0))
-        .findLastIndex(({ sort }) => sort === "opening")
-    : lines.findIndex(({ sort }) => sort === "opening")
-  const isWeak =
-    !best[0] ||
-    (!isOpened(best[0]) &&
-      best[0].size < 2 &&
-      (at >= 0
-        ? isPage || !!best[0].heading
-        : !isPage && !!best[0].heading?.at))
-  if (isWeak && (at >= 0 || !isPage)) {
-    const start = Math.max(at, 0)
-    best = [
-      {
-        first: start,
-        last: start,
-        size: 0,
-        heading: at < 0 ? null : { sort: "opening", at },
-      },
-    ]
+    lines.filter((line) => !isAmount(line)).length > MOST_OTHER_LINES &&
+    lines.filter((line) => isProse(line) || line.sort === "method").length > 1
+  // A jotted list has neither a heading nor amounts.
+  let best: Run[] = isPage
+    ? []
+    : [{ first: 0, last: 0, size: 0, heading: null }]
+  let bestScore =
+    !isPage && lines.slice(0, 2).every(({ sort }) => sort === "short")
+      ? 0
+      : -Infinity
+  for (const candidate of candidatesOf(lines, isPage)) {
+    const score = scoreOf(candidate, lines)
+    if (score > bestScore) [best, bestScore] = [candidate.runs, score]
   }
   const lists: List[] = []
   for (const run of best.reverse())
-    lists.push(listAround(run, lists.at(-1)?.from ?? lines.length, copy))
-  return { ...copy, lists: lists.reverse() }
+    lists.push(
+      listAround(run, lists.at(-1)?.from ?? lines.length, lines, isPage)
+    )
+  return { lines, isPage, lists: lists.reverse() }
 }

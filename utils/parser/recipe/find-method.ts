@@ -3,12 +3,11 @@ import { isStepMarker, stepNumberOf } from "../page/steps"
 import type { Keyed } from "../tokens/phrases"
 import { WORDS } from "../tokens/vocabulary"
 import type { Layout } from "./find-lists"
-import { isAmount, isProse, keysOf, type SkimmedLine } from "./skim"
+import { headsSteps, isAmount, isProse, keysOf, type SkimmedLine } from "./skim"
 
 const HEADING_REACH = 80
-const FIRST_STEP_REACH = 15
 const NEXT_STEP_REACH = 30
-const MOST_BETWEEN_STEPS = 5
+const MOST_BETWEEN_STEPS = 6
 const SHORTEST_STEP = 60
 const SHORTEST_STEM = 4
 const GLANCE = 400
@@ -23,32 +22,26 @@ export const rootsOf = (keys: Keyed[]) =>
       : key.slice(0, SHORTEST_STEM + 1)
   )
 
-const headsSteps = (lines: SkimmedLine[], at: number) =>
-  lines[at]?.sort === "method" &&
-  lines.slice(at, at + FIRST_STEP_REACH).some(isProse)
-
-/** The method's heading or, failing that, its first sentence; -1 for neither. */
+/** The method's heading or, failing that, its first step; -1 for neither. */
 function methodStart(lines: SkimmedLine[], isPage: boolean) {
   const near = lines.slice(0, HEADING_REACH)
   const heading = near.findIndex(({ sort }, at) =>
-    isPage ? headsSteps(lines, at) : sort === "method"
+    isPage && at ? headsSteps(lines, at) : sort === "method"
   )
   const stepsAbove = near
     .slice(0, heading)
     .filter(({ sort }) => sort === "step")
   if (heading >= 0 && stepsAbove.length < 2) return heading
-  let isAside = false
-  const first = near.findIndex((line, at) => {
-    isAside ||= line.sort === "closing"
-    const isFirst =
-      stepNumberOf(line.source) === 1 && near.slice(at, at + 3).some(isProse)
-    return isAside
-      ? isPage && (isFirst || line.sort === "step")
-      : isFirst || isProse(line)
-  })
-  return first
+  if (near[0]?.sort !== "closing") return 0
+  return near.findIndex(
+    ({ source, sort }, at) =>
+      isPage &&
+      (sort === "step" ||
+        (stepNumberOf(source) === 1 && near.slice(at, at + 3).some(isProse)))
+  )
 }
 
+/** A label is kept if a step follows it, and what is unsure if it follows a step. */
 type Part = "step" | "unsure" | "label" | "aside" | "end"
 
 function partOf(
@@ -59,32 +52,26 @@ function partOf(
   const { source, sort, role } = line
   if (sort === "closing") return "end"
   if (sort === "method" || role === "control") return "aside"
+  if (isNumbered) return "step"
   const keys = keysOf(source.slice(0, GLANCE))
-  const isSentence =
-    isProse(line) || /[.!。]\)?$/.test(source) || source.length > SHORTEST_STEP
+  const isLong = source.length > SHORTEST_STEP
+  const hasStop = /[.!。]\)?$/.test(source)
   const hasTalk = WORDS.talk.isIn(keys) || /[©@#]\D/.test(source)
-  if (isNumbered && !isAmount(line)) return "step"
-  if (WORDS.credits.end(keys, 0) && (hasTalk || !source.endsWith(".")))
-    return "aside"
-  if (
-    WORDS.endings.end(keys, 0) &&
-    (hasTalk || !WORDS.articles.has(keys[1]?.key))
-  )
-    return "end"
-  if (sort === "step") return "step"
-  if (sort === "opening" || (hasTalk && source.length < SHORTEST_STEP))
-    return "end"
   const namesGood = rootsOf(keys).some((root) => goods.has(root))
+  const isCooking = WORDS.cookingVerbs.isIn(keys) || WORDS.times.isIn(keys)
+  if (isLong && hasStop && namesGood && isCooking) return "step"
+  if (WORDS.credits.end(keys, 0) && (hasTalk || !hasStop)) return "aside"
+  // "Share the rice between bowls" is no button.
+  if (WORDS.endings.end(keys, 0) && (hasTalk || !hasStop || !namesGood))
+    return "end"
+  if (sort === "opening" || (hasTalk && !isLong)) return "end"
+  if (sort === "step") return "step"
   // Some pages repeat a step's ingredients below it.
-  if (isAmount(line) && !/[.!]$/.test(source) && namesGood) return "aside"
-  if (!isSentence)
-    return sort === "figure" || WORDS.chatter.end(keys, 0) ? "aside" : "label"
-  const isCooking =
-    namesGood ||
-    isNumbered ||
-    WORDS.cookingVerbs.isIn(keys) ||
-    WORDS.times.isIn(keys)
-  return isCooking && !hasTalk ? "step" : hasTalk ? "label" : "unsure"
+  if (isAmount(line) && !hasStop && namesGood && !isCooking) return "aside"
+  if (hasTalk || source.endsWith(":")) return "label"
+  if (WORDS.cookingVerbs.end(keys, 0) && sort !== "figure") return "unsure"
+  if (isLong || hasStop) return namesGood || isCooking ? "step" : "unsure"
+  return sort === "figure" || WORDS.chatter.end(keys, 0) ? "aside" : "label"
 }
 
 /** The lines of the method that starts these lines. */
@@ -133,11 +120,7 @@ function methodLines(
       labels = []
     }
   }
-  const opensWithVerb = (label: string) =>
-    WORDS.cookingVerbs.end(keysOf(label), 0) && !WORDS.talk.isIn(keysOf(label))
-  return steps.concat(
-    isPage ? labels.slice(0, 1).filter(opensWithVerb) : labels
-  )
+  return isPage ? steps : steps.concat(labels)
 }
 
 /** The steps under each list or, where there are none, above the first. */

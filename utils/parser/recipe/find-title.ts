@@ -1,51 +1,50 @@
 // A page's title stands above its byline, names what is cooked, and is often said twice.
-import { hasLetter } from "../tokens/letters"
+import { hasCapital, hasLetter, hasLowerCase } from "../tokens/letters"
 import { foldLetters } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
 import type { Layout } from "./find-lists"
 import { rootsOf } from "./find-method"
-import { isNumber, isProse, keysOf, type SkimmedLine } from "./skim"
+import { tellsServings } from "./servings"
+import { isProse, keysOf, type SkimmedLine } from "./skim"
 
 const TITLE_REACH = 400
 const CUE_REACH = 4
 const LONGEST_TITLE = 100
+const LONGEST_BYLINE = 16
+const LEAST_SCORE = 3
 const GLANCE = 300
 const TRAIL = /[»›→|]| [>/] |[/:?.,]$|https?:/
 const DATE_OR_STARS = /\b20\d\d\b|[★☆⭐]|^\(?[0-5][.,]\d/
 
 /** Whether the line tells who wrote the recipe, how good it is or how long it takes. */
 function isCue(line: SkimmedLine) {
-  const keys = keysOf(line.source.slice(0, LONGEST_TITLE))
+  const { source, sort } = line
+  if (WORDS.bylines.end(keysOf(source.slice(0, LONGEST_BYLINE)), 0)) return true
+  if (
+    isProse(line) ||
+    /^[$€£][\d.,]+$/.test(source) ||
+    !/[\d★☆⭐]/.test(source)
+  )
+    return false
   return (
-    WORDS.bylines.end(keys, 0) > 0 ||
-    (!isProse(line) &&
-      (DATE_OR_STARS.test(line.source) ||
-        (keys.some(isNumber) &&
-          (WORDS.talk.isIn(keys) ||
-            WORDS.times.isIn(keys) ||
-            WORDS.servings.isIn(keys)))))
+    sort === "figure" ||
+    DATE_OR_STARS.test(source) ||
+    tellsServings(line) ||
+    (sort === "counted" && WORDS.times.isIn(keysOf(source).slice(1, 2))) ||
+    WORDS.talk.closes(keysOf(source))
   )
 }
 
-export function mayBeTitle(line: SkimmedLine) {
-  const { source, sort, role } = line
-  const isPlain =
-    sort === "short" ||
-    sort === "counted" ||
-    sort === "step" ||
-    (sort === "method" && source.includes(" "))
-  return (
-    (isPlain || role === "title") &&
-    source.length <= LONGEST_TITLE &&
-    role !== "control" &&
-    role !== "item" &&
-    hasLetter(source) &&
-    !TRAIL.test(source) &&
-    !WORDS.credits.end(keysOf(source), 0) &&
-    !WORDS.endings.end(keysOf(source), 0) &&
-    !WORDS.bylines.end(keysOf(source), 0)
-  )
-}
+export const mayBeTitle = ({ source, sort, role }: SkimmedLine) =>
+  (role === "title" ||
+    ["short", "counted", "step"].includes(sort) ||
+    (sort === "method" && source.split(" ").length > 3)) &&
+  role !== "control" &&
+  role !== "item" &&
+  source.length <= LONGEST_TITLE &&
+  hasLetter(source) &&
+  !TRAIL.test(source) &&
+  !WORDS.notTitles.end(keysOf(source), 0)
 
 /** The line above the first list that is most like the recipe's title, if any is. */
 export function findTitle({ lines, lists, isPage }: Layout) {
@@ -69,39 +68,55 @@ export function findTitle({ lines, lists, isPage }: Layout) {
   function scoreOf(line: SkimmedLine, at: number) {
     const cue = cues.slice(at + 1, at + 1 + CUE_REACH).indexOf(true)
     const leadsStory = above.slice(at + 1, at + CUE_REACH).some(isProse)
-    const isNear = above.length - at <= CUE_REACH
-    if (
-      (isPage && cue < 0 && !leadsStory && !isNear && line.role !== "title") ||
-      !mayBeTitle(line)
-    )
-      return 0
+    const isPlaced =
+      !isPage ||
+      cue >= 0 ||
+      leadsStory ||
+      above.length - at <= CUE_REACH ||
+      line.role === "title"
+    if (!isPlaced || !mayBeTitle(line)) return 0
     const keys = keysOf(line.source)
     const roots = rootsOf(keys)
-    const share = (test: (root: string) => boolean) =>
-      roots.filter(test).length / (roots.length || 1)
+    const told = roots.filter(
+      (root) => recipe.has(root) || story.includes(root)
+    )
     const text = texts[at] ?? ""
     const echoes =
       keys.length > 1
-        ? texts.filter((other) => other.includes(text)).length - 1
+        ? new Set(texts.filter((one, i) => i !== at && one.includes(text))).size
         : 0
-    const isTalk =
-      WORDS.talk.isIn(keys.slice(0, -1)) ||
-      WORDS.chatter.end(keys, 0) > 0 ||
-      (cues[at] && !echoes)
-    return (
-      (line.role === "title" ? 5 : line.role === "heading" ? 1 : 0) +
-      (cue < 0 ? 0 : 3 - cue / 2) +
-      (leadsStory ? 0.5 : 0) +
-      (roots.some((root) => recipe.has(root)) ? 1.5 : 0) +
-      2 * share((root) => recipe.has(root) || story.includes(root)) +
-      Math.min(echoes, 2) +
-      (roots.length > 1 ? 1 : 0) +
-      (isPage ? at / above.length / 2 : at ? 1 : 4) -
-      (isTalk ? 2 : 0)
+    const signs: [holds: unknown, weight: number][] = [
+      [line.role === "title", 5],
+      [line.role === "heading", 1],
+      [!isPage && !at, 3],
+      [cue >= 0, 3 - cue / 2],
+      [leadsStory, 0.5],
+      [true, Math.min(echoes, 2) + at / above.length],
+      // The last step of the trail that leads to the page.
+      [
+        echoes &&
+          texts
+            .slice(Math.max(at - CUE_REACH, 0), at)
+            .some((one) => one.endsWith(text)),
+        2.5,
+      ],
+      [true, Math.min(roots.filter((root) => recipe.has(root)).length, 4) / 2],
+      [told.length, (2 * told.length) / roots.length],
+      [roots.length > 1, 1],
+      [!hasLowerCase(line.source), -0.75],
+      [!hasCapital(line.source), -1.5],
+      [!echoes && (cues[at] || line.sort !== "short"), -3],
+      [WORDS.talk.isIn(keys.slice(0, -1)) || WORDS.chatter.end(keys, 0), -2],
+    ]
+    return signs.reduce(
+      (sum, [holds, weight]) => (holds ? sum + weight : sum),
+      0
     )
   }
 
   const scores = above.map(scoreOf)
   const best = Math.max(...scores)
-  return best >= 3 ? above[scores.indexOf(best)] : undefined
+  return best >= (isPage ? LEAST_SCORE : LEAST_SCORE / 2)
+    ? above[scores.indexOf(best)]
+    : undefined
 }

@@ -23,34 +23,33 @@ const SENTENCE_WIDTH = 5
 const HEADING_REACH = 30
 const USUAL_ROW = 100
 
+/** Each "Ingredients" starts a run, since its list may give no amounts. */
 export function runsOf(lines: SkimmedLine[], isPage: boolean) {
   const runs: Run[] = []
   let run: Run | null = null
   let heading: Run["heading"] = null
   let gap = 0
-  lines.forEach((line, at) => {
-    if (isPageHeading(line)) {
-      // Tabs named "Ingredients" and "Method" may both come before the list.
-      const isTab = !run && heading?.sort === "opening" && gap === 0
-      if (!isTab || line.sort === "opening") heading = { sort: line.sort, at }
-      run = null
-      gap = 0
-    } else if (isAmount(line)) {
-      if (!run) runs.push((run = { first: at, last: at, size: 0, heading }))
+  for (const [at, line] of lines.entries()) {
+    const { sort, source } = line
+    // Tabs named "Ingredients" and "Method" may both come before the list.
+    if (run?.size === 0 && !gap && (sort === "method" || sort === "closing"))
+      continue
+    if (isPageHeading(line)) [heading, run, gap] = [{ sort, at }, null, 0]
+    if (!run && (sort === "opening" || isAmount(line)))
+      runs.push((run = { first: at, last: at, size: 0, heading }))
+    if (run && isAmount(line)) {
+      if (!run.size) run.first = at
       run.last = at
       run.size +=
-        (line.sort === "measured" ? 1 : 0.5) *
-        (line.source.length > USUAL_ROW ? 0.5 : 1)
+        (sort === "measured" ? 1 : 0.5) * (source.length > USUAL_ROW ? 0.5 : 1)
       gap = 0
-    } else {
+    } else if (!isPageHeading(line)) {
       gap += isProse(line) ? SENTENCE_WIDTH : 1
-      const isSecondStep = line.sort === "step" && gap > SENTENCE_WIDTH
-      if (run && isSecondStep) heading = { sort: "method", at }
-      else if (isPage && gap > (run ? WIDEST_GAP : HEADING_REACH))
-        heading = null
-      else return
-      run = null
+      if (run?.size && sort === "step" && gap > SENTENCE_WIDTH)
+        [heading, run] = [{ sort: "method", at }, null]
+      if (isPage && gap > (run?.size ? WIDEST_GAP : HEADING_REACH))
+        [heading, run] = [null, null]
     }
-  })
+  }
   return runs
 }

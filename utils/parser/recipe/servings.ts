@@ -3,7 +3,7 @@ import type { CopyLine } from "../copy/copy-line"
 import { hasLetter } from "../tokens/letters"
 import type { Keyed } from "../tokens/phrases"
 import { WORDS } from "../tokens/vocabulary"
-import { areControls, isNumber, keysOf } from "./skim"
+import { areControls, isNumber, keysOf, type SkimmedLine } from "./skim"
 
 const MOST_WORDS = 60
 const GLANCE = 200
@@ -32,17 +32,18 @@ export function servingsIn(text: string) {
     const count = countAt(keys, at)
     if (!count) continue
     const isLabelled =
-      WORDS.servings.has(keys[at - 1]?.key) &&
+      WORDS.servings.has(
+        keys[WORDS.about.has(keys[at - 1]?.key) ? at - 2 : at - 1]?.key
+      ) &&
       !WORDS.per.has(keys[at - 2]?.key) &&
       !WORDS.notServings.has(keys[count.end]?.key)
-    if (
-      isLabelled ||
-      (WORDS.servings.has(keys[count.end]?.key) &&
-        (!at ||
-          !isNumber(keys[count.end + 1]) ||
-          WORDS.yields.has(keys[at - 1]?.key)))
-    )
-      return count.value
+    // In "prep 10 serves 4" the word belongs to the next number.
+    const isFollowed =
+      WORDS.servings.has(keys[count.end]?.key) &&
+      (!at ||
+        !isNumber(keys[count.end + 1]) ||
+        WORDS.yields.has(keys[at - 1]?.key))
+    if (isLabelled || isFollowed) return count.value
   }
   return null
 }
@@ -63,41 +64,48 @@ function piecesIn(text: string) {
 export const tellsServings = ({ source }: CopyLine) =>
   !source.endsWith(".") && WORDS.yields.isIn(wordsOf(source))
 
-const isBareCount = (line?: CopyLine) =>
-  /^\W{0,3}\d\d?\b[^.:]{0,12}$/.test(line?.source ?? "")
+const SHORT_COUNT = /^\W{0,3}\d\d?\b[^.:]{0,12}$/
 
-/** The servings that stand nearest to a line, above it rather than below. */
-export function findServings(lines: CopyLine[], near: number) {
-  const places = Array.from({ length: 3 * REACH }, (_, step) =>
-    step <= REACH ? near - step : near + step - REACH
+/** A line that tells of servings, with its number if that has a line of its own. */
+function servingsText(lines: SkimmedLine[], at: number) {
+  const [before = "", source = "", after = ""] = [-1, 0, 1].map(
+    (step) => lines[at + step]?.source
   )
-  const texts = places.flatMap((at) => {
-    const line = lines[at]
+  const keys = wordsOf(source)
+  if (!WORDS.yields.isIn(keys) || WORDS.closingHeadings.end(keys, 0)) return []
+  if (
+    /\d/.test(source) ||
+    !areControls(keys) ||
+    WORDS.headingOpeners.end(keys, 0)
+  )
+    return source
+  const followsCount =
+    SHORT_COUNT.test(before) && !hasLetter(before) && !source.endsWith(":")
+  if (SHORT_COUNT.test(after) && !(followsCount && hasLetter(after)))
+    return `${source} ${after}`
+  return followsCount ? `${before} ${source}` : []
+}
+
+/** The servings nearest above a list or, failing that, before the notes below it. */
+export function findServings(lines: SkimmedLine[], first: number) {
+  const places: number[] = []
+  for (let at = first; at >= Math.max(first - REACH, 0); at--) places.push(at)
+  for (
+    let at = first + 1;
+    at < Math.min(first + 2 * REACH, lines.length);
+    at++
+  ) {
     if (
-      !line ||
-      !(line.source.length < REACH
-        ? WORDS.yields.isIn(wordsOf(line.source))
-        : tellsServings(line))
+      lines[at]?.sort === "closing" ||
+      WORDS.endings.end(wordsOf(lines[at]?.source.slice(0, REACH) ?? ""), 0)
     )
-      return []
-    const [before, after] = [lines[at - 1], lines[at + 1]]
-    // A label may have its number on a line of its own.
-    if (
-      /\d/.test(line.source) ||
-      !areControls(wordsOf(line.source)) ||
-      WORDS.headingOpeners.end(wordsOf(line.source), 0)
-    )
-      return line.source
-    const leadsLabel =
-      isBareCount(before) &&
-      !hasLetter(before?.source ?? "") &&
-      !line.source.endsWith(":")
-    return isBareCount(after) && !(leadsLabel && hasLetter(after?.source ?? ""))
-      ? `${line.source} ${after?.source}`
-      : leadsLabel
-        ? `${before?.source} ${line.source}`
-        : []
-  })
+      break
+    places.push(at)
+  }
+  // What a sentence says of servings may be about something else.
+  const texts = places
+    .filter((at) => !/^.{60,}[.!]$/.test(lines[at]?.source ?? ""))
+    .flatMap((at) => servingsText(lines, at))
   return (
     texts.map(servingsIn).find(Boolean) ??
     texts.map(piecesIn).find(Boolean) ??

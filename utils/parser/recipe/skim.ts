@@ -36,11 +36,14 @@ const KEY = new RegExp(
   "g"
 )
 const NUMBERING = /^\d{1,3}[.)]\s/
+// "5-minute meals", "4th of July", "3 May 2024".
+const NO_COUNT = /^\d+(?:-\D|\+|th|st|nd|rd)|\b20\d\d\b/
 const SENTENCE_END = /[.!?。…]["”)*]? ?\W{0,4}$|[a-z]{3}[.!?] [A-Z]/
 const SHORTEST_SENTENCE = 70
 const LONGEST_NAME = 160
 const LONGEST_ROW = 400
 const LONGEST_HEADING = 12
+const FIRST_STEP_REACH = 15
 const GLANCE = 80
 
 /** A text's folded words and numbers, without the work of `tokenise`. */
@@ -69,19 +72,17 @@ export function areControls(keys: Keyed[], start = 0) {
 }
 
 function headingSort(keys: Keyed[], text: string): Sort | null {
-  if (keys.length > LONGEST_HEADING || isNumber(keys[0])) return null
+  if (keys.length > LONGEST_HEADING || /[.,]$/.test(text)) return null
+  const beforeBracket = () => keysOf(text.split("(")[0] ?? "").length
   const fills = (end: number) =>
-    end > 0 &&
-    (areControls(keys, end) ||
-      (/^[^\d(]{1,25}\(/.test(text) &&
-        keysOf(text.split("(")[0] ?? "").length === end))
+    end > 0 && (areControls(keys, end) || beforeBracket() === end)
   const opening = WORDS.ingredientHeadings.end(keys, 0)
   if (fills(opening) || (opening && WORDS.headingOpeners.end(keys, opening)))
     return "opening"
-  // "Preparation 15 min" and "4 reviews" are figures.
-  if (WORDS.times.isIn(keys)) return null
   if (fills(WORDS.closingHeadings.end(keys, 0))) return "closing"
-  return fills(WORDS.methodHeadings.end(keys, 0)) ||
+  // "Preparation 15 min" is a figure.
+  return (fills(WORDS.methodHeadings.end(keys, 0)) &&
+    !WORDS.times.isIn(keys)) ||
     WORDS.methodOpeners.end(keys, 0)
     ? "method"
     : null
@@ -91,7 +92,8 @@ function headingSort(keys: Keyed[], text: string): Sort | null {
 function isNutrition(keys: Keyed[], followsOne: boolean) {
   const list = followsOne ? WORDS.anyNutrients : WORDS.nutrients
   const start = keys.findIndex((word) => !isNumber(word))
-  if (start < 1) return isNumber(keys[list.end(keys, 0)])
+  if (start < 0) return false
+  if (start === 0) return isNumber(keys[list.end(keys, 0)])
   return (
     list.end(keys, start) === keys.length ||
     list.end(keys, start + 1) === keys.length
@@ -99,20 +101,17 @@ function isNutrition(keys: Keyed[], followsOne: boolean) {
 }
 
 /** "Mix the eggs" or "2 Bake the pie", but not "stir fry vegetables". */
-export function isStep(keys: Keyed[]) {
+function isStep(keys: Keyed[], text: string) {
   const start = isNumber(keys[0]) ? 1 : 0
-  return (
-    WORDS.cookingVerbs.has(keys[start]?.key) &&
-    !WORDS.of.has(keys[start + 1]?.key) &&
-    !WORDS.notSteps.end(keys, start) &&
-    (start
-      ? WORDS.articles.has(keys[2]?.key)
-      : keys.some(
-          (word, at) =>
-            WORDS.linking.has(word.key) ||
-            (isNumber(word) && WORDS.times.has(keys[at + 1]?.key))
-        ))
+  const next = keys[start + 1]?.key
+  if (
+    !WORDS.cookingVerbs.has(keys[start]?.key) ||
+    WORDS.of.has(next) ||
+    WORDS.notSteps.end(keys, start)
   )
+    return false
+  if (start) return WORDS.articles.has(next)
+  return !areControls(keys) && (/°|\.$/.test(text) || WORDS.inSteps.isIn(keys))
 }
 
 /** Whether a unit follows the line's first number, or its last. */
@@ -141,7 +140,7 @@ export function skim(lines: CopyLine[], catalog: Catalog): SkimmedLine[] {
     followsNutrient = !isLong && isNutrition(keys, followsNutrient)
     if (followsNutrient) return "figure"
     if (isLeading && hasMeasure(keys, true, catalog)) return "measured"
-    if (isStep(keys) && !areControls(keys)) return "step"
+    if (isStep(keys, text)) return "step"
     // A capital after the number opens a numbered step.
     if (isLong)
       return isLeading &&
@@ -159,11 +158,17 @@ export function skim(lines: CopyLine[], catalog: Catalog): SkimmedLine[] {
     if (
       isCell
         ? opensUnit(keys[0]?.key ?? "", catalog)
-        : hasMeasure(keys, false, catalog)
+        : keys.length <= LONGEST_HEADING && hasMeasure(keys, false, catalog)
     )
       return "measured"
-    return (isLeading || isCell) && role !== "title" ? "counted" : "short"
+    const isCounted = isCell || (isLeading && !NO_COUNT.test(text))
+    return isCounted && role !== "title" ? "counted" : "short"
   }
 
   return lines.map((line) => ({ ...line, sort: sortOf(line) }))
 }
+
+/** Whether a line heads a method, unlike "Method" in a menu. */
+export const headsSteps = (lines: SkimmedLine[], at: number) =>
+  lines[at]?.sort === "method" &&
+  lines.slice(at, at + FIRST_STEP_REACH).some(isProse)

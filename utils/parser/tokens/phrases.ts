@@ -1,3 +1,4 @@
+import { splitList } from "@/constants/words"
 import { foldWords, type Token } from "./tokens"
 
 export type Keyed = Pick<Token, "key">

@@ -34,6 +34,8 @@ export const WORDS = {
   chatter: anyOf("chatter", "credits"),
   anyNutrients: anyOf("nutrients", "nutrientsAlsoGoods"),
   unfinished: anyOf("manners", "of", "or", "sharedNotes", "articles"),
+  inSteps: anyOf("linking", "joiners", "times"),
+  notTitles: anyOf("credits", "endings", "bylines", "requests"),
   yields: anyOf("servings", "makes"),
   controls: anyOf(
     "controls",
