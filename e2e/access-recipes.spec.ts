@@ -12,7 +12,9 @@ const COPIED = `Ingredients
 2 glugs rum
 3 tbsp Peloponesian kalamata olive oil
 4 Donaudampfschifffahrtskapitänswürstchen
+2 cans (15 oz) chickpeas, drained
 To finish:
+4 scallions
 2 limes`
 
 const server = createServer((_, response) =>
@@ -32,7 +34,7 @@ async function makeLongRecipe(page) {
   await makeRecipe(page, {
     name: RECIPE,
     servings: 6,
-    ingredients: `1 ½ tbsp ${PRODUCT}\n2 kg lamb shoulder, on the bone`,
+    ingredients: `1 ½ tbsp ${PRODUCT}\n2 kg lamb shoulder, on the bone\n2 spring onions`,
   })
 }
 
@@ -76,6 +78,8 @@ inspect("capturing a recipe", async ({ page, check, visit }) => {
   await openTab(page, "Browser")
   await check("Start page")
   await visit("Site Settings")
+  await visit("Add a site")
+  await tap(page, "Close")
   await tap(page, "Back")
   await enter(page, "Web address", `127.0.0.1:${port}/slow-roasted-lamb`)
   await check("Page")
@@ -92,10 +96,18 @@ inspect("capturing a recipe", async ({ page, check, visit }) => {
   await visit("Review import")
   await control(page, "No, it is new").scrollIntoViewIfNeeded()
   await check("Questions")
-  await visit("It is a unit")
+  await visit("Convert it")
   await tap(page, "Close")
   await visit(/^Edit 3 tbsp/, "Unknown ingredient")
   await tap(page, "Close")
-  await field(page, "Instructions").scrollIntoViewIfNeeded()
+  await visit(/^Edit 2 cans/, "Ingredient with a size")
+  await tap(page, "Close")
+  await control(page, /^Unmatch/).scrollIntoViewIfNeeded()
+  await check("Rows")
+  await visit(/^Heading: /, "Heading")
+  await tap(page, "Close")
+  await visit(/ skipped/, "Skipped lines")
+  await tap(page, "Close")
+  await field(page, "Source address").scrollIntoViewIfNeeded()
   await check("End of the review")
 })

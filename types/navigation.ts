@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
-import type { CapturedRecipe } from "./capture"
+import type { CapturedRecipe } from "./review"
 
 export type TabParams = {
   Plan: undefined

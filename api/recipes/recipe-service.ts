@@ -5,7 +5,12 @@ import {
   findRecipeIngredients,
   findRecipeSummaries,
 } from "@/database/recipe-repository"
-import { cookbookTable, ingredientTable, recipeTable } from "@/database/tables"
+import {
+  cookbookTable,
+  ingredientTable,
+  productSynonymTable,
+  recipeTable,
+} from "@/database/tables"
 import type { Ingredient, Recipe } from "@/types/recipe"
 import type { IngredientDraft, RecipeDraft } from "@/types/recipe-draft"
 import { imageNamesIn } from "@/utils/instructions/images"
@@ -78,6 +83,7 @@ export async function writeRecipe(
     instructionImages: imageNamesIn(instructionsHtml),
     updatedAt: Date.now(),
   }
+  await productSynonymTable.remove(tx, draft.droppedSynonymIds ?? [])
   if (draft.unitWords) await saveUnitWords(tx, draft.unitWords)
   await recipeTable.save(tx, [recipe])
   await replaceIngredients(tx, recipe.id, draft.ingredients)

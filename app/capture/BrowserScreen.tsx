@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native"
 import { Platform, StyleSheet, View } from "react-native"
+import { getCatalog } from "@/api/catalog/catalog-state"
 import { IconButton } from "@/components/IconButton"
 import { KeyboardAvoidingView } from "@/components/keyboard"
 import { Loaded } from "@/components/Loaded"
@@ -8,8 +9,10 @@ import { ProgressBar } from "@/components/ProgressBar"
 import { Screen } from "@/components/Screen"
 import { useBackKey } from "@/hooks/useBackKey"
 import { useSheets } from "@/hooks/useSheets"
-import type { CapturedRecipe } from "@/types/capture"
-import { captureOf } from "@/utils/browser/capture"
+import { report } from "@/hooks/useToast"
+import type { OpenPage, RecognisedRecipe } from "@/types/browser"
+import type { CapturedRecipe } from "@/types/review"
+import { captureRecognised, nameOfRecognised } from "@/utils/browser/capture"
 import { AddressBar } from "./browser/AddressBar"
 import { PageProblem } from "./browser/PageProblem"
 import { PageView } from "./browser/PageView"
@@ -33,7 +36,7 @@ export function BrowserScreen() {
     page?.url ?? "",
     sites.result?.ok ? sites.result.value : []
   )
-  const copied = useCapture()
+  const hasCopied = useCapture((capture) => !!capture && !!recipe)
 
   const hasSheet = useSheets((sheets) => sheets.length > 0)
   const ownsBackKey = useIsFocused() && !hasSheet && Platform.OS !== "web"
@@ -41,8 +44,11 @@ export function BrowserScreen() {
 
   const review = (capture: CapturedRecipe) =>
     navigation.navigate("ImportReview", { capture })
-  // What the user copied by hand comes before what was read for them.
-  const found = page && recipe && !copied && captureOf(recipe, page)
+
+  function reviewRecognised(found: RecognisedRecipe, on: OpenPage) {
+    const capture = captureRecognised(found, on, getCatalog())
+    return capture.ok ? review(capture.value) : report(capture)
+  }
 
   return (
     <Screen
@@ -65,11 +71,12 @@ export function BrowserScreen() {
         )
       }
       footer={
-        found ? (
+        // What the user copied by hand comes before what was read for them.
+        page && recipe && !hasCopied ? (
           <RecipePreview
-            name={found.name}
+            name={nameOfRecognised(recipe, page)}
             recipe={recipe}
-            onReview={() => review(found)}
+            onReview={() => reviewRecognised(recipe, page)}
             onDecline={recognition.decline}
           />
         ) : (

@@ -1,15 +1,14 @@
-import { useMemo } from "react"
 import { StyleSheet, View } from "react-native"
 import { AppText } from "@/components/AppText"
 import { Button } from "@/components/Button"
 import { IconButton } from "@/components/IconButton"
 import { Tappable } from "@/components/Tappable"
 import { SIZES } from "@/constants/theme"
-import { useCatalog } from "@/hooks/useCatalog"
 import { useTheme } from "@/hooks/useTheme"
 import type { CapturePart, OpenPage } from "@/types/browser"
-import type { CapturedRecipe } from "@/types/capture"
-import { describeClip, readClip, capturedText } from "@/utils/browser/capture"
+import type { CapturedRecipe } from "@/types/review"
+import { describeClip, isEmptyClip } from "@/utils/browser/capture"
+import { countOf } from "@/utils/text/names"
 import { takeCopied } from "./take-copied"
 import { resetCapture, useCapture } from "./useCapture"
 
@@ -23,11 +22,18 @@ type Props = {
 /** The clipboard buttons, what they took, and the way on to Import Review. */
 export function CaptureBar({ page, isFallback, onReview }: Props) {
   const capture = useCapture()
+  const servings = capture?.servings && countOf(capture.servings, "serving")
+  const summary = [capture?.name, servings].filter(Boolean).join(" · ")
   return (
     <View style={styles.bar}>
       {isFallback && !capture && (
         <AppText role="alert" size="caption" tone="attention">
           {"Couldn't read this page automatically"}
+        </AppText>
+      )}
+      {!!summary && (
+        <AppText size="caption" bold numberOfLines={1} ellipsizeMode="middle">
+          {summary}
         </AppText>
       )}
       <View style={styles.row}>
@@ -39,7 +45,7 @@ export function CaptureBar({ page, isFallback, onReview }: Props) {
           <Button
             grow
             label="Review import"
-            disabled={!capture.ingredientsText}
+            disabled={capture.rows.length === 0}
             onPress={() => onReview(capture)}
           />
           <IconButton
@@ -61,12 +67,10 @@ function PartButton({
   page: OpenPage | null
 }) {
   const theme = useTheme()
-  const catalog = useCatalog()
-  const text = useCapture((capture) => capturedText(capture, part))
-  const taken = useMemo(() => {
-    const clip = text ? readClip(part, text, catalog) : null
-    return clip?.ok ? describeClip(clip.value) : null
-  }, [part, text, catalog])
+  const taken = useCapture(
+    (paste) =>
+      paste && !isEmptyClip({ part, paste }) && describeClip({ part, paste })
+  )
   const label = `Use as ${part}`
   return (
     <Tappable

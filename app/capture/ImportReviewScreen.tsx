@@ -1,42 +1,33 @@
 import { StackActions, useNavigation } from "@react-navigation/native"
-import { useCallback, useMemo, useState } from "react"
+import { useCallback, useState } from "react"
 import { getCatalog } from "@/api/catalog/catalog-state"
-import { loadCookbooks, usualCookbook } from "@/api/recipes/cookbook-service"
-import { AppText } from "@/components/AppText"
 import { Band } from "@/components/Band"
-import { EmptyState } from "@/components/EmptyState"
 import { Field } from "@/components/forms/Field"
-import { Loaded } from "@/components/Loaded"
-import { Screen } from "@/components/Screen"
 import { Stack } from "@/components/Stack"
-import { useQuery } from "@/hooks/useQuery"
-import type { CapturedRecipe } from "@/types/capture"
 import type { ScreenProps } from "@/types/navigation"
-import type { Cookbook, Recipe } from "@/types/recipe"
-import type { Review } from "@/types/review"
+import type { Recipe } from "@/types/recipe"
 import { textToHtml } from "@/utils/instructions/text"
-import { succeed } from "@/utils/result"
-import { sourceOfPage } from "@/utils/review/page-source"
-import { readCapture } from "@/utils/review/read-rows"
+import { fail, succeed } from "@/utils/result"
+import { readSource, storableAddress } from "@/utils/review/page-source"
+import { reviewOfCapture, USUAL_SERVINGS } from "@/utils/review/read-rows"
 import { useIngredientEditor } from "../recipes/ingredients/useIngredientEditor"
-import { RecipeForm } from "../recipes/RecipeForm"
+import { BAD_SOURCE, RecipeForm } from "../recipes/RecipeForm"
+import { ADDRESS_KEYPAD } from "./address-keypad"
 import { clearCapture } from "./useCapture"
 
-const TITLE = "Import review"
-
-type Props = {
-  capture: CapturedRecipe
-  review: Review
-  servings: number | null
-  cookbooks: Cookbook[]
-}
-
-function ImportForm({ capture, review, servings, cookbooks }: Props) {
-  const { name, instructionsText } = capture
-  const source = sourceOfPage(capture.sourceUrl)
+export function ImportReviewScreen({ route }: ScreenProps<"ImportReview">) {
+  const { capture } = route.params
   const navigation = useNavigation()
-  const editor = useIngredientEditor(() => review)
-  const [instructions, setInstructions] = useState(instructionsText)
+  const editor = useIngredientEditor(() =>
+    reviewOfCapture(capture, getCatalog())
+  )
+  const [initial] = useState(() => ({
+    instructions: capture.steps.join("\n\n"),
+    address: storableAddress(capture.sourceUrl ?? ""),
+  }))
+  const [instructions, setInstructions] = useState(initial.instructions)
+  const [address, setAddress] = useState(initial.address)
+  const [addressError, setAddressError] = useState<string>()
 
   // The recipe's own screen is what offers "Add to plan".
   const onSaved = useCallback(
@@ -47,19 +38,28 @@ function ImportForm({ capture, review, servings, cookbooks }: Props) {
     [navigation]
   )
 
-  const readRest = () =>
-    succeed({
-      instructionsHtml: textToHtml(instructions),
-      source,
-    })
+  function readRest() {
+    const source = readSource(address)
+    if (!source.ok) {
+      setAddressError(source.problem.message)
+      return fail(BAD_SOURCE)
+    }
+    const instructionsHtml = textToHtml(instructions)
+    return succeed({ instructionsHtml, source: source.value })
+  }
 
   return (
     <RecipeForm
-      title={TITLE}
-      initial={{ name, servings, cookbook: usualCookbook(cookbooks) }}
-      cookbooks={cookbooks}
+      title="Import review"
+      initial={{
+        name: capture.name,
+        servings: capture.servings ?? USUAL_SERVINGS,
+      }}
+      areServingsGuessed={capture.servings === null}
       editor={editor}
-      isRestChanged={instructions !== instructionsText}
+      isRestChanged={
+        instructions !== initial.instructions || address !== initial.address
+      }
       readRest={readRest}
       onSaved={onSaved}
     >
@@ -74,47 +74,17 @@ function ImportForm({ capture, review, servings, cookbooks }: Props) {
           value={instructions}
           onChangeText={setInstructions}
         />
-        {!!source.sourceUrl && (
-          <AppText size="caption" tone="muted" numberOfLines={2}>
-            {`Source: ${source.sourceUrl}`}
-          </AppText>
-        )}
+        <Field
+          label="Source address"
+          {...ADDRESS_KEYPAD}
+          value={address}
+          error={addressError}
+          onChangeText={(text) => {
+            setAddress(text)
+            setAddressError(undefined)
+          }}
+        />
       </Stack>
     </RecipeForm>
-  )
-}
-
-export function ImportReviewScreen({ route }: ScreenProps<"ImportReview">) {
-  const { capture } = route.params
-  const query = useQuery(loadCookbooks, [])
-  const read = useMemo(
-    () => readCapture({ text: capture.ingredientsText }, getCatalog()),
-    [capture]
-  )
-  if (read.ok && query.result?.ok) {
-    return (
-      <ImportForm
-        key={capture.ingredientsText}
-        capture={capture}
-        cookbooks={query.result.value}
-        review={read.value.review}
-        servings={capture.servings ?? read.value.servings}
-      />
-    )
-  }
-  return (
-    <Screen title={TITLE}>
-      <Loaded query={query}>
-        {() =>
-          !read.ok && (
-            <EmptyState
-              icon="error-outline"
-              title="Couldn't read the ingredients"
-              text={read.problem.message}
-            />
-          )
-        }
-      </Loaded>
-    </Screen>
   )
 }

@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native"
 import { useCallback, useState } from "react"
 import { getCatalog } from "@/api/catalog/catalog-state"
-import { loadCookbooks, usualCookbook } from "@/api/recipes/cookbook-service"
 import { loadRecipe, type LoadedRecipe } from "@/api/recipes/recipe-service"
 import { Band } from "@/components/Band"
 import { Loaded } from "@/components/Loaded"
@@ -9,24 +8,21 @@ import { Screen } from "@/components/Screen"
 import { Stack } from "@/components/Stack"
 import { useQuery } from "@/hooks/useQuery"
 import type { ScreenProps } from "@/types/navigation"
-import type { Cookbook, Recipe, RecipeSource } from "@/types/recipe"
+import type { Recipe, RecipeSource } from "@/types/recipe"
 import type { Problem } from "@/types/result"
 import { fail, succeed } from "@/utils/result"
 import { reviewOfSaved } from "@/utils/review/read-rows"
 import { validate } from "@/utils/validation/fields"
-import { NO_SOURCE, sourceSchema } from "@/utils/validation/source"
+import { enteredSourceSchema, NO_SOURCE } from "@/utils/validation/source"
 import { Deleted } from "./Deleted"
 import { useIngredientEditor } from "./ingredients/useIngredientEditor"
 import { InstructionsEditor } from "./instructions/InstructionsEditor"
-import { RecipeForm } from "./RecipeForm"
+import { BAD_SOURCE, RecipeForm } from "./RecipeForm"
 import { SourceFields } from "./source/SourceFields"
 
-type Props = {
-  title: string
-  recipe: LoadedRecipe | undefined
-  cookbookId: string | undefined
-  cookbooks: Cookbook[]
-}
+const EDIT_TITLE = "Edit recipe"
+
+type Props = { recipe?: LoadedRecipe; cookbookId: string | undefined }
 
 const sourceOf = (from: RecipeSource): RecipeSource => ({
   sourceType: from.sourceType,
@@ -35,7 +31,7 @@ const sourceOf = (from: RecipeSource): RecipeSource => ({
   sourcePhoto: from.sourcePhoto,
 })
 
-function EditForm({ title, recipe, cookbookId, cookbooks }: Props) {
+function EditForm({ recipe, cookbookId }: Props) {
   const navigation = useNavigation()
   const editor = useIngredientEditor(() =>
     reviewOfSaved(recipe?.ingredients ?? [], getCatalog())
@@ -56,25 +52,21 @@ function EditForm({ title, recipe, cookbookId, cookbooks }: Props) {
   )
 
   function readRest() {
-    const checked = validate(sourceSchema, source)
+    const checked = validate(enteredSourceSchema, source)
     setProblem(checked.ok ? undefined : checked.problem)
     return checked.ok
       ? succeed({ id: recipe?.id, instructionsHtml: html, source })
-      : fail("Check the source, at the end of the form.")
+      : fail(BAD_SOURCE)
   }
 
-  const placeId = recipe?.cookbookId ?? cookbookId
   return (
     <RecipeForm
-      title={title}
+      title={isNew ? "New recipe" : EDIT_TITLE}
       initial={{
         name: recipe?.name ?? "",
         servings: recipe?.servings ?? null,
-        cookbook: placeId
-          ? { kind: "known", cookbookId: placeId }
-          : usualCookbook(cookbooks),
+        cookbookId,
       }}
-      cookbooks={cookbooks}
       editor={editor}
       isRestChanged={
         html !== savedHtml ||
@@ -102,36 +94,26 @@ function EditForm({ title, recipe, cookbookId, cookbooks }: Props) {
   )
 }
 
-async function loadForm(recipeId: string | undefined) {
-  const cookbooks = await loadCookbooks()
-  if (!cookbooks.ok) return cookbooks
-  const recipe = recipeId ? await loadRecipe(recipeId) : succeed(undefined)
-  return recipe.ok
-    ? succeed({ cookbooks: cookbooks.value, recipe: recipe.value })
-    : recipe
+function SavedRecipeForm({ recipeId }: { recipeId: string }) {
+  // Read once: the form holds its own copy from then on.
+  const query = useQuery(
+    useCallback(() => loadRecipe(recipeId), [recipeId]),
+    []
+  )
+  const recipe = query.result?.ok && query.result.value
+  if (recipe) return <EditForm recipe={recipe} cookbookId={recipe.cookbookId} />
+  return (
+    <Screen title={EDIT_TITLE}>
+      <Loaded query={query}>{() => <Deleted what="recipe" />}</Loaded>
+    </Screen>
+  )
 }
 
 export function RecipeEditScreen({ route }: ScreenProps<"RecipeEdit">) {
   const { recipeId, cookbookId } = route.params
-  const title = recipeId ? "Edit recipe" : "New recipe"
-  // Read once: the form holds its own copy from then on.
-  const query = useQuery(
-    useCallback(() => loadForm(recipeId), [recipeId]),
-    []
-  )
-  const loaded = query.result?.ok ? query.result.value : undefined
-  if (loaded && loaded.recipe !== null) {
-    const { recipe, cookbooks } = loaded
-    return (
-      <EditForm
-        key={recipe?.id}
-        {...{ title, recipe, cookbookId, cookbooks }}
-      />
-    )
-  }
-  return (
-    <Screen title={title}>
-      <Loaded query={query}>{() => <Deleted what="recipe" />}</Loaded>
-    </Screen>
+  return recipeId ? (
+    <SavedRecipeForm key={recipeId} recipeId={recipeId} />
+  ) : (
+    <EditForm cookbookId={cookbookId} />
   )
 }

@@ -3,30 +3,39 @@ import { unwrap } from "@/api/common/actions"
 import { saveRecipe } from "@/api/recipes/recipe-service"
 import { planRecipe } from "@/api/trip/plan-service"
 import type { Copy } from "@/types/capture"
+import type { Catalog } from "@/types/catalog"
+import { readClip, withClip } from "@/utils/browser/capture"
 import { starterCatalog } from "@/utils/catalog/starter-catalog"
-import { checkRows, draftsOf } from "@/utils/review/check-rows"
-import { readCapture } from "@/utils/review/read-rows"
+import { amountFor, checkRows, draftOfReview } from "@/utils/review/check-rows"
+import { draftCatalog } from "@/utils/review/draft-catalog"
+import { reviewOfCapture, USUAL_SERVINGS } from "@/utils/review/read-rows"
 
 const starter = starterCatalog()
 
-/** What Import Review shows for this copy on a new install. */
+/** "Use as ingredients" with no page open, then "Review import". */
+function openReview(copy: Copy, saved: Catalog) {
+  const clip = unwrap(readClip("ingredients", copy, saved))
+  const capture = withClip(null, clip, null)
+  const review = reviewOfCapture(capture, saved)
+  return { capture, review, catalog: draftCatalog(review, saved) }
+}
+
+/** What Import Review shows for this copy on a new install. Guessed servings are null. */
 export function answer(copy: Copy) {
-  const { review, name, servings, steps } = unwrap(readCapture(copy, starter))
-  return {
-    name,
-    servings,
-    steps,
-    rows: review.rows.map(({ quantity, unitId, name, note, product }) => {
-      const categoryId = product.kind === "new" ? product.categoryId : null
-      return {
-        quantity,
-        unit: starter.units.byId.get(unitId ?? "")?.name ?? null,
-        product: name,
-        note,
-        category: starter.categories.byId.get(categoryId ?? "")?.name ?? null,
-      }
-    }),
-  }
+  const { capture, review, catalog } = openReview(copy, starter)
+  const { name, servings, steps } = capture
+  const rows = review.rows.map((row) => {
+    const { quantity, unitId } = amountFor(row, servings ?? USUAL_SERVINGS)
+    const categoryId = row.product.kind === "new" ? row.product.categoryId : ""
+    return {
+      quantity,
+      unit: catalog.units.byId.get(unitId ?? "")?.name ?? null,
+      product: row.name,
+      note: row.note,
+      category: catalog.categories.byId.get(categoryId ?? "")?.name ?? null,
+    }
+  })
+  return { name, servings, steps, rows }
 }
 
 /** Captures, saves and plans a recipe. Gives the number of rows that Review asked about. */
@@ -36,14 +45,13 @@ export async function planCaptured(
   servings: number,
   planned = servings
 ) {
-  const catalog = getCatalog()
-  const { review } = unwrap(readCapture({ text }, catalog))
+  const { review, catalog } = openReview({ text }, getCatalog())
   const recipe = unwrap(
     await saveRecipe({
       cookbook: { kind: "new", name },
       name,
       servings,
-      ingredients: draftsOf(review, catalog),
+      ...draftOfReview(review, servings, catalog),
     })
   )
   unwrap(await planRecipe(recipe.id, planned))

@@ -1,121 +1,148 @@
 // The rules of "Use as ingredients" and "Use as instructions".
 import { LIMITS } from "@/constants/limits"
 import type { CapturePart, OpenPage, RecognisedRecipe } from "@/types/browser"
-import type { CapturedRecipe } from "@/types/capture"
+import type { Copy, ParsedPaste } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
 import type { Result } from "@/types/result"
+import type { CapturedRecipe } from "@/types/review"
 import { recipeNameOf } from "@/utils/parser/page/recipe-name"
-import { countSteps, readSteps } from "@/utils/parser/page/steps"
-import { parsePaste } from "@/utils/parser/parse-paste"
+import { countSteps } from "@/utils/parser/page/steps"
+import { parseMethod, parsePaste } from "@/utils/parser/parse-paste"
 import { fail, succeed } from "@/utils/result"
-import { countOf, tidyName } from "@/utils/text/names"
-import { readAddress } from "./address"
+import { TOO_MANY_ROWS } from "@/utils/review/read-rows"
+import { countOf } from "@/utils/text/names"
+import { pageKey, readAddress } from "./address"
 
-/** Text that has been read as one part of a recipe. */
-export type Clip = {
-  part: CapturePart
-  text: string
-  /** Its ingredients or steps. */
-  count: number
-  servings: number | null
+/** A copy that has been read as one part of a recipe. */
+export type Clip = { part: CapturePart; paste: ParsedPaste }
+
+const NOTHING: ParsedPaste = {
+  name: "",
+  servings: null,
+  rows: [],
+  skipped: [],
+  steps: [],
 }
 
-const TOO_LONG = `That is too much text. Copy at most ${LIMITS.pasteLength.toLocaleString("en")} characters.`
-
-export const capturedText = (
-  capture: CapturedRecipe | null,
-  part: CapturePart
-) => capture?.[`${part}Text`] ?? ""
-
-export const describeClip = ({ part, count }: Pick<Clip, "part" | "count">) =>
-  countOf(count, part === "ingredients" ? "ingredient" : "step")
-
-/** Fails only past a limit. */
+/** The one place where a copy is parsed. It fails only past a limit. */
 export function readClip(
   part: CapturePart,
-  text: string,
+  copy: Copy,
   catalog: Catalog
 ): Result<Clip> {
   if (part === "ingredients") {
-    const paste = parsePaste({ text }, catalog)
-    if (!paste.ok) return paste
-    const { rows, servings } = paste.value
-    return succeed({ part, text, count: rows.length, servings })
+    const paste = parsePaste(copy, catalog)
+    return paste.ok ? succeed({ part, paste: paste.value }) : paste
   }
-  if (text.length > LIMITS.pasteLength) return fail(TOO_LONG)
-  const steps = readSteps(text)
-  return succeed({
-    part,
-    text: steps.join("\n"),
-    count: countSteps(steps),
-    servings: null,
-  })
+  const steps = parseMethod(copy, catalog)
+  return steps.ok
+    ? succeed({ part, paste: { ...NOTHING, steps: steps.value } })
+    : steps
 }
 
+const linesOf = ({ part, paste }: Clip) =>
+  part === "ingredients" ? paste.rows.map(({ source }) => source) : paste.steps
+
+export const isEmptyClip = (clip: Clip) => linesOf(clip).length === 0
+
+export const isSameClip = (a: Clip, b: Clip) =>
+  linesOf(a).join("\n") === linesOf(b).join("\n")
+
+export const describeClip = ({ part, paste }: Clip) =>
+  part === "ingredients"
+    ? countOf(paste.rows.length, "ingredient")
+    : countOf(countSteps(paste.steps), "step")
+
 /** Why this is not what the user meant to copy, if it is not. */
-export function faultOf({ part, text, count }: Clip) {
+export function faultOf({ text }: Copy, clip: Clip) {
   const line = text.trim()
   if (
     !/\s/.test(line) &&
-    /^(?:https?:|www\.)|\.[a-z]{2,}(?:\/|$)/.test(line) &&
-    readAddress(line).ok
+    readAddress(line).ok &&
+    /^(?:https?:|www\.)|\.[a-z]{2,}(?:\/|$)/.test(line)
   )
-    return `That is a web address. Open it in the address bar, then copy the ${part} from the page.`
-  return count ? null : `No ${part} were found in that text.`
+    return `That is a web address. Open it in the address bar, then copy the ${clip.part} from the page.`
+  return isEmptyClip(clip) ? `No ${clip.part} were found in that text.` : null
 }
 
-export const isSameText = (a: string, b: string) => tidyName(a) === tidyName(b)
-
-/** A heading copied with one text can hide the other's rows, unless each opens a list. */
-export function appendClip(first: Clip, second: Clip, catalog: Catalog) {
-  const joinUnder = (heading: string) =>
-    readClip(
-      first.part,
-      `${heading}${first.text}\n\n${heading}${second.text}`,
-      catalog
-    )
-  const joined = joinUnder("")
-  const hidesRows =
-    first.part === "ingredients" &&
-    joined.ok &&
-    joined.value.count < first.count + second.count
-  return hidesRows ? joinUnder("Ingredients\n") : joined
-}
-
-const originOf = (page: OpenPage | null) => ({
+const blankCapture = (page: OpenPage | null): CapturedRecipe => ({
+  ...NOTHING,
   name: page && !page.unseenMoves ? recipeNameOf(page) : "",
   sourceUrl: page?.url ?? null,
+  hasOwnSteps: false,
 })
 
-/** The name and source are those of the page that the ingredients began on. */
+/** The clip in place of that part. The source is the page of the ingredients. */
 export function withClip(
   capture: CapturedRecipe | null,
-  { part, text, servings }: Clip,
-  page: OpenPage | null,
-  isAppended: boolean
+  { part, paste }: Clip,
+  page: OpenPage | null
 ): CapturedRecipe {
-  const before = capture ?? {
-    ...originOf(page),
-    servings: null,
-    ingredientsText: "",
-    instructionsText: "",
-  }
-  if (part === "instructions") return { ...before, instructionsText: text }
+  const blank = blankCapture(page)
+  const before = capture ?? blank
+  if (part === "instructions")
+    return { ...before, steps: paste.steps, hasOwnSteps: true }
+
+  // A closer selection of one page keeps what the wider one gave. Any other copy may be another recipe.
+  const isSamePage =
+    !!page && pageKey(page.url) === pageKey(before.sourceUrl ?? "")
+  const kept = isSamePage ? before : blank
+  const found = paste.steps.length > 0 ? paste.steps : kept.steps
   return {
-    ...before,
-    ...(page && !isAppended && originOf(page)),
-    ingredientsText: text,
-    servings,
+    ...paste,
+    name: paste.name || kept.name,
+    servings: paste.servings ?? kept.servings,
+    steps: before.hasOwnSteps ? before.steps : found,
+    hasOwnSteps: before.hasOwnSteps,
+    sourceUrl: kept.sourceUrl,
   }
 }
 
-export const captureOf = (
+/** The clip after what the capture has of that part. */
+export function withClipAppended(
+  capture: CapturedRecipe,
+  { part, paste }: Clip
+): Result<CapturedRecipe> {
+  const isMethod = part === "instructions"
+  const rows = [...capture.rows, ...paste.rows]
+  const steps =
+    isMethod || !capture.hasOwnSteps
+      ? [...capture.steps, ...paste.steps]
+      : capture.steps
+  if (rows.length > LIMITS.pasteRows) return fail(TOO_MANY_ROWS)
+  if (steps.join("\n").length > LIMITS.pasteLength)
+    return fail("Together, these instructions are too long.")
+  const skipped = paste.skipped.map((line) => ({
+    ...line,
+    position: capture.rows.length + line.position,
+  }))
+  return succeed({
+    name: capture.name || paste.name,
+    servings: capture.servings ?? paste.servings,
+    rows,
+    skipped: [...capture.skipped, ...skipped],
+    steps,
+    hasOwnSteps: capture.hasOwnSteps || isMethod,
+    sourceUrl: capture.sourceUrl,
+  })
+}
+
+export const nameOfRecognised = (recipe: RecognisedRecipe, page: OpenPage) =>
+  recipe.name.slice(0, LIMITS.nameLength) || recipeNameOf(page)
+
+export function captureRecognised(
   recipe: RecognisedRecipe,
-  page: OpenPage
-): CapturedRecipe => ({
-  name: recipe.name.slice(0, LIMITS.nameLength) || recipeNameOf(page),
-  servings: recipe.servings,
-  ingredientsText: recipe.ingredients.join("\n"),
-  instructionsText: recipe.instructions.join("\n"),
-  sourceUrl: page.url,
-})
+  page: OpenPage,
+  catalog: Catalog
+): Result<CapturedRecipe> {
+  const paste = parsePaste({ text: recipe.ingredients.join("\n") }, catalog)
+  if (!paste.ok) return paste
+  return succeed({
+    ...paste.value,
+    name: nameOfRecognised(recipe, page),
+    servings: recipe.servings ?? paste.value.servings,
+    steps: recipe.instructions,
+    hasOwnSteps: false,
+    sourceUrl: page.url,
+  })
+}

@@ -1,19 +1,12 @@
 // The user's answers and edits. Each takes a review and gives the next.
-import { singular } from "pluralize"
-import { LIMITS } from "@/constants/limits"
-import type { Amount, Catalog } from "@/types/catalog"
-import type { Result } from "@/types/result"
+import type { Catalog, ProductChoice, SizedAmount } from "@/types/catalog"
 import type { ProductAnswer, Review, ReviewRow } from "@/types/review"
-import { clashInCatalog } from "@/utils/catalog/name-rules"
-import { joinNotes } from "@/utils/parser/name/read-row"
-import { parseLine } from "@/utils/parser/parse-line"
-import { fail, succeed } from "@/utils/result"
-import { followsRow, unitWordKey } from "./check-rows"
-import { isKnownText, withRows, withUnitWords } from "./read-rows"
+import { productKey } from "@/utils/catalog/product-key"
+import { nameKey } from "@/utils/text/names"
+import { without } from "./places"
+import { synonymOf } from "./row-products"
 
-type NotedAmount = Amount & { note: string }
-
-const changeRows = (
+export const changeRows = (
   review: Review,
   isChosen: (row: ReviewRow) => boolean,
   fields: Partial<ReviewRow>
@@ -22,13 +15,14 @@ const changeRows = (
   rows: review.rows.map((row) => (isChosen(row) ? { ...row, ...fields } : row)),
 })
 
-const at = (target: ReviewRow) => (row: ReviewRow) => row.place === target.place
-
-const withFollowers = (target: ReviewRow) => (row: ReviewRow) =>
-  row.place === target.place || followsRow(row, target)
+const changeRow = (
+  review: Review,
+  { place }: ReviewRow,
+  fields: Partial<ReviewRow>
+) => changeRows(review, (row) => row.place === place, fields)
 
 export function withoutRow(review: Review, target: ReviewRow): Review {
-  const rows = review.rows.filter((row) => row.place !== target.place)
+  const rows = without(review.rows, target)
   return rows.length < review.rows.length ? { ...review, rows } : review
 }
 
@@ -36,112 +30,87 @@ export function withoutRow(review: Review, target: ReviewRow): Review {
 export const withAmount = (
   review: Review,
   target: ReviewRow,
-  { quantity, unitId, note }: NotedAmount
-) =>
-  changeRows(review, at(target), {
-    quantity,
-    unitId,
-    note,
-    otherQuantity: null,
-  })
+  { quantity, unitId, size }: SizedAmount
+) => changeRow(review, target, { quantity, unitId, size, otherQuantity: null })
 
-/** Answers for the row and for the later ones with the same text. */
-export const withProduct = (
+/** A new product has one name and one shelf, however many rows use it. */
+function withNewProductShared(review: Review, product: ProductChoice) {
+  if (product.kind === "known") return review
+  const key = productKey(product.name)
+  return changeRows(
+    review,
+    (row) => row.product.kind === "new" && productKey(row.product.name) === key,
+    { product }
+  )
+}
+
+/** A question about a text is asked once, so its answer serves the rows that repeat it. */
+export function withAnswer(
   review: Review,
   target: ReviewRow,
-  answer: ProductAnswer
-) => changeRows(review, withFollowers(target), { ...answer, isAnswered: true })
+  product: ProductChoice
+) {
+  const key = productKey(target.match.text)
+  return changeRows(
+    withNewProductShared(review, product),
+    (row) => !row.isAnswered && productKey(row.match.text) === key,
+    { product, isAnswered: true }
+  )
+}
+
+/** Changes this row alone, unless its text is to be a synonym, which can mean one thing only. */
+export function withProduct(
+  review: Review,
+  target: ReviewRow,
+  { product, isRemembered }: ProductAnswer
+) {
+  const isText = (name: string) => nameKey(name) === nameKey(target.match.text)
+  const followed = changeRows(
+    withNewProductShared(review, product),
+    (row) =>
+      isRemembered &&
+      (isText(row.match.text) ||
+        (row.product.kind === "new" && isText(row.product.name))),
+    { product, isRemembered: false, isAnswered: true }
+  )
+  return changeRow(followed, target, {
+    product,
+    isRemembered,
+    isAnswered: true,
+  })
+}
 
 /** The user has been through all of the row, so it has nothing left to ask. */
 export function withRowEdited(
   review: Review,
   target: ReviewRow,
-  { product, isRemembered, ...amount }: ProductAnswer & NotedAmount
+  edit: ProductAnswer & SizedAmount & { note: string }
 ) {
-  const settled = changeRows(withAmount(review, target, amount), at(target), {
+  const settled = changeRow(withAmount(review, target, edit), target, {
+    note: edit.note,
     possibleUnit: null,
   })
-  return withProduct(settled, target, { product, isRemembered })
+  return withProduct(settled, target, edit)
 }
 
-export const withRemembered = (
+/** Makes a matched text a new product. A synonym with that text has to go for it. */
+export function withoutMatch(
   review: Review,
   target: ReviewRow,
-  isRemembered: boolean
-) => changeRows(review, withFollowers(target), { isRemembered })
-
-/** The word after the number is part of the name after all. */
-export const withoutUnitDoubt = (review: Review, target: ReviewRow) =>
-  changeRows(review, (row) => unitWordKey(row) === unitWordKey(target), {
-    possibleUnit: null,
-  })
-
-const mayHideUnit = (row: ReviewRow) =>
-  row.quantity !== null && row.unitId === null && !isKnownText(row)
-
-/** The word that the user could mark as the row's unit, or null. */
-export function markableWord(row: ReviewRow) {
-  const [first = "", ...rest] = row.name.split(" ")
-  if (!mayHideUnit(row) || rest.length === 0) return null
-  const word = (row.possibleUnit ?? first).replace(/\.$/, "")
-  return row.quantity === 1 ? word : singular(word)
-}
-
-/** A unit of its own, or with `means`, a synonym for so much of another. */
-type UnitWordAnswer = {
-  id: string
-  word: string
-  means: { unitId: string; factor: number } | null
-}
-
-/** The row read again, if its name starts with what is now a unit. */
-function withUnitTaken(row: ReviewRow, catalog: Catalog) {
-  const [one] = mayHideUnit(row) ? parseLine(`1 ${row.name}`, catalog) : []
-  const factor = one?.unitId && one.quantity
-  if (!one || !factor) return []
-  const scaled = (value: number | null) => value && value * factor
-  return {
-    ...one,
-    place: row.place,
-    source: row.source,
-    quantity: scaled(row.quantity),
-    otherQuantity: scaled(row.otherQuantity),
-    note: joinNotes([one.note, row.note]),
-  }
-}
-
-/** Teaches the review a unit word, and reads every row that uses it again. */
-export function withUnitWord(
-  review: Review,
-  target: ReviewRow,
-  { id, word, means }: UnitWordAnswer,
   catalog: Catalog
-): Result<Review> {
-  const kind = means ? "unitSynonyms" : "units"
-  const clash = clashInCatalog(catalog, kind, word)
-  if (clash) return fail(clash, "word")
-
-  const unit = { id, name: word, baseUnitId: null, factorToBase: 1 }
-  const learnt = {
-    units: means ? [] : [unit],
-    unitSynonyms: means ? [{ id, text: word, ...means }] : [],
-  }
-  const taught = withUnitWords(catalog, learnt)
-  const reread = review.rows.flatMap((row) => withUnitTaken(row, taught))
-  const places = new Set(reread.map(({ place }) => place))
-  if (!places.has(target.place))
-    return fail(`Enter the start of “${target.name}” that is the unit.`, "word")
-  if (reread.some(({ quantity }) => (quantity ?? 0) > LIMITS.quantity))
-    return fail("That makes the amount too large.", "factor")
-
-  const { units, unitSynonyms } = review.unitWords
-  const others = {
-    ...review,
-    rows: review.rows.filter(({ place }) => !places.has(place)),
-    unitWords: {
-      units: [...units, ...learnt.units],
-      unitSynonyms: [...unitSynonyms, ...learnt.unitSynonyms],
-    },
-  }
-  return succeed(withRows(others, reread, taught))
+) {
+  const { text, categoryId } = target.match
+  const synonym = synonymOf(target, catalog)
+  const droppedSynonymIds = review.droppedSynonymIds.concat(synonym?.id ?? [])
+  return changeRows(
+    { ...review, droppedSynonymIds },
+    (row) =>
+      row.place === target.place ||
+      (!row.isAnswered && nameKey(row.match.text) === nameKey(text)),
+    {
+      product: { kind: "new", name: text, categoryId },
+      match: { ...target.match, kind: "unknown" },
+      isAnswered: true,
+    }
+  )
 }

@@ -1,91 +1,75 @@
-// What each row still asks of the user, and what saving it will write.
-import type { Catalog, ProductChoice } from "@/types/catalog"
+// What each row still asks of the user, and what saving will write.
+import type { Catalog, SizedAmount } from "@/types/catalog"
 import type { IngredientDraft } from "@/types/recipe-draft"
 import type { CheckedRow, Doubt, Review, ReviewRow } from "@/types/review"
-import { productName } from "@/utils/catalog/lookup"
-import { clashInCatalog } from "@/utils/catalog/name-rules"
 import { productKey } from "@/utils/catalog/product-key"
 import { nameKey } from "@/utils/text/names"
-import { isKnownText } from "./read-rows"
+import { sectionAt } from "./headings"
+import { canRemember, nameClashOf } from "./row-products"
 
-export const nameOfChoice = (choice: ProductChoice, catalog: Catalog) =>
-  choice.kind === "new" ? choice.name : productName(catalog, choice.productId)
+/** The row's amount for the whole recipe. */
+export const amountFor = (
+  { quantity, unitId, size, isPerPerson }: ReviewRow,
+  servings: number
+): SizedAmount => ({
+  quantity: quantity && isPerPerson ? quantity * servings : quantity,
+  unitId,
+  size,
+})
 
-export const unitWordKey = ({ possibleUnit }: ReviewRow) =>
-  possibleUnit === null ? null : productKey(possibleUnit)
-
-/** Whether the row's text, meaning this product, could be saved as a synonym. */
-export const canRemember = (
-  row: ReviewRow,
-  product: ProductChoice,
-  catalog: Catalog
-) =>
-  !isKnownText(row) &&
-  !(product.kind === "new" && productKey(product.name) === row.textKey) &&
-  !clashInCatalog(catalog, "productSynonyms", row.name)
-
-/** Why a new product cannot have this name, or null. */
-export const nameClashOf = (product: ProductChoice, catalog: Catalog) =>
-  product.kind === "new"
-    ? clashInCatalog(catalog, "products", product.name)
+function productDoubt({ match, isAnswered }: ReviewRow): Doubt | null {
+  if (isAnswered) return null
+  if (match.kind === "near") return "spelling"
+  return match.kind === "unknown" && match.suggestions.length > 0
+    ? "similar"
     : null
-
-/** Repeated text shares one choice, until a later row is given its own. */
-export const followsRow = (row: ReviewRow, first: ReviewRow) =>
-  row.place > first.place &&
-  row.textKey === first.textKey &&
-  row.product === first.product
-
-function productDoubt(row: ReviewRow, catalog: Catalog): Doubt | null {
-  if (nameClashOf(row.product, catalog)) return "takenName"
-  if (row.isAnswered || isKnownText(row)) return null
-  if (row.product.kind === "known") return "spelling"
-  if (row.suggestions.length > 0) return "similar"
-  return row.product.categoryId === null ? "shelf" : null
 }
 
-/** Each question goes to the first row that raises it. */
+/** A question about a word or a text goes to the first row that raises it. */
 export function checkRows({ rows }: Review, catalog: Catalog): CheckedRow[] {
-  const firstByChoice = new Map<ProductChoice, CheckedRow>()
-  const askedWords = new Set<string | null>([null])
-  return rows.map((row) => {
-    const first = firstByChoice.get(row.product)
-    const word = unitWordKey(row)
-    const asksUnit = !askedWords.has(word)
-    askedWords.add(word)
+  const asked = new Set<string>()
+  const isFirst = (subject: string) => !asked.has(subject) && asked.add(subject)
+  const newNames = new Set(
+    rows.map(({ product }) => product.kind === "new" && nameKey(product.name))
+  )
 
-    let doubt: Doubt | null = null
-    if (row.otherQuantity !== null) doubt = "number"
-    else if (asksUnit) doubt = "unit"
-    // Its product is not known until the question about its unit is answered.
-    else if (!first && word === null) doubt = productDoubt(row, catalog)
+  function doubtOf(row: ReviewRow): Doubt | null {
+    if (row.otherQuantity !== null) return "number"
+    if (row.possibleUnit && isFirst(`unit ${row.unitId}`)) return "unit"
+    if (nameClashOf(row.product, catalog)) return "takenName"
+    const doubt = productDoubt(row)
+    return doubt && isFirst(`text ${productKey(row.match.text)}`) ? doubt : null
+  }
 
-    const checked = { row, doubt, followers: 0, isRepeat: !!first }
-    if (first) first.followers++
-    else firstByChoice.set(row.product, checked)
-    return checked
-  })
+  return rows.map((row) => ({
+    row,
+    doubt: doubtOf(row),
+    isSynonym:
+      row.isRemembered &&
+      canRemember(row, catalog) &&
+      !newNames.has(nameKey(row.match.text)),
+  }))
 }
 
-export function draftsOf({ rows }: Review, catalog: Catalog) {
-  const newNames = new Set(
-    rows.flatMap(({ product }) =>
-      product.kind === "new" ? [nameKey(product.name)] : []
-    )
+/** The review's share of a recipe draft, with every preselected answer accepted. */
+export function draftOfReview(
+  review: Review,
+  servings: number,
+  catalog: Catalog
+) {
+  const ingredients = checkRows(review, catalog).map(
+    ({ row, isSynonym }): IngredientDraft => ({
+      ...amountFor(row, servings),
+      note: row.note,
+      product: row.product,
+      section: sectionAt(review, row.place),
+      ...(isSynonym && { synonym: row.match.text }),
+    })
   )
-  return rows.map((row): IngredientDraft => {
-    const { quantity, unitId, size, note, product, name } = row
-    const isSynonym =
-      row.isRemembered &&
-      canRemember(row, product, catalog) &&
-      !newNames.has(nameKey(name))
-    return {
-      quantity,
-      unitId,
-      size,
-      note,
-      product,
-      ...(isSynonym && { synonym: name }),
-    }
-  })
+  const { unitWords, droppedSynonymIds } = review
+  // A guess that the user corrected away teaches nothing, so it is asked about again.
+  const units = unitWords.units.filter(({ id }) =>
+    ingredients.some(({ unitId, size }) => id === unitId || id === size?.unitId)
+  )
+  return { ingredients, unitWords: { ...unitWords, units }, droppedSynonymIds }
 }

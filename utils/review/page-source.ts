@@ -1,14 +1,16 @@
-import type { RecipeSource } from "@/types/recipe"
 import { readAddress } from "@/utils/browser/address"
-import { NO_SOURCE } from "@/utils/validation/source"
+import { validate } from "@/utils/validation/fields"
+import { sourceSchema } from "@/utils/validation/source"
 
-/**
- * The source of a captured recipe. Review has no field to mend an address in,
- * so one that can't be stored loses its password and query, or is left out.
- */
-export function sourceOfPage(url: string | null): RecipeSource {
-  if (!url) return NO_SOURCE
+/** A page's address, less its password and query if it can't be stored with them. */
+export function storableAddress(url: string) {
   const bare = url.replace(/[?#].*/, "").replace(/\/\/[^/]*@/, "//")
-  const sourceUrl = [url, bare].find((one) => readAddress(one).ok) ?? null
-  return { ...NO_SOURCE, sourceType: "web", sourceUrl }
+  return [url, bare].find((one) => readAddress(one).ok) ?? ""
 }
+
+/** The source of an import, from its address field. A blank one gives none. */
+export const readSource = (address: string) =>
+  validate(sourceSchema, {
+    sourceType: address.trim() ? "web" : "none",
+    sourceUrl: address,
+  })

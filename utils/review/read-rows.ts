@@ -1,35 +1,57 @@
-// Turns text and saved ingredients into rows to review.
-import memoizeOne from "memoize-one"
+// Turns a capture, typed text and saved ingredients into rows to review.
 import { LIMITS } from "@/constants/limits"
-import type { Copy, ParsedPaste, ParsedRow } from "@/types/capture"
+import type { ParsedPaste, ParsedRow } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
 import type { Ingredient } from "@/types/recipe"
 import type { Result } from "@/types/result"
-import type { LeftOutLine, Review, ReviewRow } from "@/types/review"
-import { patchLookup, productName } from "@/utils/catalog/lookup"
-import { productKey } from "@/utils/catalog/product-key"
-import { acceptMatch, matchProduct } from "@/utils/parser/match/match-product"
+import type { Heading, LeftOutLine, Review, ReviewRow } from "@/types/review"
+import { productName } from "@/utils/catalog/lookup"
 import { checkTypedLine, parseLine } from "@/utils/parser/parse-line"
 import { parsePaste } from "@/utils/parser/parse-paste"
 import { fail, succeed } from "@/utils/result"
+import { headingsOf, withHeading, withoutHeading } from "./headings"
+import { withRows } from "./match-rows"
+import { placeAtEnd, roomBefore, without } from "./places"
 
+/** For a copy that states none. Review says that it is a guess. */
+export const USUAL_SERVINGS = 4
+
+export const TOO_MANY_ROWS = `A recipe can have at most ${LIMITS.pasteRows} ingredients.`
 const NO_PRODUCT = "Name a product too, as in “200 g spaghetti”."
-const TOO_MANY = `A recipe can have at most ${LIMITS.pasteRows} ingredients.`
 
-const emptyReview = (remembers: boolean): Review => ({
+const EMPTY: Review = {
   rows: [],
+  headings: [],
   skipped: [],
   unitWords: { units: [], unitSynonyms: [] },
-  remembers,
-})
+  droppedSynonymIds: [],
+}
 
-/** The catalog as it will be once the review's unit words are saved. */
-export function withUnitWords(catalog: Catalog, words: Review["unitWords"]) {
-  if (words.units.length + words.unitSynonyms.length === 0) return catalog
+function savedRow(saved: Ingredient, catalog: Catalog): ReviewRow {
+  const { productId, quantity, unitId, size, note, position } = saved
+  const name = productName(catalog, productId)
   return {
-    ...catalog,
-    units: patchLookup(catalog.units, words.units),
-    unitSynonyms: patchLookup(catalog.unitSynonyms, words.unitSynonyms),
+    place: position,
+    source: "",
+    quantity,
+    unitId,
+    name,
+    size,
+    note,
+    otherQuantity: null,
+    possibleUnit: null,
+    isPerPerson: false,
+    match: {
+      kind: "exact",
+      text: name,
+      name,
+      categoryId: null,
+      suggestions: [],
+    },
+    product: { kind: "known", productId },
+    isRemembered: false,
+    isAnswered: true,
+    wasCounted: false,
   }
 }
 
@@ -37,85 +59,23 @@ export const reviewOfSaved = (
   ingredients: readonly Ingredient[],
   catalog: Catalog
 ): Review => ({
-  ...emptyReview(false),
-  rows: ingredients.map(
-    ({ productId, quantity, unitId, size, note }, place) => ({
-      place,
-      source: "",
-      quantity,
-      unitId,
-      name: productName(catalog, productId),
-      size,
-      note,
-      otherQuantity: null,
-      possibleUnit: null,
-      section: "",
-      isPerPerson: false,
-      textKey: `saved:${place}`,
-      match: "exact",
-      suggestions: [],
-      product: { kind: "known", productId },
-      isRemembered: false,
-      isAnswered: true,
-    })
+  ...EMPTY,
+  rows: ingredients.map((one, position) =>
+    savedRow({ ...one, position }, catalog)
+  ),
+  headings: headingsOf(
+    ingredients.map(({ section }, place) => ({ section, place }))
   ),
 })
 
-/** Whether the catalog knows the row's text, so that there is nothing to ask. */
-export const isKnownText = ({ match }: Pick<ReviewRow, "match">) =>
-  match === "exact" || match === "inflected"
-
-type PlacedRow = ParsedRow & { place: number }
-
-/** Adds rows in their places. Text that is there already keeps its answer. */
-export function withRows(
-  review: Review,
-  added: PlacedRow[],
-  catalog: Catalog
-): Review {
-  const firstByText = new Map<string, ReviewRow>()
-  const meet = (row: ReviewRow) => {
-    if (!isKnownText(row) && !firstByText.has(row.textKey))
-      firstByText.set(row.textKey, row)
-    return row
-  }
-
-  function matched(parsed: PlacedRow): ReviewRow {
-    const textKey = productKey(parsed.name)
-    const match = matchProduct(parsed.name, catalog, parsed)
-    const isKnown = isKnownText({ match: match.kind })
-    const first = isKnown ? undefined : firstByText.get(textKey)
-    return {
-      ...parsed,
-      possibleUnit: isKnown ? null : parsed.possibleUnit,
-      textKey,
-      match: match.kind,
-      suggestions: match.kind === "exact" ? [] : match.suggestions,
-      product: first?.product ?? acceptMatch(parsed.name, match),
-      isRemembered: first?.isRemembered ?? (review.remembers && !isKnown),
-      isAnswered: first?.isAnswered ?? false,
-    }
-  }
-
-  const rows = [
-    ...review.rows.map(meet),
-    ...added.map((parsed) => meet(matched(parsed))),
-  ]
-  return { ...review, rows: rows.sort((a, b) => a.place - b.place) }
-}
-
 const withinLimit = (review: Review) =>
-  review.rows.length > LIMITS.pasteRows ? fail(TOO_MANY) : succeed(review)
+  review.rows.length > LIMITS.pasteRows ? fail(TOO_MANY_ROWS) : succeed(review)
 
-/** Puts a paste's rows and skipped lines after those that are there. */
-function withPaste(
-  review: Review,
-  { rows, skipped }: Pick<ParsedPaste, "rows" | "skipped">,
-  catalog: Catalog
-): Result<Review> {
-  const last = (items: { place: number }[]) => items.at(-1)?.place ?? -1
-  const start =
-    Math.floor(Math.max(last(review.rows), last(review.skipped))) + 1
+type Lines = Pick<ParsedPaste, "rows" | "skipped">
+
+/** Puts a paste's rows, headings and skipped lines after those that are there. */
+function withPaste(review: Review, { rows, skipped }: Lines, catalog: Catalog) {
+  const start = placeAtEnd(review)
   let skippedAbove = 0
   const placed = rows.map((row, at) => {
     while ((skipped[skippedAbove]?.position ?? Infinity) <= at) skippedAbove++
@@ -125,19 +85,32 @@ function withPaste(
     source,
     place: start + position + at,
   }))
-  return withinLimit({
+  return {
     ...withRows(review, placed, catalog),
+    headings: [...review.headings, ...headingsOf(placed)],
     skipped: [...review.skipped, ...leftOut],
-  })
+  }
 }
 
-/** The review that copied text starts as, and any servings in it. The last is kept. */
-export const readCapture = memoizeOne((copy: Copy, catalog: Catalog) => {
-  const paste = parsePaste(copy, catalog)
-  if (!paste.ok) return paste
-  const review = withPaste(emptyReview(true), paste.value, catalog)
-  return review.ok ? succeed({ ...paste.value, review: review.value }) : review
-})
+/** A row is read again if the user has done away with its unit since the copy was taken. */
+function withLiveUnits(row: ParsedRow, catalog: Catalog): ParsedRow {
+  const unitIds = [row.unitId, row.size?.unitId, row.size?.inUnitId]
+  if (unitIds.every((id) => !id || catalog.units.byId.has(id))) return row
+  const again = parseLine(row.source, catalog)
+  const same = again.find(({ name }) => name.endsWith(row.name)) ?? again[0]
+  return { ...row, ...same, section: row.section }
+}
+
+/** What Import Review starts with. */
+export const reviewOfCapture = (
+  { rows, skipped }: Lines,
+  catalog: Catalog
+): Review =>
+  withPaste(
+    EMPTY,
+    { rows: rows.map((row) => withLiveUnits(row, catalog)), skipped },
+    catalog
+  )
 
 /** One typed line is taken at its word; a block is read as copied text. */
 export function withText(
@@ -149,30 +122,57 @@ export function withText(
   if (!text) return succeed(review)
   if (/[\r\n]/.test(text)) {
     const paste = parsePaste({ text: typed }, catalog)
-    return paste.ok ? withPaste(review, paste.value, catalog) : paste
+    if (!paste.ok) return paste
+    return paste.value.rows.length > 0
+      ? withinLimit(withPaste(review, paste.value, catalog))
+      : fail("No ingredients were found in that text.")
   }
   const problem = checkTypedLine(text, catalog)
   if (problem) return fail(problem)
   const rows = parseLine(text, catalog)
-  return rows.length > 0
-    ? withPaste(review, { rows, skipped: [] }, catalog)
-    : fail(NO_PRODUCT)
+  if (rows.length === 0) return fail(NO_PRODUCT)
+  return text.endsWith(":") && rows.every(({ quantity }) => !quantity)
+    ? succeed(withHeading(review, placeAtEnd(review), text))
+    : withinLimit(withPaste(review, { rows, skipped: [] }, catalog))
+}
+
+/** Reads a line into rows that stand just before a place. */
+function withLineAt(
+  review: Review,
+  { source, place }: LeftOutLine,
+  catalog: Catalog
+): Result<Review> {
+  const parsed = parseLine(source, catalog)
+  if (parsed.length === 0)
+    return fail("That line names no product. Type it in yourself instead.")
+  const step = roomBefore(review, place) / (parsed.length + 1)
+  const rows = parsed.map((row, at) => ({
+    ...row,
+    place: place - step * (parsed.length - at),
+  }))
+  return withinLimit(withRows(review, rows, catalog))
 }
 
 /** Makes a skipped line an ingredient, where it stood in the text. */
-export function withLineRestored(
+export const withLineRestored = (
   review: Review,
   line: LeftOutLine,
   catalog: Catalog
-): Result<Review> {
-  const skipped = review.skipped.filter(({ place }) => place !== line.place)
-  if (skipped.length === review.skipped.length) return succeed(review)
-  const parsed = parseLine(line.source, catalog)
-  if (parsed.length === 0)
-    return fail("That line names no product. Type it in yourself instead.")
-  const rows = parsed.map((row, at) => ({
-    ...row,
-    place: line.place + at / parsed.length,
-  }))
-  return withinLimit({ ...withRows(review, rows, catalog), skipped })
-}
+) =>
+  withLineAt(
+    { ...review, skipped: without(review.skipped, line) },
+    line,
+    catalog
+  )
+
+/** For an ingredient that was taken for a heading. */
+export const withHeadingAsRow = (
+  review: Review,
+  heading: Heading,
+  catalog: Catalog
+) =>
+  withLineAt(
+    withoutHeading(review, heading),
+    { source: heading.title, place: heading.place },
+    catalog
+  )

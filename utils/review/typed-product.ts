@@ -1,8 +1,10 @@
 import type { Catalog, Product, ProductChoice } from "@/types/catalog"
 import type { ReviewRow } from "@/types/review"
+import { findProduct } from "@/utils/catalog/lookup"
+import { productKey } from "@/utils/catalog/product-key"
 import { matchProduct } from "@/utils/parser/match/match-product"
-import { suggestCategory } from "@/utils/shelf-guide/suggest-category"
 import { tidyName } from "@/utils/text/names"
+import type { NewProduct } from "./row-products"
 
 /**
  * What a name typed for a row means. Only its very name or a synonym is a known
@@ -11,24 +13,25 @@ import { tidyName } from "@/utils/text/names"
 export function readProductName(
   typed: { name: string; categoryId: string | null },
   row: ReviewRow,
+  others: ReadonlyMap<string, NewProduct>,
   catalog: Catalog
 ): { product: ProductChoice; suggestions: Product[] } {
   const name = tidyName(typed.name)
-  const match = matchProduct(name, catalog, row)
-  const before = row.product
-  if (match.kind === "exact") {
-    const productId = match.product.id
+  const known = findProduct(catalog, name)
+  if (known) {
     return {
-      product: { kind: "known", productId },
-      suggestions: row.suggestions.filter(({ id }) => id !== productId),
+      product: { kind: "known", productId: known.id },
+      suggestions: row.match.suggestions.filter(({ id }) => id !== known.id),
     }
   }
-  const shelfBefore = before.kind === "new" ? before.categoryId : null
-  const isSameName = before.kind === "new" && before.name === name
+  const match = matchProduct(name, catalog, row)
+  const own = row.product.kind === "new" ? row.product : undefined
   const categoryId =
     typed.categoryId ??
-    (isSameName ? null : suggestCategory(name, catalog, row)) ??
-    shelfBefore
+    (own?.name === name ? own : others.get(productKey(name)))?.categoryId ??
+    match.categoryId ??
+    own?.categoryId ??
+    null
   const closest = match.kind === "unknown" ? [] : [match.product]
   return {
     product: { kind: "new", name, categoryId },

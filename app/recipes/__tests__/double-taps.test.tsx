@@ -67,8 +67,9 @@ test("a double tap on each button that saves a cookbook or a recipe acts once", 
 
   await goTo("RecipeSearch")
   await tapTwice(/^Leek soup, Broths/)
+  await tapTwice(/^Leek soup, Broths/)
   await tapTwice("Done")
-  await see("On the plan for 12 servings")
+  await see("On the plan for 4 servings")
 
   await tapTwice("Delete")
   await tapTwice("Delete")
@@ -95,9 +96,10 @@ test("a double tap on each button of a capture acts once", async () => {
 
   await fill("Recipe name", "Punch")
   await fill("Servings", "2")
-  await tapTwice("Restore To finish:")
+  await tapTwice("Heading: To finish")
+  await tapTwice("Make it an ingredient")
   await tapTwice("Undo")
-  await tapTwice("It is a unit")
+  await tapTwice("Convert it")
   await fill("One of it is", "20")
   await tapTwice("Unit: No unit")
   await tapTwice("ml")

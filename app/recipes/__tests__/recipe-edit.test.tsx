@@ -52,18 +52,18 @@ test("typed lines, a pasted block and text left in the field are all saved", asy
   ])
   expect(productNamed("spaghetti")).toMatchObject({
     categoryId: "grains",
-    defaultUnitId: "g",
+    defaultUnitId: null,
   })
 })
 
 test("a near spelling left in the field is shown before it is saved", async () => {
-  await seed("Pizza", 2, [item(125, "g", "mozzarella")])
+  await seed("Curry", 2, [item(125, "g", "turmeric")])
   await startRecipe()
-  await fill("Add ingredients", "50 g mozarella")
+  await fill("Add ingredients", "50 g tumeric")
   await tap("Save")
-  await see("Check “mozarella”, then save again.")
+  await see("Check “tumeric”, then save again.")
   await tap("Save")
-  expect((await savedRecipe("Supper")).lines).toEqual(["50 g mozzarella"])
+  expect((await savedRecipe("Supper")).lines).toEqual(["50 g turmeric"])
 })
 
 test.each([

@@ -6,6 +6,8 @@ import { ErrorText } from "@/components/forms/ErrorText"
 import { Field } from "@/components/forms/Field"
 import { Stack } from "@/components/Stack"
 import { SIZES } from "@/constants/theme"
+import { placeAtEnd } from "@/utils/review/places"
+import { askForHeading } from "./HeadingRow"
 import type { IngredientEditor } from "./useIngredientEditor"
 
 /** Takes one typed line or a pasted block. */
@@ -49,6 +51,13 @@ export function AddField({ editor }: { editor: IngredientEditor }) {
         <Button kind="outline" label="Add" onPress={editor.addTyped} />
       </Stack>
       <ErrorText message={error} />
+      <Button
+        kind="plain"
+        icon="title"
+        label="Add a heading"
+        style={styles.heading}
+        onPress={() => askForHeading(editor, placeAtEnd(editor.current()))}
+      />
     </Stack>
   )
 }
@@ -57,5 +66,6 @@ const styles = StyleSheet.create({
   frame: { gap: 4 },
   line: { alignItems: "flex-end" },
   field: { flex: 1 },
+  heading: { alignSelf: "flex-start", paddingHorizontal: 0 },
   input: { minHeight: SIZES.target, maxHeight: 160 },
 })

@@ -7,106 +7,99 @@ import { Tappable } from "@/components/Tappable"
 import { SIZES } from "@/constants/theme"
 import { useTheme } from "@/hooks/useTheme"
 import type { CheckedRow } from "@/types/review"
-import { formatAmount } from "@/utils/amounts/format"
-import { withoutRow, withRemembered } from "@/utils/review/answer-rows"
-import { canRemember, nameOfChoice } from "@/utils/review/check-rows"
-import { tidyName } from "@/utils/text/names"
+import { formatSized } from "@/utils/amounts/format"
+import { withoutRow, withProduct } from "@/utils/review/answer-rows"
+import { amountFor } from "@/utils/review/check-rows"
+import { canRemember } from "@/utils/review/row-products"
 import { ChipRow } from "./ChipRow"
-import { questionFor } from "./questions"
+import { questionFor, quietChangeFor } from "./questions"
 import { RememberBox } from "./RememberBox"
-import { statusOf } from "./row-wording"
+import { detailsOf, shownName } from "./row-wording"
 import { editRow } from "./RowSheet"
 import type { IngredientEditor } from "./useIngredientEditor"
 
-type Props = CheckedRow & { editor: IngredientEditor }
+type Props = CheckedRow & { servings: number; editor: IngredientEditor }
 
-/** One ingredient, the line that it came from, and any question about it. */
-export const IngredientRow = memo(function IngredientRow({
-  editor,
-  ...checked
-}: Props) {
-  const { row, doubt, isRepeat } = checked
+/** One ingredient, how it came by its product, and any question about it. */
+export const IngredientRow = memo(function IngredientRow(props: Props) {
+  const { row, doubt, isSynonym, servings, editor } = props
   const theme = useTheme()
   const catalog = editor.catalog()
-  const amount = formatAmount(row, catalog.units)
-  const name = nameOfChoice(row.product, catalog)
+  const amount = formatSized(amountFor(row, servings), catalog.units)
+  const name = shownName(row, catalog)
   const title = `${amount} ${name}`.trim()
-  const question = doubt && questionFor(doubt, checked, editor)
-  const status = question ? "" : statusOf(row, catalog)
-  const source = row.source && `From: ${tidyName(row.source)}`
-  const offersSynonym = !isRepeat && canRemember(row, row.product, catalog)
+  const details = detailsOf(row, !!doubt, catalog)
+  const question = doubt && questionFor(doubt, row, editor)
+  const change = !doubt && quietChangeFor(row, editor)
+  const offersSynonym = row.isAnswered && canRemember(row, catalog)
   const remove = () =>
     editor.update((review) => withoutRow(review, row), `Removed ${name}`)
 
   return (
-    <View
-      style={[
-        styles.frame,
-        { borderColor: theme.divider },
-        question && { backgroundColor: theme.attentionWash },
-      ]}
-    >
-      <View style={styles.line}>
-        <Tappable
-          aria-label={[`Edit ${title}`, row.note, status, source]
-            .filter(Boolean)
-            .join(", ")}
-          onPress={() => editRow(checked, editor)}
-          style={styles.texts}
-        >
-          <AppText size="row">
-            {!!amount && <AppText size="row" bold>{`${amount} `}</AppText>}
-            {name}
+    <View style={[styles.frame, { borderColor: theme.divider }]}>
+      <Tappable
+        aria-label={[`Edit ${title}`, details].filter(Boolean).join(", ")}
+        onPress={() => editRow(row, editor)}
+        style={styles.texts}
+      >
+        <AppText size="row">
+          {!!amount && <AppText size="row" bold>{`${amount} `}</AppText>}
+          {name}
+        </AppText>
+        {!!details && (
+          <AppText size="caption" tone="muted">
+            {details}
           </AppText>
-          {!!row.note && <AppText size="caption">{row.note}</AppText>}
-          {!!source && (
-            <AppText size="caption" tone="muted" numberOfLines={3}>
-              {source}
-            </AppText>
-          )}
-          {!!status && (
-            <AppText size="caption" tone="accent">
-              {status}
-            </AppText>
-          )}
-        </Tappable>
-        <IconButton
-          icon="close"
-          size={20}
-          label={`Remove ${title}`}
+        )}
+      </Tappable>
+      {change && (
+        <Tappable
+          aria-label={change.name}
           shields
-          onPress={remove}
-        />
-      </View>
-      {(question || offersSynonym) && (
-        <View style={styles.answers}>
-          {question && (
-            <>
-              <AppText size="caption" tone="attention" bold>
-                {question.text}
-              </AppText>
-              <ChipRow>
-                {question.answers.map(({ label, isPreselected, run }) => (
-                  <Chip
-                    key={label}
-                    label={label}
-                    isSelected={isPreselected}
-                    shields
-                    onPress={run}
-                  />
-                ))}
-              </ChipRow>
-            </>
-          )}
-          {offersSynonym && (
-            <RememberBox
-              text={row.name}
-              isChecked={row.isRemembered}
-              onChange={(isOn) =>
-                editor.update((review) => withRemembered(review, row, isOn))
-              }
-            />
-          )}
+          onPress={change.run}
+          style={styles.change}
+        >
+          <AppText size="caption" tone="accent" maxFontSizeMultiplier={1.2}>
+            {change.label}
+          </AppText>
+        </Tappable>
+      )}
+      <IconButton
+        icon="close"
+        size={20}
+        label={`Remove ${title}`}
+        shields
+        onPress={remove}
+      />
+      {question && (
+        <View style={styles.below}>
+          <AppText size="caption" tone="attention" bold>
+            {question.text}
+          </AppText>
+          <ChipRow>
+            {question.answers.map(({ label, isPreselected, run }) => (
+              <Chip
+                key={label}
+                label={label}
+                isSelected={isPreselected}
+                shields
+                onPress={run}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      {offersSynonym && (
+        <View style={styles.below}>
+          <RememberBox
+            text={row.match.text}
+            isChecked={isSynonym}
+            onChange={(isRemembered) =>
+              editor.update((review) =>
+                withProduct(review, row, { ...row, isRemembered })
+              )
+            }
+          />
         </View>
       )}
     </View>
@@ -114,8 +107,13 @@ export const IngredientRow = memo(function IngredientRow({
 })
 
 const styles = StyleSheet.create({
-  frame: { borderBottomWidth: StyleSheet.hairlineWidth },
-  line: { flexDirection: "row", alignItems: "center", paddingRight: 6 },
+  frame: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingRight: 6,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   texts: {
     flex: 1,
     justifyContent: "center",
@@ -123,5 +121,6 @@ const styles = StyleSheet.create({
     paddingLeft: SIZES.gutter,
     paddingVertical: 7,
   },
-  answers: { paddingHorizontal: SIZES.gutter, paddingBottom: 4 },
+  change: { alignItems: "center", justifyContent: "center", paddingLeft: 8 },
+  below: { width: "100%", paddingLeft: SIZES.gutter, paddingBottom: 4 },
 })

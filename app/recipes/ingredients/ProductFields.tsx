@@ -1,8 +1,10 @@
 import { AppText } from "@/components/AppText"
 import { Chip } from "@/components/Chip"
 import { PickerField } from "@/components/forms/PickerField"
-import { pickCategory, pickProduct } from "@/components/sheets/pick"
+import { pickCategory, pickOne } from "@/components/sheets/pick"
 import type { Catalog, Product, ProductChoice } from "@/types/catalog"
+import { productOptions } from "@/utils/catalog/product-options"
+import type { NewProduct } from "@/utils/review/row-products"
 import { ChipRow } from "./ChipRow"
 import { shelfOf } from "./row-wording"
 
@@ -10,19 +12,27 @@ type Props = {
   catalog: Catalog
   product: ProductChoice
   suggestions: Product[]
+  /** Those that the recipe's other rows will make. */
+  newProducts: NewProduct[]
   onName: (name: string) => void
   onShelf: (categoryId: string) => void
 }
 
 /** Under a product's name: the known products it could be, or a new one's shelf. */
 export function ProductFields(props: Props) {
-  const { catalog, product, suggestions, onName, onShelf } = props
+  const { catalog, product, suggestions, newProducts, onName, onShelf } = props
   const shelf = shelfOf(product, catalog)
 
   async function pickKnown() {
-    const id = await pickProduct(catalog, "Your products")
-    const picked = catalog.products.byId.get(id ?? "")
-    if (picked) onName(picked.name)
+    const options = [
+      ...newProducts.map(({ name }) => ({
+        name,
+        subtitle: "New in this recipe",
+      })),
+      ...productOptions(catalog),
+    ].map(({ name, subtitle }) => ({ id: name, name, subtitle }))
+    const name = await pickOne("Your products", { options })
+    if (name) onName(name)
   }
 
   async function pickShelf(selectedId: string | null) {
@@ -32,7 +42,7 @@ export function ProductFields(props: Props) {
 
   return (
     <>
-      {catalog.products.byId.size > 0 && (
+      {catalog.products.byId.size + newProducts.length > 0 && (
         <ChipRow>
           {suggestions.map(({ id, name }) => (
             <Chip key={id} label={`Use ${name}`} onPress={() => onName(name)} />

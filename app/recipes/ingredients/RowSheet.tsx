@@ -1,77 +1,133 @@
-import { useMemo } from "react"
+import { useState } from "react"
 import { object, string } from "yup"
 import { AppText } from "@/components/AppText"
-import { Button } from "@/components/Button"
+import { Chip } from "@/components/Chip"
 import { AmountFields } from "@/components/forms/AmountFields"
+import { AMOUNT_KEYPAD } from "@/components/forms/Field"
 import { FormField } from "@/components/forms/FormField"
 import { SheetForm } from "@/components/sheets/SheetForm"
 import { useCheckedForm } from "@/hooks/useCheckedForm"
 import { openSheet } from "@/hooks/useSheets"
-import type { CheckedRow } from "@/types/review"
-import { formatQuantity } from "@/utils/amounts/format"
-import { readNumber } from "@/utils/amounts/read-number"
+import type { Equivalent, Lookup, Unit } from "@/types/catalog"
+import type { ReviewRow } from "@/types/review"
 import { fail, succeed } from "@/utils/result"
-import { markableWord, withRowEdited } from "@/utils/review/answer-rows"
+import { withRowEdited } from "@/utils/review/answer-rows"
+import { withRowAsHeading } from "@/utils/review/headings"
+import { without } from "@/utils/review/places"
 import {
   canRemember,
   nameClashOf,
   nameOfChoice,
-} from "@/utils/review/check-rows"
+  newProductsOf,
+} from "@/utils/review/row-products"
+import {
+  amountFieldsOf,
+  readAmountFields,
+  sizeIn,
+} from "@/utils/review/typed-amount"
 import { readProductName } from "@/utils/review/typed-product"
-import { countOf, tidyName } from "@/utils/text/names"
+import { markableWord } from "@/utils/review/unit-answers"
+import { tidyName } from "@/utils/text/names"
 import { nameField, quantityField } from "@/utils/validation/fields"
+import { ChipRow } from "./ChipRow"
+import { askForHeading } from "./HeadingRow"
 import { ProductFields } from "./ProductFields"
 import { RememberBox } from "./RememberBox"
-import { askAboutUnit } from "./UnitWordSheet"
+import { askForUnitWord } from "./unit-sheets"
 import type { IngredientEditor } from "./useIngredientEditor"
 
 const schema = object({
   quantity: quantityField,
+  size: quantityField,
   name: nameField,
   note: string().transform(tidyName).defined(),
 })
 
 const EDITED = { shouldDirty: true, shouldValidate: true }
 
-type Props = CheckedRow & { editor: IngredientEditor; onDone: () => void }
+type Props = { row: ReviewRow; editor: IngredientEditor; onDone: () => void }
 
-function RowForm({ row, followers, isRepeat, editor, onDone }: Props) {
+/** "One can in g". */
+function sizeLabel({ unitId, inUnitId }: Equivalent, units: Lookup<Unit>) {
+  const nameOf = (id: string | null) => units.byId.get(id ?? "")?.name
+  return `One ${nameOf(unitId) ?? "piece"} in ${nameOf(inUnitId) ?? "pieces"}`
+}
+
+/** Changes to how the row is read. Each closes the sheet. */
+function RowActions({ row, editor, onDone }: Props) {
+  const word = markableWord(row)
+  const action = (label: string, run: () => unknown) => (
+    <Chip
+      label={label}
+      onPress={() => {
+        onDone()
+        return run()
+      }}
+    />
+  )
+  return (
+    <ChipRow>
+      {word !== null &&
+        action(`Mark “${word}” as a unit`, () =>
+          askForUnitWord(row, word, editor)
+        )}
+      {action("Add a heading above", () => askForHeading(editor, row.place))}
+      {row.quantity === null &&
+        action("Make it a heading", () =>
+          editor.update(
+            (review) => withRowAsHeading(review, row),
+            "Now a heading"
+          )
+        )}
+    </ChipRow>
+  )
+}
+
+function RowForm(props: Props) {
+  const { row, editor, onDone } = props
   const catalog = editor.catalog()
-  const shownQuantity =
-    row.quantity === null ? "" : formatQuantity(row.quantity, row.unitId)
+  const { units } = catalog
+  const [others] = useState(() =>
+    newProductsOf(without(editor.current().rows, row))
+  )
   const form = useCheckedForm(schema, {
-    quantity: shownQuantity,
-    unitId: row.unitId,
+    ...amountFieldsOf(row),
     name: nameOfChoice(row.product, catalog),
     categoryId: null as string | null,
-    isRemembered: row.isRemembered && !isRepeat,
+    isRemembered: row.isRemembered,
     note: row.note,
   })
   const { name, unitId, categoryId, isRemembered } = form.watch()
-  const { product, suggestions } = useMemo(
-    () => readProductName({ name, categoryId }, row, catalog),
-    [name, categoryId, row, catalog]
+  const { product, suggestions } = readProductName(
+    { name, categoryId },
+    row,
+    others,
+    catalog
   )
-  const word = form.formState.isDirty ? null : markableWord(row)
+  const size = sizeIn(unitId, row, units)
+  const offersSynonym = canRemember({ ...row, unitId, product }, catalog)
 
   async function submit() {
     const result = await form.submit(async ({ note }) => {
       const clash = nameClashOf(product, catalog)
       if (clash) return fail(clash, "name")
-      const typed = form.getValues("quantity")
-      // The field shows a rounded amount, which must not replace the exact one.
-      const quantity =
-        typed === shownQuantity ? row.quantity : readNumber(typed, unitId)
-      const edit = { quantity, unitId, note, product, isRemembered }
-      editor.update((review) => withRowEdited(review, row, edit))
-      return succeed(undefined)
+      const edit = {
+        ...readAmountFields(form.getValues(), row, units),
+        note,
+        product,
+        isRemembered: isRemembered && offersSynonym,
+      }
+      return succeed(
+        editor.update((review) => withRowEdited(review, row, edit))
+      )
     })
     if (result?.ok) onDone()
   }
 
-  function markUnit() {
-    onDone()
-    return askAboutUnit(row, editor)
+  function setUnit(id: string | null) {
+    // A field that goes out of sight must not keep an error.
+    if (!sizeIn(id, row, units)) form.resetField("size")
+    form.setValue("unitId", id, EDITED)
   }
 
   return (
@@ -79,15 +135,7 @@ function RowForm({ row, followers, isRepeat, editor, onDone }: Props) {
       form={form}
       submitLabel="Done"
       onSubmit={submit}
-      after={
-        word !== null && (
-          <Button
-            kind="plain"
-            label={`Mark “${word}” as a unit`}
-            onPress={markUnit}
-          />
-        )
-      }
+      after={!form.formState.isDirty && <RowActions {...props} />}
     >
       {!!row.source && (
         <AppText size="caption" tone="muted" selectable>
@@ -97,14 +145,19 @@ function RowForm({ row, followers, isRepeat, editor, onDone }: Props) {
       <AmountFields
         control={form.control}
         name="quantity"
-        label="Quantity"
+        label={row.isPerPerson ? "Quantity per person" : "Quantity"}
         placeholder="Some"
-        unit={{
-          units: catalog.units,
-          unitId,
-          onChange: (id) => form.setValue("unitId", id, EDITED),
-        }}
+        unit={{ units, unitId, onChange: setUnit }}
       />
+      {size && (
+        <FormField
+          control={form.control}
+          name="size"
+          label={sizeLabel(size, units)}
+          placeholder="Not stated"
+          {...AMOUNT_KEYPAD}
+        />
+      )}
       <FormField
         control={form.control}
         name="name"
@@ -115,20 +168,16 @@ function RowForm({ row, followers, isRepeat, editor, onDone }: Props) {
         catalog={catalog}
         product={product}
         suggestions={suggestions}
+        newProducts={[...others.values()]}
         onName={(known) => form.setValue("name", known, EDITED)}
         onShelf={(id) => form.setValue("categoryId", id, EDITED)}
       />
-      {!isRepeat && canRemember(row, product, catalog) && (
+      {offersSynonym && (
         <RememberBox
-          text={row.name}
+          text={row.match.text}
           isChecked={isRemembered}
           onChange={(isOn) => form.setValue("isRemembered", isOn, EDITED)}
         />
-      )}
-      {followers > 0 && (
-        <AppText size="caption" tone="muted">
-          {`This product also goes for ${countOf(followers, "more row")} with the same text.`}
-        </AppText>
       )}
       <FormField
         control={form.control}
@@ -140,7 +189,7 @@ function RowForm({ row, followers, isRepeat, editor, onDone }: Props) {
   )
 }
 
-export const editRow = (checked: CheckedRow, editor: IngredientEditor) =>
+export const editRow = (row: ReviewRow, editor: IngredientEditor) =>
   openSheet("Ingredient", (close) => (
-    <RowForm {...checked} editor={editor} onDone={close} />
+    <RowForm row={row} editor={editor} onDone={close} />
   ))

@@ -1,18 +1,22 @@
 // What a row that needs a look asks, and the answers that take one tap.
 import { pickCategory } from "@/components/sheets/pick"
 import type { Product, ProductChoice } from "@/types/catalog"
-import type { CheckedRow, Doubt } from "@/types/review"
-import { unitLabel } from "@/utils/amounts/format"
+import type { Doubt, ReviewRow } from "@/types/review"
 import {
   withAmount,
-  withoutUnitDoubt,
-  withProduct,
+  withAnswer,
+  withoutMatch,
 } from "@/utils/review/answer-rows"
-import { nameClashOf, nameOfChoice } from "@/utils/review/check-rows"
-import { suggestCategory } from "@/utils/shelf-guide/suggest-category"
-import { shelfOf } from "./row-wording"
+import { readingsOf } from "@/utils/review/readings"
+import {
+  nameClashOf,
+  nameOfChoice,
+  synonymOf,
+} from "@/utils/review/row-products"
+import { withoutUnit, withUnitKept } from "@/utils/review/unit-answers"
+import { isMatched, shelfOf } from "./row-wording"
 import { editRow } from "./RowSheet"
-import { askAboutUnit } from "./UnitWordSheet"
+import { askHowMuch } from "./unit-sheets"
 import type { IngredientEditor } from "./useIngredientEditor"
 
 /** `isPreselected` marks what Save does if the question is left alone. */
@@ -20,97 +24,116 @@ type Answer = { label: string; isPreselected?: boolean; run: () => unknown }
 
 type Question = { text: string; answers: Answer[] }
 
+function numberQuestion(row: ReviewRow, editor: IngredientEditor): Question {
+  const { text, readings } = readingsOf(row, editor.catalog().units)
+  return {
+    text,
+    answers: readings.map(({ label, amount }, at) => ({
+      label,
+      isPreselected: at === 0,
+      run: () => editor.update((review) => withAmount(review, row, amount)),
+    })),
+  }
+}
+
+function unitQuestion(row: ReviewRow, editor: IngredientEditor) {
+  const catalog = editor.catalog()
+  const unit = catalog.units.byId.get(row.unitId ?? "")
+  if (!unit) return undefined
+  return {
+    text: `The app doesn't know the unit “${unit.name}”.`,
+    answers: [
+      {
+        label: "Add it",
+        isPreselected: true,
+        run: () => editor.update((review) => withUnitKept(review, unit)),
+      },
+      { label: "Convert it", run: () => askHowMuch(unit, editor) },
+      {
+        label: "Not a unit",
+        run: () =>
+          editor.update(
+            (review) => withoutUnit(review, unit, catalog),
+            `“${unit.name}” is part of the name`
+          ),
+      },
+    ],
+  }
+}
+
 export function questionFor(
   doubt: Doubt,
-  checked: CheckedRow,
+  row: ReviewRow,
   editor: IngredientEditor
-): Question {
-  const { row } = checked
+): Question | undefined {
   const catalog = editor.catalog()
-  const shelf = shelfOf(row.product, catalog)
-
-  const choose = (product: ProductChoice) =>
-    editor.update((review) =>
-      withProduct(review, row, { product, isRemembered: row.isRemembered })
-    )
-  const keep = (label: string) => ({
+  const { text, name, categoryId, suggestions } = row.match
+  const answer = (label: string, product: ProductChoice) => ({
     label,
-    isPreselected: true,
-    run: () => choose(row.product),
+    isPreselected: product === row.product,
+    run: () => editor.update((review) => withAnswer(review, row, product)),
   })
-  const create = (categoryId: string | null) =>
-    choose({ kind: "new", name: row.name, categoryId })
-  const known = ({ id, name }: Product) => ({
-    label: `Use ${name}`,
-    run: () => choose({ kind: "known", productId: id }),
-  })
-  const reading = (quantity: number | null) => ({
-    // Unrounded, since 1.250 and 1.25 must be told from 1250 at a glance.
-    label:
-      `${quantity} ${unitLabel({ ...row, quantity }, catalog.units)}`.trim(),
-    isPreselected: quantity === row.quantity,
-    run: () =>
-      editor.update((review) => withAmount(review, row, { ...row, quantity })),
-  })
-  const pickShelf = {
-    label: "Choose a shelf",
-    async run() {
-      const categoryId = await pickCategory(catalog, `Shelf for ${row.name}`)
-      if (categoryId) create(categoryId)
-    },
-  }
-  const hasNoShelf = row.product.kind === "new" && !row.product.categoryId
+  const known = (product: Product) =>
+    answer(`Use ${product.name}`, { kind: "known", productId: product.id })
 
   switch (doubt) {
     case "number":
-      return {
-        text: "This number can be read in two ways.",
-        answers: [row.quantity, row.otherQuantity].map(reading),
-      }
+      return numberQuestion(row, editor)
     case "unit":
-      return {
-        text: `Is “${row.possibleUnit}” a unit?`,
-        answers: [
-          {
-            label: "Not a unit",
-            isPreselected: true,
-            run: () => editor.update((review) => withoutUnitDoubt(review, row)),
-          },
-          { label: "It is a unit", run: () => askAboutUnit(row, editor) },
-        ],
-      }
+      return unitQuestion(row, editor)
     case "takenName":
       return {
         text: `${nameClashOf(row.product, catalog)} The product needs another name.`,
-        answers: [{ label: "Rename", run: () => editRow(checked, editor) }],
+        answers: [{ label: "Rename", run: () => editRow(row, editor) }],
       }
     case "spelling":
       return {
-        text: `Is “${row.name}” a product that you have?`,
+        text: `Is “${text}” a product that you have?`,
         answers: [
-          keep(`Use ${nameOfChoice(row.product, catalog)}`),
-          ...row.suggestions.map(known),
-          {
-            label: "No, it is new",
-            run: () => create(suggestCategory(row.name, catalog, row)),
-          },
+          answer(`Use ${nameOfChoice(row.product, catalog)}`, row.product),
+          ...suggestions.map(known),
+          answer("No, it is new", { kind: "new", name, categoryId }),
         ],
       }
     case "similar":
       return {
-        text: hasNoShelf
-          ? "A new product with no known shelf, or one that you have?"
-          : "A new product, or one that you have?",
+        text: "A new product, or one that you have?",
         answers: [
-          keep(`New in ${shelf}`),
-          ...(hasNoShelf ? [pickShelf] : []),
-          ...row.suggestions.map(known),
+          answer(`New in ${shelfOf(row.product, catalog)}`, row.product),
+          ...suggestions.map(known),
         ],
       }
-    case "shelf":
-      return {
-        text: "A new product. The app has no idea of its shelf.",
-        answers: [keep(`Put in ${shelf}`), pickShelf],
-      }
+  }
+}
+
+/** The way back from what the app decided without asking. `name` is for a screen reader. */
+export function quietChangeFor(row: ReviewRow, editor: IngredientEditor) {
+  const catalog = editor.catalog()
+  const { product, match } = row
+  if (isMatched(row, catalog)) {
+    return {
+      label: "Unmatch",
+      name: `Unmatch “${match.text}”`,
+      run: () =>
+        editor.update(
+          (review) => withoutMatch(review, row, catalog),
+          synonymOf(row, catalog)
+            ? `Saving will delete the synonym “${match.text}”`
+            : `“${match.text}” will be a product of its own`
+        ),
+    }
+  }
+  if (product.kind === "known" || product.categoryId) return undefined
+  const name = `Shelf for ${product.name}`
+  return {
+    label: "Shelf",
+    name,
+    run: async () => {
+      const categoryId = await pickCategory(catalog, name)
+      if (!categoryId) return
+      editor.update((review) =>
+        withAnswer(review, row, { ...product, categoryId })
+      )
+    },
   }
 }

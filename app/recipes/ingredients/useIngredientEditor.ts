@@ -6,8 +6,9 @@ import type { Catalog } from "@/types/catalog"
 import type { Result } from "@/types/result"
 import type { Doubt, Review } from "@/types/review"
 import { fail, succeed } from "@/utils/result"
-import { checkRows, draftsOf } from "@/utils/review/check-rows"
-import { withText, withUnitWords } from "@/utils/review/read-rows"
+import { checkRows, draftOfReview } from "@/utils/review/check-rows"
+import { draftCatalog } from "@/utils/review/draft-catalog"
+import { withText } from "@/utils/review/read-rows"
 
 type State = {
   review: Review
@@ -28,16 +29,7 @@ function createEditor(initial: Review) {
   }))
   const current = () => state.getState().review
   let undoToast: unknown
-  let cached: { base: Catalog; words: object; catalog: Catalog } | undefined
-
-  /** With the unit words that are waiting to be saved. */
-  function catalog() {
-    const base = getCatalog()
-    const words = current().unitWords
-    if (cached?.base !== base || cached.words !== words)
-      cached = { base, words, catalog: withUnitWords(base, words) }
-    return cached.catalog
-  }
+  const catalog = () => draftCatalog(current(), getCatalog())
 
   function withdrawUndo() {
     if (useToast.getState() === undoToast) hideToast()
@@ -82,7 +74,7 @@ function createEditor(initial: Review) {
   }
 
   /** What Save writes, with any text still in the field. */
-  function finish() {
+  function finish(servings: number) {
     const known = new Set(current().rows)
     if (!addTyped().ok) return fail("Check the text under “Add ingredients”.")
     const review = current()
@@ -91,13 +83,13 @@ function createEditor(initial: Review) {
         doubt === "takenName" || (isGuess(doubt) && !known.has(row))
     )
     if (open) return fail(`Check “${open.row.name}”, then save again.`)
-    const ingredients = draftsOf(review, catalog())
-    return succeed({ ingredients, unitWords: review.unitWords })
+    return succeed(draftOfReview(review, servings, catalog()))
   }
 
   return {
     state,
     initial,
+    current,
     catalog,
     update,
     tryUpdate,
