@@ -39,6 +39,6 @@ test("a pasted block becomes a recipe that outlives a reload", async ({
   await tap(page, "Soups, 1 recipe")
   await tap(page, "Lentil soup, 4 servings")
   await expect(page.locator("body")).toContainText(
-    /red lentils\s*rinsed\s*300 g\s*vegetable stock\s*1.5 l\s*limes\s*3\s*carrots\s*2\s*cumin\s*1 tsp/
+    /Red lentils\s*rinsed\s*300 g\s*Vegetable stock\s*1.5 l\s*Limes\s*3\s*Carrots\s*2\s*Cumin\s*1 tsp/
   )
 })
