@@ -8,7 +8,7 @@ import { findPlannedRecipes } from "@/database/recipe-repository"
 import { cookbookTable, recipeTable } from "@/database/tables"
 import type { Result } from "@/types/result"
 import { textToHtml } from "@/utils/instructions/text"
-import { acceptMatch, matchProduct } from "@/utils/parser/match/match-product"
+import { draftOf, matchProduct } from "@/utils/parser/match/match-product"
 import { parseLine } from "@/utils/parser/parse-line"
 import { nameKey } from "@/utils/text/names"
 import { catalogIn } from "../catalog/catalog-state"
@@ -39,10 +39,7 @@ function writeSample(
   const catalog = catalogIn(tx)
   const ingredients = sample.ingredients
     .flatMap((line) => parseLine(line, catalog))
-    .map((row) => ({
-      ...row,
-      product: acceptMatch(row.name, matchProduct(row.name, catalog, row)),
-    }))
+    .map((row) => draftOf(row, matchProduct(row.name, catalog, row)))
   const { name, servings, originId, steps } = sample
   const instructionsHtml = textToHtml(
     steps.map((step, at) => `${at + 1}. ${step}`).join("\n")

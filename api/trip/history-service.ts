@@ -27,13 +27,13 @@ export const readUsuals = async (db: Reader) =>
 
 export const loadUsuals = () => query(readUsuals)
 
-/** The last plan's entries that this one is missing, and how many it has already. */
+/** The last plan's entries that this one is missing, and those that it has already. */
 export async function readLastPlan(db: Reader) {
   const planId = await findPlanToRepeat(db)
   const items = planId ? await findPlannedItems(db, planId) : []
   const own = items.filter((item) => !item.isOneOff).reverse()
   const missing = await unplanned(db, own)
-  return { missing, plannedCount: own.length - missing.length }
+  return { missing, planned: own.filter((item) => !missing.includes(item)) }
 }
 
 export const loadLastPlan = () => query(readLastPlan)

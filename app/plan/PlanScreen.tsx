@@ -20,11 +20,13 @@ import { openRepeatSheet } from "./repeat-sheet"
 import { usePlan } from "./usePlan"
 
 function section(title: string, items: PlannedItem[]) {
-  return items.length > 0 ? [{ id: title, title }, ...items] : []
+  return items.length > 0
+    ? [{ id: title, title, count: String(items.length) }, ...items]
+    : []
 }
 
 const renderItem = ({ item }: { item: ReturnType<typeof section>[number] }) =>
-  "title" in item ? <Band title={item.title} /> : <PlanRow item={item} />
+  "title" in item ? <Band {...item} /> : <PlanRow item={item} />
 
 export function PlanScreen() {
   const navigation = useNavigation()

@@ -25,7 +25,6 @@ import { capitalised } from "@/utils/catalog/wording"
 import { withAmount } from "@/utils/goods/edit-amount"
 import {
   asProduct,
-  describeGood,
   oftenBoughtFirst,
   productsFor,
 } from "@/utils/goods/suggestions"
@@ -103,7 +102,7 @@ export function ProductPickerScreen() {
           <>
             {isNew && (
               <Row
-                title={`New product: ${describeGood(good, catalog)}`}
+                title={`New product: ${capitalised(good.name)}`}
                 tone="accent"
                 onPress={() => addWithAmount(good.name, good)}
               />

@@ -1,4 +1,5 @@
 import { useState } from "react"
+import { getCatalog } from "@/api/catalog/catalog-state"
 import { loadLastPlan } from "@/api/trip/history-service"
 import { repeatLastPlan } from "@/api/trip/plan-service"
 import { AppText } from "@/components/AppText"
@@ -9,6 +10,8 @@ import { Stack } from "@/components/Stack"
 import { openSheet } from "@/hooks/useSheets"
 import { hideToast, report, showToast } from "@/hooks/useToast"
 import type { PlannedItem } from "@/types/recipe"
+import { productName } from "@/utils/catalog/lookup"
+import { capitalised } from "@/utils/catalog/wording"
 import { useEntryRow } from "./useEntryRow"
 
 type RowProps = { item: PlannedItem; isChecked: boolean; onPress: () => void }
@@ -17,9 +20,9 @@ const EntryChoice = ({ item, ...choice }: RowProps) => (
   <ChoiceRow role="checkbox" {...useEntryRow(item)} {...choice} />
 )
 
-type Props = { items: PlannedItem[]; plannedCount: number; onAdded: () => void }
+type Props = { items: PlannedItem[]; planned: string[]; onAdded: () => void }
 
-function RepeatForm({ items, plannedCount, onAdded }: Props) {
+function RepeatForm({ items, planned, onAdded }: Props) {
   const [leftOut, setLeftOut] = useState<string[]>([])
   const count = items.length - leftOut.length
 
@@ -38,10 +41,10 @@ function RepeatForm({ items, plannedCount, onAdded }: Props) {
         data={items}
         extraData={leftOut}
         ListHeaderComponent={
-          plannedCount > 0 ? (
+          planned.length > 0 ? (
             <Stack padded>
-              <AppText tone="muted">
-                {`Not counting ${plannedCount} on your plan already.`}
+              <AppText size="caption" tone="muted" numberOfLines={3}>
+                {`On your plan already: ${planned.join(", ")}`}
               </AppText>
             </Stack>
           ) : null
@@ -75,7 +78,7 @@ function RepeatForm({ items, plannedCount, onAdded }: Props) {
 export async function openRepeatSheet() {
   const last = await loadLastPlan()
   if (!last.ok) return report(last)
-  const { missing, plannedCount } = last.value
+  const { missing, planned } = last.value
   if (missing.length === 0)
     return showToast("All of your last plan is on this one.")
   // An Undo that is still on offer would double what is added here.
@@ -83,7 +86,14 @@ export async function openRepeatSheet() {
   const items = ["recipe", "good"].flatMap((kind) =>
     missing.filter((item) => item.kind === kind)
   )
+  const names = planned.map((item) =>
+    capitalised(
+      item.kind === "recipe"
+        ? item.recipeName
+        : productName(getCatalog(), item.productId)
+    )
+  )
   await openSheet("Repeat last plan", (close) => (
-    <RepeatForm items={items} plannedCount={plannedCount} onAdded={close} />
+    <RepeatForm items={items} planned={names} onAdded={close} />
   ))
 }

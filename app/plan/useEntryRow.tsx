@@ -1,7 +1,7 @@
 import { useProductName, useUnits } from "@/hooks/useCatalog"
 import type { PlannedItem } from "@/types/recipe"
-import { formatSized } from "@/utils/amounts/format"
 import { capitalised } from "@/utils/catalog/wording"
+import { amountTexts } from "@/utils/goods/describe-item"
 import { countOf } from "@/utils/text/names"
 import { Thumbnail } from "../recipes/Thumbnail"
 
@@ -10,11 +10,7 @@ export function useEntryRow(item: PlannedItem) {
   const units = useUnits()
   const productName = useProductName(item.productId ?? "")
   return item.kind === "good"
-    ? {
-        title: capitalised(productName),
-        value: formatSized(item, units),
-        subtitle: item.note,
-      }
+    ? { title: capitalised(productName), ...amountTexts(item, units) }
     : {
         title: capitalised(item.recipeName),
         subtitle: countOf(item.servings, "serving"),

@@ -9,10 +9,8 @@ import { report } from "@/hooks/useToast"
 import { countOf } from "@/utils/text/names"
 import { goToTab } from "../navigation/navigation-ref"
 
-export function describePlanned(entries: { servings: number }[]) {
-  const servings = entries.reduce((sum, entry) => sum + entry.servings, 0)
-  return `On the plan for ${countOf(servings, "serving")}`
-}
+export const servingsOf = (entries: { servings: number }[]) =>
+  entries.reduce((sum, entry) => sum + entry.servings, 0)
 
 type Props = { recipeId: string; servings: number }
 
@@ -31,7 +29,7 @@ export function AddToPlan({ recipeId, servings }: Props) {
   return (
     <>
       <AppText role="status" aria-live="polite" tone="muted">
-        {describePlanned(planned)}
+        {`On the plan for ${countOf(servingsOf(planned), "serving")}`}
       </AppText>
       <Stack row>
         <Button grow kind="outline" label="Add again" shields onPress={add} />

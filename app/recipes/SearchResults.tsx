@@ -11,7 +11,7 @@ import type { RecipeSummary } from "@/types/recipe"
 import { capitalised } from "@/utils/catalog/wording"
 import { countOf } from "@/utils/text/names"
 import { removeEntries, reportAdding } from "../plan/entry-actions"
-import { describePlanned } from "./AddToPlan"
+import { servingsOf } from "./AddToPlan"
 import { Thumbnail } from "./Thumbnail"
 
 const SCREENFUL = 12
@@ -26,7 +26,7 @@ const ResultRow = memo(function ResultRow({ recipe, planned }: RowProps) {
   const entries = planned.filter(({ recipeId }) => recipeId === recipe.id)
   const isPlanned = entries.length > 0
   const servings = isPlanned
-    ? describePlanned(entries)
+    ? `Planned for ${servingsOf(entries)}`
     : countOf(recipe.servings, "serving")
   return (
     <ChoiceRow

@@ -69,7 +69,7 @@ describe("usuals", () => {
     for (const row of [
       "Milk, 2 l, organic",
       "Bread",
-      "Beans, 2 cans (400 g each)",
+      "Beans, 2 cans, 400 g each",
     ])
       await control(row, "button")
     expect(await planned()).toHaveLength(3)
@@ -79,11 +79,11 @@ describe("usuals", () => {
     await seedGoods(item(1, "l", "milk"))
     await openApp()
     await tap("Add good")
-    expect(ticked()).toEqual(["Milk, 1 l"])
+    expect(ticked()).toEqual(["Milk, 1 l, last time 2 l"])
     await tap("Bread", "checkbox")
     await tap("Add all usuals")
     expect(await planned()).toHaveLength(3)
-    await tap("Milk, 1 l")
+    await tap("Milk, 1 l, last time 2 l")
     expect(await planned()).toHaveLength(2)
     expect(await control("Milk, 2 l, organic")).not.toBeChecked()
   })
@@ -108,7 +108,7 @@ describe("Repeat last plan", () => {
       "Stew, 4 servings",
       "Soup, 2 servings",
       "Bread",
-      "Beans, 2 cans (400 g each)",
+      "Beans, 2 cans, 400 g each",
     ])
     await tap("Select none")
     expect(await control("Add to plan")).toBeDisabled()

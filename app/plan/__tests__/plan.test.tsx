@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native"
-import { deleteProduct, saveProduct } from "@/api/catalog/product-service"
+import { deleteProduct } from "@/api/catalog/product-service"
 import { deleteUnit } from "@/api/catalog/unit-service"
 import { deleteRecipe } from "@/api/recipes/recipe-service"
 import { loadPlan, planRecipe } from "@/api/trip/plan-service"
@@ -67,10 +67,10 @@ test("a pack size outlasts a new quantity, and goes with its unit", async () => 
   const size = { unitId: "can", quantity: 400, inUnitId: "g" }
   await seedGoods({ ...item(2, "can", "beans"), size })
   await openApp()
-  await tap("Beans, 2 cans (400 g each)")
+  await tap("Beans, 2 cans, 400 g each")
   await tap("Change amount")
   await enter("Quantity", "3")
-  await tap("Beans, 3 cans (400 g each)")
+  await tap("Beans, 3 cans, 400 g each")
   await tap("Change amount")
   await tap(/^Unit/)
   await tap("kg")
@@ -87,8 +87,6 @@ test.each([
   const stew = await seedRecipe("Stew", 4, [])
   await ok(planRecipe(stew.id))
   await seedGoods(item(2, "can", "beans"))
-  const { id, ...beans } = productNamed("beans")
-  await ok(saveProduct({ ...beans, defaultUnitId: null }, id))
   await openApp()
   await tap(row)
   await tap("Remove from plan")

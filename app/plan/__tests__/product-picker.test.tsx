@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native"
+import { saveProduct } from "@/api/catalog/product-service"
 import { dumpDatabase, failWrite, install } from "@/testing/install"
 import {
   control,
@@ -6,10 +7,11 @@ import {
   fill,
   namesOf,
   openApp,
+  perform,
   see,
   tap,
 } from "@/testing/screens"
-import { item, seedRecipe } from "@/testing/seed"
+import { item, productNamed, seedRecipe } from "@/testing/seed"
 
 beforeEach(async () => {
   await install()
@@ -70,13 +72,21 @@ test("a typed pack size is kept, for a known product and a new one", async () =>
   await tap("Oats, Pasta & Grains")
   await enter("Quantity", "3")
   await fill("Type a good", "2 jars (340 g each) honey")
-  await tap(/^New product: 2 jars \(340 g each\) honey/)
+  await tap("New product: Honey")
   await tap("Add to plan")
   await tap("Done")
   expect(planRows()).toEqual([
-    "Honey, 2 jars (340 g each)",
-    "Oats, 3 bags (500 g each)",
+    "Honey, 2 jars, 340 g each",
+    "Oats, 3 bags, 500 g each",
   ])
+})
+
+test("a picked product starts in its default unit", async () => {
+  const { id, ...oats } = productNamed("oats")
+  await perform(() => saveProduct({ ...oats, defaultUnitId: "g" }, id))
+  await tap("Oats, Pasta & Grains")
+  await enter("Quantity", "500")
+  expect(await control("Oats, 500 g")).toBeTruthy()
 })
 
 test("the + of a product finishes a half-typed good", async () => {

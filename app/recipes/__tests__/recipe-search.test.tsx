@@ -65,7 +65,7 @@ test("it stays open for several picks, shows what is planned, and unticks", asyn
   await tap("Done")
   await tap("More servings of Pesto")
   await tap("Add recipe")
-  const pesto = "Pesto, Family · On the plan for 5 servings"
+  const pesto = "Pesto, Family · Planned for 5"
   expect(await control(pesto)).toBeChecked()
   await tap(pesto)
   await see("1 planned: Crêpes")

@@ -44,12 +44,12 @@ test("a recipe shows its sections and sizes, and its stepper scales the view alo
     "Also",
     "Instructions",
   ])
-  for (const text of ["2 cups (240 g)", "¼ cup", "4 cans (400 g each)"])
+  for (const text of ["2 cups", "240 g", "¼ cup", "4 cans", "400 g each"])
     await see(text)
 
   const before = await dumpDatabase()
   await tap("Fewer servings of Pie")
-  for (const text of ["1½ cups (180 g)", "3 tbsp", "3 cans (400 g each)"])
+  for (const text of ["1½ cups", "180 g", "3 tbsp", "3 cans", "400 g each"])
     await see(text)
   await see("Any amounts below are for 4 servings.")
   expect(await dumpDatabase()).toEqual(before)
@@ -63,7 +63,7 @@ test("a recipe opened from the Plan shows the planned amounts", async () => {
   await openApp()
   await tap("Pie, 6 servings")
   await tap("Open recipe")
-  await see("3 cups (360 g)")
+  await see("3 cups")
   await tap("More servings of Pie")
   await see("For 7 servings")
   expect(await see("On the plan for 6 servings")).toBeTruthy()

@@ -1,0 +1,62 @@
+// The texts of a row for an ingredient or a planned good.
+import type { Catalog, Lookup, SizedAmount, Unit } from "@/types/catalog"
+import type { Ingredient } from "@/types/recipe"
+import { formatSized } from "@/utils/amounts/format"
+import { inHandyUnit } from "@/utils/amounts/units"
+import { capitalised } from "@/utils/catalog/wording"
+import { goodOfProduct } from "@/utils/goods-guide/find-good"
+import { partsIn } from "@/utils/goods-guide/parts"
+
+/** "2 cans" beside the name, and "400 g each · drained" under it, where there is room. */
+export function amountTexts(
+  item: SizedAmount & { note: string },
+  units: Lookup<Unit>
+) {
+  const text = formatSized(item, units)
+  const [, value = text, size] =
+    (item.size && /(.*) \((.*)\)$/.exec(text)) ?? []
+  return { value, subtitle: [size, item.note].filter(Boolean).join(" · ") }
+}
+
+const BARE_PART = /^(?:cooked|(?:juice|zest|rind|peel|yolks?|whites?| and )+)$/i
+
+/** A part moves from the note to the name: "lemon juice", "egg yolks", "cooked rice". */
+function withPartNamed(
+  { productId, quantity, unitId, note }: Ingredient,
+  catalog: Catalog
+) {
+  const product = catalog.products.byId.get(productId)
+  const name = product?.name ?? ""
+  const [first = "", ...others] = note.split(", ")
+  if (!product || !BARE_PART.test(first)) return { name, note }
+  const part = first.toLowerCase()
+  const named = (name: string) => ({ name, note: others.join(", ") })
+  if (part === "cooked") return named(`cooked ${name}`)
+
+  // White onions, and 2 white eggs, are whole.
+  const [kind] = partsIn(part)
+  const isColour = part === "white" && unitId === null && quantity !== 1
+  if (!kind || isColour || !goodOfProduct(product, catalog)?.parts?.[kind])
+    return { name, note }
+  // Yolks are counted themselves, but juice by the fruit that gives it.
+  const countsFruit = unitId === null && (kind === "juice" || kind === "zest")
+  return named(
+    countsFruit ? `${name}, ${part}` : `${name.replace(/s$/, "")} ${part}`
+  )
+}
+
+/** At `scale` times its amount. Unscaled, it keeps the unit that it was written in. */
+export function describeIngredient(
+  ingredient: Ingredient,
+  scale: number,
+  catalog: Catalog
+) {
+  const { quantity, unitId, size } = ingredient
+  const { name, note } = withPartNamed(ingredient, catalog)
+  const scaled = { quantity: quantity && quantity * scale, unitId }
+  const amount = scale === 1 ? scaled : inHandyUnit(scaled, catalog.units)
+  return {
+    title: capitalised(name),
+    ...amountTexts({ ...amount, size, note }, catalog.units),
+  }
+}
