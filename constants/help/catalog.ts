@@ -7,7 +7,7 @@ export const CATALOG_HELP = {
   Stores: {
     title: "Stores & Shelves",
     summary:
-      "Each store has its own order of shelves, and the list follows the store you are in. With no store, the shelves are in alphabetical order.",
+      "Each store has its own order of shelves, and the list follows the store you are in. With no store, the shelves follow a usual walk from Produce to Household.",
     controls: {
       "New store": "Asks for a name, then opens the store's shelves.",
       "A store": "Opens its shelves, so that you can order them.",
@@ -45,13 +45,21 @@ export const CATALOG_HELP = {
       Name: "Changes everywhere the product is used. It can't be the name of another product or of a synonym.",
       Category: "The shelf that it is listed under.",
       "Default unit":
-        "The unit that the list adds it up in, for amounts that convert to it.",
+        "The unit that the list adds it up in, for amounts that convert to it. With none, the list uses the unit that suits the week's amounts.",
+      Staple:
+        "You always have it, so recipes don't put it on the list. Stock Check is where you say that it is running low.",
+      Equivalents:
+        "What a piece, a cup or a pack of the product weighs. Your own always count, and typical ones while Combine is on.",
+      "Add an equivalent":
+        "Lets two kinds of amount share a line, such as 1 bunch = 200 g.",
+      "One, Is about, Of the unit":
+        "The three parts of an equivalent. No unit means a piece. Delete goes back to the typical figure.",
       Save: SAVE,
       Delete:
         "Removes the product and its synonyms. If a recipe, the plan, the list or a reminder uses it, you choose a replacement first.",
       Replacement: "The product that takes the deleted one's place.",
       "Replace and delete":
-        "Moves the ingredients, goods, lines, reminders and synonyms to the replacement. Ticks and stock are kept. Use it to merge two products that are the same thing.",
+        "Moves the ingredients, goods, lines, reminders and synonyms to the replacement. Ticks and stock are kept.",
     },
   },
   Categories: {
@@ -78,9 +86,10 @@ export const CATALOG_HELP = {
       "A unit": "Opens it for editing.",
       Name: "Shown after amounts. It can't be the name of another unit or of a synonym.",
       "Converts to":
-        "The unit that this one is measured in, such as g for kg. Choose No unit for one that stands alone, such as a bunch.",
-      [FACTOR]:
-        "The size of this unit in the other: 1000 for kg in g. Changing it changes what every amount in this unit is worth.",
+        "The unit that this one is measured in, such as g for kg. Choose No unit for one that stands alone, such as a bunch. A unit in use can't become another kind of measure.",
+      [FACTOR]: "The size of this unit in the other: 1000 for kg in g.",
+      "Keep their worth, Keep their number":
+        "Asked when the factor of a unit in use changes. The first converts saved amounts, so that you buy the same. Change the factor saves it.",
       Save: SAVE,
       "Turn into a synonym of…":
         "Retires the unit. Its name becomes a synonym of another unit, so that 1.5 l is shown and imported as 1500 ml.",

@@ -4,7 +4,7 @@ export const REMINDERS_HELP = {
   Reminders: {
     title: "Reminders",
     summary:
-      "When the store doesn't have something, mark its line Unavailable and choose when to be reminded. Ticking the line cancels its reminder. If a later plan needs the same good, building that list cancels the reminder and asks whether you want an earlier one. Tapping a notification opens the List.",
+      "When the store doesn't have something, mark its line Unavailable and choose when to be reminded. The reminder follows what is left to buy. It ends when the line is ticked, at home or removed, and returns if you take that back. If a later plan needs the same good, building that list cancels the reminder and asks whether you want an earlier one. Tapping a notification opens the List.",
     controls: {
       "Date and time":
         "When to remind you. It has to be in the future. On Android, tap Date and Time one after the other.",

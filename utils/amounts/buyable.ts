@@ -14,13 +14,11 @@ import {
 export const roundUp = (quantity: number, step = 1) =>
   quantity > 0 ? Math.max(1, Math.ceil(quantity / step - EPSILON)) * step : 0
 
+const isCounted = (unitId: string | null) =>
+  isBoughtWhole(unitId) || traitsOf(unitId)?.kind === "portion"
+
 function roundingStep(quantity: number, unitId: string | null) {
-  if (
-    isBoughtWhole(unitId) ||
-    traitsOf(unitId)?.kind === "portion" ||
-    unitId === "oz"
-  )
-    return 1
+  if (isCounted(unitId) || unitId === "oz") return 1
   if (!isMetric(unitId)) return quantity < 0.25 ? 0.125 : 0.25
   const step = 10 ** (Math.floor(Math.log10(quantity)) - 1)
   return unitId === "g" || unitId === "ml" ? Math.max(step, 5) : step
@@ -34,8 +32,7 @@ export function rounded(
 ) {
   const { quantity, unitId } = inHandyUnit(amount, units)
   if (!quantity) return amount
-  const isKept =
-    isNeat(quantity, unitId) && !isBoughtWhole(unitId) && !isEstimate
+  const isKept = isNeat(quantity, unitId) && !isCounted(unitId) && !isEstimate
   const step = roundingStep(quantity, unitId)
   return inHandyUnit(
     { quantity: isKept ? quantity : roundUp(quantity, step), unitId },
@@ -59,7 +56,7 @@ export function describeBuyable(
   if (!count?.quantity || !wanted.size) {
     const exact = formatAmount(wanted, units)
     const isPartial =
-      isBoughtWhole(wanted.unitId) && !isEstimate && exact !== measure
+      isCounted(wanted.unitId) && !isEstimate && exact !== measure
     return { amount: measure, detail: isPartial ? `Need ${exact}` : "" }
   }
   const quantity = roundUp(count.quantity)

@@ -69,10 +69,11 @@ export const isMetric = (unitId: string | null) =>
   traitsOf(unitId)?.kind === "metric"
 
 const isWhole = (quantity: number) =>
-  Math.abs(quantity - Math.round(quantity)) < 0.001
+  Math.abs(quantity - Math.round(quantity)) < 0.00001
 
 /** Whether a person would write this number with this unit. */
 export function isNeat(quantity: number, unitId: string | null) {
+  if ((unitId === "g" || unitId === "ml") && !isWhole(quantity)) return false
   if (isMetric(unitId))
     return Math.abs(Number(quantity.toPrecision(3)) / quantity - 1) < EPSILON
   return (

@@ -1,4 +1,4 @@
-import { setUnavailable } from "@/api/trip/line-service"
+import { setTicked, setUnavailable } from "@/api/trip/line-service"
 import {
   buildList,
   checkListIsStale,
@@ -7,6 +7,7 @@ import {
 import { loadPlan, repeatLastPlan } from "@/api/trip/plan-service"
 import { getTrip } from "@/api/trip/trip-state"
 import { dumpDatabase, install, ok, restart } from "@/testing/install"
+import { rowText, sized } from "@/testing/lines"
 import {
   item,
   lineOf,
@@ -17,6 +18,7 @@ import {
 } from "@/testing/seed"
 import { conversionFactor } from "@/utils/amounts/units"
 import { getCatalog } from "../catalog-state"
+import { saveEquivalent, saveProduct } from "../product-service"
 import { deleteUnit, saveUnit, turnUnitIntoSynonym } from "../unit-service"
 
 beforeEach(() => install())
@@ -28,6 +30,9 @@ const unit = (name, baseUnitId = null, factorToBase: unknown = 1) => ({
 })
 
 test("l as a synonym of ml converts the list, the default unit and its synonyms", async () => {
+  await ok(
+    saveProduct({ name: "milk", categoryId: "dairy", defaultUnitId: "l" })
+  )
   await seedGoods(item(1.5, "l", "milk"))
   await ok(buildList())
   await ok(turnUnitIntoSynonym("l", "ml", 1000))
@@ -61,6 +66,50 @@ test("a unit that joins a family joins its lines", async () => {
 })
 
 test.each([
+  ["worth", 4, "ticked"],
+  ["number", 2, "ticked"],
+])(
+  "a new factor can keep a saved amount's %s",
+  async (keeping, quantity, status) => {
+    await seedGoods(item(2, "kg", "flour"))
+    await ok(buildList())
+    await ok(setTicked(lineOf("flour").id, true))
+    await ok(saveUnit(unit("kg", "g", 500), "kg", keeping))
+    expect(lineOf("flour")).toMatchObject({
+      requiredQty: quantity,
+      boughtQty: quantity,
+      status,
+    })
+    expect(await ok(checkListIsStale())).toBe(false)
+  }
+)
+
+test("stated sizes and equivalents follow a unit that becomes a synonym", async () => {
+  await seedGoods(
+    { ...item(2, "bottle", "squash"), ...sized("bottle", 1.5, "l") },
+    { ...item(2, "can", "beans"), ...sized("can", 250, "g") }
+  )
+  await ok(
+    saveEquivalent(productNamed("squash").id, {
+      unitId: "jar",
+      quantity: 2,
+      inUnitId: "l",
+    })
+  )
+  await ok(buildList())
+  expect((await deleteUnit("l")).problem.message).toMatch(
+    /the plan.*the product “squash”/
+  )
+  await ok(turnUnitIntoSynonym("l", "ml", 1000))
+  await ok(turnUnitIntoSynonym("can", "g", 400))
+  expect(rowText(lineOf("squash"))).toBe("2 bottles | 1500 ml each")
+  expect(rowText(lineOf("beans"))).toBe("500 g")
+  expect(productNamed("squash").equivalents).toEqual([
+    { unitId: "jar", quantity: 2000, inUnitId: "ml" },
+  ])
+})
+
+test.each([
   [
     "a cycle",
     () => saveUnit(unit("g", "kg", 0.001), "g"),
@@ -85,11 +134,21 @@ test.each([
     /already a product/,
   ],
   ["a huge amount", () => turnUnitIntoSynonym("kg", "mg", 1e6), /too large/],
+  [
+    "another family",
+    () => saveUnit(unit("kg", "ml", 900), "kg"),
+    /used by the recipe “Bread”, so it can't become another kind/,
+  ],
+  [
+    "a root in another family",
+    () => saveUnit(unit("ml", "g", 1), "ml"),
+    /another kind/,
+  ],
   ["deleting a base", () => deleteUnit("g"), /used by 4 units/],
   [
     "deleting one in use",
     () => deleteUnit("kg"),
-    /“kg” is used by the recipe “Bread” and the product “flour”\./,
+    /“kg” is used by the recipe “Bread”\./,
   ],
 ])("refuses %s and changes nothing", async (_, action, message) => {
   await seedRecipe("Bread", 4, [item(2, "kg", "flour"), item(1, null, "roll")])

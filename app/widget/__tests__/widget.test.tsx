@@ -228,9 +228,9 @@ test("a tick that cannot be saved says so, and the line stays", async () => {
 
 test("a tap shows at once in the open app", async () => {
   await openApp()
-  await control(/^milk/, "checkbox")
+  await control(/^Milk/, "checkbox")
   await perform(() => tapRow(rows()[0]))
-  expect(await control(/^milk/, "checkbox")).toBeChecked()
+  expect(await control(/^Milk/, "checkbox")).toBeChecked()
 })
 
 test("any other tap opens the List, whether or not the app was running", async () => {

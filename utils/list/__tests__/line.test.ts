@@ -1,60 +1,38 @@
 import { catalogWith } from "@/testing/catalogs"
-import { describeAmount, describeEarlierPurchase } from "../describe-line"
-import * as rules from "../line"
-import { sumNeeds } from "../needs"
+import { rebuild, rowText, sized, TYPED, units } from "@/testing/lines"
+import { tick, untick, withDeleted } from "../line"
+import {
+  withAllInStock,
+  withOwnQuantity,
+  withShownAmount,
+  withStock,
+  withStockStep,
+  withUnit,
+} from "../own-amounts"
 import { describeProgress, progressOf } from "../progress"
-import { reconcile } from "../reconcile"
 import { groupByShelf } from "../shelf-order"
 
-const catalog = catalogWith(["thing"])
-const { units } = catalog
-
-function rebuild(old, needs, { productId = "thing", using = catalog } = {}) {
-  const sources = needs.map(([quantity, unitId], n) => ({
-    entryId: `entry ${n}`,
-    recipeName: null,
-    note: "",
-    quantity,
-    unitId,
-    productId,
-    plannedServings: 1,
-    recipeServings: 1,
-  }))
-  return reconcile(old, sumNeeds(sources, using), {
-    planId: "plan",
-    units,
-    newId: () => productId,
-  })
-}
-const lineFor = (quantity, unitId) => rebuild([], [[quantity, unitId]]).lines[0]
+const lineFor = (...need) => rebuild([], [need]).lines[0]
 const after = (line, ...needs) => rebuild([line], needs).lines[0]
-const shown = (line) => `${line.status} ${describeAmount(line, units)}`.trim()
-
-test("confirming the rounded amount of a ticked line leaves it ticked", () => {
-  const ticked = rules.tick(lineFor(1000 / 3, "g"))
-  expect(shown(rules.withShownAmount(ticked, 333))).toBe("ticked 333 g")
-  expect(shown(rules.withShownAmount(ticked, 300))).toBe("open 33.3 g")
-})
+const shown = (line) =>
+  line.status === "removed"
+    ? "removed"
+    : `${line.status} ${rowText(line)}`.trim()
 
 describe("stock", () => {
   test.each([
     [6, null, 2, "open 4"],
-    [6, null, 6, "removed 0"],
-    [6, null, 9, "removed 0"],
-    [0.1 + 0.2, "l", 0.3, "removed 0 l"],
-    [200 / 3, "g", 66.7, "removed 0 g"],
-    [4000 / 3, "g", 1333, "removed 0 g"],
-    [7 / 3, null, 2.33, "removed 0"],
-    [8 / 3, null, 1, "open 1⅔ · buy 2"],
-    [0.5, "can", 0, "open ½ can · buy 1"],
-    [7 / 16, "cup", 0, "open 7 tbsp"],
+    [6, null, 6, "removed"],
+    [6, null, 9, "removed"],
+    [0.1 + 0.2, "l", 0.3, "removed"],
+    [8 / 3, null, 1, "open 2 | Need 1⅔"],
+    [0.5, "can", 0, "open 1 can | Need ½ can"],
     [1, "kg", 0.95, "open 50 g"],
     [0.5, "cup", 0.4375, "open 1 tbsp"],
-    [null, null, 3, "open"],
   ])(
     "needing %s %s and having %s is %s",
     (quantity, unitId, stock, expected) => {
-      const line = rules.withStock(lineFor(quantity, unitId), stock)
+      const line = withStock(lineFor(quantity, unitId), stock)
       expect(shown(line)).toBe(expected)
       expect(line.requiredQty).toBe(quantity)
     }
@@ -63,26 +41,41 @@ describe("stock", () => {
   test("the stepper goes by round steps and stops at all", () => {
     let line = lineFor(120, "g")
     const stocks = [50, 50, 50, 50, -50, -50, -50, -50, -50].map(
-      (step) => (line = rules.withStockStep(line, step)).stockQty
+      (step) => (line = withStockStep(line, step)).stockQty
     )
     expect(stocks).toEqual([50, 100, 120, 150, 120, 100, 50, 0, 0])
   })
 
-  test("only Have all takes a line without an amount off the list", () => {
-    const line = rules.withAllInStock(lineFor(null, null))
-    expect(line.status).toBe("removed")
-    expect(rules.withStock(line, 0).status).toBe("open")
-    expect(shown(rules.withOwnQuantity(line, 2))).toBe("open 2")
+  test("turning Have all on and off keeps a typed amount", () => {
+    const line = withAllInStock(withStock(lineFor(400, "g"), 150), true)
+    expect([line, withAllInStock(line, false)].map(shown)).toEqual([
+      "removed",
+      "open 250 g",
+    ])
+  })
+
+  test("a line without an amount can be had, or given an amount that lasts", () => {
+    const line = withAllInStock(lineFor(null, null), true)
+    expect([line, withAllInStock(line, false)].map(shown)).toEqual([
+      "removed",
+      "open",
+    ])
+    const own = after(withOwnQuantity(withUnit(line, "l"), 2), [null, null])
+    expect([own, withOwnQuantity(own, null)].map(shown)).toEqual([
+      "open 2 l",
+      "open",
+    ])
   })
 
   test("an amount typed on the list is the amount shown, whatever is at home", () => {
-    const line = rules.withStock(lineFor(400, "g"), 100)
-    expect(shown(rules.withShownAmount(line, 500))).toBe("open 500 g")
+    expect(shown(withShownAmount(withStock(lineFor(400, "g"), 100), 500))).toBe(
+      "open 500 g"
+    )
   })
 })
 
 describe("building again", () => {
-  const ticked = rules.tick(rules.withStock(lineFor(400, "g"), 100))
+  const ticked = tick(withStock(lineFor(400, "g"), 100))
 
   test("an unchanged plan writes nothing", () => {
     expect(rebuild([ticked], [[400, "g"]])).toMatchObject({
@@ -93,20 +86,14 @@ describe("building again", () => {
 
   test("a need that grew reopens the difference, and unticking that keeps the first purchase", () => {
     const reopened = after(ticked, [600, "g"])
-    expect(shown(reopened)).toBe("open 200 g")
-    expect(describeEarlierPurchase(reopened, units)).toBe(
-      "300 g already bought"
-    )
-    expect(shown(rules.untick(rules.tick(reopened)))).toBe("open 200 g")
+    expect(shown(reopened)).toBe("open 200 g | 300 g already bought")
+    expect(untick(tick(reopened))).toEqual(reopened)
   })
 
   test("a ticked line stays when its need shrinks or goes, and an open one goes", () => {
     expect(shown(after(ticked, [200, "g"]))).toBe("ticked 300 g")
     expect(shown(after(ticked))).toBe("ticked 300 g")
-    expect(rebuild([lineFor(400, "g")], [])).toMatchObject({
-      lines: [],
-      removedIds: ["thing"],
-    })
+    expect(rebuild([lineFor(400, "g")], []).lines).toEqual([])
   })
 
   test("stock and ticks convert when the line's unit changes", () => {
@@ -118,31 +105,77 @@ describe("building again", () => {
     })
   })
 
-  test("three eggs bought for 2⅔ also cover 3", () => {
-    expect(after(rules.tick(lineFor(8 / 3, null)), [3, null]).status).toBe(
-      "ticked"
-    )
+  test("whole eggs, a whole can and a larger pack cover a later need", () => {
+    const can = sized("can", 400, "g")
+    const lines = [
+      after(tick(lineFor(8 / 3, null)), [3, null]),
+      after(tick(lineFor(0.5, "can", can)), [1, "can", can]),
+      after(withShownAmount(ticked, 500), [600, "g"]),
+    ]
+    expect(lines.map(shown)).toEqual([
+      "ticked 3",
+      "ticked 1 can | 400 g",
+      "ticked 500 g",
+    ])
   })
 
-  test("a larger pack that was bought covers a later need", () => {
-    expect(after(rules.withShownAmount(ticked, 500), [600, "g"]).status).toBe(
-      "ticked"
+  test.each([
+    [12, [10], "open 14"],
+    [12, [2], "open 12"],
+    [4, [10], "open 6"],
+    [4, [6], "open 4"],
+    [4, [3], "open 3"],
+    [4, [3, 8], "open 4"],
+    ["deleted", [6, 8], "removed"],
+    ["deleted", [10], "open 2"],
+    ["deleted", [10, 8], "removed"],
+  ])(
+    "8 changed to %s, and then needed as %j, is %s",
+    (own, needs, expected) => {
+      const line = lineFor(8, null)
+      const changed =
+        own === "deleted" ? withDeleted(line, true) : withOwnQuantity(line, own)
+      expect(
+        shown(needs.reduce((now, need) => after(now, [need, null]), changed))
+      ).toBe(expected)
+    }
+  )
+
+  test("a raised quantity outlives its recipe, but not its typed good", () => {
+    const [cooked, typed] = [{}, TYPED].map((kind) =>
+      after(withOwnQuantity(lineFor(2, null, kind), 12))
     )
+    expect([shown(cooked), typed]).toEqual(["open 12", undefined])
   })
 
-  test("a deletion or own quantity holds until the need changes", () => {
-    const deleted = rules.revise(lineFor(2, null), { isDeleted: true })
-    const own = rules.withOwnQuantity(lineFor(2, null), 12)
-    expect([deleted, own].map((line) => shown(after(line, [2, null])))).toEqual(
-      ["removed 2", "open 12"]
+  test.each([
+    ["more than enough at home", (line) => withStock(line, 900)],
+    ["a deletion", (line) => withDeleted(line, true)],
+    ["a lowered quantity, bought", (line) => tick(withOwnQuantity(line, 50))],
+    ["a purchase", tick],
+  ])(
+    "a typed good opens in full after %s and a need that shrank, and closes when removed",
+    (_, settle) => {
+      const line = after(
+        after(settle(lineFor(400, "g")), [300, "g"]),
+        [300, "g"],
+        [100, "g", TYPED]
+      )
+      expect(shown(line)).toMatch(/^open 100 g/)
+      expect(after(line, [300, "g"]).status).not.toBe("open")
+    }
+  )
+
+  test("a good without an amount reopens its line, and a recipe's pinch does not", () => {
+    const milk = tick(lineFor(2, "l", TYPED))
+    expect(shown(after(milk, [2, "l", TYPED], [null, null, TYPED]))).toBe(
+      "open 2 l | 2 l already bought"
     )
-    expect([deleted, own].map((line) => shown(after(line, [3, null])))).toEqual(
-      ["open 3", "open 3"]
-    )
+    expect(after(milk, [2, "l", TYPED], [1, "splash"]).status).toBe("ticked")
   })
 
   test("a deleted line without an amount returns when another recipe needs it", () => {
-    const deleted = rules.revise(lineFor(null, null), { isDeleted: true })
+    const deleted = withDeleted(lineFor(null, null), true)
     expect(after(deleted, [null, null]).status).toBe("removed")
     expect(after(deleted, [null, null], [null, null]).status).toBe("open")
   })
@@ -161,7 +194,7 @@ test("shelves follow the store, then the alphabet, and products go by name", () 
     Object.entries(shelved).map(([name, categoryId]) => ({ name, categoryId }))
   )
   const lines = Object.keys(shelved).flatMap(
-    (productId) => rebuild([], [[1, null]], { productId, using }).lines
+    (product) => rebuild([], [[1, null]], { product }).lines
   )
   const order = (store) =>
     groupByShelf(lines, using, store).flatMap((shelf) =>
@@ -176,12 +209,12 @@ test("shelves follow the store, then the alphabet, and products go by name", () 
     "tea",
   ])
   expect(order(undefined)).toEqual([
+    "Äpfel",
+    "kale",
     "rolls",
     "butter",
     "Yoghurt",
     "tea",
-    "Äpfel",
-    "kale",
   ])
 })
 

@@ -1,161 +1,292 @@
 import * as fc from "fast-check"
-import { catalogWith } from "@/testing/catalogs"
-import { lineKey, sumNeeds } from "../needs"
+import { rebuild, rowText, sized, TYPED } from "@/testing/lines"
+import { tick, toBuy, withDeleted } from "../line"
+import { withOwnQuantity, withStock } from "../own-amounts"
 
-const catalog = catalogWith([
-  { name: "flour", defaultUnitId: "g" },
-  { name: "milk", defaultUnitId: "l" },
-  "eggs",
-  "oil",
-])
-
-const need = (
-  quantity,
-  unitId,
-  productId,
-  plannedServings = 1,
-  recipeServings = 1
-) => ({
-  entryId: "entry",
-  recipeName: null,
-  note: "",
-  quantity,
-  unitId,
-  productId,
-  plannedServings,
-  recipeServings,
-})
-
-const totals = (sources) =>
-  [...sumNeeds(sources, catalog).values()].map(
-    ({ requiredQty, unitId, productId }) => [
-      requiredQty && Number(requiredQty.toPrecision(9)),
-      unitId,
-      productId,
-    ]
-  )
+const rows = (needs, options) => rebuild([], needs, options).lines.map(rowText)
+const can = (ounces) => sized("can", ounces, "oz")
 
 test.each([
   [
     "scales by servings",
-    [need(200, "g", "flour", 4, 2)],
-    [[400, "g", "flour"]],
+    "flour",
+    [[200, "g", { plannedServings: 4, recipeServings: 2 }]],
+    ["400 g"],
   ],
   [
-    "sums in the default unit",
-    [need(0.5, "kg", "flour"), need(100, "g", "flour")],
-    [[600, "g", "flour"]],
-  ],
-  [
-    "converts spoons to the default unit",
-    [need(2, "tbsp", "milk")],
-    [[0.03, "l", "milk"]],
-  ],
-  [
-    "uses the largest unit of another family",
-    [need(1, "tbsp", "flour"), need(3, "tsp", "flour")],
-    [[2, "tbsp", "flour"]],
-  ],
-  [
-    "uses the largest unit without a default",
-    [need(8, "tbsp", "oil"), need(1, "cup", "oil")],
-    [[1.5, "cup", "oil"]],
-  ],
-  [
-    "never guesses a density",
-    [need(1, "cup", "flour"), need(100, "g", "flour")],
+    "sums spoons",
+    "flour",
     [
-      [1, "cup", "flour"],
-      [100, "g", "flour"],
+      [1, "tbsp"],
+      [3, "tsp"],
     ],
+    ["2 tbsp"],
+  ],
+  [
+    "guesses no density",
+    "flour",
+    [
+      [1, "cup"],
+      [100, "g"],
+    ],
+    ["1 cup", "100 g"],
   ],
   [
     "keeps a count from a weight",
-    [need(2, null, "eggs"), need(50, "g", "eggs")],
+    "onions",
     [
-      [2, null, "eggs"],
-      [50, "g", "eggs"],
+      [2, null],
+      [50, "g"],
     ],
+    ["2", "50 g"],
   ],
   [
-    "makes one line of needs without an amount",
-    [need(null, null, "oil", 6, 2), need(null, "pinch", "oil")],
-    [[null, null, "oil"]],
+    "keeps cooked rice from dry",
+    "rice",
+    [
+      [1, "cup"],
+      [4, "cup", { note: "cooked" }],
+    ],
+    ["1 cup", "4 cups | cooked"],
   ],
-])("%s", (_, sources, expected) => {
-  expect(totals(sources)).toEqual(expected)
+  [
+    "joins a piece and a count",
+    "eggs",
+    [
+      [2, null],
+      [3, "piece"],
+    ],
+    ["5"],
+  ],
+  [
+    "joins a stick of butter",
+    "butter",
+    [
+      [12, "tbsp"],
+      [1, "stick"],
+    ],
+    ["1¼ cups"],
+  ],
+  [
+    "joins some and a pinch to an amount",
+    "nutmeg",
+    [
+      [null, null],
+      [1, "pinch"],
+      [1, "tsp"],
+    ],
+    ["1 tsp | plus a little"],
+  ],
+  [
+    "joins packs however they were written",
+    "chickpeas",
+    [
+      [30, "oz", can(15)],
+      [1, "can", can(15)],
+      [1, "can"],
+    ],
+    ["4 cans | 15 oz each"],
+  ],
+  [
+    "buys the pack that leaves least over",
+    "chickpeas",
+    [
+      [1, "can", can(28)],
+      [1, "can", can(14)],
+    ],
+    ["3 cans | 14 oz each"],
+  ],
+  [
+    "buys a whole pack",
+    "chickpeas",
+    [[14, "oz", can(28)]],
+    ["1 can | 28 oz, need 14 oz"],
+  ],
+  [
+    "scales a second measure",
+    "flour",
+    [[1, "cup", { ...sized("cup", 120, "g"), plannedServings: 2 }]],
+    ["240 g"],
+  ],
+  [
+    "lets a typed unit win",
+    "milk",
+    [
+      [2, "cup"],
+      [2, "l", TYPED],
+    ],
+    ["2.48 l"],
+  ],
+  [
+    "leaves a good without an amount open-ended",
+    "milk",
+    [
+      [200, "ml"],
+      [null, null, TYPED],
+    ],
+    ["at least 200 ml"],
+  ],
+  [
+    "keeps preparation off the row",
+    "eggs",
+    [[2, null, { note: "large, lightly beaten" }]],
+    ["2 | large"],
+  ],
+  [
+    "shows a typed note whole",
+    "eggs",
+    [[6, null, { ...TYPED, note: "for Gran" }]],
+    ["6 | for Gran"],
+  ],
+  ["leaves out water", "water", [[2, "cup"]], []],
+  [
+    "lists typed water",
+    "water",
+    [
+      [2, "cup"],
+      [6, "bottle", TYPED],
+    ],
+    ["6 bottles"],
+  ],
+])("without Combine it %s", (_, product, needs, expected) => {
+  expect(rows(needs, { product })).toEqual(expected)
 })
 
-const anySources = fc.array(
-  fc
-    .tuple(
+test.each([
+  [
+    "onions",
+    [
+      [1, null],
+      [0.5, "cup"],
+      [150, "g"],
+    ],
+    /^about 3$/,
+  ],
+  ["onions", [[0.5, "cup"]], /^1 \| Need ½ cup$/],
+  ["onions", [[1, "kg"]], /^1 kg$/],
+  ["parsley", [[2, "tbsp"]], /^1 bunch \| Need 2 tbsp$/],
+  ["cheddar", [[1, "cup"]], /^about 1[12]0 g$/],
+  ["rice", [[4, "cup", { note: "cooked" }]], /about (2[3-7]0 g|1[¼½] cups)/],
+  [
+    "lemons",
+    [
+      [1, null, { note: "zest", entryId: "tart" }],
+      [1, null, { note: "juice", entryId: "tart" }],
+    ],
+    /^1$/,
+  ],
+  [
+    "lemons",
+    [
+      [1, null, { note: "zest" }],
+      [1, null, { note: "juice" }],
+    ],
+    /^2$/,
+  ],
+  ["coffee", [[500, "g", TYPED]], /^500 g$/],
+])("with Combine, %s %j is one line: %s", (product, needs, expected) => {
+  expect(rows(needs, { product, isCombining: true })).toEqual([
+    expect.stringMatching(expected),
+  ])
+})
+
+test("a default unit wins, and the region settles mixed systems", () => {
+  const needs = [
+    [8, "oz"],
+    [300, "g"],
+  ]
+  const unitOf = (options, some = needs) =>
+    rebuild([], some, options).lines[0].unitId
+  expect(unitOf({ product: { name: "flour", defaultUnitId: "kg" } })).toBe("kg")
+  expect([true, false].map((isMetric) => unitOf({ isMetric }))).toEqual([
+    "g",
+    "oz",
+  ])
+  expect(
+    unitOf({ isMetric: true }, [
+      [8, "oz"],
+      [1, "lb"],
+    ])
+  ).toBe("lb")
+})
+
+describe("a change of equivalent", () => {
+  const needs = [
+    [2, null],
+    [300, "g"],
+  ]
+  const weighing = (quantity) => ({
+    product: {
+      name: "onions",
+      equivalents: quantity ? [{ unitId: null, quantity, inUnitId: "g" }] : [],
+    },
+    isCombining: !!quantity,
+  })
+  const at = (grams, lines) => rebuild(lines, needs, weighing(grams)).lines
+  const [counted, weighed] = at(0, [])
+
+  test("keeps 2 onions in stock as 2 onions, there and back", () => {
+    const joined = at(150, [withStock(counted, 2), weighed])
+    expect(joined).toMatchObject([
+      { unitId: null, requiredQty: 4, stockQty: 2 },
+    ])
+    expect(at(100, joined)).toMatchObject([{ requiredQty: 5, stockQty: 2 }])
+    expect(at(0, at(100, joined)).map(toBuy)).toEqual([0, 300])
+  })
+
+  test("keeps what is bought bought, a deletion deleted and an own quantity as it is", () => {
+    const [line] = at(150, [])
+    expect(at(0, [tick(line)]).map(({ status }) => status)).toEqual([
+      "ticked",
+      "ticked",
+    ])
+    expect(at(100, [withDeleted(line, true)])[0].status).toBe("removed")
+    expect(at(100, [withOwnQuantity(line, 3)]).map(rowText)).toEqual(["3"])
+  })
+})
+
+const anyWeek = fc.tuple(
+  fc.array(
+    fc.tuple(
       fc.option(fc.integer({ min: 1, max: 4000 }).map((n) => n / 8)),
-      fc.constantFrom(null, "g", "kg", "oz", "ml", "l", "tsp", "cup", "can"),
-      fc.constantFrom("flour", "milk", "eggs", "oil"),
-      fc.integer({ min: 1, max: 25 }),
-      fc.integer({ min: 1, max: 50 })
-    )
-    .map((fields) => need(...fields)),
-  { maxLength: 20 }
+      fc.constantFrom(null, "g", "kg", "oz", "ml", "l", "tsp", "cup", "can")
+    ),
+    { maxLength: 8 }
+  ),
+  fc.record({
+    product: fc.constantFrom("flour", "milk", "eggs", "thing"),
+    isCombining: fc.boolean(),
+  })
 )
 
-function expectScaled(sources, others, factor) {
-  const [before, after] = [
-    sumNeeds(sources, catalog),
-    sumNeeds(others, catalog),
-  ]
-  expect([...after.keys()].sort()).toEqual([...before.keys()].sort())
-  for (const [key, { unitId, requiredQty }] of before) {
-    expect(after.get(key)).toMatchObject({
-      unitId,
-      requiredQty: requiredQty && expect.closeTo(requiredQty * factor, 5),
-    })
-  }
-}
-
-test("the order of entries never matters", () => {
-  const shuffled = anySources.chain((sources) =>
-    fc.tuple(
-      fc.constant(sources),
-      fc.shuffledSubarray(sources, { minLength: sources.length })
+const totals = (needs, options, scale = 1) =>
+  rebuild([], needs, options)
+    .lines.map(
+      (line) =>
+        `${line.unitId} ${(line.requiredQty * scale + 1e-7).toPrecision(6)}`
     )
-  )
-  fc.assert(
-    fc.property(shuffled, ([sources, others]) =>
-      expectScaled(sources, others, 1)
-    )
-  )
-})
+    .sort()
 
-test("doubling the servings doubles the need", () => {
-  const doubled = (source) => ({
-    ...source,
-    plannedServings: 2 * source.plannedServings,
-  })
+test("the order of entries never matters, and doubling the servings doubles the need", () => {
   fc.assert(
-    fc.property(anySources, (sources) =>
-      expectScaled(sources, sources.map(doubled), 2)
-    )
-  )
-})
-
-test("every ingredient reaches exactly one line", () => {
-  fc.assert(
-    fc.property(anySources, (plain) => {
-      const sources = plain.map((source, n) => ({
-        ...source,
-        entryId: String(n),
-      }))
-      const lines = sumNeeds(sources, catalog)
-      expect([...lines.values()].flatMap((line) => line.needs)).toHaveLength(
-        sources.length
+    fc.property(anyWeek, ([needs, options]) => {
+      const doubled = needs.map((need) => [...need, { plannedServings: 2 }])
+      expect(totals(doubled.reverse(), options)).toEqual(
+        totals(needs, options, 2)
       )
-      for (const source of sources) {
-        const line = lines.get(lineKey(source.productId, source, catalog.units))
-        expect(line.needs.map(({ entryId }) => entryId)).toContain(
-          source.entryId
-        )
-      }
+    })
+  )
+})
+
+test("every ingredient reaches exactly one line, and building again changes nothing", () => {
+  fc.assert(
+    fc.property(anyWeek, ([needs, options]) => {
+      const { lines } = rebuild([], needs, options)
+      const reached = lines.flatMap((line) =>
+        line.needs.map(({ entryId }) => entryId)
+      )
+      expect(reached.sort()).toEqual(needs.map((_, n) => `entry ${n}`))
+      expect(rebuild(lines.map(tick), needs, options).saved).toEqual([])
     })
   )
 })
