@@ -20,7 +20,7 @@ export const OILS = group({ ...bottle, varieties: "virgin, extra virgin, cold pr
     abroad: { de: "Sesamöl", fr: "huile de sésame", es: "aceite de sésamo", it: "olio di sesamo", nl: "sesamolie", sv: "sesamolja" } },
   { names: "chili oil, chile oil", grams: { bottle: 150 } },
   { names: "cooking spray, nonstick spray, oil spray, spray oil, baking spray", varieties: "nonstick, olive, olive oil, vegetable, vegetable oil, canola, avocado, cooking", sold: "can", kept: 100, grams: { can: 170 } },
-  { names: "ghee, clarified butter", sold: "jar", grams: { jar: 300, cup: 205 } },
+  { names: "ghee, clarified butter", idle: "butter", sold: "jar", grams: { jar: 300, cup: 205 } },
 ])
 
 // prettier-ignore
@@ -52,10 +52,10 @@ export const BOTTLED_SAUCES = group({ ...bottle, idle: "sauce", varieties: "bott
   { names: "oyster sauce", grams: { cup: 288 } },
   { names: "hoisin" },
   { names: "teriyaki", grams: { cup: 288 } },
-  { names: "worcestershire, worcester sauce", kept: 100, grams: { cup: 275 } },
+  { names: "worcestershire, worcester sauce, worchestershire", kept: 100, grams: { cup: 275 } },
   { names: "hot sauce, hot pepper sauce, tabasco, pepper sauce", varieties: "louisiana", grams: { bottle: 150, cup: 230 } },
   { names: "buffalo sauce, buffalo wing sauce, wing sauce" },
-  { names: "sriracha", idle: "hot, chili" },
+  { names: "sriracha, siracha", idle: "hot, chili" },
   { names: "sweet chili sauce, sweet chile sauce", varieties: "thai", grams: { cup: 300 } },
   { names: "chili sauce, chile sauce", varieties: "hot" },
   { names: "ketchup, tomato ketchup, catsup", kept: 250, grams: { bottle: 500 }, abroad: { de: "Tomatenketchup" } },

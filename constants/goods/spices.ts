@@ -69,7 +69,7 @@ export const OTHER_SPICES = group({ ...jar, grams: { jar: 45, cup: 110 } }, [
   { names: "fenugreek", idle: "seed", grams: { cup: 178 } },
   { names: "ground fenugreek", idle: "seed" },
   { names: "ground caraway", idle: "seed" },
-  { names: "cardamom", varieties: "green, seed", implied: { piece: "whole" }, grams: { cup: 95 }, abroad: { de: "Kardamom", fr: "cardamome", es: "cardamomo", nl: "kardemom", sv: "kardemumma" } },
+  { names: "cardamom, cardamon", varieties: "green, seed", implied: { piece: "whole" }, grams: { cup: 95 }, abroad: { de: "Kardamom", fr: "cardamome", es: "cardamomo", nl: "kardemom", sv: "kardemumma" } },
   { names: "cardamom pod, whole cardamom", varieties: "green", grams: { piece: 0.2, jar: 28 } },
   { names: "star anise", idle: "pod", grams: { piece: 1, jar: 15 }, abroad: { de: "Sternanis", fr: "badiane", nl: "steranijs", sv: "stjärnanis" } },
   { names: "aniseed, anise seed, anise" },

@@ -125,11 +125,10 @@ export const PART_WORDS: Record<Part, string> = {
 export const AISLE_OPENERS = `
   or, preferably, ideally, such as, like, eg, not, sub, substitute, oder, ou`
 
-/** With sizes, qualities and varieties, words that matter in the shop. */
+/** With the kinds above, words that matter in the shop. */
 export const AISLE_WORDS = `
-  very, firm, raw, whole, plain, natural, pure, roasted, unroasted, blanched,
-  thick cut, thin cut, coarse, fine, frozen, fresh or frozen, any color,
-  any colour`
+  very ripe, firm, raw, whole, plain, natural, pure, heavy, double, thick cut,
+  thin cut, coarse, frozen, fresh or frozen, any color, any colour`
 
 /** With preparations, words that matter only at home. */
 export const KITCHEN_WORDS = `
@@ -137,4 +136,4 @@ export const KITCHEN_WORDS = `
   ice, iced, filtered, reserved, fresh, cracked, ground, fried, poached, juice,
   leaf, stem, stalk, leaves and stems, leaves and tender stems, top, seed,
   shaving, crumble, wheel, twist, brewed, well shaken, cooking, all purpose,
-  heaped, heaping, level, scant, generous, rounded`
+  cooked, whipped, crispy, heaped, heaping, level, scant, generous, rounded`

@@ -1,59 +1,81 @@
-import { GOODS } from "@/constants/goods"
 import {
   AISLE_OPENERS,
   AISLE_WORDS,
-  BRANDS,
   KITCHEN_WORDS,
   QUALITIES,
   SPECIAL_KINDS,
+  TELLING_WORDS,
 } from "@/constants/goods/words"
 import { listOf } from "@/constants/words"
-import { remembering } from "@/utils/text/remember"
+import type { Good } from "@/types/goods"
+import { identifyName } from "./identify-name"
 import { isIn, phrasesOf, remarksOf, textOfWords, wordsOf } from "./words"
 
 // A row of the list has room for a few words, and the line's sheet has the rest.
 const NOTE_START = 300
 const MOST_WORDS = 7
+const AMOUNT = /[\d¼-¾⅐-⅞](?![\d%])/
 
 const KITCHEN = [listOf("preparations"), KITCHEN_WORDS].join(",")
-const AISLE = [
-  ...new Set(GOODS.map(({ varieties }) => varieties)),
-  listOf("sizes"),
-  QUALITIES,
-  SPECIAL_KINDS,
-  BRANDS,
-  AISLE_WORDS,
-].join(",")
+const SIZES = listOf("sizes")
+const KINDS = [QUALITIES, SPECIAL_KINDS, TELLING_WORDS, AISLE_WORDS].join(",")
 
-function roleOf(key: string) {
+/** A demand holds for a whole line. Any other remark is true of its own need alone. */
+type Remark = { text: string; isDemand: boolean }
+
+function roleOf(key: string, good?: Good) {
   if (isIn(AISLE_OPENERS, key)) return "opener"
   if (isIn(KITCHEN, key)) return "kitchen"
-  return isIn(AISLE, key) || /^\d+%$/.test(key) ? "aisle" : undefined
+  if (isIn(SIZES, key)) return "size"
+  const isKind = isIn(KINDS, key) || isIn(good?.varieties, key)
+  return isKind || /^\d+%$/.test(key) ? "kind" : undefined
 }
 
-const forTheAisle = remembering((remark) => {
+function forTheAisle(remark: string, good?: Good): Remark[] {
   const words = wordsOf(remark)
-  if (words.some(({ key }) => key === "optional")) return "optional"
-  if (words.length > MOST_WORDS || /[\d¼-¾⅐-⅞](?![\d%])/.test(remark)) return ""
-  // The stem of an egg's "whites" is that of a "white" onion.
-  if (/^whites$/i.test(remark)) return ""
-  const phrases = phrasesOf(words, roleOf)
+  if (words.some(({ key }) => key === "optional"))
+    return [{ text: "optional", isDemand: false }]
+  if (words.length > MOST_WORDS || AMOUNT.test(remark)) return []
+  const phrases = phrasesOf(words, (key) => roleOf(key, good))
   const roles = phrases.map(({ role }) => role)
-  if (roles[0] === "opener")
-    return roles.length > 1 && !roles.includes("kitchen") ? remark : ""
-  const end = roles.findIndex((role) => role !== "aisle" && role !== "opener")
-  if (end < 0) return remark
-  // "Large ripe mashed" has something for the aisle, and "large dice" has not.
-  const rest = phrases.slice(end).flatMap((phrase) => phrase.words)
-  return rest.every(({ text }) => /(?:ed|ly)$/i.test(text)) &&
-    roles[end - 1] === "aisle"
-    ? textOfWords(words.slice(0, -rest.length))
-    : ""
-})
 
-/** The remarks of a note that matter in the shop: size, ripeness, variety, alternatives. */
-export const buyingNotes = (note: string) => [
-  ...new Set(
-    remarksOf(note.slice(0, NOTE_START)).map(forTheAisle).filter(Boolean)
-  ),
-]
+  if (roles.includes("opener")) {
+    const other = textOfWords(words.slice(phrases[0]?.words.length))
+    const isChoice =
+      roles[0] === "opener"
+        ? other && !(good && identifyName(other).good === good)
+        : roles.every(Boolean)
+    return isChoice && !roles.includes("kitchen")
+      ? [{ text: remark, isDemand: false }]
+      : []
+  }
+  // "Large ripe mashed" has something for the aisle, and "large dice" has not.
+  const read = phrases.map((one) => ({ ...one, text: textOfWords(one.words) }))
+  return read.every(({ role, text }) => role ?? text.endsWith("ly"))
+    ? read
+        .filter(({ role }) => role === "size" || role === "kind")
+        .map(({ text, role }) => ({ text, isDemand: role === "kind" }))
+    : []
+}
+
+/**
+ * What the notes of a line's needs tell the shopper. A demand such as "ripe"
+ * always shows; a size, an alternative or "optional" only if every need has it.
+ */
+export function buyingNotes(notes: string[], good?: Good) {
+  const byNeed = [...new Set(notes)].map((note) =>
+    remarksOf(note.slice(0, NOTE_START).toLowerCase()).flatMap((remark) =>
+      forTheAisle(remark, good)
+    )
+  )
+  const holds = ({ text, isDemand }: Remark) =>
+    isDemand || byNeed.every((need) => need.some((one) => one.text === text))
+  return [
+    ...new Set(
+      byNeed
+        .flat()
+        .filter(holds)
+        .map(({ text }) => text)
+    ),
+  ]
+}

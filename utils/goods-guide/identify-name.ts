@@ -173,7 +173,7 @@ function identifyUnlisted(name: string, words: Word[]): Identity {
 
 /** "Sugar, brown" and "cream (sour)" in their usual order. */
 function identifyInverted(name: string) {
-  const at = name.search(/[,(]/)
+  const at = name.search(/[,(:]|- /)
   return at > 0
     ? identifyListed(name, wordsOf(`${name.slice(at)} ${name.slice(0, at)}`))
     : undefined

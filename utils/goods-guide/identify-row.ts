@@ -102,6 +102,15 @@ const withoutRemarks = (note: string, taken: string[]) =>
         .join(", ")
     : note
 
+/** Pages write "Red Onion", which would stand out on the list. German keeps its capitals. */
+function withoutTitleCase({ name, good }: Identity) {
+  const isTitle = /^[A-Z].* [A-Z][a-z]/.test(name)
+  const isGerman = good?.abroad?.de?.includes(name.split(" ").at(-1) ?? "")
+  return good && isTitle && !isGerman
+    ? name.replace(/[ -][A-Z](?=[a-z])/g, (start) => start.toLowerCase())
+    : name
+}
+
 export function identifyRow(name: string, row: RowFacts): RowIdentity {
   const remarks = remarksOf(row.note?.slice(0, NOTE_START) ?? "")
   const taken: string[] = []
@@ -128,6 +137,7 @@ export function identifyRow(name: string, row: RowFacts): RowIdentity {
     unsaid && leadsElsewhere(unsaid, found.name) ? (stated?.text ?? cue) : ""
   return {
     ...found,
+    name: row.isTyped ? found.name : withoutTitleCase(found),
     remarks: reminder ? [...found.remarks, reminder] : found.remarks,
     text,
     note: withCookingAsStep(withoutRemarks(row.note ?? "", taken), name, row),

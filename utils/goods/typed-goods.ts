@@ -2,10 +2,9 @@ import type { ParsedRow } from "@/types/capture"
 import type { Catalog } from "@/types/catalog"
 import type { ItemDraft } from "@/types/recipe"
 import type { Result } from "@/types/result"
-import { acceptMatch, matchProduct } from "@/utils/parser/match/match-product"
+import { draftOf, matchProduct } from "@/utils/parser/match/match-product"
 import { parseGoods } from "@/utils/parser/parse-line"
 import { succeed } from "@/utils/result"
-import { suggestCategory } from "@/utils/shelf-guide/suggest-category"
 
 export type TypedGood = ItemDraft & {
   /** As typed. */
@@ -15,23 +14,11 @@ export type TypedGood = ItemDraft & {
 }
 
 function goodOf(row: ParsedRow, catalog: Catalog): TypedGood {
-  const { name, quantity, unitId, size, note } = row
-  const match = matchProduct(name, catalog, row)
-  const alike = match.kind === "exact" ? [] : match.suggestions
-  // Enter saves with no review, so a near spelling is offered and not taken.
-  const isGuess = match.kind === "near"
+  const match = matchProduct(row.name, catalog, { ...row, isTyped: true })
   return {
-    name,
-    quantity,
-    unitId,
-    size,
-    note,
-    product: isGuess
-      ? { kind: "new", name, categoryId: suggestCategory(name, catalog, row) }
-      : acceptMatch(name, match),
-    alikeIds: [...(isGuess ? [match.product] : []), ...alike].map(
-      ({ id }) => id
-    ),
+    ...draftOf(row, match),
+    name: row.name,
+    alikeIds: match.suggestions.map(({ id }) => id),
   }
 }
 

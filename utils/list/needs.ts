@@ -79,11 +79,13 @@ function shareWholes(priced: { reading: Reading; worth: number }[]) {
 function noteOf(demands: Demand[], part: string, { good }: Measures) {
   const isPart = (remark: string) =>
     !!good?.parts && partsIn(remark).some((one) => good.parts?.[one])
-  const remarks = demands
-    .filter(({ note }) => note)
-    .flatMap((demand) =>
-      isGood(demand) ? demand.note.split(", ") : buyingNotes(demand.note)
-    )
+  const remarks = [
+    ...demands.filter(isGood).flatMap(({ note }) => note.split(", ")),
+    ...buyingNotes(
+      demands.map((demand) => (isGood(demand) ? "" : demand.note)),
+      good
+    ),
+  ]
   return [...new Set([part, ...remarks.filter((remark) => !isPart(remark))])]
     .filter(Boolean)
     .join(", ")

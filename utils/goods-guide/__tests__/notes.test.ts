@@ -1,5 +1,8 @@
 import { buyingNotes } from "../buying-notes"
+import { goodNamed } from "../guide-index"
 import { partsIn } from "../parts"
+
+const potato = goodNamed("potato")
 
 test.each([
   ["juice", ["juice"]],
@@ -21,9 +24,9 @@ test.each([
 
 test.each([
   ["large, lightly beaten", ["large"]],
-  ["very ripe, mashed", ["very ripe"]],
+  ["large very ripe, mashed", ["large", "very ripe"]],
   ["unsalted, cold, cut into large cubes", ["unsalted"]],
-  ["Yukon Gold, peeled (or russet)", ["Yukon Gold", "or russet"]],
+  ["Yukon Gold, peeled (or russet)", ["yukon gold", "or russet"]],
   ["small finely chopped", ["small"]],
   ["preferably organic; divided", ["preferably organic"]],
   ["optional for serving", ["optional"]],
@@ -33,13 +36,23 @@ test.each([
   ["large dice", []],
   ["heaped", []],
   ["juice, freshly squeezed", []],
-  ["whites", []],
+  ["or spuds", []],
+  ["~", []],
 ])("the shopper reads “%s” as %j", (note, remarks) => {
-  expect(buyingNotes(note)).toEqual(remarks)
+  expect(buyingNotes([note], potato)).toEqual(remarks)
+})
+
+test("only a demand outlasts a need that does not share it", () => {
+  const first = "small, waxy, or turnips, optional"
+  expect(buyingNotes([first, "large, optional"], potato)).toEqual([
+    "waxy",
+    "optional",
+  ])
+  expect(buyingNotes([first, ""], potato)).toEqual(["waxy"])
 })
 
 test("a note of any length is read by its start", () => {
   const note = `ripe, juice, ${"(or, ".repeat(500_000)}`
-  expect(buyingNotes(note)).toEqual(["ripe"])
+  expect(buyingNotes([note])).toEqual(["ripe"])
   expect(partsIn(note)).toEqual(["juice"])
 })

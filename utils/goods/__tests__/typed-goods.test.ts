@@ -18,7 +18,7 @@ test.each([
   ["tea; bin bags", ["tea (Drinks)", "bin bags (Household)"]],
   ["2 onions, thinly sliced", ["2 onions (Produce)"]],
   ["butter, for the cake", ["butter (Dairy)"]],
-  ["2 cans tomatoes", ["2 cans tomatoes (Tins & Jars)"]],
+  ["2 cans tomatoes", ["2 cans canned tomatoes (Tins & Jars)"]],
   ["zorblat", ["zorblat (shelf not known: Other)"]],
   ["", []],
 ])("%j adds %j", (text, expected) => {
@@ -37,7 +37,7 @@ test.each([
 })
 
 test("a near spelling is suggested and not taken", () => {
-  const [good] = read("mozarella").value
+  const [good] = read("mozzerella").value
   expect(good.product.kind).toBe("new")
   expect(
     completeGood(good, catalog, new Map()).map(({ name }) => name)

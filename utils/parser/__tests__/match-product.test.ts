@@ -109,6 +109,8 @@ it.each([
   ["200 g pasta, cooked", "pasta", "to be cooked", "grains"],
   ["100 g butter, frozen", "butter", "frozen", "dairy"],
   ["200 g peas, fresh or frozen", "peas", "fresh or frozen", "frozen"],
+  ["1 Red Onion", "Red onion", "", "produce"],
+  ["1 Rote Zwiebel", "Rote Zwiebel", "", "produce"],
   ["2 soft drinks", "soft drinks", "", "drinks"],
   ["1 zzyzx", "zzyzx", "", null],
 ])("makes “%s” a new product %s", (line, name, note, categoryId) => {
