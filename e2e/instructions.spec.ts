@@ -84,6 +84,31 @@ test("font, size, colour and an image outlive a save, a reload and an edit", asy
   )
 })
 
+test("a look that equals the default is kept when the default changes", async ({
+  page,
+}) => {
+  await editorOf(page).pressSequentially("Knead well.\nRest the dough.")
+  await editorOf(page).press("Shift+Home")
+  await choose(page, "Font", "Standard")
+  await choose(page, "Text size", "Normal")
+  await choose(page, "Text colour", "Plain")
+  await save(page)
+  await page.reload()
+  await openTab(page, "More")
+  await tap(page, /^Text Settings/)
+  for (const choice of ["Serif", "Very large", "Red"]) {
+    await tap(page, choice, "radio")
+    await expect(control(page, choice, "radio")).toBeChecked()
+  }
+
+  await reopen(page)
+  await expectStyled(shown(page, "Knead well."))
+  const kept = shown(page, "Rest the dough.")
+  await expect(kept).not.toHaveCSS("font-family", /Lora/)
+  await expect(kept).toHaveCSS("font-size", "16px")
+  await expect(kept).toHaveCSS("color", "rgb(14, 23, 30)")
+})
+
 test("pasted HTML neither runs nor fetches", async ({
   page,
   context,

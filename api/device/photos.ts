@@ -4,6 +4,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker"
+import { Platform } from "react-native"
 
 export type PhotoOrigin = "library" | "camera"
 
@@ -25,10 +26,12 @@ export async function shrinkPhoto(uri: string) {
   const context = ImageManipulator.manipulate(uri)
   // Measured after decoding: a picker may report 0, or the width before rotation.
   const original = await context.renderAsync()
-  const image =
-    original.width > MAX_WIDTH
-      ? await context.resize({ width: MAX_WIDTH }).renderAsync()
-      : original
+  const { width, height } = original
+  // What is transparent would turn black. On Android a patch to the library does this.
+  if (Platform.OS === "web")
+    context.extent({ width, height, backgroundColor: "white" })
+  if (width > MAX_WIDTH) context.resize({ width: MAX_WIDTH })
+  const image = await context.renderAsync()
   try {
     const saved = await image.saveAsync({
       format: SaveFormat.JPEG,
@@ -37,6 +40,6 @@ export async function shrinkPhoto(uri: string) {
     })
     return saved.base64 ?? ""
   } finally {
-    for (const native of new Set([context, original, image])) native.release()
+    for (const native of [context, original, image]) native.release()
   }
 }

@@ -15,6 +15,9 @@ export const INSTRUCTIONS_HELP = {
         "Colours the selected text, or what you type next. Dark mode shows a lighter shade.",
       "Insert image":
         "Puts a photo at the cursor. Delete it as you would a letter.",
+      "Enlarge photo":
+        "Tap a photo in a recipe to see it larger, then drag it to read the rest.",
+      "Less zoom, More zoom": "The − and + under an enlarged photo.",
       "Choose a photo": "Uses a smaller copy of a photo from your library.",
       "Take a photo":
         "Opens the camera. The first time, the phone asks for permission.",
@@ -47,8 +50,9 @@ export const INSTRUCTIONS_HELP = {
     summary: "Each topic explains the controls of one screen or job.",
     controls: {
       "Help (?)": "At the top of each screen. Opens that screen's topic.",
-      "Search help": "Finds topics by their title or by any control's line.",
-      "A topic": "Tap it to read it.",
+      "Search help":
+        "Type a few words or a question. The best answers come first.",
+      "A topic or an answer": "Tap it to read the whole topic.",
       "All topics": "Shows the list of topics.",
       Back: "Returns to where you were.",
     },

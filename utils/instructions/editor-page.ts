@@ -33,9 +33,11 @@ export function textCss(
   shade: "light" | "dark"
 ) {
   const root = `.${EDITOR_CLASS}`
+  // Just short of opaque: an editor ignores a colour that the text seems to have already.
+  const colour = `${ink[shade]}fe`
   return [
     `${root} { box-sizing: border-box; height: 100%; overflow-y: auto; overflow-wrap: anywhere; padding: 10px 12px;
-      font: ${size.id}px/${LINE_HEIGHT} ${font.family}, system-ui, sans-serif; color: ${ink[shade]} }`,
+      font: ${size.id}px/${LINE_HEIGHT} ${font.family}, system-ui, sans-serif; color: ${colour} }`,
     `${root} p { margin: 0 0 ${PARAGRAPH_GAP}px }`,
     // A fixed height keeps the caret in view when a photo finishes loading.
     `${root} img { min-width: 44px; max-width: 100%; height: 140px; object-fit: scale-down; background: #8884; vertical-align: bottom }`,

@@ -2,6 +2,9 @@ import { useEffect, useState } from "react"
 import { Image, StyleSheet } from "react-native"
 import { imageUri } from "@/api/recipes/image-service"
 import { AppText } from "@/components/AppText"
+import { Tappable } from "@/components/Tappable"
+import { openSheet } from "@/hooks/useSheets"
+import { EnlargedImage } from "./EnlargedImage"
 
 type Picture = { uri: string; width: number; height: number }
 
@@ -17,7 +20,7 @@ async function findPicture(name: string) {
   )
 }
 
-/** One of the app's images, as wide as there is room for and never enlarged. */
+/** One of the app's images, at most as wide as there is room for. A tap enlarges it. */
 export function StoredImage({ name, label }: { name: string; label: string }) {
   const [found, setFound] = useState<{
     name: string
@@ -35,15 +38,29 @@ export function StoredImage({ name, label }: { name: string; label: string }) {
   if (!found.picture)
     return <AppText tone="muted">This photo is missing.</AppText>
   const { uri, width, height } = found.picture
+  const aspectRatio = width / height
+  const enlarge = () =>
+    openSheet(label, () => <EnlargedImage {...{ uri, aspectRatio, label }} />)
   return (
-    <Image
-      accessible
-      role="img"
-      aria-label={label}
-      source={{ uri }}
-      style={[styles.image, { maxWidth: width, aspectRatio: width / height }]}
-    />
+    <Tappable aria-label={`Enlarge ${label.toLowerCase()}`} onPress={enlarge}>
+      {({ pressed }) => (
+        <Image
+          accessible
+          role="img"
+          aria-label={label}
+          source={{ uri }}
+          style={[
+            styles.image,
+            { maxWidth: width, aspectRatio },
+            pressed && styles.pressed,
+          ]}
+        />
+      )}
+    </Tappable>
   )
 }
 
-const styles = StyleSheet.create({ image: { width: "100%" } })
+const styles = StyleSheet.create({
+  image: { width: "100%" },
+  pressed: { opacity: 0.75 },
+})
