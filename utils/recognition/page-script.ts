@@ -20,13 +20,14 @@ export const pageScript = (token: string) => `(function () {
     if (++looks >= ${LOOKS}) clearInterval(state.timer);
     var room = ${LIMITS.pageDataLength};
     var blocks = [];
+    var path = location.pathname.replace(/[/]$/, "");
     document.querySelectorAll('script[type*="ld+json" i]').forEach(function (script) {
       var text = script.textContent;
       var size = JSON.stringify(text).length + 1;
       if (size > room) return;
       // A single-page site may leave the last recipe's data in place.
-      if (!state.paths.has(text)) state.paths.set(text, location.pathname);
-      if (state.paths.get(text) !== location.pathname) return;
+      if (!state.paths.has(text)) state.paths.set(text, path);
+      if (state.paths.get(text) !== path) return;
       room -= size;
       blocks.push(text);
     });

@@ -9,8 +9,8 @@ import type { Site } from "@/types/site"
 
 const HOW_TO = [
   "Open a recipe on any site.",
-  "Select and copy its ingredients, then tap “Use as ingredients”. Do the same for the instructions.",
-  "Review the import and save it.",
+  "Select all, or just the recipe, and copy it.",
+  "Tap “Use as ingredients”, review the import and save it.",
 ]
 
 const ABOUT_SITES =
