@@ -98,6 +98,7 @@ function SheetFrame({
         <ScrollView
           style={[styles.grow, { maxHeight }]}
           alwaysBounceVertical={false}
+          tabIndex={0}
         >
           <AppText
             role="heading"
