@@ -43,7 +43,7 @@ export const SOFT_DRINKS = group({ shelf: "drinks", sold: "volume", grams: { cup
 // prettier-ignore
 export const HOT_DRINKS = group({ shelf: "drinks", sold: "package" }, [
   // A cup of these is brewed and a spoonful is not, so volume has no weight.
-  { names: "coffee", varieties: "strong, black, hot, brewed, filter, ground", grams: { package: 250, bag: 250 },
+  { names: "coffee", idle: "ground", varieties: "strong, black, hot, brewed, filter", grams: { package: 250, bag: 250 },
     abroad: { de: "Kaffee", fr: "café", nl: "koffie", sv: "kaffe" } },
   { names: "espresso", idle: "coffee", varieties: "strong, hot, brewed", grams: { package: 250 } },
   { names: "tea, tea bag, black tea", idle: "bag", varieties: "strong, hot, brewed", grams: { package: 100, box: 100 }, abroad: { de: "Tee", nl: "thee" } },

@@ -14,7 +14,7 @@ export const EVERYDAY_SPICES = group({ ...jar, kept: 40, grams: { jar: 45, cup: 
     abroad: { de: "Kreuzkümmel", es: "comino", it: "cumino", nl: "komijn, komijnpoeder", sv: "spiskummin" } },
   { names: "cumin seed, whole cumin, jeera", grams: { cup: 100 } },
   { names: "ground coriander, ground coriander seed", grams: { cup: 85 } },
-  { names: "paprika", varieties: "sweet, mild, hungarian, spanish, red",
+  { names: "paprika", varieties: "sweet, mild, hungarian, spanish, red", implied: { piece: "fresh" },
     abroad: { de: "Paprikapulver, Paprikapulver edelsüß", es: "pimentón dulce", nl: "paprikapoeder" } },
   { names: "smoked paprika, pimenton, smoked sweet paprika, smoked spanish paprika", varieties: "sweet, hot, spanish, mild" },
   { names: "cayenne, cayenne pepper, ground red pepper", varieties: "red", grams: { cup: 86 }, abroad: { de: "Cayennepfeffer", fr: "piment de Cayenne", es: "cayena", sv: "cayennepeppar" } },

@@ -29,7 +29,7 @@ export const CANS = group({ ...can, grams: { can: 400, cup: 245 } }, [
   { names: "canned tomato, chopped tomato, diced tomato, fire roasted tomato", varieties: "petite, fire roasted, italian, in juice, with juice", implied: { drained: "canned", piece: "fresh", cup: "fresh", tbsp: "fresh" },
     abroad: { de: "Dosentomaten, gehackte Tomaten, stückige Tomaten", fr: "tomates concassées", es: "tomate troceado", it: "polpa di pomodoro", nl: "tomatenblokjes" } },
   { names: "crushed tomato", varieties: "fire roasted, italian, san marzano", abroad: { es: "tomate triturado", sv: "krossade tomater" } },
-  { names: "peeled tomato, peeled plum tomato, canned plum tomato, canned whole tomato, san marzano tomato, pelati", varieties: "italian, san marzano", implied: { piece: "fresh" },
+  { names: "peeled tomato, peeled plum tomato, canned plum tomato, whole tomato, san marzano tomato, pelati", varieties: "italian, san marzano", implied: { piece: "fresh" },
     abroad: { de: "geschälte Tomaten", fr: "tomates pelées", it: "pomodori pelati", nl: "gepelde tomaten" } },
   { names: "tomato sauce", grams: { can: 425 } },
   { names: "passata, tomato passata, strained tomato, sieved tomato", sold: "jar", grams: { jar: 680, bottle: 680, carton: 500 },
@@ -71,20 +71,28 @@ export const TINNED_FISH = group({ ...can, when: { fresh: "meat", frozen: "froze
 
 // prettier-ignore
 export const STOCKS = group({ shelf: "tins", sold: "volume", varieties: "hot, boiling, fresh, light, rich", grams: { cup: 240, can: 410, carton: 950, box: 950 } }, [
-  { names: "stock, broth", abroad: { de: "Brühe", es: "caldo", it: "brodo", sv: "buljong" } },
-  { names: "chicken stock, chicken broth, chicken bone broth",
+  { names: "stock, broth, liquid bouillon", abroad: { de: "Brühe", es: "caldo", it: "brodo", sv: "buljong" } },
+  { names: "chicken stock, chicken broth, chicken bone broth, liquid chicken bouillon",
     abroad: { de: "Hühnerbrühe, Geflügelfond", fr: "bouillon de volaille, bouillon de poulet", es: "caldo de pollo", it: "brodo di pollo", nl: "kippenbouillon", sv: "kycklingbuljong" } },
-  { names: "vegetable stock, vegetable broth, veggie stock, veggie broth, veg stock",
+  { names: "vegetable stock, vegetable broth, veggie stock, veggie broth, veg stock, liquid vegetable bouillon",
     abroad: { de: "Gemüsebrühe, Gemüsefond", fr: "bouillon de légumes", es: "caldo de verduras", it: "brodo vegetale", nl: "groentebouillon", sv: "grönsaksbuljong" } },
-  { names: "beef stock, beef broth, beef bone broth",
+  { names: "beef stock, beef broth, beef bone broth, liquid beef bouillon",
     abroad: { de: "Rinderbrühe, Rinderfond", fr: "bouillon de bœuf", es: "caldo de carne", it: "brodo di carne", nl: "runderbouillon", sv: "köttbuljong" } },
   { names: "fish stock, fish broth, seafood stock" },
   { names: "clam juice", grams: { bottle: 240 } },
   { names: "dashi", idle: "stock, broth" },
 ])
 
+const MADE_UP = {
+  ml: "liquid",
+  cl: "liquid",
+  dl: "liquid",
+  l: "liquid",
+  cup: "liquid",
+}
+
 // prettier-ignore
-export const STOCK_CUBES = group({ shelf: "tins", sold: "package", idle: "cube", varieties: "powder, granule, paste", kept: 40, grams: { piece: 8, cube: 8, package: 64, cup: 190 } }, [
+export const STOCK_CUBES = group({ shelf: "tins", sold: "package", idle: "cube", varieties: "powder, granule, paste, hot", implied: MADE_UP, kept: 40, grams: { piece: 8, cube: 8, package: 64, cup: 190 } }, [
   { names: "stock cube, bouillon" },
   { names: "chicken stock cube, chicken bouillon, chicken base, chicken stock pot, chicken stock powder, chicken powder" },
   { names: "vegetable stock cube, vegetable bouillon, vegetable stock pot, vegetable stock powder" },

@@ -30,7 +30,7 @@ export const ONIONS = group({ ...produce, sold: "piece", varieties: "baby" }, [
 
 // prettier-ignore
 export const ROOTS = group({ ...produce, sold: "piece", varieties: "baby" }, [
-  { names: "potato, spud", varieties: "russet, yukon gold, yukon, gold, golden, yellow, white, red, red skinned, idaho, baking, waxy, floury, starchy, boiling, all purpose, maris piper, king edward, desiree, sebago", sold: "weight", grams: { piece: 200, cup: 150, bag: 2000 },
+  { names: "potato, spud", varieties: "russet, yukon gold, yukon, gold, golden, yellow, white, red, red skinned, idaho, baking, waxy, floury, starchy, boiling, all purpose, maris piper, king edward, desiree, sebago, festkochende, mehligkochende", sold: "weight", grams: { piece: 200, cup: 150, bag: 2000 },
     abroad: { de: "Kartoffel, Kartoffeln", fr: "pomme de terre", es: "patata, papa", it: "patate", nl: "aardappel, aardappelen", sv: "potatis, potatisar" } },
   { names: "new potato, baby potato, salad potato, fingerling potato, chat potato, creamer potato", varieties: "baby, red, gold, yellow, white, yukon gold, waxy", sold: "weight", grams: { piece: 45, cup: 150 } },
   { names: "sweet potato, kumara", varieties: "orange", grams: { piece: 170, cup: 133 },
@@ -68,7 +68,7 @@ export const VEGETABLES = group({ ...produce, sold: "piece", varieties: "baby" }
     abroad: { es: "calabacín, calabacines", it: "zucchina, zucchine" } },
   { names: "aubergine, eggplant, brinjal", varieties: "globe, italian, japanese, chinese, asian", grams: { piece: 430, cup: 82 },
     abroad: { de: "Auberginen", es: "berenjena", it: "melanzana, melanzane" } },
-  { names: "bell pepper, sweet pepper, capsicum, mixed pepper", idle: "bell", varieties: "sweet, mixed, mini", grams: { piece: 130, cup: 149 },
+  { names: "bell pepper, sweet pepper, capsicum, mixed pepper, fresh paprika", idle: "bell", varieties: "sweet, mixed, mini", grams: { piece: 130, cup: 149 },
     abroad: { de: "Paprikaschote, Paprikaschoten", fr: "poivron", it: "peperone" } },
   { names: "red bell pepper, red pepper, red capsicum, red sweet pepper", idle: "bell", varieties: "sweet", implied: { tsp: "ground", pinch: "ground" }, grams: { piece: 130, cup: 149 },
     abroad: { de: "rote Paprika, rote Paprikaschote", fr: "poivron rouge", es: "pimiento rojo", it: "peperone rosso, peperoni rossi", nl: "rode paprika", sv: "röd paprika" } },

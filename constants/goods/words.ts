@@ -84,12 +84,12 @@ export const SHAPES = `
   slice of, wedge of, strip of, shaving of`
 
 export const BRANDS = `
-  barilla, best foods, bertolli, bobs red mill, campbells, colmans, de cecco,
-  del monte, diamond crystal, dole, domino, dr oetker, franks, frenchs,
-  ghirardelli, gold medal, goya, heinz, hellmanns, hersheys, hunts, kerrygold,
-  kikkoman, king arthur, knorr, kraft, land o lakes, lea perrins, lee kum kee,
-  libbys, lindt, lurpak, mccormick, morton, mutti, nestle, old el paso,
-  pepperidge farm, pillsbury, quaker, swanson`
+  barilla, bertolli, best foods, bobs red mill, campbells, colmans, del monte,
+  de cecco, diamond crystal, dole, domino, dr oetker, franks, frenchs,
+  ghirardelli, gold medal, goya, heinz, hellmanns, hersheys, hunts, kelloggs,
+  kerrygold, kikkoman, king arthur, knorr, kraft, land o lakes, lawrys,
+  lea perrins, lee kum kee, libbys, lindt, lurpak, mccormick, morton, mutti,
+  nestle, old el paso, pepperidge farm, pillsbury, quaker, swanson, trader joes`
 
 /** These make another good of anything, even from the note: "pasta, gluten-free". */
 export const SPECIAL_KINDS = `

@@ -13,19 +13,19 @@ taleggio, tilsit, velveeta, wensleydale`
 
 export const MEAT = `
 back rib, biltong, bison, black pudding, boar, bologna, brat, bresaola, burger,
-capicola, capon, charcuterie, chateaubriand, chicken pie, chipolata, cold cut,
-coppa, cornish hen, cottage pie, cutlet, drumette, elk, escalope, falafel,
-fatback, fish pie, flank, foie gras, gammon, giblet, gizzard, goat, goose,
-goujon, grouse, guinea fowl, haggis, hamburger, hare, hen, hock, jamon, kebab,
-kidney, kofta, lardo, linguica, liver, loin, lunchable, lunchmeat, marrow bone,
-meat, meat pie, meatloaf, merguez, morcilla, mortadella, mutton, nduja, offal,
-osso bucco, partridge, pastrami, pate, pheasant, picanha, pig, pigeon,
-pigs in blankets, pork pie, porterhouse, pot pie, pot roast, poultry, poussin,
-prime rib, quail, quiche, quorn, rabbit, rasher, rillette, rotisserie, rump,
-saucisson, sausage roll, schnitzel, scotch egg, shank, shepherds pie,
-silverside, skirt, soppressata, speck, squab, steak pie, sweetbread, t bone,
-tenderloin, terrine, topside, tri tip, tripe, trotter, venison, white pudding,
-wurst`
+capicola, capon, charcuterie, chateaubriand, chicken pie, chicken slice,
+chipolata, cold cut, coppa, cornish hen, cottage pie, cutlet, drumette, elk,
+escalope, falafel, fatback, fish pie, flank, foie gras, gammon, giblet,
+gizzard, goat, goose, goujon, grouse, guinea fowl, haggis, hamburger, hare,
+hen, hock, jamon, kebab, kidney, kofta, lardo, linguica, liver, loin,
+lunchable, lunchmeat, marrow bone, meat, meat pie, meatloaf, merguez, morcilla,
+mortadella, mutton, nduja, offal, osso bucco, partridge, pastrami, pate,
+pheasant, picanha, pig, pigeon, pigs in blankets, pork pie, porterhouse,
+pot pie, pot roast, poultry, poussin, prime rib, quail, quiche, quorn, rabbit,
+rasher, rillette, rotisserie, rump, saucisson, sausage roll, schnitzel,
+scotch egg, shank, shepherds pie, silverside, skirt, soppressata, speck, squab,
+steak pie, sweetbread, t bone, tenderloin, terrine, topside, tri tip, tripe,
+trotter, turkey slice, venison, white pudding, wurst`
 
 /** Meat, unless the name has a better word: "celery rib". */
 export const CUTS = `

@@ -57,8 +57,8 @@ wine glass, ziploc`
 export const TOILETRIES = `
 after sun, aftershave, aloe vera gel, argan oil, baby oil, balm, bath,
 bath bomb, bath foam, bath oil, bath salt, bath soak, blemish, blush, blusher,
-bobby pin, bronzer, chapstick, colgate, cologne, comb, concealer, condom,
-contact lens, contact solution, cotton, cuticle, day cream, deo, dye,
+bobby pin, bronzer, chapstick, cold cream, colgate, cologne, comb, concealer,
+condom, contact lens, contact solution, cotton, cuticle, day cream, deo, dye,
 emery board, epsom salt, essential oil, eye cream, eyebrow, eyelash, eyeliner,
 eyeshadow, fake tan, flannel, foot cream, foundation, fragrance, hairband,
 hairbrush, hairgrip, hairspray, hand cream, hygiene, incontinence, insole,

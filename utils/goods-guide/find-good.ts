@@ -1,6 +1,5 @@
 import type { Catalog, Lookup, Product, ProductSynonym } from "@/types/catalog"
 import type { Good, SoldAs } from "@/types/goods"
-import { headGroup } from "@/utils/shelf-guide/head-word"
 import { identifyName, type Identity } from "./identify-name"
 import { stateOf, wordFor, wordsOf } from "./words"
 
@@ -37,7 +36,7 @@ const borrowed = new WeakMap<Identity, Good | undefined>()
 
 function figuresOfKind(identity: Identity) {
   if (!borrowed.has(identity)) {
-    const kind = identity.good ?? headGroup(identity.name)
+    const kind = identity.good ?? identity.kind
     const state = identity.state ?? stateIn(identity.name)
     const isGood = kind && "names" in kind
     const isItsOwn = isGood && state === stateIn(kind.names)

@@ -2,18 +2,20 @@ import { GOODS } from "@/constants/goods"
 import type { Good } from "@/types/goods"
 import { stemKeys } from "@/utils/text/names"
 
+const allNames = ({ names, abroad }: Good) =>
+  abroad ? `${names}, ${Object.values(abroad).join(", ")}` : names
+
 /** Every name of a good, in any language. */
-export const namesOf = ({ names, abroad }: Good) =>
-  (abroad ? `${names}, ${Object.values(abroad).join(", ")}` : names).split(", ")
+export const namesOf = (good: Good) => allNames(good).split(", ")
 
 function buildIndex() {
-  const names = GOODS.map(namesOf)
-  const keys = stemKeys(names.flat())
-  const goods = new Map<string | undefined, Good>()
+  const goods = new Map<string, Good | undefined>()
   let at = 0
-  GOODS.forEach((good, place) =>
-    names[place]?.forEach(() => goods.set(keys[at++], good))
-  )
+  // An empty name parts each good's names from the next one's.
+  for (const key of stemKeys(GOODS.map(allNames).join(", , ").split(", "))) {
+    if (key) goods.set(key, GOODS[at])
+    else at++
+  }
   return goods
 }
 

@@ -13,7 +13,7 @@ import {
 import { listOf } from "@/constants/words"
 import type { Good, Shelving, SoldAs } from "@/types/goods"
 import { headGroup } from "@/utils/shelf-guide/head-word"
-import { groupOfPhrase } from "@/utils/shelf-guide/word-index"
+import { groupOfPhrase, type Listing } from "@/utils/shelf-guide/word-index"
 import {
   nameKey,
   stemKey,
@@ -47,6 +47,8 @@ export type Identity = {
   good?: Good
   /** A state that the entry is not in: "frozen" for frozen mango. */
   state?: SoldAs
+  /** With no entry, what its last known word is: a lemon, for "Amalfi lemons". */
+  kind?: Listing
 }
 
 /** What becomes of a phrase that makes no other good. */
@@ -159,15 +161,15 @@ function identifyListed(name: string, words: Word[]): Identity | undefined {
 }
 
 function identifyUnlisted(name: string, words: Word[]): Identity {
-  const place = headGroup(name)
-  const phrases = phrasesOf(words, (key) => roleBesideAnything(key, place))
+  const kind = headGroup(name)
+  const phrases = phrasesOf(words, (key) => roleBesideAnything(key, kind))
   const telling = phrases
     .flatMap((phrase) => (phrase.role ? [] : phrase.words))
     .map((word) => ({ ...word, key: stateOf(word.key) ?? word.key }))
-  const kind = groupOfPhrase(telling.slice(0, -1).map(({ key }) => key))
-  if (isIn(kind?.idle, telling.at(-1)?.key ?? "")) telling.pop()
+  const named = groupOfPhrase(telling.slice(0, -1).map(({ key }) => key))
+  if (isIn(named?.idle, telling.at(-1)?.key ?? "")) telling.pop()
   return telling.length
-    ? { key: keyOfName(telling), ...wording(name, words, phrases) }
+    ? { key: keyOfName(telling), kind, ...wording(name, words, phrases) }
     : { key: nameKey(name), name, remarks: [] }
 }
 
@@ -179,9 +181,9 @@ function identifyInverted(name: string) {
     : undefined
 }
 
-// A brand that is not listed still shows: Acme®, Acme Organic, AcmeFarm, Acme's.
+// A brand that is not listed still shows: Acme®, Acme Organic, AcmeFarm.
 const BRAND =
-  /(?:[A-Z]\S* ){0,3}(?:[A-Z]\S*[®™]|[A-Z]\S*(?= Organics? )|[A-Z][a-z]+(?:[A-Z][a-z]+|['’]s)\b)/
+  /(?:[A-Z]\S* ){0,3}(?:[A-Z]\S*[®™]|[A-Z]\S*(?= Organics? )|[A-Z][a-z]+[A-Z][a-z]+\b)/
 
 function identifyBranded(name: string) {
   const [brand] = BRAND.exec(name) ?? []

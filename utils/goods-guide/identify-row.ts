@@ -7,7 +7,6 @@ import {
 } from "@/constants/goods/words"
 import { listOf } from "@/constants/words"
 import type { RowFacts } from "@/types/goods"
-import { headGroup } from "@/utils/shelf-guide/head-word"
 import { stemKey } from "@/utils/text/names"
 import { identifyName, type Identity } from "./identify-name"
 import { identifyPart, withCookingAsStep } from "./parts"
@@ -91,7 +90,7 @@ function leadsElsewhere(word: string, name: string) {
   if (other.key === plain.key) return false
   if (other.good && !other.state) return true
   const state = stateOf(stemKey(word))
-  return !!state && !!(plain.good ?? headGroup(name))?.when?.[state]
+  return !!state && !!(plain.good ?? plain.kind)?.when?.[state]
 }
 
 const withoutRemarks = (note: string, taken: string[]) =>

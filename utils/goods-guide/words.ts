@@ -1,6 +1,6 @@
 import { LOOKALIKES, STATE_WORDS } from "@/constants/goods/words"
 import type { SoldAs } from "@/types/goods"
-import { nameKey, stemKey, stemKeys } from "@/utils/text/names"
+import { stemKey, stemKeys } from "@/utils/text/names"
 import { remembering } from "@/utils/text/remember"
 
 /** A word as written, and its `stemKey`. "Sun-dried" is one word. */
@@ -28,7 +28,7 @@ export function keyOfWords(words: Word[]) {
 /** The key of a whole name, where "peppers" are not "pepper". */
 export function keyOfName(words: Word[]) {
   const meaning =
-    words.length === 1 && LOOKALIKES.get(nameKey(textOfWords(words)))
+    words.length === 1 && LOOKALIKES.get(textOfWords(words).toLowerCase())
   return meaning ? keyOfWord(meaning) : keyOfWords(words)
 }
 
@@ -37,11 +37,21 @@ const keysOfList = remembering((list) => new Set(stemKeys(list.split(","))))
 export const isIn = (list: string | undefined, key: string) =>
   !!list && keysOfList(list).has(key)
 
-/** The name of the first list in a table that has this key. */
-export const listWith = <Name extends string>(
+const tables = new WeakMap<object, Map<string, string>>()
+
+/** The name of the list in a table that has this key. */
+export function listWith<Name extends string>(
   table: Record<Name, string>,
   key: string
-) => (Object.keys(table) as Name[]).find((name) => isIn(table[name], key))
+) {
+  let names = tables.get(table)
+  if (!names) {
+    tables.set(table, (names = new Map<string, string>()))
+    for (const name in table)
+      for (const one of keysOfList(table[name])) names.set(one, name)
+  }
+  return names.get(key) as Name | undefined
+}
 
 export const stateOf = (key: string) => listWith(STATE_WORDS, key)
 

@@ -1,9 +1,8 @@
 import type { Catalog } from "@/types/catalog"
-import type { RowFacts, Shelving, SoldAs } from "@/types/goods"
-import { identifyRow, type RowIdentity } from "@/utils/goods-guide/identify-row"
+import type { Shelving, SoldAs } from "@/types/goods"
+import type { RowIdentity } from "@/utils/goods-guide/identify-row"
 import { stateOf } from "@/utils/goods-guide/words"
 import { stemsOf } from "@/utils/text/names"
-import { headGroup } from "./head-word"
 
 const UNKNOWN_FOOD: Shelving["when"] = {
   tinned: "tins",
@@ -26,7 +25,7 @@ function statesOf({ text, cue = "" }: RowIdentity) {
 
 function shelfOf(row: RowIdentity) {
   if (row.good && !row.state) return row.good.shelf
-  const group = row.good ?? headGroup(row.text)
+  const group = row.good ?? row.kind
   if (group?.shelf === "household") return "household"
   // Any food is sold frozen if its name says so. A note may only mean "chill it".
   if (statesOf({ ...row, cue: "" }).includes("frozen")) return "frozen"
@@ -39,13 +38,10 @@ function shelfOf(row: RowIdentity) {
  * The id of the starter category where a shopper would look for a row's good,
  * or null with no idea or where that category was deleted.
  */
-export function categoryOf(row: RowIdentity, catalog: Catalog): string | null {
+export function suggestCategory(
+  row: RowIdentity,
+  catalog: Catalog
+): string | null {
   const shelf = shelfOf(row)
   return shelf && catalog.categories.byId.has(shelf) ? shelf : null
 }
-
-export const suggestCategory = (
-  name: string,
-  catalog: Catalog,
-  row: RowFacts = {}
-) => categoryOf(identifyRow(name, row), catalog)

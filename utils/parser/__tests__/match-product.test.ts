@@ -41,6 +41,7 @@ const SAME = [
   ["2 peppers", "1 pepper, diced"],
   ["1 tbsp Acme® olive oil", "1 tbsp extra-virgin olive oil"],
   ["100 g Wensleydale", "50 g Wensleydale cheese"],
+  ["1 l vegetable stock", "500 ml hot vegetable bouillon"],
   ["2 ripe quinces", "1 quince"],
 ]
 
@@ -73,6 +74,7 @@ const APART = [
   ["1% milk", "2% milk"],
   ["pepper", "peppers"],
   ["mint", "mints"],
+  ["cream", "hand cream"],
   ["pâte", "pâté"],
   ["butter", "batter"],
   ["beef", "beer"],

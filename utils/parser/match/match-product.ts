@@ -1,9 +1,4 @@
-import type {
-  Catalog,
-  Product,
-  ProductChoice,
-  SizedAmount,
-} from "@/types/catalog"
+import type { Catalog, Product, SizedAmount } from "@/types/catalog"
 import type { ProductMatch, RowFacts } from "@/types/goods"
 import type { ItemDraft } from "@/types/recipe"
 import { findByName, findProduct } from "@/utils/catalog/lookup"
@@ -11,7 +6,7 @@ import { identifyProduct } from "@/utils/goods-guide/find-good"
 import { identifyName } from "@/utils/goods-guide/identify-name"
 import { identifyRow, type RowIdentity } from "@/utils/goods-guide/identify-row"
 import { noteBeside } from "@/utils/goods-guide/kept-words"
-import { categoryOf } from "@/utils/shelf-guide/suggest-category"
+import { suggestCategory } from "@/utils/shelf-guide/suggest-category"
 import { stemKey } from "@/utils/text/names"
 import { namesWith } from "./product-index"
 import { findRespelled } from "./respelling"
@@ -61,7 +56,7 @@ export function matchProduct(
   const match = {
     text: row.text,
     name: row.name,
-    categoryId: categoryOf(row, catalog),
+    categoryId: suggestCategory(row, catalog),
     note: noteBeside(known?.product.name ?? row.name, row),
     suggestions: [],
   }
@@ -79,17 +74,6 @@ export function matchProduct(
       }
 }
 
-export function findLikely(name: string, catalog: Catalog) {
-  const match = matchProduct(name, catalog)
-  return match.kind === "unknown" ? undefined : match.product
-}
-
-/** The choice that accepting the suggestion gives. */
-export const acceptMatch = (_: string, match: ProductMatch): ProductChoice =>
-  match.kind === "unknown"
-    ? { kind: "new", name: match.name, categoryId: match.categoryId }
-    : { kind: "known", productId: match.product.id }
-
 /** A row as it is saved once its match is accepted. */
 export const draftOf = (
   { quantity, unitId, size }: SizedAmount,
@@ -98,6 +82,9 @@ export const draftOf = (
   quantity,
   unitId,
   size,
-  product: acceptMatch("", match),
+  product:
+    match.kind === "unknown"
+      ? { kind: "new", name: match.name, categoryId: match.categoryId }
+      : { kind: "known", productId: match.product.id },
   note: match.note,
 })

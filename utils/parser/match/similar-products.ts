@@ -4,7 +4,6 @@ import {
   isTelling,
   type Identity,
 } from "@/utils/goods-guide/identify-name"
-import { headGroup } from "@/utils/shelf-guide/head-word"
 import { stemsOf } from "@/utils/text/names"
 import { namesWith } from "./product-index"
 
@@ -21,7 +20,7 @@ function mayBeSame(a: Identity, b: Identity) {
   return (
     short.every((stem) => long.includes(stem)) &&
     long.every((stem) => short.includes(stem) || !isTelling(stem)) &&
-    headGroup(a.name) === headGroup(b.name)
+    (a.good ?? a.kind) === (b.good ?? b.kind)
   )
 }
 

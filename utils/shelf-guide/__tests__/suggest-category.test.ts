@@ -1,7 +1,9 @@
 import * as fc from "fast-check"
 import { catalogWith } from "@/testing/catalogs"
 import { patchLookup } from "@/utils/catalog/lookup"
-import { suggestCategory } from "../suggest-category"
+import { matchProduct } from "@/utils/parser/match/match-product"
+
+const suggestCategory = (...row) => matchProduct(...row).categoryId
 
 const catalog = catalogWith()
 

@@ -1,1 +1,0 @@
-export { stemsOf } from "./names"
