@@ -27,6 +27,14 @@ import { useSites } from "./useSites"
 
 const OFFLINE = "This address can't be opened until you are back online."
 
+/** Apart from the screen, which need not be drawn again when another covers it. */
+function BackKey({ onPress }: { onPress: (() => void) | undefined }) {
+  const hasSheet = useSheets((sheets) => sheets.length > 0)
+  const isOwned = useIsFocused() && !hasSheet && Platform.OS !== "web"
+  useBackKey(isOwned ? onPress : undefined)
+  return null
+}
+
 export function BrowserScreen() {
   const navigation = useNavigation()
   const { view, page, ...browser } = useBrowser()
@@ -37,10 +45,6 @@ export function BrowserScreen() {
     sites.result?.ok ? sites.result.value : []
   )
   const hasCopied = useCapture((capture) => !!capture && !!recipe)
-
-  const hasSheet = useSheets((sheets) => sheets.length > 0)
-  const ownsBackKey = useIsFocused() && !hasSheet && Platform.OS !== "web"
-  useBackKey(ownsBackKey ? browser.goBack : undefined)
 
   const review = (capture: CapturedRecipe) =>
     navigation.navigate("ImportReview", { capture })
@@ -88,6 +92,7 @@ export function BrowserScreen() {
         )
       }
     >
+      <BackKey onPress={browser.goBack} />
       <AddressBar
         url={page?.url ?? ""}
         obstacle={isOffline ? OFFLINE : null}

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from "react-native"
 import { AppText } from "@/components/AppText"
-import { Button } from "@/components/Button"
 import { IconButton } from "@/components/IconButton"
-import { Tappable } from "@/components/Tappable"
+import { Tappable, type TappableProps } from "@/components/Tappable"
 import { SIZES } from "@/constants/theme"
 import { useTheme } from "@/hooks/useTheme"
 import type { CapturePart, OpenPage } from "@/types/browser"
@@ -19,6 +18,8 @@ type Props = {
   onReview: (capture: CapturedRecipe) => void
 }
 
+const PARTS: CapturePart[] = ["ingredients", "instructions"]
+
 /** The clipboard buttons, what they took, and the way on to Import Review. */
 export function CaptureBar({ page, isFallback, onReview }: Props) {
   const capture = useCapture()
@@ -31,20 +32,26 @@ export function CaptureBar({ page, isFallback, onReview }: Props) {
           {"Couldn't read this page automatically"}
         </AppText>
       )}
-      {!!summary && (
-        <AppText size="caption" bold numberOfLines={1} ellipsizeMode="middle">
-          {summary}
-        </AppText>
-      )}
       <View style={styles.row}>
-        <PartButton part="ingredients" page={page} />
-        <PartButton part="instructions" page={page} />
+        {PARTS.map((part) => {
+          const clip = capture && { part, paste: capture }
+          return (
+            <BarButton
+              key={part}
+              label={`Use as ${part}`}
+              holds={clip && !isEmptyClip(clip) ? describeClip(clip) : ""}
+              shields
+              onPress={() => takeCopied(part, page)}
+            />
+          )
+        })}
       </View>
       {capture && (
         <View style={styles.row}>
-          <Button
-            grow
+          <BarButton
+            isMain
             label="Review import"
+            holds={summary}
             disabled={capture.rows.length === 0}
             onPress={() => onReview(capture)}
           />
@@ -59,35 +66,40 @@ export function CaptureBar({ page, isFallback, onReview }: Props) {
   )
 }
 
-function PartButton({
-  part,
-  page,
-}: {
-  part: CapturePart
-  page: OpenPage | null
-}) {
-  const theme = useTheme()
-  const taken = useCapture(
-    (paste) =>
-      paste && !isEmptyClip({ part, paste }) && describeClip({ part, paste })
-  )
-  const label = `Use as ${part}`
+type ButtonProps = TappableProps & {
+  label: string
+  holds: string
+  isMain?: boolean
+}
+
+/** What it holds is inside the button, to leave the page all the height there is. */
+function BarButton({ label, holds, isMain, ...rest }: ButtonProps) {
+  const { accent } = useTheme()
   return (
     <Tappable
       aria-label={label}
-      accessibilityHint={taken ? `Has ${taken}` : undefined}
-      style={[styles.button, { borderColor: theme.accent }]}
-      shields
-      onPress={() => takeCopied(part, page)}
+      accessibilityHint={holds ? `Has ${holds}` : undefined}
+      fill={isMain ? accent : undefined}
+      style={[styles.button, { borderColor: accent }]}
+      {...rest}
     >
-      <AppText size="caption" tone="accent" bold style={styles.centred}>
+      <AppText
+        size={isMain ? "body" : "caption"}
+        tone={isMain ? "onAccent" : "accent"}
+        bold
+        style={styles.centred}
+      >
         {label}
       </AppText>
-      {/* Inside the button, to leave the page all the height there is. */}
       <View aria-live="polite">
-        {taken && (
-          <AppText size="caption" style={styles.centred}>
-            {taken}
+        {!!holds && (
+          <AppText
+            size="caption"
+            tone={isMain ? "onAccent" : "text"}
+            numberOfLines={1}
+            style={styles.centred}
+          >
+            {holds}
           </AppText>
         )}
       </View>

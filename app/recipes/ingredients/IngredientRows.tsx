@@ -1,9 +1,7 @@
-import { useMemo, useState, type ReactNode } from "react"
-import type { ScrollViewProps } from "react-native"
+import { useDeferredValue, useMemo, useState, type ReactNode } from "react"
 import { useStore } from "zustand"
 import { Band } from "@/components/Band"
 import { FormScroll } from "@/components/forms/FormScroll"
-import { RowList } from "@/components/RowList"
 import { checkRows } from "@/utils/review/check-rows"
 import { doubtfulPlaces, listItemsOf } from "@/utils/review/list-items"
 import { AddField } from "./AddField"
@@ -22,8 +20,6 @@ type Props = {
 
 const SCREENFUL = 9
 
-const formScroll = (props: ScrollViewProps) => <FormScroll {...props} />
-
 /** The body of a recipe form: editable rows, skipped lines and the field that adds. */
 export function IngredientRows({ editor, servings, above, below }: Props) {
   const review = useStore(editor.state, (state) => state.review)
@@ -37,38 +33,34 @@ export function IngredientRows({ editor, servings, above, below }: Props) {
     () => listItemsOf(checked, review.headings, listedFirst),
     [checked, review.headings, listedFirst]
   )
+  // The top is drawn at once, and the rest follows without holding up a touch.
+  const isWhole = useDeferredValue(true, false)
 
   return (
-    <RowList
-      data={items}
-      initialNumToRender={SCREENFUL}
-      windowSize={11}
-      // Clipping would take the focus from a field that scrolls out of sight.
-      removeClippedSubviews={false}
-      automaticallyAdjustKeyboardInsets={false}
-      renderScrollComponent={formScroll}
-      ListHeaderComponent={<>{above}</>}
-      ListFooterComponent={
-        <>
-          <SkippedLines review={review} editor={editor} />
-          <AddField editor={editor} />
-          {below}
-        </>
-      }
-      renderItem={({ item }) =>
+    <FormScroll>
+      {above}
+      {(isWhole ? items : items.slice(0, SCREENFUL)).map((item) =>
         "band" in item ? (
-          <Band title={item.band} />
+          <Band key={item.id} title={item.band} />
         ) : "heading" in item ? (
-          <HeadingRow heading={item.heading} editor={editor} />
+          <HeadingRow key={item.id} heading={item.heading} editor={editor} />
         ) : (
           <IngredientRow
+            key={item.id}
             {...item.checked}
             // Other rows need not be drawn again as the servings are typed.
             servings={item.checked.row.isPerPerson ? servings : 1}
             editor={editor}
           />
         )
-      }
-    />
+      )}
+      {isWhole && (
+        <>
+          <SkippedLines review={review} editor={editor} />
+          <AddField editor={editor} />
+          {below}
+        </>
+      )}
+    </FormScroll>
   )
 }
