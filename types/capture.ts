@@ -37,8 +37,6 @@ export type ParsedPaste = {
   steps: string[]
 }
 
-export type { ProductMatch } from "./goods"
-
 /** What the browser hands to Import Review. */
 export type CapturedRecipe = {
   name: string

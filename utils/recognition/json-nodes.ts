@@ -1,3 +1,5 @@
+import { jsonrepair } from "jsonrepair"
+
 export type JsonNode = Record<string, unknown>
 
 export const isNode = (value: unknown): value is JsonNode =>
@@ -33,4 +35,22 @@ export function nodesIn(value: unknown) {
     for (const child of Object.values(each)) found.push(child)
   }
   return found.filter(isNode)
+}
+
+// The library slows with the square of the length.
+const LONGEST_REPAIR = 30_000
+
+function orNothing(json: () => string): unknown {
+  try {
+    return JSON.parse(json())
+  } catch {
+    return undefined
+  }
+}
+
+/** Many sites write their JSON with a text template, which breaks it. */
+export function parseJson(block: string) {
+  const objects = block.slice(block.indexOf("{"), block.lastIndexOf("}") + 1)
+  const mayRepair = objects.length <= LONGEST_REPAIR
+  return orNothing(() => block) ?? (mayRepair && orNothing(() => jsonrepair(`[${objects}]`)))
 }

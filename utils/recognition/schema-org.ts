@@ -9,10 +9,10 @@ import {
   hasType,
   isNode,
   nodesIn,
+  parseJson,
   propertyOf,
   type JsonNode,
 } from "./json-nodes"
-import { parseLooseJson } from "./loose-json"
 
 /** A value's texts, from any nesting of lists. `read` opens the objects among them. */
 function textsOf(value: unknown, read: (node: JsonNode) => unknown): string[] {
@@ -95,9 +95,12 @@ function servingsOf(recipe: JsonNode) {
 const unescaped = (block: string) =>
   block.includes('"') ? block : textOfHtml(block)
 
+const MOST_BLOCKS = 5
+
 /** The first recipe that has ingredients: others on a page are ratings or side dishes. */
 export const parseSchemaOrg: PageParser = (blocks) => {
-  for (const node of nodesIn(blocks.map(unescaped).map(parseLooseJson))) {
+  const likely = blocks.filter((block) => /ingredient/i.test(block)).slice(0, MOST_BLOCKS)
+  for (const node of nodesIn(likely.map(unescaped).map(parseJson))) {
     const ingredients = hasType(node, "recipe") ? ingredientsOf(node) : []
     if (!ingredients.length) continue
     return {

@@ -1,4 +1,3 @@
-import { splitList } from "@/constants/words"
 import { foldWords, type Token } from "./tokens"
 
 export type Keyed = Pick<Token, "key">
@@ -54,10 +53,9 @@ function tableOf(list: string) {
 }
 
 /** A list that is indexed on first use to keep the launch short. */
-export function wordList(list: string | (() => string)): WordList {
+export function wordList(list: () => string): WordList {
   let built: PhraseTable<true> | undefined
-  const table = () =>
-    (built ??= tableOf(typeof list === "string" ? list : list()))
+  const table = () => (built ??= tableOf(list()))
   const end = (tokens: Keyed[], start: number) =>
     findPhrase(table(), tokens, start)?.end ?? 0
   return {
@@ -82,5 +80,3 @@ export const withPlurals = (list: string) =>
     list,
     ...["s", "es"].map((ending) => list.replace(/,|$/g, `${ending}$&`)),
   ].join(",")
-
-export { splitList } from "@/constants/words"

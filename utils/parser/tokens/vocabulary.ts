@@ -47,5 +47,3 @@ export const WORDS = {
     "closingHeadings"
   ),
 }
-
-export const { descriptors, linking: linkingWords } = WORDS
