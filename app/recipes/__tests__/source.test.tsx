@@ -71,8 +71,16 @@ test("of two photos tried, only the one saved is kept, until it is removed", asy
 
   await tap("Edit")
   await tap("Remove photo")
+  await tap("None")
   await tap("Save")
   expect(await listImageFiles()).toEqual([])
+})
+
+test("a photo source is not saved without a photo", async () => {
+  await tap("Photo")
+  await tap("Save")
+  await see("Add a photo, or choose another kind of source.")
+  expect((await savedRecipe("Bread")).sourceType).toBe("none")
 })
 
 test("discarding the form deletes the photos that were added in it", async () => {
