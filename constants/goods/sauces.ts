@@ -53,7 +53,7 @@ export const BOTTLED_SAUCES = group({ ...bottle, idle: "sauce", varieties: "bott
   { names: "hoisin" },
   { names: "teriyaki", grams: { cup: 288 } },
   { names: "worcestershire, worcester sauce, worchestershire", kept: 100, grams: { cup: 275 } },
-  { names: "hot sauce, hot pepper sauce, tabasco, pepper sauce", varieties: "louisiana", grams: { bottle: 150, cup: 230 } },
+  { names: "hot sauce, hot pepper sauce, tabasco", varieties: "louisiana", grams: { bottle: 150, cup: 230 } },
   { names: "buffalo sauce, buffalo wing sauce, wing sauce" },
   { names: "sriracha, siracha", idle: "hot, chili" },
   { names: "sweet chili sauce, sweet chile sauce", varieties: "thai", grams: { cup: 300 } },
