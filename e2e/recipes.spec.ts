@@ -22,7 +22,7 @@ test("a pasted block becomes a recipe that outlives a reload", async ({
   const add = field(page, "Add ingredients")
   await page.evaluate((text) => navigator.clipboard.writeText(text), BLOCK)
   await add.press("ControlOrMeta+v")
-  await expect(control(page, "Restore To finish:")).toBeVisible()
+  await expect(page.getByText("To finish")).toBeVisible()
   await add.pressSequentially("2 carrots")
   await add.press("ArrowLeft")
   await add.press("Enter")
@@ -39,6 +39,6 @@ test("a pasted block becomes a recipe that outlives a reload", async ({
   await tap(page, "Soups, 1 recipe")
   await tap(page, "Lentil soup, 4 servings")
   await expect(page.locator("body")).toContainText(
-    /Red lentils\s*rinsed\s*300 g\s*Vegetable stock\s*1.5 l\s*Limes\s*3\s*Carrots\s*2\s*Cumin\s*1 tsp/
+    /Red lentils\s*rinsed\s*300 g\s*Vegetable stock\s*1.5 l\s*To finish\s*Limes\s*3\s*Carrots\s*2\s*Cumin\s*1 tsp/
   )
 })

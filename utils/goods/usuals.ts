@@ -6,8 +6,10 @@ export type Usual = { id: string; entries: GoodEntry[] }
 
 const WEEKS_REMEMBERED = 5
 const WEEKS_FOR_A_ONE_TIME_GOOD = 2
-/** A trip with less than this share of the largest one's goods is a top-up. */
-const FULL_TRIP = 1 / 3
+
+/** Few goods, also by the measure of this user's largest trip. */
+const isTopUp = (goods: number, largest: number) =>
+  goods < Math.min(5, largest / 3)
 
 /** A week is a full trip and the top-ups after it, so a dash for milk makes nothing fade. */
 function inWeeks(goods: GoodEntry[]) {
@@ -16,7 +18,7 @@ function inWeeks(goods: GoodEntry[]) {
   const weeks: GoodEntry[][] = []
   let topUps: GoodEntry[] = []
   for (const trip of trips) {
-    if (trip.length < largest * FULL_TRIP) topUps.push(...trip)
+    if (isTopUp(trip.length, largest)) topUps.push(...trip)
     else {
       // The full trip comes first, since its amounts are those of a week.
       weeks.push([...trip, ...topUps])

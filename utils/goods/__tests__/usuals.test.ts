@@ -30,6 +30,7 @@ test.each([
   ["a good typed twice in one week", "ab abxx", "ab", "x"],
   ["a good of every third week", "abx ab ab abx ab", "abx", ""],
   ["a usual that was given up", "abx abx ab ab ab ab", "ab", ""],
+  ["one huge trip", "abcdefghijklmnopqrst abcde abcde", "abcde", ""],
   ["top-up trips", "abcdefg a a ax a a", "abcdefgx", ""],
 ])("%s", (_, trips, usuals, lately) => {
   const found = after(trips)
