@@ -5,7 +5,7 @@ const parts = { cooked: { cup: 190, g: 1.35 } }
 
 // prettier-ignore
 export const POULTRY = group({ ...counter, idle: "meat", varieties: "fillet, filet, split", parts, grams: { cup: 190 } }, [
-  { names: "chicken", grams: { piece: 1600 },
+  { names: "chicken", implied: { piece: "whole" },
     abroad: { de: "Hähnchen, Huhn, Hühnerfleisch", fr: "poulet", es: "pollo", nl: "kip", sv: "kyckling" } },
   { names: "whole chicken, roasting chicken, fryer chicken, broiler chicken", sold: "piece", grams: { piece: 1700 } },
   { names: "rotisserie chicken, roast chicken", sold: "piece", parts: {}, grams: { piece: 560, cup: 140 } },

@@ -178,7 +178,16 @@ const herb = {
   sold: "bunch",
   idle: "leaf, sprig, herb",
   varieties: "stem, stalk, leaves and stems, leaves and tender stems",
-  grams: { bunch: 30, piece: 30, package: 30, pot: 30, handful: 12, sprig: 1 },
+  grams: {
+    bunch: 30,
+    piece: 30,
+    package: 30,
+    pot: 30,
+    handful: 12,
+    sprig: 1,
+    stalk: 1,
+    leaf: 0.3,
+  },
 } as const
 
 const DRIED_BY_SPOON = {

@@ -61,6 +61,11 @@ export const PIECES = `
   leaf, sprig, clove, bulb, stalk, rib, stick, stem, floret, crown, frond,
   needle, cap, link, rasher, meat, herb`
 
+/** Less than a whole good, so that a count of them is not a count of it. */
+export const BITS = `
+  leaf, sprig, clove, stalk, stem, floret, frond, seed, piece, chunk, slice,
+  wedge, strip, cube, ring, wheel, twist, shaving`
+
 /** These make no other good of anything, and go to the note. */
 export const QUALITIES = `
   ripe, organic, bio, free range, cage free, pasture raised, grass fed, unwaxed,

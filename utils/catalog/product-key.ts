@@ -1,4 +1,4 @@
-import { identifyName } from "@/utils/goods-guide/identify-name"
+import { identifyCounted } from "@/utils/goods-guide/identify-name"
 import { stemKey } from "@/utils/text/names"
 
 /**
@@ -6,6 +6,6 @@ import { stemKey } from "@/utils/text/names"
  * "pepper" and "peppers" nor two varieties that the user has spelt out.
  */
 export function productKey(name: string) {
-  const { key, remarks } = identifyName(name)
+  const { key, remarks } = identifyCounted(name)
   return [key, ...remarks.map(stemKey)].join("+")
 }

@@ -1,6 +1,6 @@
 import type { Catalog, Lookup, Product, ProductSynonym } from "@/types/catalog"
 import type { Good, SoldAs } from "@/types/goods"
-import { identifyName, type Identity } from "./identify-name"
+import { identifyCounted, identifyName, type Identity } from "./identify-name"
 import { stateOf, wordFor, wordsOf } from "./words"
 
 const USUAL_CAN = 400
@@ -12,7 +12,7 @@ const stateIn = (name: string) =>
 
 /** A product's shelf tells what its name leaves open: "thyme" under Spices is dried. */
 export function identifyProduct({ name, categoryId }: Product) {
-  const plain = identifyName(name)
+  const plain = identifyCounted(name)
   if (!plain.good || plain.good.shelf === categoryId || stateIn(name))
     return plain
   const { when = {} } = plain.good

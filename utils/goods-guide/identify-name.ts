@@ -1,5 +1,6 @@
 // Says which good a name stands for.
 import {
+  BITS,
   BRANDS,
   LOOSE_QUALITIES,
   PIECES,
@@ -183,7 +184,7 @@ function identifyInverted(name: string) {
 
 // A brand that is not listed still shows: Acme®, Acme Organic, AcmeFarm.
 const BRAND =
-  /(?:[A-Z]\S* ){0,3}(?:[A-Z]\S*[®™]|[A-Z]\S*(?= Organics? )|[A-Z][a-z]+[A-Z][a-z]+\b)/
+  /(?:[A-Z]\S{0,20} ){0,3}(?:[A-Z]\S{0,20}[®™]|[A-Z]\S{0,20}(?= Organics? )|[A-Z][a-z]+[A-Z][a-z]+\b)/
 
 function identifyBranded(name: string) {
   const [brand] = BRAND.exec(name) ?? []
@@ -204,4 +205,23 @@ export const identifyName = remembering((name): Identity => {
     identifyBranded(name) ??
     identifyUnlisted(name, words)
   )
+})
+
+function withoutCount(good: Good): Good {
+  const { piece, ...grams } = good.grams ?? {}
+  return { ...good, grams }
+}
+
+/** Seven "basil leaves" are not seven basil, so a name that counts bits is a good of its own. */
+export const identifyCounted = remembering((name): Identity => {
+  const whole = identifyName(name)
+  const last = wordsOf(name).at(-1)
+  if (!last || !isIn(BITS, last.key) || whole.name.endsWith(last.text))
+    return whole
+  return {
+    key: stemKey(`${whole.name} ${last.text}`),
+    name: `${whole.name} ${last.text}`,
+    remarks: whole.remarks.filter((remark) => remark !== last.text),
+    kind: whole.good && withoutCount(whole.good),
+  }
 })

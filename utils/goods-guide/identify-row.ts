@@ -8,7 +8,7 @@ import {
 import { listOf } from "@/constants/words"
 import type { RowFacts } from "@/types/goods"
 import { stemKey } from "@/utils/text/names"
-import { identifyName, type Identity } from "./identify-name"
+import { identifyCounted, identifyName, type Identity } from "./identify-name"
 import { identifyPart, withCookingAsStep } from "./parts"
 import {
   isIn,
@@ -65,8 +65,9 @@ function stateWordIn(remarks: string[]) {
     .find(Boolean)
 }
 
+/** The guide's "piece" is a bare count: one chicken, but not one piece of it. */
 const unitOf = ({ quantity, unitId }: RowFacts) =>
-  unitId ?? (quantity ? "piece" : "")
+  unitId === "piece" ? "" : (unitId ?? (quantity ? "piece" : ""))
 
 function cueOf(name: string, remarks: string[], row: RowFacts) {
   const implied = identifyName(name).good?.implied ?? {}
@@ -103,7 +104,7 @@ const withoutRemarks = (note: string, taken: string[]) =>
 
 /** Pages write "Red Onion", which would stand out on the list. German keeps its capitals. */
 function withoutTitleCase({ name, good }: Identity) {
-  const isTitle = /^[A-Z].* [A-Z][a-z]/.test(name)
+  const isTitle = / [A-Z][a-z]+$/.test(name)
   const isGerman = good?.abroad?.de?.includes(name.split(" ").at(-1) ?? "")
   return good && isTitle && !isGerman
     ? name.replace(/[ -][A-Z](?=[a-z])/g, (start) => start.toLowerCase())
@@ -129,7 +130,8 @@ export function identifyRow(name: string, row: RowFacts): RowIdentity {
 
   const isWhole = row.isTyped || row.unitId === "bottle"
   const found =
-    (isWhole ? null : identifyPart(text, remarks)) ?? identifyName(text)
+    (isWhole ? null : identifyPart(text, remarks)) ??
+    (unitOf(row) === "piece" ? identifyCounted : identifyName)(text)
   // Without its "fresh", a saved teaspoon of thyme would later be read as dried.
   const unsaid = found.good?.implied?.[unitOf(row)]
   const reminder =

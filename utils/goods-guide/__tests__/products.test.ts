@@ -26,6 +26,7 @@ describe("the figures of a product", () => {
     expect(goodOf("Amalfi lemons").grams).toEqual(goodOf("lemon").grams)
     expect(goodOf("frozen mango").sold).toBe("weight")
     expect(goodOf("tinned pears").grams.piece).toBeUndefined()
+    expect(goodOf("basil leaves").grams.piece).toBeUndefined()
     expect(goodOf("dried pears")).toBeUndefined()
     expect(goodOf("lemon juice").sold).toBe("bottle")
   })
@@ -50,7 +51,7 @@ test("doubles are surely one good, with the plainest name first", () => {
     ...["Parmesan cheese", "grated parmesan", "parmesan"],
     ...["kosher salt", "sea salt", "salt"],
     ...["spring onions", "scallions"],
-    ...["Gala apples", "Fuji apples", "lemons", "lemon juice"],
+    ...["Gala apples", "Fuji apples", "lemons", "lemon juice", "lemon wedges"],
     ...["rice", "cooked rice", "mint", "mints", "Cream", "Cream (baking)"],
     { name: "tomatoes", categoryId: "tins" },
     { name: "ripe tomatoes", categoryId: "produce" },

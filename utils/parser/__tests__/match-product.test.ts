@@ -42,6 +42,7 @@ const SAME = [
   ["1 tbsp Acme® olive oil", "1 tbsp extra-virgin olive oil"],
   ["100 g Wensleydale", "50 g Wensleydale cheese"],
   ["1 l vegetable stock", "500 ml hot vegetable bouillon"],
+  ["1 broccoli", "200 g broccoli florets"],
   ["2 ripe quinces", "1 quince"],
 ]
 
@@ -69,6 +70,8 @@ const APART = [
   ["1 loaf bread", "1 loaf walnut bread"],
   ["1 kg potatoes", "1 bag potato wedges"],
   ["1 orange", "1 cup orange juice"],
+  ["1 broccoli", "6 broccoli florets"],
+  ["1 chicken", "8 chicken pieces"],
   ["1 cup water", "1 bottle water"],
   ["red lentils", "green lentils"],
   ["1% milk", "2% milk"],
