@@ -11,6 +11,7 @@ const COPIED = `Ingredients
 1,200 g waxy potatoes, scrubbed and cut into thick wedges
 2 glugs rum
 3 tbsp Peloponesian kalamata olive oil
+1 tsp tumeric
 4 Donaudampfschifffahrtskapitänswürstchen
 2 cans (15 oz) chickpeas, drained
 To finish:
@@ -34,7 +35,7 @@ async function makeLongRecipe(page) {
   await makeRecipe(page, {
     name: RECIPE,
     servings: 6,
-    ingredients: `1 ½ tbsp ${PRODUCT}\n2 kg lamb shoulder, on the bone\n2 spring onions`,
+    ingredients: `1 ½ tbsp ${PRODUCT}\n2 kg lamb shoulder, on the bone\n2 spring onions\n1 tsp turmeric`,
   })
 }
 
@@ -98,7 +99,7 @@ inspect("capturing a recipe", async ({ page, check, visit }) => {
   await check("Questions")
   await visit("Convert it")
   await tap(page, "Close")
-  await visit(/^Edit 3 tbsp/, "Unknown ingredient")
+  await visit(/^Edit 1 tsp/, "Unknown ingredient")
   await tap(page, "Close")
   await visit(/^Edit 2 cans/, "Ingredient with a size")
   await tap(page, "Close")
