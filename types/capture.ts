@@ -36,12 +36,3 @@ export type ParsedPaste = {
   /** The method, if it was copied too. */
   steps: string[]
 }
-
-/** What the browser hands to Import Review. */
-export type CapturedRecipe = {
-  name: string
-  servings: number | null
-  ingredientsText: string
-  instructionsText: string
-  sourceUrl: string | null
-}

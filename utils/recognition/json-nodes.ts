@@ -52,5 +52,8 @@ function orNothing(json: () => string): unknown {
 export function parseJson(block: string) {
   const objects = block.slice(block.indexOf("{"), block.lastIndexOf("}") + 1)
   const mayRepair = objects.length <= LONGEST_REPAIR
-  return orNothing(() => block) ?? (mayRepair && orNothing(() => jsonrepair(`[${objects}]`)))
+  return (
+    orNothing(() => block) ??
+    (mayRepair && orNothing(() => jsonrepair(`[${objects}]`)))
+  )
 }

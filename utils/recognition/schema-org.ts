@@ -99,7 +99,9 @@ const MOST_BLOCKS = 5
 
 /** The first recipe that has ingredients: others on a page are ratings or side dishes. */
 export const parseSchemaOrg: PageParser = (blocks) => {
-  const likely = blocks.filter((block) => /ingredient/i.test(block)).slice(0, MOST_BLOCKS)
+  const likely = blocks
+    .filter((block) => /ingredient/i.test(block))
+    .slice(0, MOST_BLOCKS)
   for (const node of nodesIn(likely.map(unescaped).map(parseJson))) {
     const ingredients = hasType(node, "recipe") ? ingredientsOf(node) : []
     if (!ingredients.length) continue

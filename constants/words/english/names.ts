@@ -33,7 +33,8 @@ export const NAME_WORDS = {
   /** Advice that makes no other product. */
   advice: `
     good quality, best quality, top quality, high quality, quality, good,
-    your favorite, your favourite, any, any kind of, any type of,
+    your favorite, your favourite, any, any kind, any type, any brand,
+    any kind of, any type of,
     your choice of, additional, more, optional, cold, warm, purchased, buy`,
   /** Shapes that follow a size or a preparation: "1-inch pieces green beans". */
   cuts: `pieces, cubes, chunks, slices, strips, lengths, dice`,

@@ -102,10 +102,10 @@ export const PAGE_WORDS = {
   /** They open a message that asks for goods. */
   requests: `
     hi, hey, please, pls, can you, could you, would you, will you, can u,
-    pick up, grab, bring me, bring home, get me, get us, buy me, we need,
+    pick up, bring me, bring home, get me, get us, buy me, we need,
     I need, we're out of, we are out of, don't forget, remember, also`,
   /** They belong to a request only after one of those. */
-  fetching: `bring, get, buy, fetch, add`,
+  fetching: `bring, grab, get, buy, fetch, add`,
   /** A sentence that opens so is a step of the method. */
   cookingVerbs: `
     preheat, heat, mix, stir, whisk, beat, combine, add, pour, bake, cook,
@@ -113,10 +113,12 @@ export const PAGE_WORDS = {
     drain, season, fold, knead, cover, serve, make, line, grease, repeat, boil,
     fry, sauté, roast, grill, blend, sprinkle, spread, toss, rinse, cut, peel,
     set, turn, arrange, divide, allow, sift`,
+  /** These may open a name as well: "roast peppers in oil". */
+  verbsAlsoGoods: `
+    roast, slice, cut, peel, spread, grill, blend, season, sprinkle, set`,
   /** They open like a step, but name goods. */
   notSteps: `
-    serve with, season with, season salt, stir fry, line caught, roast beef,
-    roast chicken, boil in, sprinkle of`,
+    serve with, season with, season salt, stir fry, line caught, boil in`,
   /** In lower case, they go on from the line above: "in thin strips". */
   noteLineOpeners: `in, with`,
   /** Beside a number, they make a nutrition figure. */

@@ -49,6 +49,23 @@ const KINDS = {
     ["150 g gram flour", 150, "g", "gram flour"],
     ["Juice and grated zest of 3 limes", 3, null, "limes"],
   ],
+  "slips and other languages": [
+    ["2, 5 kg swede", 2.5, "kg", "swede"],
+    ["2, 5 kg bags swede", 10, "kg", "swede"],
+    ["2'500 g swede", 2500, "g", "swede"],
+    ["l/4 cup kefir", 0.25, "cup", "kefir"],
+    ["[ 3 ] quinces", 3, null, "quinces"],
+    ["90 g ﬁne ﬂour", 90, "g", "fine flour"],
+    ["3 etti di semola", 300, "g", "semola"],
+    ["4 st morötter", 4, null, "morötter"],
+    ["ett halvt äpple", 0.5, null, "äpple"],
+    ["3 navets moyens", 3, null, "navets"],
+    ["1 cucharada sopera de miel", 1, "tbsp", "miel"],
+    ["3 Dosen à 200 g Mais", 600, "g", "Mais"],
+    ["3 Knoblauchzehen", 3, "clove", "Knoblauch"],
+    ["3 knoflookteentjes", 3, "clove", "knoflook"],
+    ["3 hamburgers", 3, null, "hamburgers"],
+  ],
   numbers: [
     ["2 ¼ kg quinces", 2.25, "kg", "quinces"],
     ["2⅝ cups spelt", 2.625, "cup", "spelt"],
@@ -86,6 +103,8 @@ const KINDS = {
     ["1 cup plus 2 tbsp spelt", 1.125, "cup", "spelt"],
     ["1 cup minus 2 tbsp spelt", 0.875, "cup", "spelt"],
     ["1/2 + 1/4 cup spelt", 0.75, "cup", "spelt"],
+    ["3 tbsp ghee (2 tbsp + 1 tbsp)", 3, "tbsp", "ghee"],
+    ["3 eggs (2 for the dough, plus 1 to glaze)", 3, null, "eggs"],
     ["2 lb 4 oz chard", 2.25, "lb", "chard"],
     ["100 g spelt, plus 20 g for the board", 120, "g", "spelt"],
   ],
@@ -130,6 +149,8 @@ const KINDS = {
     ["1 zest of one pomelo", 1, null, "pomelo"],
   ],
   "numbers that are no amount": [
+    ["4 bean chilli", null, null, "4 bean chilli"],
+    ["4 bean burgers", 4, null, "bean burgers"],
     ["7 Up", null, null, "7 Up"],
     ["2 cans 7 Up", 2, "can", "7 Up"],
     ["00 flour", null, null, "00 flour"],
@@ -191,6 +212,12 @@ describe("a pack size or second measure", () => {
     ["300 g turnips (about 2 medium)", [null, 150, "g"], "medium"],
     ["2 cups (240 g) spelt", ["cup", 120, "g"], ""],
     ["240g/8½oz/2 cups spelt", ["cup", 120, "g"], ""],
+    [
+      "2 tbsp spelt mixed with 1 tbsp water (15 g)",
+      null,
+      "mixed with 1 tbsp water (15 g)",
+    ],
+    ["200 g spelt, or 100 g", null, "or 100 g"],
     ["120g/4oz spelt", null, ""],
     ["1 cup spelt (3 cups cooked)", null, "3 cups cooked"],
     ["2 turnips, cut in 2 cm dice", null, "cut in 2 cm dice"],
@@ -223,6 +250,31 @@ describe("notes about the amount", () => {
   )
 })
 
+it.each([
+  "80 g plus 1 tbsp ghee",
+  "80 g ghee, plus 1 tbsp for the tin",
+  "80 g ghee (+ 1 tbsp extra)",
+])("gives the second amount of %j a row", (text) => {
+  expect(parseLine(text, starter)).toMatchObject([
+    { quantity: 80, unitId: "g", name: "ghee" },
+    { quantity: 1, unitId: "tbsp", name: "ghee" },
+  ])
+})
+
+it.each([
+  ["60 g spelt per person", true, ""],
+  ["spelt (60 g per serving)", true, ""],
+  ["60 g pro Person spelt", true, ""],
+  ["60 g spelt (15 g per person)", false, "15 g per person"],
+])("tells whether %j is for each person", (text, isPerPerson, note) => {
+  expect(rowOf(text)).toMatchObject({
+    quantity: 60,
+    name: "spelt",
+    isPerPerson,
+    note,
+  })
+})
+
 describe("numbers with two readings", () => {
   it.each([
     ["2,400 g swede", 2400, 2.4],
@@ -230,6 +282,10 @@ describe("numbers with two readings", () => {
     ["2 x 1.500 ml bottles cider", 3000, 3],
     ["2 400 g spelt", 2400, 800],
     ["21/2 cups spelt", 2.5, 10.5],
+    ["3/4 turnips", 4, 0.75],
+    ["3/4 turnip", 0.75, 4],
+    ["¾ turnip", 0.75, null],
+    ["3/4 cups kefir", 0.75, null],
     ["0,400 g saffron", 0.4, null],
   ])("%s", (text, quantity, otherQuantity) => {
     expect(rowOf(text)).toMatchObject({ quantity, otherQuantity })
@@ -268,6 +324,45 @@ describe("the user's own units", () => {
       saved: [{ ...starter.units.byId.get("cup"), name: "beaker" }],
     })
     expect(briefOf("2 beakers spelt", catalog)).toEqual([2, "cup", "spelt"])
+  })
+
+  it("still reads a renamed unit by its first name", () => {
+    const catalog = changed({
+      saved: [{ ...starter.units.byId.get("cup"), name: "beaker" }],
+    })
+    expect(briefOf("2 cups spelt", catalog)).toEqual([2, "cup", "spelt"])
+  })
+
+  it.each([
+    ["2 tins chopped tomatoes", 800, "g"],
+    ["2 x 250 g tins chopped tomatoes", 500, "g"],
+    ["2 cans (14 oz) chopped tomatoes", 28, "oz"],
+    ["2 cans chopped tomatoes, 250 g each", 500, "g"],
+    ["tin of chopped tomatoes", 400, "g"],
+  ])("reads %j once a can is a synonym of 400 g", (text, quantity, unitId) => {
+    const synonyms = [
+      synonym("can", "g", 400),
+      { ...synonym("tin", "g", 400), id: "synonym:tin" },
+    ]
+    const row = rowOf(text, changed({ removed: ["can"], synonyms }))
+    expect(row).toMatchObject({
+      quantity,
+      unitId,
+      name: "chopped tomatoes",
+      note: "can",
+    })
+    expect(row.size?.unitId ?? null).toBeNull()
+  })
+
+  it.each([
+    [480, "2 pints kefir", [2, "pint", (2 * 568) / 480]],
+    [568, "2 pints kefir", [2, "pint", (2 * 480) / 568]],
+    [568, "1 pint (570 ml) kefir", [1, "pint", null]],
+    [480, "1 pint (570 ml) kefir", [570, "ml", null]],
+  ])("with a pint of %d ml, reads %j", (factorToBase, text, expected) => {
+    const saved = [{ ...starter.units.byId.get("pint"), factorToBase }]
+    const { quantity, unitId, otherQuantity } = rowOf(text, changed({ saved }))
+    expect([quantity, unitId, otherQuantity]).toEqual(expected)
   })
 
   it("offers a deleted or unknown unit, and reads it once it is mapped", () => {

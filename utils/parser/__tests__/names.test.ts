@@ -1,5 +1,5 @@
 import { catalogWith } from "@/testing/catalogs"
-import { parseLine } from "../parse-line"
+import { parseGoods, parseLine } from "../parse-line"
 
 const starter = catalogWith()
 const namesOf = (text, catalog = starter) =>
@@ -164,5 +164,21 @@ it.each([
     parseLine(text, starter).map(({ quantity, name }) =>
       [quantity, name].filter(Boolean).join(" ")
     )
+  ).toEqual(goods)
+})
+
+it.each([
+  ["kefir, Zorblets, de-icer", ["kefir", "Zorblets", "de-icer"]],
+  ["Zorblets, kefir", ["Zorblets", "kefir"]],
+  ["milk and Zorblets", ["milk", "Zorblets"]],
+  ["Head and Shoulders", ["Head and Shoulders"]],
+  ["turnips, sliced", ["turnips (sliced)"]],
+  ["kefir, organic, eggs, large", ["kefir (organic)", "eggs (large)"]],
+  ["kefir, the blue one", ["kefir (the blue one)"]],
+  ["pasta, any kind; tea\nsoap", ["pasta (any kind)", "tea", "soap"]],
+])("reads the typed goods %j", (text, goods) => {
+  const rows = parseGoods(text, starter).value
+  expect(
+    rows.map(({ name, note }) => (note ? `${name} (${note})` : name))
   ).toEqual(goods)
 })

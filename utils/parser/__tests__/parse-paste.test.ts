@@ -103,6 +103,25 @@ describe("what a page puts around a list", () => {
       "any labelled time",
       "Proving: 1 hr 30 mins\n250 g spelt\n2 quinces\nSalt",
     ],
+    ["emoji on one line", "🌾 250 g spelt 🍐 2 quinces 🧂 Salt"],
+    ["keycaps", "1️⃣ 250 g spelt\n2️⃣ 2 quinces\n3️⃣ Salt"],
+    ["a caption", "So good! Ingredients: 250 g spelt, 2 quinces, Salt"],
+    ["a request", "Hey, could you grab 250 g spelt, 2 quinces and Salt?"],
+    [
+      "nutrients",
+      "250 g spelt\n2 quinces\nSalt\n12g protein\n3g fat\nSugar 4g",
+    ],
+    [
+      "a video's chapters",
+      "250 g spelt\n2 quinces\nSalt\n0:00 Hello\n1:15 Quinces",
+    ],
+    [
+      "Markdown",
+      "## Flour\n- [ ] 250 g spelt\n**Fruit**\n- [x] 2 quinces\n- [ ] Salt",
+    ],
+    ["a word broken by the margin", "250 g spelt\n2 quin-\nces\nSalt"],
+    ["numbered table rows", "1\tspelt\t250 g\n2\tquinces\t2\n3\tSalt"],
+    ["units before their numbers", "spelt\tg\t250\nquinces\t\t2\nSalt"],
     ["table rows", "Qty\tUnit\tItem\n250\tg\tspelt\n2\t\tquinces\n\t\tSalt"],
     ["table rows with the name first", "spelt\t250\tg\nquinces\t2\nSalt"],
     ["spreadsheet rows", "250,g,spelt\n,2,quinces\nSalt"],
@@ -155,6 +174,25 @@ describe("an ingredient over several lines", () => {
   ])("takes %j for a note", (note) => {
     expect(read(`200 g chard\n${note}`).rows).toMatchObject([
       { name: "chard", note },
+    ])
+  })
+
+  it("joins a name that the margin broke, but not two goods", () => {
+    expect(briefOf("3 tbsp cold-pressed rapeseed\noil\n1 leek")).toEqual([
+      "3 tbsp cold-pressed rapeseed oil",
+      "1 leek",
+    ])
+    expect(briefOf("2 fat cloves of smoked garlic\nsalt")).toEqual([
+      "2 clove smoked garlic",
+      "salt",
+    ])
+  })
+
+  it("keeps a unit that it does not know with its name", () => {
+    expect(briefOf("250 g\nspelt\n2 szklanki\nkefir\n3\nleeks")).toEqual([
+      "250 g spelt",
+      "2 szklanki kefir",
+      "3 leeks",
     ])
   })
 
@@ -237,5 +275,29 @@ describe("any text", () => {
         }
       }
     })
+  })
+
+  it("shows every line in a row, a section, the name, the steps or as skipped", () => {
+    const lines = [
+      "2 leeks",
+      "Salt",
+      "90 g",
+      "rye",
+      "Ingredients",
+      "Method",
+      "Notes",
+      "For the base",
+      "Plum Tart",
+      "Serves 4",
+      "Print",
+      "Stir the pot.",
+    ]
+    fc.assert(
+      fc.property(fc.shuffledSubarray(lines), (chosen) => {
+        const shown = JSON.stringify(read(chosen.join("\n")))
+        expect(chosen.filter((line) => !shown.includes(line))).toEqual([])
+      }),
+      { numRuns: 400 }
+    )
   })
 })

@@ -10,7 +10,12 @@ import {
   type Token,
 } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
-import { readMeasure, restatementsEnd, type Measure } from "./measures"
+import {
+  lengthEnd,
+  readMeasure,
+  restatementsEnd,
+  type Measure,
+} from "./measures"
 import { readSecondMeasure, type Measured } from "./second-measure"
 
 type NotedAmounts = {
@@ -44,10 +49,10 @@ function readAddition(clause: Token[], catalog: Catalog) {
     : null
 }
 
-/** Cuts before each comma, bracket and "plus". What follows an alternative belongs to it. */
+/** Cuts before each comma, bracket and "plus". What follows another choice or number belongs to that. */
 function clausesOf(tokens: Token[]) {
   const clauses: Token[][] = []
-  let isChoice = false
+  let isOpen = false
   tokens.forEach((token, at) => {
     const before = tokens[at - 1]
     const isSign = isBreak(token) && !(isDash(token) && before?.numeral)
@@ -55,11 +60,9 @@ function clausesOf(tokens: Token[]) {
       token.kind === "bracket" ||
       before?.kind === "bracket" ||
       WORDS.plus.has(token.key)
-    if (!before || isSign || (opens && !isChoice && !isBreak(before)))
+    if (!before || isSign || (opens && !isOpen && !isBreak(before)))
       clauses.push([])
-    isChoice =
-      !isSign &&
-      (isChoice || WORDS.or.has(token.key) || WORDS.plus.has(token.key))
+    isOpen = !isSign && (isOpen || WORDS.or.has(token.key) || !!token.numeral)
     clauses.at(-1)?.push(token)
   })
   return clauses
@@ -75,7 +78,7 @@ export function takeAmounts(row: Measured, notes: string[], catalog: Catalog) {
   }
 
   /** What is left of a clause that told an amount, or null for any other. */
-  function take(clause: Token[], depth: number) {
+  function take(clause: Token[], depth: number, mayAdd: boolean) {
     const [first] = clause
     if (first?.kind === "bracket") {
       const left = sift(insideOf(first), depth + 1)
@@ -85,7 +88,7 @@ export function takeAmounts(row: Measured, notes: string[], catalog: Catalog) {
       taken.isPerPerson = true
       return ""
     }
-    const addition = readAddition(clause, catalog)
+    const addition = mayAdd && readAddition(clause, catalog)
     if (addition) taken.additions.push(addition)
     const second = readSecondMeasure(clause, row, catalog)
     taken.size ??= second?.size ?? null
@@ -96,9 +99,13 @@ export function takeAmounts(row: Measured, notes: string[], catalog: Catalog) {
   function sift(note: string, depth: number): string {
     if (!note || note.length > LONGEST_NOTE || depth > MOST_NESTED) return note
     let isChanged = false
+    let isSharedOut = false
     const kept = clausesOf(tokenise(note)).flatMap((clause) => {
       const start = isBreak(clause[0]) ? 1 : 0
-      const text = take(clause.slice(start), depth)
+      const text = take(clause.slice(start), depth, !isSharedOut)
+      // "2 for the dough, plus 1 for the glaze" adds nothing.
+      isSharedOut ||=
+        text === null && !!clause[start]?.numeral && !lengthEnd(clause, start)
       if (text === null) return clause
       isChanged = true
       return text

@@ -13,6 +13,8 @@ import type { AmountReading } from "./packs"
 export type Measured = SizedAmount & { quantity: number; name: string }
 
 const MOST_NOUNS = 2
+/** Wide enough for the two pints. */
+const SAME_WITHIN = 0.26
 
 /** Weight is the surest measure and a piece the least, so a can is told in grams. */
 const sureness = (unitId: string | null, { units }: Catalog) =>
@@ -71,9 +73,12 @@ export function readSecondMeasure(
     !stated.size &&
     (WORDS.each.isIn(clause) ||
       (SEALED_PACKS.has(row.unitId) && !WORDS.total.isIn(clause)))
+  const size = ratioOf(row, stated, isEach, catalog)
+  const share = (inUnit(stated, row.unitId, catalog) ?? 0) / row.quantity
+  if (!size && Math.abs(share - 1) > SAME_WITHIN) return null
   return {
     stated,
-    size: ratioOf(row, stated, isEach, catalog),
+    size,
     note: joinNotes([...stated.notes, noteOf(rest.slice(0, end))]),
   }
 }

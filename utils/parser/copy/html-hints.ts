@@ -1,7 +1,6 @@
-// A browser writes every element's styles into a copy, which makes it many times
-// longer. This boils them down before the markup is read a character at a time.
+// What an element's style and classes say of its text.
 
-export type Hint =
+type Hint =
   | "unseen"
   | "block"
   | "inline"
@@ -14,8 +13,7 @@ export type Hint =
   | "note"
   | "cell"
 
-/** `kind` is equal for elements of equal classes. */
-export type Hints = Partial<Record<Hint | "kind", string>>
+export type Hints = Partial<Record<Hint, boolean>> & { classes?: string }
 
 type Rules = [RegExp, Hint][]
 
@@ -39,35 +37,20 @@ const CLASS_RULES: Rules = [
   [/amount|quantity|qty|descr|prep|info|detail|propert|suffix/i, "cell"],
 ]
 
-const ATTRIBUTE = / ([\w:.-]{1,40})="([^"]*)"/g
 const LONGEST_VALUE = 30
 
-const hintsBy = (rules: Rules, text: string) =>
-  rules
-    .map(([pattern, hint]) => (pattern.test(text) ? ` ${hint}` : ""))
-    .join("")
-
-function styleHints(style: string) {
-  let hints = ""
-  for (const [property, rules] of Object.entries(STYLE_RULES)) {
-    const at = style.lastIndexOf(property) + property.length
-    if (at >= property.length)
-      hints += hintsBy(rules, style.slice(at, at + LONGEST_VALUE))
+export function hintsOf(attribute: "style" | "class", value: string) {
+  const hints: Hints = attribute === "class" ? { classes: value } : {}
+  function apply(rules: Rules, text: string) {
+    for (const [pattern, hint] of rules)
+      if (pattern.test(text)) hints[hint] = true
   }
+  if (attribute === "class") apply(CLASS_RULES, value)
+  else
+    for (const [property, rules] of Object.entries(STYLE_RULES)) {
+      const at = value.lastIndexOf(property) + property.length
+      if (at >= property.length)
+        apply(rules, value.slice(at, at + LONGEST_VALUE))
+    }
   return hints
-}
-
-/** The markup with `Hints` as its only attributes. */
-export function withHints(html: string) {
-  const seen = new Map<string, string>()
-  return html.replace(ATTRIBUTE, (attribute, name: string, value: string) => {
-    if (name !== "style" && name !== "class") return ""
-    const hints =
-      seen.get(attribute) ??
-      (name === "style"
-        ? styleHints(value)
-        : `${hintsBy(CLASS_RULES, value)} kind="${seen.size}"`)
-    seen.set(attribute, hints)
-    return hints
-  })
 }

@@ -12,7 +12,6 @@ import { withPlurals, wordList } from "../tokens/phrases"
 import {
   insideOf,
   isBreak,
-  joinNotes,
   noteOf,
   textOf,
   tokenise,
@@ -120,5 +119,3 @@ export function readRow(line: Token[], catalog: Catalog): RowReading[] {
   ]
   return settleAmount(row, notes, line, catalog)
 }
-
-export { joinNotes } from "../tokens/tokens"

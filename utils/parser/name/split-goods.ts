@@ -8,6 +8,7 @@ import { readAmount } from "../amount/leading-amount"
 import { labelEnd } from "../amount/place-amount"
 import type { RowReading } from "../amount/settle-amount"
 import { isListedGood, namesGoods } from "../match/known-goods"
+import { hasCapital } from "../tokens/letters"
 import {
   isBreak,
   joinNotes,
@@ -97,11 +98,12 @@ function opensItem(last: ReadStretch, next: ReadStretch, catalog: Catalog) {
     (WORDS.linking.end(tokens, 0) || isInstruction(tokens, catalog))
   )
     return false
-  // "Head and Shoulders" names no good on either side.
+  // "Head and Shoulders" is a brand.
   return (
     signs.some(isBreak) ||
     (tokens.length === 1 &&
-      [last, next].some((one) => isListedGood(one.row.name, catalog)) &&
+      (isListedGood(last.row.name, catalog) ||
+        (!hasCapital(row.name) && isListedGood(row.name, catalog))) &&
       !isJoinedByAnd(last.row.name, next, catalog))
   )
 }

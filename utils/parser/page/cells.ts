@@ -2,7 +2,7 @@
 import type { Catalog } from "@/types/catalog"
 import { readAmount } from "../amount/leading-amount"
 import { isUnitWord } from "../amount/unit-words"
-import { isListedGood } from "../match/known-goods"
+import { isListedGood, namesGoods } from "../match/known-goods"
 import { isRemark } from "../name/asides"
 import { hasLetter } from "../tokens/letters"
 import {
@@ -30,6 +30,10 @@ export function isAmountAlone(tokens: Token[], catalog: Catalog) {
     !WORDS.headingOpeners.end(rest, 0)
   )
 }
+
+/** A number and one word that names nothing, which may be a unit that is not known. */
+export const mayBeAmount = (text: string, catalog: Catalog) =>
+  /^\d[\d .,/-]{0,8} [^ ,]+$/.test(text) && !namesGoods(text, catalog)
 
 /** Parts a line at tabs or bars, or as the spreadsheet row `250,flour,g`. */
 function cellsOf(line: string) {
@@ -76,7 +80,11 @@ export function orderCells(line: string, catalog: Catalog) {
     name,
   ].join(" ")
   const goesOn = (cell: string) =>
-    /^[(,]/.test(cell) || isListedGood(`${name} ${cell}`, catalog)
+    /^[(,]/.test(cell) ||
+    (cell === after[0] &&
+      mayBeAmount(said, catalog) &&
+      (name === said || namesGoods(cell, catalog))) ||
+    isListedGood(`${name} ${cell}`, catalog)
   return said + after.map((cell) => (goesOn(cell) ? " " : ", ") + cell).join("")
 }
 

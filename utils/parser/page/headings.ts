@@ -138,16 +138,14 @@ function isSetApart(at: number, { lines, style, catalog }: Page) {
   const isOther = shape !== undefined && !style.shapes.has(shape)
   if (role && role !== "item" && isOther) return true
   if (line.hasAmount || WORDS.staples.closes(line.tokens)) return false
-  if (hasBold && !hasPlain && !style.usesBold && style.givesAmounts) return true
-  // A selection may start or end inside a row, which then lacks its markup.
-  const isEdge = at === 0 || !lines[at + 1]?.readings.length
-  return (
-    isOther &&
-    style.shapes.size > 0 &&
-    role !== "item" &&
-    !line.readings.some(({ note }) => note) &&
-    !(isEdge && isListedGood(textOf(line.tokens), catalog))
-  )
+  if (hasBold && !hasPlain && style.usesPlainType) return true
+  if (!isOther || !style.shapes.size || role === "item") return false
+  // A selection may start inside a row, which then lacks its markup.
+  const mayBeRow =
+    (at === 0 && !shape) ||
+    !lines[at + 1]?.readings.length ||
+    line.readings.some(({ note }) => note)
+  return !(mayBeRow && hasKnownGoods(line, catalog))
 }
 
 /** Whether a line that would give a row is something other than an ingredient. */

@@ -5,6 +5,7 @@ import { splitTrailingUnit } from "../amount/trailing-amount"
 import { readUnit } from "../amount/unit-words"
 import { textOf, tokenise } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
+import { mayBeAmount } from "./cells"
 import type { PageLine } from "./page-lines"
 import { isMarkedHeading } from "./page-style"
 
@@ -68,23 +69,30 @@ function joinAmounts(lines: PageLine[], catalog: Catalog) {
   return joined
 }
 
-/** "4 cloves" is a whole ingredient, unless the page splits its other lines too. */
-function asGoodsUnlessSplit(lines: PageLine[], catalog: Catalog) {
+/** "4 cloves" is a whole ingredient and "2 szklanki" an amount only if the other lines are too. */
+function settleKinds(lines: PageLine[], catalog: Catalog) {
   const mayBeGoods = ({ kind, tokens }: PageLine) =>
-    kind === "amount" && tokens.some(({ key }) => WORDS.unitsAlsoGoods.has(key))
-  const isSplit = lines.some(
+    kind === "amount" && WORDS.unitsAlsoGoods.isIn(tokens)
+  const cells = lines.filter(
     (line) => line.kind === "amount" && !mayBeGoods(line)
   )
+  const rows = lines.filter(
+    ({ kind, tokens }) => kind === "text" && tokens[0]?.numeral
+  )
   return lines.map((line, at): PageLine => {
-    const next = lines[at + 1]
-    const isCell =
-      isSplit ||
-      (!!next &&
-        !!splitTrailingUnit(
-          [...next.tokens.slice(0, 1), ...line.tokens.slice(-1)],
-          catalog
-        ))
-    return mayBeGoods(line) && !isCell ? { ...line, kind: "text" } : line
+    const [next] = lines[at + 1]?.tokens ?? []
+    if (
+      cells.length > rows.length &&
+      line.kind === "text" &&
+      mayBeAmount(textOf(line.tokens), catalog) &&
+      next?.kind === "word"
+    )
+      return { ...line, kind: "amount" }
+    const isWhole =
+      mayBeGoods(line) &&
+      !cells.length &&
+      !(next && splitTrailingUnit([next, ...line.tokens.slice(-1)], catalog))
+    return isWhole ? { ...line, kind: "text" } : line
   })
 }
 
@@ -121,7 +129,7 @@ function amountsComeLast(lines: PageLine[], catalog: Catalog) {
 
 /** Gives each lone amount to its name. One that finds none stays an "amount". */
 export function joinCells(cells: PageLine[], catalog: Catalog): PageLine[] {
-  const lines = asGoodsUnlessSplit(joinAmounts(cells, catalog), catalog)
+  const lines = settleKinds(joinAmounts(cells, catalog), catalog)
   const namesFirst = amountsComeLast(lines, catalog)
   const joined: PageLine[] = []
   for (const line of lines) {

@@ -21,7 +21,7 @@ export type PageStyle = {
   usesCapitals: boolean
   usesTitleCase: boolean
   usesBlankLines: boolean
-  usesBold: boolean
+  usesPlainType: boolean
   /** The markup of those lines, or none if each has its own. */
   shapes: Set<string | undefined>
 }
@@ -67,7 +67,7 @@ export function styleOf(lines: ReadLine[], catalog: Catalog): PageStyle {
       (isKnown ??= over(0.75, (line) => hasKnownGoods(line, catalog))),
     opensWithName:
       !!texts[0] && !texts[0].hasAmount && !isMarkedHeading(texts[0]),
-    usesBold: over(0.3, ({ hasBold }) => hasBold),
+    usesPlainType: over(0.7, ({ hasBold }) => !hasBold),
     shapes: shapes.size > Math.max(2, sure.length / 2) ? new Set() : shapes,
     usesBullets: over(0.7, ({ bullet }) => bullet),
     usesCapitals: over(0.5, isInCapitals),

@@ -59,7 +59,8 @@ function partOf(
   const hasTalk = WORDS.talk.isIn(keys) || /[©@#]\D/.test(source)
   const namesGood = rootsOf(keys).some((root) => goods.has(root))
   const isCooking = WORDS.cookingVerbs.isIn(keys) || WORDS.times.isIn(keys)
-  if (isLong && hasStop && namesGood && isCooking) return "step"
+  if (namesGood && (sort === "step" || (isLong && hasStop && isCooking)))
+    return "step"
   if (WORDS.credits.end(keys, 0) && (hasTalk || !hasStop)) return "aside"
   // "Share the rice between bowls" is no button.
   if (WORDS.endings.end(keys, 0) && (hasTalk || !hasStop || !namesGood))

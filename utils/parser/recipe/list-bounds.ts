@@ -14,7 +14,13 @@ const LOOK_AHEAD = 5
 
 /** With no heading, a list starts below the servings, the times or the introduction. */
 function topOf({ first, heading }: Run, lines: SkimmedLine[], isPage: boolean) {
-  if (heading?.sort === "opening") return heading.at
+  if (heading?.sort === "opening") {
+    const above = lines[heading.at - 1]
+    const namesPart =
+      above?.sort === "short" &&
+      WORDS.headingOpeners.end(keysOf(above.source), 0)
+    return namesPart ? heading.at - 1 : heading.at
+  }
   const start = isPage || heading ? Math.max(first - MOST_ABOVE, 0) : 0
   const edge = lines
     .slice(start, first)

@@ -81,7 +81,10 @@ function servingsText(lines: SkimmedLine[], at: number) {
     return source
   const followsCount =
     SHORT_COUNT.test(before) && !hasLetter(before) && !source.endsWith(":")
-  if (SHORT_COUNT.test(after) && !(followsCount && hasLetter(after)))
+  const cell = lines[at + 2]
+  const startsRow =
+    hasLetter(after) || (cell && isAmount(cell) && !/^\d/.test(cell.source))
+  if (SHORT_COUNT.test(after) && !(followsCount && startsRow))
     return `${source} ${after}`
   return followsCount ? `${before} ${source}` : []
 }

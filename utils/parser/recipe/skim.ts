@@ -111,7 +111,10 @@ function isStep(keys: Keyed[], text: string) {
   )
     return false
   if (start) return WORDS.articles.has(next)
-  return !areControls(keys) && (/°|\.$/.test(text) || WORDS.inSteps.isIn(keys))
+  const signs = WORDS.verbsAlsoGoods.has(keys[0]?.key)
+    ? WORDS.surelyInSteps
+    : WORDS.inSteps
+  return !areControls(keys) && (/°|\.$/.test(text) || signs.isIn(keys))
 }
 
 /** Whether a unit follows the line's first number, or its last. */

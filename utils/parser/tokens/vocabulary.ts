@@ -36,6 +36,7 @@ export const WORDS = {
   unfinished: anyOf("manners", "of", "or", "sharedNotes", "articles"),
   inSteps: anyOf("linking", "joiners", "times"),
   notTitles: anyOf("credits", "endings", "bylines", "requests"),
+  surelyInSteps: anyOf("articles", "times"),
   yields: anyOf("servings", "makes"),
   controls: anyOf(
     "controls",
