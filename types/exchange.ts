@@ -1,5 +1,6 @@
 // docs/file-format.md describes the file.
 import type { Category, Product, SizedAmount, Unit } from "./catalog"
+import type { SharedTrip } from "./plan"
 import type { Recipe } from "./recipe"
 
 /** An ingredient or a line of a list. */
@@ -31,7 +32,15 @@ export type CookbookFile = FileBase & {
   images: { name: string; base64: string }[]
 }
 
-export type ListFile = FileBase & { kind: "list"; lines: Item[] }
+/** What one trip wants of a line after stock. Without an amount, `bought` is 0 or 1. */
+export type Share = Item & { tripId: string; bought: number }
+
+/** The sender's own trip comes first. Version 1 names none. */
+export type ListFile = FileBase & {
+  kind: "list"
+  trips: SharedTrip[]
+  lines: Share[]
+}
 
 /** Where shared content went: to the share sheet, or what a web page has in its place. */
 export type Handover = "offered" | "copied" | "downloaded"

@@ -5,9 +5,10 @@ import type {
   FileRecipe,
   Item,
   ListFile,
+  Share,
 } from "./exchange"
 import type { ProductMatch } from "./goods"
-import type { GoodEntry } from "./plan"
+import type { Plan, SharedTrip } from "./plan"
 import type { Recipe } from "./recipe"
 import type { CookbookChoice } from "./recipe-draft"
 
@@ -58,8 +59,16 @@ export type ProductQuestion = ReceivedProduct & {
 
 export type ChangedRecipe = { theirs: ReceivedRecipe; mine: Recipe }
 
-/** `mine` is the good that an earlier file of the same list left on the plan. */
-export type ReceivedLine = { theirs: Item; mine?: GoodEntry; entryId: string }
+/** What a list file brings that this phone lacks. */
+export type ListNews = {
+  /** The plan that the file was set against. */
+  plan: Plan
+  /** The trips of which it has the latest word, and their shares. */
+  trips: SharedTrip[]
+  shares: Share[]
+  /** The sender has begun a new trip, and this plan is still on their last one. */
+  isNewTrip: boolean
+}
 
 export type Destination = {
   suggested: CookbookChoice
@@ -77,8 +86,8 @@ export type FileReview = {
   questions: ProductQuestion[]
   fresh: ReceivedRecipe[]
   changed: ChangedRecipe[]
-  /** A list's lines that the plan lacks, or holds with another amount. */
-  lines: ReceivedLine[]
+  /** Null for a cookbook. */
+  news: ListNews | null
   /** Where new recipes go; null for a list, or if every recipe is here already. */
   destination: Destination | null
 }
@@ -89,4 +98,6 @@ export type Answers = {
   /** The origin ids of the changed recipes to take from the file. */
   replaced: ReadonlySet<string>
   cookbook?: CookbookChoice
+  /** Not to finish the trip in progress before a new one joins it. */
+  keepsTrip?: boolean
 }

@@ -14,14 +14,11 @@ import {
   originOf,
   packCatalog,
   packRecipe,
-  packList,
 } from "@/utils/exchange/pack"
 import { renameImages } from "@/utils/instructions/images"
-import { LIST_TITLE } from "@/utils/share/list-sections"
 import { getCatalog } from "../catalog/catalog-state"
 import { attempt, query, refuse, unwrap } from "../common/actions"
 import { readImage } from "../recipes/image-service"
-import { getRemainingShelves } from "../trip/list-service"
 import { inSteps, mapPaced, stretch } from "./pace"
 
 export type ExportedFile = { name: string; json: string }
@@ -126,16 +123,3 @@ export const exportRecipe = (recipeId: string) =>
     const json = await toJson(found, unseen)
     return { name: fileNameFor(title), json }
   })
-
-export function remainingShelves() {
-  const shelves = getRemainingShelves()
-  const isEmpty = shelves.open.length + shelves.unavailable.length === 0
-  return isEmpty ? refuse("There is nothing left to buy.") : shelves
-}
-
-export function exportList(): ExportedFile {
-  const { open, unavailable } = remainingShelves()
-  const lines = [...open, ...unavailable].flatMap((shelf) => shelf.lines)
-  const json = JSON.stringify(packList(lines, getCatalog()))
-  return { name: fileNameFor(LIST_TITLE), json }
-}

@@ -13,6 +13,7 @@ import type { Recipe } from "@/types/recipe"
 import { recipesToSave, replacements } from "@/utils/exchange/answers"
 import { htmlWith } from "@/utils/exchange/compare-recipes"
 import { originOf } from "@/utils/exchange/pack"
+import { fail } from "@/utils/result"
 import { idsOf } from "../catalog/catalog-uses"
 import { attempt, change, NOT_SAVED, refuse, unwrap } from "../common/actions"
 import { insertCookbook, saveCookbookChoice } from "../recipes/cookbook-service"
@@ -133,18 +134,21 @@ async function importCookbook(
     )
     const rest = stretch(onProgress, imagesShare, 1)
     unwrap(await saveCookbook(file, review, answers, stored, rest))
+    return undefined
   })
   if (!result.ok) await deleteImages([...stored.values()])
   else if (answers.replaced.size + stored.size > 0) await removeUnusedImages()
   return result
 }
 
-/** Saves everything in one transaction. A failure leaves no rows and no files. */
-export const importFile = (
+/** Saves everything in one transaction. A failure leaves no rows and no files. A list can be undone. */
+export async function importFile(
   review: FileReview,
   answers: Answers,
   onProgress: OnProgress
-) =>
-  review.file.kind === "list"
-    ? importList(review, answers)
-    : importCookbook(review.file, review, answers, onProgress)
+) {
+  const { file, news } = review
+  if (file.kind === "cookbook")
+    return importCookbook(file, review, answers, onProgress)
+  return news ? importList(file, news, review, answers) : fail(NOT_SAVED)
+}

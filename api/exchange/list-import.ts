@@ -1,77 +1,203 @@
-// A received list's lines become goods of the plan. Each good's id follows from
-// its line, so the same list, or a later state of it, never adds a line twice.
+// A received list's shares become goods of the plan, each marked with its trip.
 import { v5 } from "uuid"
+import type { Reader, Transaction } from "@/database/connection"
+import { findLinesBoughtFor } from "@/database/exchange-repository"
 import { findEntries, nextPosition } from "@/database/plan-repository"
-import { planEntryTable } from "@/database/tables"
-import type { Item, ListFile } from "@/types/exchange"
-import type {
-  Answers,
-  Matches,
-  ReceivedLine,
-  FileReview,
-} from "@/types/file-review"
+import { listLineTable, planEntryTable, planTable } from "@/database/tables"
+import type { Item, ListFile, Share } from "@/types/exchange"
+import type { Answers, FileReview, ListNews } from "@/types/file-review"
+import type { Plan, SharedTrip } from "@/types/plan"
+import { rootOf } from "@/utils/amounts/units"
 import { lookupOf } from "@/utils/catalog/lookup"
-import { isSameAmount } from "@/utils/exchange/match-catalog"
+import {
+  lessEarlierPurchases,
+  linesBoughtElsewhere,
+} from "@/utils/exchange/list-shares"
+import { isAlike } from "@/utils/is-alike"
 import { isNeeded } from "@/utils/list/line"
-import { lineKey } from "@/utils/list/needs"
-import { change, query, unwrap } from "../common/actions"
-import { goodEntry } from "../trip/plan-entries"
-import { getTrip } from "../trip/trip-state"
+import { catalogIn } from "../catalog/catalog-state"
+import { idsOf } from "../catalog/catalog-uses"
+import { refuse } from "../common/actions"
+import { finishTrip, unheldLineIds } from "../trip/list-service"
+import { appendEntries, goodEntry } from "../trip/plan-entries"
+import { householdOf, rebuild } from "../trip/rebuild"
+import { followLines } from "../trip/reminder-records"
+import { getTrip, tripIn } from "../trip/trip-state"
+import { undoableChange } from "../trip/undoable"
 import { planCatalog } from "./import-catalog"
 
-/** Call the result once for each line, in order. */
-function entryIdsFor(file: ListFile, planId: string) {
+const tripIdsOf = (trips: SharedTrip[]) => trips.map(({ tripId }) => tripId)
+
+const lastOfPhone = (plan: Plan, trip: SharedTrip) =>
+  plan.sharedTrips.find(({ phoneId }) => phoneId === trip.phoneId)
+
+export async function compareList(
+  db: Reader,
+  file: ListFile
+): Promise<ListNews> {
+  const { plan, lines } = getTrip()
+  const [sender] = file.trips
+  if (!sender) {
+    // Only a version 1 file from this very phone has its product ids.
+    const ownIds = new Set(
+      [...lines.values()].filter(isNeeded).map((line) => line.productId)
+    )
+    return {
+      plan,
+      trips: [],
+      shares: file.lines.filter(({ productId }) => !ownIds.has(productId)),
+      isNewTrip: false,
+    }
+  }
+  const ownIds = idsOf(await planTable.having(db, "id", tripIdsOf(file.trips)))
+  if (ownIds.includes(sender.tripId))
+    refuse("This list was sent from this phone")
+  const last = lastOfPhone(plan, sender)
+  if (last && sender.sentAt < last.sentAt)
+    refuse("You already have a newer list from the same phone")
+  const trips = file.trips.filter(
+    (trip) =>
+      trip === sender ||
+      (!ownIds.includes(trip.tripId) &&
+        trip.sentAt > (lastOfPhone(plan, trip)?.sentAt ?? -1))
+  )
+  return {
+    plan,
+    trips,
+    shares: file.lines.filter(({ tripId }) =>
+      tripIdsOf(trips).includes(tripId)
+    ),
+    isNewTrip: last?.joinedPlanId === plan.id && last.tripId !== sender.tripId,
+  }
+}
+
+/** Version 1 names no trips. A good's id follows from its line, so a later file replaces it. */
+async function saveVersion1Lines(
+  tx: Transaction,
+  file: ListFile,
+  { plan, shares }: ListNews,
+  localise: (item: Item) => Item
+) {
   const units = lookupOf(file.units)
-  const names = new Map(file.products.map(({ id, name }) => [id, name]))
+  const products = lookupOf(file.products)
   const counts = new Map<string, number>()
-  return (line: Item) => {
-    const key = lineKey(line.productId, line, units)
+  const first = await nextPosition(tx, plan.id)
+  const entries = shares.map((line, at) => {
+    const family =
+      line.quantity === null
+        ? ""
+        : `|${rootOf(line.unitId, units).rootId ?? ""}`
+    const key = line.productId + family
     const nth = (counts.get(key) ?? 0) + 1
     counts.set(key, nth)
-    // With the name, files that merely number their products are not confused.
-    const name = names.get(line.productId)
-    return v5(JSON.stringify([planId, key, name, nth]), v5.URL)
-  }
+    const id = v5(
+      JSON.stringify([
+        plan.id,
+        key,
+        products.byId.get(line.productId)?.name,
+        nth,
+      ]),
+      v5.URL
+    )
+    return {
+      ...goodEntry({ ...localise(line), isOneOff: true }),
+      id,
+      planId: plan.id,
+      position: first + at,
+    }
+  })
+  await planEntryTable.save(tx, entries)
 }
 
-/** The lines to save. */
-export async function compareList(file: ListFile, matches: Matches) {
-  const { plan, lines: ownLines } = getTrip()
-  const entries = unwrap(await query((db) => findEntries(db, plan.id)))
-  const goods = new Map(
-    entries.flatMap((entry) =>
-      entry.kind === "good" ? [[entry.id, entry]] : []
+/** Each phone's latest shares take the place of all that it sent before. */
+async function replaceShares(
+  tx: Transaction,
+  trips: SharedTrip[],
+  shares: Share[]
+) {
+  const { plan } = tripIn(tx)
+  const outdated = trips.flatMap((trip) => lastOfPhone(plan, trip) ?? [])
+  const entries = await findEntries(tx, plan.id)
+  await planEntryTable.remove(
+    tx,
+    idsOf(
+      entries.filter(
+        ({ tripId }) => tripId && tripIdsOf(outdated).includes(tripId)
+      )
     )
   )
-  // Only a file from this very device has its product ids.
-  const ownProductIds = new Set(
-    [...ownLines.values()].filter(isNeeded).map((line) => line.productId)
+  await appendEntries(
+    tx,
+    plan.id,
+    shares
+      .filter(({ tripId }) => tripIdsOf(trips).includes(tripId))
+      .map(({ bought, ...good }) => goodEntry({ ...good, isOneOff: true }))
   )
-  const entryIdOf = entryIdsFor(file, plan.id)
-  const lines: ReceivedLine[] = []
-  for (const theirs of file.lines) {
-    if (ownProductIds.has(theirs.productId)) continue
-    const entryId = entryIdOf(theirs)
-    const mine = goods.get(entryId)
-    if (!mine || !isSameAmount(theirs, mine, matches))
-      lines.push({ theirs, mine, entryId })
-  }
-  return { lines }
+  const latest = trips.map((trip) => ({
+    joinedPlanId: plan.id,
+    ...outdated.find(({ tripId }) => tripId === trip.tripId),
+    ...trip,
+  }))
+  const sharedTrips = [
+    ...plan.sharedTrips.filter((trip) => !outdated.includes(trip)),
+    ...latest,
+  ]
+  await planTable.save(tx, [{ ...plan, sharedTrips }])
 }
 
-export const importList = (review: FileReview, answers: Answers) =>
-  change(async (tx) => {
-    const planId = getTrip().plan.id
+async function buildWithPurchases(tx: Transaction, shares: Share[]) {
+  await rebuild(tx)
+  const { plan, lines } = tripIn(tx)
+  const current = [plan.id, ...tripIdsOf(plan.sharedTrips)]
+  const told = shares.filter(({ tripId }) => current.includes(tripId))
+  await listLineTable.save(
+    tx,
+    linesBoughtElsewhere(
+      [...lines.values()],
+      told,
+      householdOf(plan, catalogIn(tx))
+    )
+  )
+  await followLines(tx)
+}
+
+/** Gives how many shares an earlier trip of this phone had bought already. */
+export const importList = (
+  file: ListFile,
+  news: ListNews,
+  review: FileReview,
+  answers: Answers
+) =>
+  undoableChange(async (tx) => {
+    const { plan } = getTrip()
+    if (
+      plan.id !== news.plan.id ||
+      !isAlike(plan.sharedTrips, news.plan.sharedTrips)
+    )
+      refuse("Your list has changed meanwhile. Open the file again.")
     const catalog = planCatalog(review, answers)
     await catalog.save(tx)
-    const first = await nextPosition(tx, planId)
-    await planEntryTable.save(
-      tx,
-      review.lines.map(({ theirs, mine, entryId }, at) => ({
-        ...goodEntry(catalog.localise(theirs)),
-        id: entryId,
-        planId,
-        position: mine?.position ?? first + at,
-      }))
+    const received = file.lines.map((share): Share => {
+      const item = catalog.localise(share)
+      return {
+        ...item,
+        tripId: share.tripId,
+        bought: (share.bought * (item.quantity ?? 1)) / (share.quantity ?? 1),
+      }
+    })
+    if (news.isNewTrip && !answers.keepsTrip) {
+      await buildWithPurchases(tx, received)
+      await finishTrip(tx, unheldLineIds(tripIn(tx)))
+    }
+    const finished = await findLinesBoughtFor(tx, tripIdsOf(file.trips))
+    const shares = lessEarlierPurchases(
+      received,
+      finished,
+      householdOf(plan, catalogIn(tx))
     )
+    if (file.version === 1)
+      await saveVersion1Lines(tx, file, news, catalog.localise)
+    else await replaceShares(tx, news.trips, shares)
+    await buildWithPurchases(tx, shares)
+    return received.length - shares.length
   })

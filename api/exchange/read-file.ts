@@ -6,10 +6,11 @@ import {
   checkCategory,
   checkCookbook,
   checkImage,
-  checkItem,
   checkProduct,
   checkRecipe,
   checkReferences,
+  checkShare,
+  checkTrip,
   checkUnit,
   listOf,
 } from "@/utils/exchange/check-file"
@@ -79,8 +80,9 @@ async function check(
   }
   let file: ReceivedFile
   if (header.kind === "list") {
-    const lines = await each(header.lines, checkItem, 0.1, 1)
-    file = { ...base, kind: "list", lines }
+    const lines = await each(header.lines, checkShare, 0.1, 1)
+    const trips = version === 1 ? [] : listOf(header.trips).map(checkTrip)
+    file = { ...base, kind: "list", trips, lines }
   } else if (header.kind === "cookbook") {
     file = {
       ...base,

@@ -27,7 +27,7 @@ import { compareList } from "./list-import"
 import { inSteps, mapPaced, stretch } from "./pace"
 import { readExchangeFile } from "./read-file"
 
-const NO_WORK = { fresh: [], changed: [], lines: [], destination: null }
+const NO_WORK = { fresh: [], changed: [], news: null, destination: null }
 
 /** This device's cookbooks, and its copies of these recipes by origin id. */
 const loadOwn = (recipes: ReceivedRecipe[], onProgress: OnProgress) =>
@@ -99,7 +99,7 @@ async function compare(
           origins,
           stretch(onProgress, 0.5, 1)
         )
-      : await compareList(file, matches)
+      : { news: unwrap(await query((db) => compareList(db, file))) }
   return { ...NO_WORK, ...work, file, matches, questions }
 }
 

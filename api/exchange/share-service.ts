@@ -1,6 +1,6 @@
 import { packRecipe } from "@/utils/exchange/pack"
 import { listPage } from "@/utils/share/list-page"
-import { LIST_TITLE, listSections } from "@/utils/share/list-sections"
+import { LIST_TITLE } from "@/utils/share/list-sections"
 import { listText, recipeText } from "@/utils/share/plain-text"
 import { getCatalog } from "../catalog/catalog-state"
 import { attempt, refuse, unwrap } from "../common/actions"
@@ -8,33 +8,26 @@ import { pickDocument } from "../device/pick-document"
 import { printHtml } from "../device/print"
 import { sendFile, sendText } from "../device/share"
 import { loadRecipe } from "../recipes/recipe-service"
-import {
-  exportList,
-  exportRecipe,
-  RECIPE_GONE,
-  remainingShelves,
-  type ExportedFile,
-} from "./export-service"
+import { exportRecipe, RECIPE_GONE, type ExportedFile } from "./export-service"
+import { exportList, remainingSections } from "./list-export"
 
 const NOT_SHARED = "Couldn't share it. Try again."
 const FILE_NOT_SHARED =
   "Couldn't share the file. Check that the phone has free space, then try again."
 
-const remainingSections = () => listSections(remainingShelves(), getCatalog())
-
 export const printRemaining = () =>
   attempt("Couldn't print. Try again.", async () =>
-    printHtml(listPage(remainingSections()))
+    printHtml(listPage(await remainingSections()))
   )
 
 export const shareListText = () =>
   attempt(NOT_SHARED, async () =>
-    sendText(LIST_TITLE, listText(remainingSections()))
+    sendText(LIST_TITLE, listText(await remainingSections()))
   )
 
 export const shareListFile = () =>
   attempt(FILE_NOT_SHARED, async () => {
-    const { name, json } = exportList()
+    const { name, json } = await exportList()
     return sendFile(name, json)
   })
 

@@ -106,11 +106,11 @@ test.each([
 })
 
 test("replacing a product and converting a unit", async () => {
-  await seedGoods(item(1, "l", "broth"), item(500, "ml", "stock"))
+  await seedGoods(item(1, "l", "soup"), item(500, "ml", "stock"))
   await ok(buildList())
   await openApp()
   await goTo("Products")
-  await tap(/^broth/, "button")
+  await tap(/^soup/, "button")
   await tap("Delete")
   await tap("Replacement: Choose")
   await tap(/^stock/)
@@ -120,7 +120,7 @@ test("replacing a product and converting a unit", async () => {
   await tap(/^l, /)
   await tap("Turn into a synonym of…")
   await tapTwice("Convert")
-  expect(productNamed("broth")).toBeUndefined()
+  expect(productNamed("soup")).toBeUndefined()
   expect(await plannedAmounts()).toEqual([500, 1000])
 })
 
@@ -142,14 +142,11 @@ test("printing, sharing and importing", async () => {
 
   await newDevice()
   await openApp()
-  for (const [json, button] of [
-    [list, "Add to plan"],
-    [cookbook, "Import"],
-  ]) {
+  for (const json of [list, cookbook]) {
     disk.put(RECEIVED, json)
     await goTo("CookbookImport", { uri: RECEIVED })
-    await tapTwice(button)
   }
+  await tapTwice("Import")
   expect(await plannedAmounts()).toEqual([6])
   expect(await recipesHere()).toHaveLength(1)
 })
@@ -177,7 +174,7 @@ describe("reminders", () => {
       ["Set reminder", 1],
       ["Remove reminder", 0],
     ]) {
-      const row = await control(/^coffee/, "checkbox")
+      const row = await control(/^Coffee/, "checkbox")
       await perform(() => void fireEvent(row, "longPress"))
       await tapTwice(button)
       expect([live(), phone.pending.size]).toEqual([count, count])

@@ -8,15 +8,32 @@ import { Screen } from "@/components/Screen"
 import { askToConfirm } from "@/components/sheets/confirm"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { report, showToast } from "@/hooks/useToast"
-import type { FileReview } from "@/types/file-review"
+import type { OnProgress } from "@/types/exchange"
+import type { Answers, FileReview } from "@/types/file-review"
 import type { ScreenProps } from "@/types/navigation"
 import type { Result } from "@/types/result"
-import { hasWork, NO_ANSWERS } from "@/utils/exchange/answers"
+import { hasWork, needsAnswers, NO_ANSWERS } from "@/utils/exchange/answers"
 import { describeOutcome } from "@/utils/exchange/describe-import"
 import { goToTab } from "../navigation/navigation-ref"
 import { ImportChoices } from "./ImportChoices"
 import { openExchangeFile } from "./share-actions"
 import { newProgress, Working } from "./Working"
+
+async function importAndTell(
+  review: FileReview,
+  answers: Answers,
+  onProgress: OnProgress
+) {
+  const imported = await importFile(review, answers, onProgress)
+  if (imported.ok) {
+    const list = imported.value
+    showToast(
+      describeOutcome(review, answers, list?.value),
+      list && { label: "Undo", run: () => report(list.undo()) }
+    )
+  }
+  return report(imported)
+}
 
 function Reviewing({ review }: { review: FileReview }) {
   const navigation = useNavigation()
@@ -37,16 +54,14 @@ function Reviewing({ review }: { review: FileReview }) {
 
   // As an effect it waits for the guard to lift, and does nothing if the user has left.
   useEffect(() => {
-    if (isSaved) goToTab(isList ? "Plan" : "Cookbooks")
+    if (isSaved) goToTab(isList ? "List" : "Cookbooks")
   }, [isSaved, isList])
 
   async function save() {
     const shown = newProgress()
     setProgress(shown)
-    if (!(await report(importFile(review, answers, shown.setState))))
-      return setProgress(undefined)
-    showToast(describeOutcome(review, answers))
-    setIsSaved(true)
+    if (await importAndTell(review, answers, shown.setState)) setIsSaved(true)
+    else setProgress(undefined)
   }
 
   if (progress)
@@ -60,7 +75,7 @@ function Reviewing({ review }: { review: FileReview }) {
       title={title}
       footer={
         canImport ? (
-          <Button label={isList ? "Add to plan" : "Import"} onPress={save} />
+          <Button label={isList ? "Add to list" : "Import"} onPress={save} />
         ) : (
           <Button kind="outline" label="Done" onPress={navigation.goBack} />
         )
@@ -75,7 +90,17 @@ function FileImport({ uri }: { uri: string }) {
   const [progress] = useState(newProgress)
   const [result, setResult] = useState<Result<FileReview>>()
   useEffect(() => {
-    void reviewFile(uri, progress.setState).then(setResult)
+    let isShown = true
+    void reviewFile(uri, progress.setState).then(async (read) => {
+      const isPlain = isShown && read.ok && !needsAnswers(read.value)
+      if (
+        isPlain &&
+        (await importAndTell(read.value, NO_ANSWERS, progress.setState))
+      )
+        goToTab("List")
+      else setResult(read)
+    })
+    return () => void (isShown = false)
   }, [uri, progress])
 
   if (result?.ok) return <Reviewing review={result.value} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { AppText } from "@/components/AppText"
 import { Band } from "@/components/Band"
+import { ChoiceRow } from "@/components/ChoiceRow"
 import { Icon } from "@/components/Icon"
 import { Row } from "@/components/Row"
 import { RowList } from "@/components/RowList"
@@ -13,12 +14,10 @@ import type {
   FileReview,
   UnitMatch,
 } from "@/types/file-review"
-import { productName } from "@/utils/catalog/lookup"
 import { choiceFor, openQuestions } from "@/utils/exchange/answers"
 import {
   describeChoice,
   describeContents,
-  describeNewAmount,
   describeUnitChange,
   KEEP_MINE,
   TAKE_THEIRS,
@@ -132,16 +131,18 @@ export function ImportChoices({ review, answers, onChange }: Props) {
     ),
   })
 
-  const amountLines = review.lines.flatMap(({ theirs, mine }): Line[] => {
-    if (!mine) return []
-    const draw = () => (
-      <Row
-        title={productName(matches.catalog, mine.productId)}
-        subtitle={describeNewAmount(theirs, mine, matches)}
+  const finishLine: Line = {
+    id: "finish",
+    draw: () => (
+      <ChoiceRow
+        role="checkbox"
+        title="Finish the old trip first"
+        subtitle="Starts a fresh list. What you added yourself and haven't bought is carried over."
+        isChecked={!answers.keepsTrip}
+        onPress={() => onChange({ ...answers, keepsTrip: !answers.keepsTrip })}
       />
-    )
-    return [{ id: `good:${mine.id}`, draw }]
-  })
+    ),
+  }
 
   const checkLine: Line = {
     id: "check",
@@ -156,7 +157,10 @@ export function ImportChoices({ review, answers, onChange }: Props) {
 
   const lines = [
     ...section("Cookbook name already taken", cookbookLines()),
-    ...section("Changed amounts", amountLines),
+    ...section(
+      "The sender has begun a new trip",
+      review.news?.isNewTrip ? [finishLine] : []
+    ),
     ...section("Changed recipes", review.changed.map(recipeLine)),
     ...section(
       "Same name, another category",

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native"
-import { useCallback, useState } from "react"
+import { useCallback, useEffect, useState } from "react"
 import { watchTables } from "@/api/common/watch"
 import { checkListIsStale } from "@/api/trip/list-service"
 import { getTrip } from "@/api/trip/trip-state"
@@ -32,6 +32,11 @@ export function useListIsStale() {
         stop()
       }
     }, [check])
+  )
+  // Printing and sharing update the list too.
+  useEffect(
+    () => (isStale ? watchTables(["listLines"], check) : undefined),
+    [isStale, check]
   )
   return { isStale, check }
 }

@@ -8,10 +8,10 @@ export const EXCHANGE_HELP = {
     controls: {
       Import:
         "Saves the recipes with every choice as shown, so you can accept all unknown products together.",
-      "Add to plan":
-        "For a list: puts its lines on your plan as goods. Build the list to see them on it. Lines that the same list put there before are skipped.",
-      "Changed amounts":
-        "For a newer file of a list that you have added: its amounts replace the earlier ones.",
+      "Add to list":
+        "A list file goes straight to your List, with Undo, and this button shows only if there is something to decide. A newer file from the same phone replaces what that phone sent before, and ticks what was bought there.",
+      "Finish the old trip first":
+        "Offered when the sender has begun a new trip and you are still on their last one.",
       Done: "Closes a file that has nothing to add.",
       "Keep the original":
         "For a product that you have in another category: the recipes use yours, and it stays where it is.",
@@ -49,7 +49,7 @@ export const EXCHANGE_HELP = {
       "Share as text":
         "Sends a list or a recipe as words that anyone can read.",
       "Share as file":
-        "Sends a list or a recipe as a file that this app opens on another device. It doesn't say which products are your staples.",
+        "Sends a list or a recipe as a file that this app opens on another device. A list's file also says what is bought, so it can go back and forth. It doesn't say which products are your staples.",
       "Export cookbook":
         "Shows while a cookbook and its images are packed into a file. Close it to cancel.",
     },

@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 import { disk } from "@/__mocks__/expo-file-system"
 import { databaseFile } from "@/__mocks__/expo-sqlite"
 import { unwrap } from "@/api/common/actions"
-import { exportList } from "@/api/exchange/export-service"
+import { exportList } from "@/api/exchange/list-export"
 import { importFile } from "@/api/exchange/import-service"
 import { reviewFile } from "@/api/exchange/review-service"
 import { relaunch } from "@/api/launch/launch"
@@ -29,7 +29,7 @@ export async function swapPhones() {
 }
 
 export async function sendList() {
-  disk.put(ATTACHMENT, exportList().json)
+  disk.put(ATTACHMENT, (await exportList()).json)
   await swapPhones()
   const review = unwrap(await reviewFile(ATTACHMENT, quietly))
   unwrap(await importFile(review, NO_ANSWERS, quietly))

@@ -17,9 +17,8 @@ export const recipesToSave = (review: FileReview, answers: Answers) => [
 ]
 
 export const itemsToSave = (review: FileReview, answers: Answers) =>
-  review.file.kind === "list"
-    ? review.lines.map(({ theirs }) => theirs)
-    : recipesToSave(review, answers).flatMap((recipe) => recipe.ingredients)
+  review.news?.shares ??
+  recipesToSave(review, answers).flatMap((recipe) => recipe.ingredients)
 
 /** A product that only a skipped recipe uses is neither asked about nor added. */
 export const productsToSave = (review: FileReview, answers: Answers) => [
@@ -38,9 +37,19 @@ export function openQuestions(review: FileReview, answers: Answers) {
 }
 
 export const hasWork = (review: FileReview, answers: Answers) =>
-  review.lines.length > 0 ||
+  !!review.news ||
   recipesToSave(review, answers).length > 0 ||
   !!review.destination
+
+/** A list opens unasked, unless a product may be another good or a trip may be over. */
+export const needsAnswers = (review: FileReview) =>
+  !review.news ||
+  review.news.isNewTrip ||
+  openQuestions(review, NO_ANSWERS).some(
+    ({ kind, match, earlier }) =>
+      !earlier &&
+      (kind === "category" || kind === "synonym" || match.kind === "near")
+  )
 
 /** Why this question's product cannot be added under `name`, or null. */
 export function clashInImport(

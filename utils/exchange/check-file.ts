@@ -1,8 +1,9 @@
 // A received file is untrusted. Each check gives its part in tidy form, or throws.
 // Shapes are tested by hand, since a schema for each ingredient took seconds.
+import { validate as isUuid } from "uuid"
 import { LIMITS } from "@/constants/limits"
 import type { Equivalent } from "@/types/catalog"
-import type { FileProduct, Item } from "@/types/exchange"
+import type { FileProduct, Item, ListFile, Share } from "@/types/exchange"
 import type { ReceivedFile, ReceivedRecipe } from "@/types/file-review"
 import { imagesAmong } from "@/utils/instructions/images"
 import { readBlocks } from "@/utils/instructions/read-blocks"
@@ -15,6 +16,7 @@ import { unitIdsIn } from "./pack"
 // Two chained factors at their limit. Far beyond it, a list's sums overflow.
 const MOST_FACTOR = LIMITS.quantity ** 2
 const MOST_EQUIVALENTS = 100
+const MOST_TRIPS = 100
 
 function need(isTrue: boolean, fault: string): asserts isTrue {
   if (!isTrue) throw new Error(fault)
@@ -57,6 +59,12 @@ function idOf(value: unknown) {
   return checkedText(value, LIMITS.nameLength)
 }
 
+// A trip's id becomes a key of an object, where "constructor" would mean something.
+function uuidOf(value: unknown) {
+  need(isUuid(value), "Not a UUID")
+  return idOf(value)
+}
+
 const idOrNull = (value: unknown) => (value === null ? null : idOf(value))
 
 const nameOf = (value: unknown) => nameField.validateSync(checkedText(value))
@@ -93,6 +101,7 @@ function checkEquivalent(value: unknown): Equivalent {
     unitId: idOrNull(row.unitId),
     quantity: factorOf(row.quantity),
     inUnitId: idOrNull(row.inUnitId),
+    ...(row.isEstimate === true && { isEstimate: true }),
   }
 }
 
@@ -123,6 +132,26 @@ export function checkItem(value: unknown, version: number): Item {
     unitId: idOrNull(unitId),
     size: version === 1 || size === null ? null : checkEquivalent(size),
     note: freeTextOf(note),
+  }
+}
+
+export function checkShare(value: unknown, version: number): Share {
+  const item = checkItem(value, version)
+  if (version === 1) return { ...item, tripId: "", bought: 0 }
+  const { tripId, bought } = fieldsOf(value)
+  return {
+    ...item,
+    tripId: idOf(tripId),
+    bought: numberOf(bought, 0, item.quantity === null ? 1 : MOST_FACTOR),
+  }
+}
+
+export function checkTrip(value: unknown) {
+  const row = fieldsOf(value)
+  return {
+    phoneId: idOf(row.phoneId),
+    tripId: uuidOf(row.tripId),
+    sentAt: numberOf(row.sentAt, 0, Number.MAX_SAFE_INTEGER),
   }
 }
 
@@ -177,6 +206,13 @@ export const itemsIn = (file: ReceivedFile): Item[] =>
     ? file.lines
     : file.recipes.flatMap((recipe) => recipe.ingredients)
 
+function checkTrips({ version, trips, lines }: ListFile) {
+  if (version === 1) return
+  const tripIds = distinct(trips.map(({ tripId }) => tripId))
+  need(trips.length > 0 && trips.length <= MOST_TRIPS, "No trip, or too many")
+  for (const { tripId } of lines) need(tripIds.has(tripId), "A lost trip")
+}
+
 /** Everything that one part of the file names must be in another, once. */
 export function checkReferences(file: ReceivedFile) {
   const categoryIds = idsOf(file.categories)
@@ -194,7 +230,7 @@ export function checkReferences(file: ReceivedFile) {
   for (const id of unitIdsIn(items, file.products))
     need(id === null || unitIds.has(id), "A lost unit")
 
-  if (file.kind === "list") return
+  if (file.kind === "list") return checkTrips(file)
   distinct(file.recipes.map((recipe) => recipe.originId))
   const imageNames = distinct(file.images.map((image) => image.name))
   const isImage = (name: string | null) => name === null || imageNames.has(name)

@@ -1,15 +1,8 @@
 // The words of Cookbook Import.
-import type {
-  Amount,
-  Catalog,
-  Product,
-  ProductChoice,
-  SizedAmount,
-} from "@/types/catalog"
+import type { Catalog, Product, ProductChoice } from "@/types/catalog"
 import type {
   Answers,
   ChangedRecipe,
-  Matches,
   ProductQuestion,
   FileReview,
   UnitMatch,
@@ -18,7 +11,6 @@ import { formatAmount } from "@/utils/amounts/format"
 import { LIST_TITLE } from "@/utils/share/list-sections"
 import { countOf, nameKey } from "@/utils/text/names"
 import { itemsToSave, recipesToSave } from "./answers"
-import { convertAmount } from "./match-catalog"
 
 export const KEEP_MINE = "Keep mine"
 export const TAKE_THEIRS = "Replace with the file's"
@@ -76,22 +68,10 @@ export function unitChanges(review: FileReview, answers: Answers) {
 export const describeUnitChange = ({ from, unit, factor }: UnitMatch) =>
   `1 ${from.name} in the file becomes ${Number(factor.toPrecision(4))} ${unit.name}`
 
-/** "4 on your plan becomes 6". */
-export function describeNewAmount(
-  theirs: SizedAmount,
-  mine: Amount,
-  matches: Matches
-) {
-  const [before, after] = [mine, convertAmount(theirs, matches)].map(
-    (amount) => formatAmount(amount, matches.catalog.units) || "No amount"
-  )
-  return `${before} on your plan becomes ${after}`
-}
-
-function tally(noun: string, all: number, fresh: number, changed: number) {
+function tally(all: number, fresh: number, changed: number) {
   const same = all - fresh - changed
   return [
-    countOf(fresh, `new ${noun}`),
+    countOf(fresh, "new recipe"),
     changed > 0 && `${changed} changed`,
     same > 0 && `${same} already here`,
   ]
@@ -100,20 +80,23 @@ function tally(noun: string, all: number, fresh: number, changed: number) {
 }
 
 export function describeContents(review: FileReview) {
-  const { file, fresh, changed, lines, destination } = review
+  const { file, fresh, changed, destination } = review
   if (file.kind === "cookbook")
     return {
       title: destination?.name ?? file.cookbook.name,
-      text: tally("recipe", file.recipes.length, fresh.length, changed.length),
+      text: tally(file.recipes.length, fresh.length, changed.length),
     }
-  const updated = lines.filter(({ mine }) => mine).length
-  return {
-    title: LIST_TITLE,
-    text: tally("line", file.lines.length, lines.length - updated, updated),
-  }
+  return { title: LIST_TITLE, text: countOf(file.products.length, "good") }
 }
 
-export const describeOutcome = (review: FileReview, answers: Answers) =>
-  review.file.kind === "list"
-    ? `Put ${countOf(review.lines.length, "line")} on the plan`
-    : `Imported ${countOf(recipesToSave(review, answers).length, "recipe")}`
+export function describeOutcome(
+  review: FileReview,
+  answers: Answers,
+  boughtEarlier = 0
+) {
+  if (!review.news)
+    return `Imported ${countOf(recipesToSave(review, answers).length, "recipe")}`
+  return boughtEarlier > 0
+    ? `Added the list, less ${countOf(boughtEarlier, "good")} that you already bought for it`
+    : "Added the list"
+}

@@ -32,7 +32,7 @@ export function convertEquivalent(
   )
     return null
   const quantity = (theirs.quantity * other.factor) / one.factor
-  return { unitId: one.id, quantity, inUnitId: other.id }
+  return { ...theirs, unitId: one.id, quantity, inUnitId: other.id }
 }
 
 /** A file's amount in this device's units. */

@@ -6,14 +6,10 @@ import type {
   FileProduct,
   FileRecipe,
   Item,
-  ListFile,
 } from "@/types/exchange"
-import type { ListLine } from "@/types/plan"
 import type { Recipe } from "@/types/recipe"
 import { rootOf } from "@/utils/amounts/units"
 import { rowsOf } from "@/utils/catalog/lookup"
-import { describeNotes } from "@/utils/list/describe-line"
-import { amountOf, toBuy } from "@/utils/list/line"
 
 export const MARKER = { format: "shopping-list-planner", version: 2 }
 
@@ -99,20 +95,3 @@ export const packRecipe = (
   sourcePhoto: recipe.sourcePhoto,
   updatedAt: recipe.updatedAt,
 })
-
-/** The pack size of a line's unit, if all its needs state the same one. */
-function sizeOf({ needs, unitId }: ListLine) {
-  const sizes = new Set(needs.map(({ size }) => JSON.stringify(size)))
-  const size = needs[0]?.size
-  return sizes.size === 1 && size?.unitId === unitId ? size : null
-}
-
-export function packList(listLines: ListLine[], catalog: Catalog): ListFile {
-  const lines = listLines.map((line) => ({
-    productId: line.productId,
-    ...amountOf(line, toBuy(line)),
-    size: sizeOf(line),
-    note: describeNotes(line),
-  }))
-  return { ...MARKER, kind: "list", ...packCatalog(lines, catalog), lines }
-}

@@ -110,5 +110,3 @@ export function describeStock(line: ListLine, units: Lookup<Unit>) {
     ]),
   }
 }
-
-export const describeNotes = (line: ListLine) => line.buying.note

@@ -15,7 +15,8 @@ export const isGood = (demand: Demand) => demand.recipeName === null
 export const isAnyAmount = (demand: Demand) =>
   isGood(demand) && demand.quantity === null
 
-export const worthOf = (needs: Need[]) => sumOf(needs.map(({ worth }) => worth))
+export const worthOf = (needs: Pick<Need, "worth">[]) =>
+  sumOf(needs.map(({ worth }) => worth))
 
 export const hasAmount = (line: ListLine) => line.requiredQty !== null
 

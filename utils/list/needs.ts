@@ -142,12 +142,3 @@ export function sumNeeds(all: Demand[], measures: Measures) {
     ])
   )
 }
-
-export const lineKey = (
-  productId: string,
-  amount: Pick<Demand, "quantity" | "unitId">,
-  units: Measures["catalog"]["units"]
-) =>
-  amount.quantity === null
-    ? productId
-    : `${productId}|${rootOf(amount.unitId, units).rootId ?? ""}`

@@ -1,7 +1,7 @@
 import type { Buying, Demand, ListLine } from "@/types/plan"
 import { converterOf } from "@/utils/amounts/converter"
 import { sumOf } from "@/utils/amounts/pour"
-import { isBoughtWhole } from "@/utils/amounts/units"
+import { EPSILON, isBoughtWhole } from "@/utils/amounts/units"
 import { isAnyAmount, isGood, settled } from "./line"
 import { guideFigures, type Measures } from "./measures"
 
@@ -26,7 +26,7 @@ function isBeyondKept(
     if (grams) return (quantity * grams) / (good?.kept ?? USUALLY_KEPT)
     return isBoughtWhole(unitId) ? quantity / USUALLY_KEPT_WHOLE : 0
   })
-  return sumOf(shares) > 1
+  return sumOf(shares) > 1 + EPSILON
 }
 
 /** Judged on all of a product's demands, whichever lines they are on. */

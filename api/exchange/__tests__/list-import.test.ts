@@ -1,102 +1,151 @@
-import { File } from "expo-file-system"
-import { sharedFiles } from "expo-sharing"
-import { setStock } from "@/api/trip/line-service"
-import { buildList, finishShopping } from "@/api/trip/list-service"
-import { getTrip } from "@/api/trip/trip-state"
-import { expectNothingNew, newDevice, receive } from "@/testing/exchange"
-import { dumpDatabase, ok } from "@/testing/install"
-import { item, lineOf, productNamed, seedGoods } from "@/testing/seed"
+import { saveProduct } from "@/api/catalog/product-service"
+import { setCombining } from "@/api/trip/combine-service"
+import { setDeleted, setStock, setTicked } from "@/api/trip/line-service"
 import {
-  describeContents,
-  describeNewAmount,
-} from "@/utils/exchange/describe-import"
-import { shareListFile } from "../share-service"
+  buildList,
+  finishShopping,
+  unheldLineIds,
+} from "@/api/trip/list-service"
+import { getTrip } from "@/api/trip/trip-state"
+import { planCaptured } from "@/scripts/probe/capture"
+import { linesToBuy, typeGoods } from "@/scripts/probe/lines"
+import { newPhones, sendList, swapPhones } from "@/scripts/probe/phones"
+import { quietly, receive, review } from "@/testing/exchange"
+import { dumpDatabase, failWrite, ok } from "@/testing/install"
+import { lineOf, productNamed } from "@/testing/seed"
+import { NO_ANSWERS } from "@/utils/exchange/answers"
+import { importFile } from "../import-service"
+import { exportList } from "../list-export"
 
-beforeEach(() => newDevice())
+const open = () => linesToBuy().map(({ shown }) => shown)
+const tick = (name) => ok(setTicked(lineOf(name).id, true))
+const finish = () =>
+  ok(finishShopping(getTrip().plan.id, unheldLineIds(getTrip())))
+const file = async () => (await exportList()).json
 
-async function listFile(...goods) {
-  await seedGoods(...goods)
+async function list(text) {
+  await typeGoods(text)
   await ok(buildList())
-  await ok(shareListFile())
-  return new File(sharedFiles.at(-1).url).text()
 }
 
-async function needed(...names) {
-  await ok(buildList())
-  return names.map((name) => lineOf(name).requiredQty)
-}
+beforeEach(async () => {
+  let now = Date.UTC(2030, 0, 7)
+  jest.spyOn(Date, "now").mockImplementation(() => now++)
+  await newPhones()
+  await list("2 l milk, 6 eggs")
+})
 
-test("a list opened twice adds its lines once, even one that was merged", async () => {
-  const json = await listFile(
-    item(2, null, "sybies"),
-    item(1, "l", "milk"),
-    item(null, null, "basil")
+test("a list that comes back adds only what the other phone added, and ticks what it bought", async () => {
+  await sendList()
+  await list("bread")
+  await tick("milk")
+  await sendList()
+  expect(open()).toEqual(["Bread", "Eggs, 6"])
+})
+
+test("a later file replaces the earlier one, renamed and dropped goods included", async () => {
+  const first = await file()
+  await ok(
+    saveProduct(
+      { ...productNamed("milk"), name: "Milk" },
+      productNamed("milk").id
+    )
   )
-  await newDevice()
-  await seedGoods(item(1, null, "spring onion"))
-  const { id } = JSON.parse(json).products[0]
-  const merged = { kind: "known", productId: productNamed("spring onion").id }
-  await receive(json, { products: new Map([[id, merged]]) })
-  await expectNothingNew(json)
-  expect(await needed("spring onion", "milk", "basil")).toEqual([3, 1, null])
+  await ok(setStock(lineOf("milk").id, "500 ml"))
+  await ok(setDeleted(lineOf("eggs").id, true))
+  const second = await file()
+  await swapPhones()
+  for (const json of [first, second, second]) await receive(json)
+  expect(open()).toEqual(["Milk, 1.5 l"])
+  expect((await review(first)).problem.message).toMatch(/newer list/)
 })
 
-test("a later file of the same list replaces amounts, in plain sight", async () => {
-  const first = await listFile(item(6, null, "eggs"), item(1, "l", "milk"))
-  await ok(setStock(lineOf("eggs").id, 2))
-  const second = await listFile(item(250, "g", "butter"))
-  await newDevice()
+test("two senders' lists add up, and so do their purchases", async () => {
+  await tick("milk")
+  const first = await file()
+  await newPhones()
+  await list("1 l milk, 4 eggs")
+  await tick("milk")
+  await sendList()
   await receive(first)
-  const review = await receive(second)
-  const { theirs, mine } = review.lines.find((line) => line.mine)
-  expect([
-    describeContents(review).text,
-    describeNewAmount(theirs, mine, review.matches),
-  ]).toEqual([
-    "1 new line, 1 changed, 1 already here",
-    "6 on your plan becomes 4",
-  ])
-  expect(await needed("eggs", "milk", "butter")).toEqual([4, 1, 250])
+  expect(open()).toEqual(["Eggs, 10"])
 })
 
-test("two senders' lists add up", async () => {
-  const first = await listFile(item(6, null, "eggs"))
-  await newDevice()
-  const second = await listFile(item(6, null, "eggs"))
-  await newDevice()
-  await receive(first)
-  await receive(second)
-  expect(await needed("eggs")).toEqual([12])
+test.each([false, true])(
+  "next week's file is a new list (keeping the trip: %s)",
+  async (keepsTrip) => {
+    await sendList()
+    await list("soap")
+    await Promise.all(["milk", "eggs"].map(tick))
+    await swapPhones()
+    await finish()
+    await ok(buildList())
+    const json = await file()
+    await swapPhones()
+    const { plan } = getTrip()
+    expect((await receive(json, { keepsTrip })).news.isNewTrip).toBe(true)
+    expect(linesToBuy().map(({ quantity }) => quantity)).toEqual([6, 2, null])
+    expect(getTrip().plan.id === plan.id).toBe(keepsTrip)
+  }
+)
+
+test("finishing for a new list is all or nothing, and can be undone", async () => {
+  await sendList()
+  await tick("milk")
+  await swapPhones()
+  await finish()
+  await list("bread")
+  const json = await file()
+  await swapPhones()
+  const before = [await dumpDatabase(), getTrip()]
+  const reviewed = await ok(review(json))
+  for (let nth = 1, isDone = false; !isDone; nth++) {
+    failWrite(nth)
+    const result = await importFile(reviewed, NO_ANSWERS, quietly)
+    failWrite(0)
+    if ((isDone = result.ok)) await ok(result.value.undo())
+    expect([await dumpDatabase(), getTrip()]).toEqual(before)
+  }
 })
 
-test("two lines of one file that look alike both arrive", async () => {
-  const file = JSON.parse(await listFile(item(6, null, "eggs")))
-  file.lines.push({ ...file.lines[0], quantity: 2 })
-  await newDevice()
-  await receive(JSON.stringify(file))
-  await expectNothingNew(JSON.stringify(file))
-  expect(await needed("eggs")).toEqual([8])
+test("what was bought before Finish is not asked for again by the same trip", async () => {
+  await sendList()
+  await tick("milk")
+  await finish()
+  await swapPhones()
+  await list("1 l milk")
+  await sendList()
+  expect(open()).toEqual(["Eggs, 6", "Milk, 1 l"])
 })
 
-test("a device's own list adds nothing until that trip is finished", async () => {
-  const json = await listFile(item(6, null, "eggs"))
-  await expectNothingNew(json)
-  await ok(finishShopping(getTrip().plan.id, []))
-  await receive(json)
-  await expectNothingNew(json)
-  expect(await needed("eggs")).toEqual([6])
-  await ok(finishShopping(getTrip().plan.id, []))
-  await receive(json)
-  expect(await needed("eggs")).toEqual([6])
+test("a good without an amount that is asked for again reopens on the other phone", async () => {
+  await list("bread")
+  await tick("bread")
+  await sendList()
+  await swapPhones()
+  await list("bread")
+  await sendList()
+  expect(open()).toContain("Bread")
 })
 
-test("a line's pack size travels", async () => {
-  const size = { unitId: "can", quantity: 400, inUnitId: "g" }
-  const json = await listFile({ ...item(2, "can", "chickpeas"), size })
-  await newDevice()
-  await receive(json)
-  expect((await dumpDatabase()).planEntries).toMatchObject([
-    { quantity: 2, unitId: "can", size: JSON.stringify(size) },
-  ])
-  await expectNothingNew(json)
+test("a phone's own list adds nothing", async () => {
+  expect((await review(await file())).problem.message).toMatch(
+    /from this phone/
+  )
+})
+
+test("the other phone shows the same packs and goods, even with Combine off", async () => {
+  await planCaptured(
+    "Stew",
+    "2 (15 oz) cans chickpeas\n2 tsp fresh thyme\n1 tbsp grated ginger",
+    2
+  )
+  await ok(setCombining(true))
+  const sent = linesToBuy().map(
+    ({ category, shown }) => `${category} ${shown.replace("about ", "")}`
+  )
+  await sendList()
+  expect(
+    linesToBuy().map(({ category, shown }) => `${category} ${shown}`)
+  ).toEqual(sent)
 })

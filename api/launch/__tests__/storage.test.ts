@@ -118,5 +118,9 @@ test("a database of release 1.0 opens whole", async () => {
   })
   expect(lineOf("coffee").status).toBe("unavailable")
   expect(getTrip().reminders.size).toBe(1)
-  expect(await ok(list.checkListIsStale())).toBe(false)
+  await ok(list.buildList())
+  expect([lineOf("rice").status, lineOf("coffee").status]).toEqual([
+    "ticked",
+    "unavailable",
+  ])
 })

@@ -287,7 +287,13 @@ describe("building a list", () => {
     await restart()
     await ok(syncNotifications())
     expect(live()).toEqual([
-      { ...old, status: "cancelled", awaitsAnswer: true },
+      {
+        ...old,
+        status: "cancelled",
+        awaitsAnswer: true,
+        lineId: null,
+        heldQty: 250,
+      },
     ])
     expect(pending()).toEqual([])
 

@@ -1,288 +1,325 @@
-// Random weeks of shopping, run on the real services beside a reference that
-// keeps plain totals in grams, millilitres and pieces.
+// Random weeks on two phones, run on the real services beside a plain ledger.
 import * as fc from "fast-check"
-import { install, ok, restart } from "@/testing/install"
-import { item, productNamed, seedGoods, seedRecipe } from "@/testing/seed"
-import { toBuy } from "@/utils/list/line"
+import { getCatalog } from "@/api/catalog/catalog-state"
+import {
+  mergeProducts,
+  removeEquivalent,
+  saveEquivalent,
+} from "@/api/catalog/product-service"
+import { deleteProductSynonym } from "@/api/catalog/synonym-service"
+import { newPhones, sendList, swapPhones } from "@/scripts/probe/phones"
+import { ok } from "@/testing/install"
+import { Ledger } from "@/testing/ledger"
+import {
+  item,
+  lineOf,
+  linesOf,
+  productNamed,
+  seedGoods,
+  seedRecipe,
+} from "@/testing/seed"
+import { sumOf } from "@/utils/amounts/pour"
+import { goodOfProduct } from "@/utils/goods-guide/find-good"
+import { required, toBuy } from "@/utils/list/line"
+import { setCombining } from "../combine-service"
 import {
   setCleared,
   setDeleted,
+  setOwnQuantity,
   setStock,
   setTicked,
   setUnavailable,
 } from "../line-service"
-import { buildList, checkListIsStale, finishShopping } from "../list-service"
+import {
+  buildList,
+  checkListIsStale,
+  finishShopping,
+  unheldLineIds,
+} from "../list-service"
 import {
   loadPlan,
   planRecipe,
   removeFromPlan,
   setServings,
 } from "../plan-service"
+import {
+  markFired,
+  planReminder,
+  remindAgain,
+  remindOfLine,
+} from "../reminder-service"
+import { setStaples } from "../staple-service"
 import { getTrip } from "../trip-state"
 
-const SIZE = { g: 1, kg: 1000, ml: 1, l: 1000, tbsp: 15, null: 1 }
-const FAMILY = {
-  g: "mass",
-  kg: "mass",
-  ml: "volume",
-  l: "volume",
-  tbsp: "volume",
-  null: "count",
-}
+// Goods that the guide does not know, so that no estimate enters the ledger.
+const NAMES = ["zorbit", "quelp"]
+const GRAMS = { g: 1, kg: 1000 }
+// For one serving. The carrots are there to be joined and parted.
 const RECIPES = [
-  {
-    servings: 3,
-    items: [
-      [300, "g", "pasta"],
-      [2, null, "eggs"],
-      [null, null, "basil"],
-      [2, "tbsp", "oil"],
-    ],
-  },
-  {
-    servings: 4,
-    items: [
-      [0.5, "kg", "pasta"],
-      [0.25, "l", "oil"],
-      [250, "g", "carrots"],
-      [null, null, "basil"],
-    ],
-  },
-  {
-    servings: 2,
-    items: [
-      [3, null, "carrots"],
-      [1, null, "eggs"],
-      [50, "ml", "oil"],
-    ],
-  },
+  [
+    [100, "g", "zorbit"],
+    [1, null, "carrots"],
+  ],
+  [
+    [0.05, "kg", "zorbit"],
+    [25, "g", "quelp"],
+    [75, "g", "carrots"],
+  ],
 ]
-const GOODS = [
-  [0.2, "kg", "pasta"],
-  [6, null, "eggs"],
-  [500, "g", "coffee"],
-  [1, "l", "oil"],
-]
+const DAY = 86_400_000
 
-const keyOf = (name, quantity, unitId) =>
-  `${name} ${quantity === null ? "some" : FAMILY[unitId]}`
-const clean = (n) => (n < 1e-6 ? 0 : n)
+let now = Date.UTC(2030, 0, 7)
+let phone, otherPhone
 
-class Reference {
-  entries = []
-  lines = new Map()
+const idOf = (name) => productNamed(name).id
+const reminders = () =>
+  [...getTrip().reminders.values()].filter(({ isResting }) => !isResting)
+const meals = async () =>
+  (await ok(loadPlan())).items.filter(({ kind }) => kind === "recipe")
 
-  left = (line) => clean(line.need - line.stock - line.bought)
-
-  status(line) {
-    if (line.isDeleted) return "removed"
-    if (this.left(line) > 0) return line.isUnavailable ? "unavailable" : "open"
-    return line.bought > 0 ? "ticked" : "removed"
-  }
-
-  build() {
-    const needs = new Map()
-    for (const { items, scale } of this.entries) {
-      for (const [quantity, unitId, name] of items) {
-        const key = keyOf(name, quantity, unitId)
-        needs.set(
-          key,
-          quantity === null
-            ? 1
-            : (needs.get(key) ?? 0) + quantity * SIZE[unitId] * scale
-        )
-      }
-    }
-    for (const key of new Set([...needs.keys(), ...this.lines.keys()])) {
-      const line = this.lines.get(key) ?? {
-        need: 0,
-        stock: 0,
-        bought: 0,
-        last: 0,
-      }
-      const need = needs.get(key) ?? 0
-      if (need > 0 && Math.abs(need - line.need) > 1e-6) line.isDeleted = false
-      this.lines.set(key, Object.assign(line, { need }))
-    }
-  }
-
-  /** Unavailable and Cleared last only as long as what they describe. */
-  settle() {
-    for (const line of this.lines.values()) {
-      line.isUnavailable &&= this.status(line) === "unavailable"
-      line.isCleared &&= this.status(line) === "ticked"
-    }
+function cook(recipeId, servings) {
+  for (const [quantity, unitId, name] of RECIPES[
+    phone.recipeIds.indexOf(recipeId)
+  ]) {
+    const account = phone.ledger.accounts.get(name)
+    if (account) account.cooked += quantity * GRAMS[unitId] * servings
   }
 }
 
-let recipeIds
-let names
+const onMeal = (step) => async (n, amount) => {
+  const all = await meals()
+  if (all.length > 0) await step(all[n % all.length], amount)
+}
 
-const realLines = () =>
-  new Map(
-    [...getTrip().lines.values()].map((line) => [
-      keyOf(names.get(line.productId), line.requiredQty, line.unitId),
-      line,
-    ])
+const onAccount = (step) => (n, amount) => {
+  const name = NAMES[n % NAMES.length]
+  return step(phone.ledger.accounts.get(name), name, 50 * amount, n)
+}
+
+const onLine = (step) =>
+  onAccount(
+    (account, name, grams) =>
+      account.need > 0 && step(account, lineOf(name).id, grams)
   )
 
-const entryAt = async (model, n) => {
-  const at = n % model.entries.length
-  return [at, (await ok(loadPlan())).items.reverse()[at]]
-}
+/** What a carrot weighs, if its lines are joined. */
+const carrotWeight = () =>
+  productNamed("carrots").equivalents[0]?.quantity ??
+  (getTrip().plan.isCombining &&
+    goodOfProduct(productNamed("carrots"), getCatalog()).grams.piece)
 
-/** A step on the nth line, if there is one. */
-const onLine = (step) => async (model, n, amount) => {
-  const [key, line] = [...realLines()].sort()[n % getTrip().lines.size] ?? []
-  if (line) await step(model, model.lines.get(key), line, key, amount)
+/** Stock and purchases weigh the same after the lines were joined or parted. */
+async function expectCarrotsKept(action) {
+  const [old, oldWeight] = [linesOf("carrots"), carrotWeight()]
+  await ok(action())
+  const [lines, weight] = [linesOf("carrots"), carrotWeight()]
+  const isRepriced = oldWeight && weight && old[0]?.unitId !== lines[0]?.unitId
+  const settledOn = (some) =>
+    sumOf(
+      some.map(
+        (line) =>
+          (line.stockQty + line.boughtQty) *
+          (isRepriced
+            ? 1 / required(line)
+            : (GRAMS[line.unitId] ?? (oldWeight || weight || 1)))
+      )
+    )
+  expect(settledOn(lines)).toBeCloseTo(settledOn(old), 4)
 }
 
 const STEPS = {
-  async planRecipe(model, n, servings) {
-    const at = n % RECIPES.length
-    await ok(planRecipe(recipeIds[at], servings))
-    model.entries.push({
-      ...RECIPES[at],
-      scale: servings / RECIPES[at].servings,
+  async plan(n, servings) {
+    const id = phone.recipeIds[n % RECIPES.length]
+    await ok(planRecipe(id, servings))
+    cook(id, servings)
+  },
+  changeServings: onMeal(async (meal, servings) => {
+    await ok(setServings(meal.id, servings))
+    cook(meal.recipeId, servings - meal.servings)
+  }),
+  unplan: onMeal(async (meal) => {
+    await ok(removeFromPlan(meal.id))
+    cook(meal.recipeId, -meal.servings)
+  }),
+  type: onAccount(async (account, name, grams, n) => {
+    await seedGoods(
+      n % 3 ? item(grams, "g", name) : item(grams / 1000, "kg", name)
+    )
+    account.forgetSurplus()
+    account.typed += grams
+  }),
+  stock: onLine(async (account, id, grams) => {
+    if (account.isDeleted) return
+    await ok(setStock(id, `${grams} g`))
+    account.stock = grams
+  }),
+  own: onLine(async (account, id, grams) => {
+    await ok(setOwnQuantity(id, `${grams} g`))
+    Object.assign(account, {
+      own: { grams, at: account.need },
+      extra: 0,
+      dropped: 0,
+      isDeleted: false,
     })
-  },
-  async planGood(model, n) {
-    const good = GOODS[n % GOODS.length]
-    await seedGoods(item(...good))
-    model.entries.push({ items: [good], scale: 1 })
-  },
-  async changeServings(model, n, servings) {
-    const [at, entry] = await entryAt(model, n)
-    if (entry?.kind !== "recipe") return
-    await ok(setServings(entry.id, servings))
-    model.entries[at].scale = servings / model.entries[at].servings
-  },
-  async unplan(model, n) {
-    const [at, entry] = await entryAt(model, n)
-    if (!entry) return
-    await ok(removeFromPlan(entry.id))
-    model.entries.splice(at, 1)
-  },
-  async build(model) {
-    await ok(buildList())
-    model.build()
-    expect(await ok(checkListIsStale())).toBe(false)
-  },
-  stock: onLine(async (model, expected, line, key, amount) => {
-    if (key.endsWith("some")) return
-    // Never close to the need, where typing what is shown would mean all of it.
-    const stock = key.endsWith("count")
-      ? amount - 1
-      : expected.need * [0, 0.4, 1, 1.5][amount % 4]
-    await ok(setStock(line.id, stock / SIZE[line.unitId]))
-    expected.stock = stock
   }),
-  tick: onLine(async (model, expected, line, key) => {
-    await ok(setTicked(line.id, true))
-    if (expected.isDeleted || model.left(expected) === 0) return
-    expected.last = key.endsWith("count")
-      ? Math.ceil(model.left(expected) - 1e-6)
-      : model.left(expected)
-    expected.bought += expected.last
+  tick: onLine(async (account, id) => {
+    await ok(setTicked(id, true))
+    if (account.open > 0) account.buy((account.lastTick = account.open))
   }),
-  untick: onLine(async (model, expected, line) => {
-    await ok(setTicked(line.id, false))
-    if (model.status(expected) === "ticked")
-      expected.last = expected.bought = clean(expected.bought - expected.last)
+  untick: onLine(async (account, id) => {
+    await ok(setTicked(id, false))
+    if (!account.isTicked) return
+    account.buy(-account.lastTick)
+    account.lastTick = account.bought
   }),
-  soldOut: onLine(async (model, expected, line) => {
-    await ok(setUnavailable(line.id, true))
-    expected.isUnavailable = true
+  remove: onLine(async (account, id) => {
+    await ok(setDeleted(id, true))
+    Object.assign(account, {
+      dropped: account.dropped + account.open,
+      isDeleted: true,
+    })
   }),
-  remove: onLine(async (model, expected, line, key) => {
-    if (key.endsWith("some") || expected.need === 0) return
-    await ok(setDeleted(line.id, true))
-    expected.isDeleted = true
+  remind: onLine(async (account, id) => {
+    if (account.open === 0) return
+    await ok(setUnavailable(id, true))
+    await ok(remindOfLine(id, now + 3 * DAY))
+    account.hasReminder = true
   }),
-  async clear(model) {
-    await ok(setCleared([...getTrip().lines.keys()], true))
-    for (const line of model.lines.values()) line.isCleared = true
+  async wait() {
+    now += 7 * DAY
+    await ok(markFired())
+    for (const { id } of reminders()) await ok(planReminder(id))
+    for (const account of phone.ledger.accounts.values()) {
+      account.hasReminder &&= account.open === 0
+      const due = account.reminded
+      if (due === 0) continue
+      account.forgetSurplus()
+      account.typed += due
+      account.held = 0
+    }
   },
+  clear: () => ok(setCleared([...getTrip().lines.keys()], true)),
+  async finish() {
+    await ok(finishShopping(getTrip().plan.id, unheldLineIds(getTrip())))
+    phone.ledger.finish()
+  },
+  async swap() {
+    await swapPhones()
+    ;[phone, otherPhone] = [otherPhone, phone]
+  },
+  async send() {
+    await sendList()
+    ;[phone, otherPhone] = [otherPhone, phone]
+    phone.ledger.receive(otherPhone.ledger)
+  },
+  staple: onAccount(async (account, name) => {
+    await ok(setStaples([[idOf(name), (account.isStaple = !account.isStaple)]]))
+  }),
+  merge: onAccount(async (account, name, grams) => {
+    await seedGoods(item(grams, "g", "blenk"))
+    await ok(setStock(lineOf("blenk").id, "25 g"))
+    await ok(mergeProducts([[idOf(name), idOf("blenk")]]))
+    await ok(
+      deleteProductSynonym(getCatalog().productSynonyms.byKey.get("blenk").id)
+    )
+    account.own &&= { grams: account.chosen + grams, at: account.need + grams }
+    account.typed += grams
+    account.stock += 25
+    account.isDeleted = false
+  }),
+  async seeToCarrots(n) {
+    const line = linesOf("carrots")[n % 2]
+    if (line)
+      await ok(n % 3 ? setTicked(line.id, true) : setStock(line.id, "1"))
+  },
+  combine: () =>
+    expectCarrotsKept(() => setCombining(!getTrip().plan.isCombining)),
+  weighCarrots: (n, amount) =>
+    expectCarrotsKept(() =>
+      n % 2
+        ? removeEquivalent(idOf("carrots"), null)
+        : saveEquivalent(idOf("carrots"), {
+            unitId: null,
+            quantity: 20 * amount,
+            inUnitId: "g",
+          })
+    ),
 }
 
-const summary = (status, left, bought, isCleared) =>
-  status === "removed"
-    ? undefined
-    : [status, left.toFixed(3), bought.toFixed(3), !!isCleared].join()
-
-function expectAgreement(model) {
-  const actual = [...realLines()].map(([key, line]) => [
-    key,
-    summary(
-      line.status,
-      toBuy(line) * SIZE[line.unitId] + 1e-7,
-      line.boughtQty * SIZE[line.unitId] + 1e-7,
-      line.isCleared
-    ),
-  ])
-  const expected = [...model.lines].map(([key, line]) => [
-    key,
-    summary(
-      model.status(line),
-      model.left(line) + 1e-7,
-      line.bought + 1e-7,
-      line.isCleared
-    ),
-  ])
-  expect(Object.fromEntries(actual)).toEqual(Object.fromEntries(expected))
+function expectLaw() {
+  for (const [name, account] of phone.ledger.accounts) {
+    if (account.need === 0) account.extra = 0
+    if (account.open > 0) account.isDeleted = false
+    account.hasLine = !!lineOf(name)
+    const inGrams = (rows, quantityOf) =>
+      Math.round(sumOf(rows.map((row) => quantityOf(row) * GRAMS[row.unitId])))
+    const onList = linesOf(name).filter(({ status }) =>
+      ["open", "unavailable"].includes(status)
+    )
+    expect({
+      open: inGrams(onList, toBuy),
+      bought: inGrams(linesOf(name), (line) => line.boughtQty),
+      reminded: inGrams(
+        reminders().filter(({ productId }) => productId === idOf(name)),
+        (one) => one.quantity
+      ),
+    }).toEqual({
+      open: account.open,
+      bought: account.bought,
+      reminded: account.reminded,
+    })
+  }
 }
 
-test("no need is ever lost or bought twice, over 1,000 random weeks", async () => {
-  await install()
-  recipeIds = []
-  for (const [n, { servings, items }] of RECIPES.entries()) {
+async function setUpPhone() {
+  const recipeIds = []
+  for (const [n, items] of RECIPES.entries())
     recipeIds.push(
       (
         await seedRecipe(
           `Recipe ${n}`,
-          servings,
+          1,
           items.map((one) => item(...one))
         )
       ).id
     )
-  }
-  await seedGoods(item(500, "g", "coffee"))
-  names = new Map(
-    ["pasta", "eggs", "basil", "oil", "carrots", "coffee"].map((name) => [
-      productNamed(name).id,
-      name,
-    ])
-  )
+  await ok(buildList())
+  return { recipeIds, ledger: new Ledger(NAMES) }
+}
 
+test("no need is ever lost or doubled, over 300 random runs of two phones", async () => {
+  Date.now = () => now++
   const step = fc.tuple(
     fc.constantFrom(
       ...Object.keys(STEPS),
-      "planRecipe",
-      "build",
-      "build",
+      "plan",
+      "type",
       "tick",
-      "tick"
+      "tick",
+      "send"
     ),
-    fc.nat(20),
+    fc.nat(11),
     fc.integer({ min: 1, max: 8 })
   )
   await fc.assert(
     fc.asyncProperty(
-      fc.array(step, { minLength: 8, maxLength: 24 }),
+      fc.array(step, { maxLength: 80, size: "max" }),
       async (steps) => {
-        await ok(finishShopping(getTrip().plan.id, []))
-        const model = new Reference()
-        for (const [name, n, amount] of [...steps, ["build"]]) {
-          await STEPS[name](model, n, amount)
-          model.settle()
-          expectAgreement(model)
+        await newPhones()
+        otherPhone = await setUpPhone()
+        await swapPhones()
+        phone = await setUpPhone()
+        for (const [name, n, amount] of steps) {
+          await STEPS[name](n, amount)
+          await ok(buildList())
+          for (const { id, dueAt, awaitsAnswer } of reminders())
+            if (awaitsAnswer)
+              await ok(remindAgain(id, Math.max(dueAt, now + DAY)))
+          expectLaw()
+          expect(await ok(checkListIsStale())).toBe(false)
         }
       }
     ),
-    { numRuns: 1000 }
+    { numRuns: 300 }
   )
-
-  const inMemory = getTrip()
-  await restart()
-  expect(getTrip()).toEqual(inMemory)
 })

@@ -83,7 +83,10 @@ test("units are created, and turned into synonyms", async () => {
   await tap("l, 1 l = 1000 ml")
   await tap("Turn into a synonym of…")
   await tap("Convert")
-  expect(productNamed("Crème").defaultUnitId).toBe("ml")
+  expect(getCatalog().unitSynonyms.byKey.get("l")).toMatchObject({
+    unitId: "ml",
+    factor: 1000,
+  })
 })
 
 test("synonyms of both kinds are created", async () => {

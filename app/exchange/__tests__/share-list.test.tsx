@@ -3,14 +3,16 @@ import { File, disk } from "expo-file-system"
 import { printJobs } from "expo-print"
 import { sharedFiles } from "expo-sharing"
 import { Share } from "react-native"
+import { exportList } from "@/api/exchange/list-export"
 import { setStock, setTicked, setUnavailable } from "@/api/trip/line-service"
-import { addGoodsToList, buildList } from "@/api/trip/list-service"
-import { loadPlan } from "@/api/trip/plan-service"
+import { buildList } from "@/api/trip/list-service"
+import { addGoodsToList } from "@/api/trip/plan-entries"
+import { planRecipe } from "@/api/trip/plan-service"
 import { createStore, setShelfOrder } from "@/api/trip/store-service"
 import { newDevice, RECEIVED } from "@/testing/exchange"
 import { dumpDatabase, failWrite, ok } from "@/testing/install"
-import { goTo, openApp, openTab, perform, see, tap } from "@/testing/screens"
-import { item, lineOf, productNamed, seedGoods } from "@/testing/seed"
+import { goTo, namesOf, openApp, openTab, see, tap } from "@/testing/screens"
+import { item, lineOf, seedGoods, seedRecipe } from "@/testing/seed"
 
 beforeEach(async () => {
   await newDevice()
@@ -34,7 +36,7 @@ async function pressOnList(button: "Print" | "Share") {
 }
 
 async function shopAWhile() {
-  await ok(setStock(lineOf("eggs").id, 2))
+  await ok(setStock(lineOf("eggs").id, "2"))
   await ok(setTicked(lineOf("bread").id, true))
   await ok(setUnavailable(lineOf("<b>apples</b>").id, true))
 }
@@ -53,7 +55,7 @@ test("acceptance 10: five lines print under their headings, in shelf order", asy
 test("an ampersand prints as it was typed", async () => {
   await ok(addGoodsToList([item(1, null, "pens&notes")]))
   await pressOnList("Print")
-  expect(printJobs.at(-1).html).toContain("pens&amp;notes")
+  expect(printJobs.at(-1).html).toContain("Pens&amp;notes")
 })
 
 test("the text holds what is still to buy, then what is unavailable", async () => {
@@ -62,7 +64,7 @@ test("the text holds what is still to buy, then what is unavailable", async () =
   await pressOnList("Share")
   await tap("Share as text")
   expect(share.mock.lastCall[0].message).toBe(
-    "Shopping list\n\nProduce\n- basil (fresh)\n\nDairy\n- eggs: 4\n- milk: 1 l\n\nUnavailable\n- <b>apples</b>: 3"
+    "Shopping list\n\nProduce\n- Basil (fresh)\n\nDairy\n- Eggs: 4\n- Milk: 1 l\n\nUnavailable\n- <b>apples</b>: 3"
   )
 })
 
@@ -82,18 +84,41 @@ test("a list file joins another device's plan, all of it or none", async () => {
   const before = await dumpDatabase()
   for (const nth of [1, 2, 3]) {
     failWrite(nth)
-    await tap("Add to plan")
+    await tap("Add to list")
     await see(/^Couldn't save/)
     expect(await dumpDatabase()).toEqual(before)
   }
-  await tap("Add to plan")
-  await see("Put 4 lines on the plan")
-  expect((await ok(loadPlan())).items).toHaveLength(5)
-  await perform(buildList)
-  expect([lineOf("eggs").requiredQty, productNamed("bread")]).toEqual([
-    6,
-    undefined,
+  await tap("Add to list")
+  await see("Added the list")
+  expect(namesOf("checkbox")).toEqual([
+    "<b>apples</b>, 3",
+    "Basil, fresh",
+    "Bread, 1 loaf",
+    "Milk, 1 l",
+    "Eggs, 6",
   ])
+  expect(lineOf("bread").status).toBe("ticked")
+})
+
+test("a list without conflicts opens straight on the List, and can be undone", async () => {
+  const { json } = await exportList()
+  await newDevice()
+  disk.put(RECEIVED, json)
+  const before = await dumpDatabase()
+  await openApp()
+  await goTo("CookbookImport", { uri: RECEIVED })
+  await see("0 of 5")
+  await tap("Undo")
+  await see("No list yet")
+  expect(await dumpDatabase()).toEqual(before)
+})
+
+test("printing while Update list is showing gives the current needs", async () => {
+  await ok(
+    planRecipe((await seedRecipe("Flan", 2, [item(4, null, "eggs")])).id)
+  )
+  await pressOnList("Print")
+  expect(printJobs.at(-1).html).toContain("<b>10</b>")
 })
 
 test("a finished list says so, and prints nothing", async () => {

@@ -53,6 +53,7 @@ test("each button of Stock Check and the List saves once", async () => {
   await tap("Milk, 3 l")
   await pressTwice("Remove from plan")
   await pressTwice("Repeat last plan")
+  await pressTwice("Add 2 to plan")
   expect(await planned()).toHaveLength(2)
   expect(getTrip().plan.status).toBe("draft")
 })

@@ -153,7 +153,7 @@ test("a week in which the plan changes in the store", async () => {
   await tap("Finish shopping")
   await tap("Finish and carry over 1")
   expect(await control("Coffee, 500 g")).toBeTruthy()
-  expect(screen.queryByText("Bake")).toBeNull()
+  expect(screen.queryByLabelText("More servings of Bake")).toBeNull()
   await tap("Build list")
   await tap("Confirm and shop")
   expect(lines()).toEqual(["Coffee, 500 g"])

@@ -99,10 +99,10 @@ test("it shows open lines with their amounts, in light and dark", async () => {
   expect(texts()).toEqual([
     "Shopping List",
     "0 of 2",
-    "milk",
-    "2 l",
-    "apples",
+    "Apples",
     "6",
+    "Milk",
+    "2 l",
   ])
   expect(drawn().light.props.backgroundColor).toBe(THEMES.light.sheet)
   expect(drawn().dark.props.backgroundColor).toBe(THEMES.dark.sheet)
@@ -121,7 +121,11 @@ test("it shows eight lines, at full size, which scroll in a short widget", async
   )
   await ok(buildList())
   await goHome()
-  expect(names()).toEqual(["milk", ...[..."0123456"].map((n) => `tea${n}`)])
+  expect(names()).toEqual([
+    "Apples",
+    "Milk",
+    ...[..."012345"].map((n) => `Tea${n}`),
+  ])
   resize(176)
   await send("WIDGET_RESIZED")
   expect(rows().map(({ height }) => height)).toEqual(Array(8).fill(44))
@@ -139,22 +143,22 @@ test("the rows are a list's items, which leaves the rest as one tap area", () =>
 test("it follows the store, its shelves, a product's name and the trip's end", async () => {
   const first = await ok(createStore("Corner"))
   await goHome()
-  expect(names()).toEqual(["apples", "milk"])
+  expect(names()).toEqual(["Apples", "Milk"])
 
   await ok(setShelfOrder(first.id, ["dairy", "produce"]))
   await goHome()
-  expect(names()).toEqual(["milk", "apples"])
+  expect(names()).toEqual(["Milk", "Apples"])
 
   const second = await ok(createStore("Market"))
   await goHome()
   await ok(chooseStore(second.id))
   await goHome()
-  expect(names()).toEqual(["apples", "milk"])
+  expect(names()).toEqual(["Apples", "Milk"])
 
   const renamed = { ...productNamed("milk"), name: "kefir" }
   await ok(change((tx) => productTable.save(tx, [renamed])))
   await goHome()
-  expect(names()).toEqual(["apples", "kefir"])
+  expect(names()).toEqual(["Apples", "Kefir"])
 
   await ok(finishShopping(getTrip().plan.id, []))
   await goHome()
@@ -179,13 +183,13 @@ test("a widget that is added before there is a snapshot shows the list", async (
   await AsyncStorage.clear()
   AndroidWidget.drawWidgetById.mockClear()
   await send("WIDGET_ADDED")
-  expect(names()).toEqual(["milk", "apples"])
+  expect(names()).toEqual(["Apples", "Milk"])
 })
 
 test("a tap ticks its line for good, and repeated or stale taps change nothing", async () => {
-  const [milk, apples] = rows()
+  const [apples, milk] = rows()
   await tapRow(milk)
-  expect(names()).toEqual(["apples"])
+  expect(names()).toEqual(["Apples"])
   await restart()
   expect(lineOf("milk")).toMatchObject({ status: "ticked", boughtQty: 2 })
 
@@ -206,12 +210,12 @@ test("a double tap does not tick the line that moves up", async () => {
   await send("WIDGET_CLICK", rows()[0])
   await goHome()
   jest.useRealTimers()
-  expect(names()).toEqual(["apples"])
+  expect(names()).toEqual(["Milk"])
   skipped += 2000
 })
 
 test("a tap with no screen open cancels the good's notification", async () => {
-  const [milk] = rows()
+  const [, milk] = rows()
   await ok(setUnavailable(lineOf("milk").id, true))
   await ok(remindOfLine(lineOf("milk").id, Date.now() + 3_600_000))
   expect(phone.pending.size).toBe(1)
@@ -223,14 +227,14 @@ test("a tick that cannot be saved says so, and the line stays", async () => {
   failWrite()
   await tapRow(rows()[0])
   expect(texts()[0]).toBe("Couldn't save the tick")
-  expect(names()).toEqual(["milk", "apples"])
+  expect(names()).toEqual(["Apples", "Milk"])
 })
 
 test("a tap shows at once in the open app", async () => {
   await openApp()
-  await control(/^Milk/, "checkbox")
+  await control(/^Apples/, "checkbox")
   await perform(() => tapRow(rows()[0]))
-  expect(await control(/^Milk/, "checkbox")).toBeChecked()
+  expect(await control(/^Apples/, "checkbox")).toBeChecked()
 })
 
 test("any other tap opens the List, whether or not the app was running", async () => {

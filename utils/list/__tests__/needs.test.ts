@@ -65,7 +65,7 @@ test.each([
       [12, "tbsp"],
       [1, "stick"],
     ],
-    ["1¼ cups"],
+    ["3 sticks | Need 2½ sticks"],
   ],
   [
     "joins some and a pinch to an amount",

@@ -1,5 +1,6 @@
 import * as fc from "fast-check"
 import { catalogWith } from "@/testing/catalogs"
+import { rebuild } from "@/testing/lines"
 import { groupByShelf } from "@/utils/list/shelf-order"
 import { takeSnapshot } from "../snapshot"
 
@@ -28,9 +29,8 @@ const anyLines = fc
     { maxLength: 60, size: "max" }
   )
   .map((lines) =>
-    lines.map((line, n) => ({
-      ...{ id: `${n}`, requiredQty: 2, ownQty: null, needs: [{}] },
-      ...{ stockQty: 0, boughtQty: 0, lastTickQty: 0 },
+    lines.map((line) => ({
+      ...rebuild([], [[2, line.unitId]]).lines[0],
       ...line,
     }))
   )
