@@ -28,7 +28,7 @@ export type StackParams = {
   Synonyms: undefined
   Sites: undefined
   TextSettings: undefined
-  Help: { topic?: ScreenName } | undefined
+  Help: { topic?: ScreenName; control?: string } | undefined
 }
 
 export type ScreenName = keyof TabParams | Exclude<keyof StackParams, "Tabs">

@@ -29,6 +29,8 @@ function TopicList() {
         />
       </Stack>
       <RowList
+        // Each search starts at its best answer, wherever the last was scrolled to.
+        key={typed}
         data={searchHelp(HELP, typed)}
         initialNumToRender={Object.keys(HELP).length}
         ListEmptyComponent={
@@ -38,11 +40,13 @@ function TopicList() {
             text="Try fewer or other words."
           />
         }
-        renderItem={({ item: { id, title, line } }) => (
+        renderItem={({ item: { topic, title, control, text } }) => (
           <Row
             title={title}
-            subtitle={line}
-            onPress={() => navigation.push("Help", { topic: id as ScreenName })}
+            subtitle={control ? `${control}: ${text}` : text}
+            onPress={() =>
+              navigation.push("Help", { topic: topic as ScreenName, control })
+            }
           />
         )}
       />
@@ -50,20 +54,34 @@ function TopicList() {
   )
 }
 
-function TopicPage({ topic }: { topic: HelpTopic }) {
+/** The control that a search found stands first. */
+function TopicPage({
+  topic,
+  found = "",
+}: {
+  topic: HelpTopic
+  found?: string
+}) {
   const navigation = useNavigation()
   const showAll = () => navigation.navigate("Help", {})
+  const { [found]: answer, ...others } = topic.controls
   return (
     <Screen
       title={`Help: ${topic.title}`}
       footer={<Button kind="outline" label="All topics" onPress={showAll} />}
     >
       <ScrollView key={topic.title} tabIndex={0}>
+        {answer && (
+          <>
+            <Band title="Found" />
+            <Row title={found} subtitle={answer} />
+          </>
+        )}
         <Stack padded>
           <AppText>{topic.summary}</AppText>
         </Stack>
-        <Band title="Controls" />
-        {Object.entries(topic.controls).map(([name, text]) => (
+        {Object.keys(others).length > 0 && <Band title="Controls" />}
+        {Object.entries(others).map(([name, text]) => (
           <Row key={name} title={name} subtitle={text} />
         ))}
       </ScrollView>
@@ -72,6 +90,10 @@ function TopicPage({ topic }: { topic: HelpTopic }) {
 }
 
 export function HelpScreen({ route }: ScreenProps<"Help">) {
-  const topic = route.params?.topic
-  return topic ? <TopicPage topic={HELP[topic]} /> : <TopicList />
+  const { topic, control } = route.params ?? {}
+  return topic ? (
+    <TopicPage topic={HELP[topic]} found={control} />
+  ) : (
+    <TopicList />
+  )
 }

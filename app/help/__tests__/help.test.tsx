@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native"
 import { install } from "@/testing/install"
 import {
   control,
@@ -24,6 +25,8 @@ test("a screen's ? opens its topic, and search finds a control's line", async ()
   await fill("Search help", " photo CAPTION")
   await tap(/^Instructions and source, Photo caption/)
   expect(await see("Help: Instructions and source")).toBeTruthy()
+  const [first] = screen.getAllByText(/^(Font|Photo caption)$/)
+  expect(first).toHaveTextContent("Photo caption")
   await tap("Help")
   expect(await see("Help: Using Help")).toBeTruthy()
 })
