@@ -3,7 +3,13 @@ import type { CopyLine } from "../copy/copy-line"
 import { hasLetter } from "../tokens/letters"
 import type { Keyed } from "../tokens/phrases"
 import { WORDS } from "../tokens/vocabulary"
-import { areControls, isNumber, keysOf, type SkimmedLine } from "./skim"
+import {
+  areControls,
+  isAmount,
+  isNumber,
+  keysOf,
+  type SkimmedLine,
+} from "./skim"
 
 const MOST_WORDS = 60
 const GLANCE = 200
