@@ -13,7 +13,11 @@ import { useSheets } from "@/hooks/useSheets"
 import { report } from "@/hooks/useToast"
 import type { OpenPage, RecognisedRecipe } from "@/types/browser"
 import type { CapturedRecipe } from "@/types/review"
-import { buildIndexes, captureRecognised, nameOfRecognised } from "@/utils/browser/capture"
+import {
+  buildIndexes,
+  captureRecognised,
+  nameOfRecognised,
+} from "@/utils/browser/capture"
 import { AddressBar } from "./browser/AddressBar"
 import { PageProblem } from "./browser/PageProblem"
 import { PageView } from "./browser/PageView"

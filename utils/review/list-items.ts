@@ -39,7 +39,7 @@ export function listItemsOf(
         : "No ingredients yet"
     return [{ id: "rest", band }, ...inOrder]
   }
-  const open = doubtfulPlaces(first).size
+  const open = doubtfulPlaces(rows).size
   const band =
     open > 0 ? countOf(open, "needs a look", "need a look") : "All checked"
   const more = { id: "rest", band: countOf(rest.length, "more ingredient") }

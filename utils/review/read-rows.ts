@@ -112,6 +112,20 @@ export const reviewOfCapture = (
     catalog
   )
 
+/** The field adds only rows, so a title or a method in the block counts as skipped. */
+function withBlock(review: Review, text: string, catalog: Catalog) {
+  const paste = parsePaste({ text }, catalog)
+  if (!paste.ok) return paste
+  const { name, rows, steps } = paste.value
+  if (rows.length === 0) return fail("No ingredients were found in that text.")
+  const skipped = [
+    { source: name, position: 0 },
+    ...paste.value.skipped,
+    ...steps.map((source) => ({ source, position: rows.length })),
+  ].filter(({ source }) => source)
+  return withinLimit(withPaste(review, { rows, skipped }, catalog))
+}
+
 /** One typed line is taken at its word; a block is read as copied text. */
 export function withText(
   review: Review,
@@ -120,13 +134,7 @@ export function withText(
 ): Result<Review> {
   const text = typed.trim()
   if (!text) return succeed(review)
-  if (/[\r\n]/.test(text)) {
-    const paste = parsePaste({ text: typed }, catalog)
-    if (!paste.ok) return paste
-    return paste.value.rows.length > 0
-      ? withinLimit(withPaste(review, paste.value, catalog))
-      : fail("No ingredients were found in that text.")
-  }
+  if (/[\r\n]/.test(text)) return withBlock(review, typed, catalog)
   const problem = checkTypedLine(text, catalog)
   if (problem) return fail(problem)
   const rows = parseLine(text, catalog)

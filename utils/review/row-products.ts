@@ -1,11 +1,12 @@
 // How a row stands to its product, and to the text that it was read from.
+import { singular } from "pluralize"
 import type { Catalog, ProductChoice } from "@/types/catalog"
 import type { ReviewRow } from "@/types/review"
 import { findByName, productName } from "@/utils/catalog/lookup"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
 import { productKey } from "@/utils/catalog/product-key"
 import { parseLine } from "@/utils/parser/parse-line"
-import { stemKey } from "@/utils/text/names"
+import { nameKey } from "@/utils/text/names"
 
 export type NewProduct = Extract<ProductChoice, { kind: "new" }>
 
@@ -18,8 +19,9 @@ export const nameOfChoice = (choice: ProductChoice, catalog: Catalog) =>
 
 /** Whether the product's name is more than the singular or plural of the row's text. */
 export function isRenamed({ match, product }: ReviewRow, catalog: Catalog) {
-  const name = nameOfChoice(product, catalog)
-  return name !== match.text && stemKey(name) !== stemKey(match.text)
+  const name = nameKey(nameOfChoice(product, catalog))
+  const text = nameKey(match.text)
+  return name !== text && singular(name) !== singular(text)
 }
 
 /** The saved synonym that the row's text is. */

@@ -146,8 +146,9 @@ test("a synonym shows whenever it is used, and goes only with a saved Unmatch", 
 })
 
 test("another name for a known good is matched unasked, and can be kept apart", async () => {
-  await know("spring onions", "courgettes")
-  await review("4 scallions\n2 zucchini")
+  await know("spring onions", "courgettes", "mozzarella")
+  await review("4 scallions\n2 zucchini\n1 mozarella")
+  await see("Matched from “mozarella”")
   await see("Matched from “scallions”")
   expectNoQuestions()
   await tap("Unmatch “zucchini”")
@@ -155,6 +156,7 @@ test("another name for a known good is matched unasked, and can be kept apart", 
   expect((await savedRecipe("Supper")).lines).toEqual([
     "4 spring onions",
     "2 zucchini",
+    "1 mozzarella",
   ])
   expect(synonyms()).toEqual([])
 })

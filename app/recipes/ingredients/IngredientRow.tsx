@@ -122,5 +122,5 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
   },
   change: { alignItems: "center", justifyContent: "center", paddingLeft: 8 },
-  below: { width: "100%", paddingLeft: SIZES.gutter, paddingBottom: 4 },
+  below: { width: "100%", paddingHorizontal: SIZES.gutter, paddingBottom: 4 },
 })

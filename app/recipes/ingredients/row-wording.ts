@@ -18,7 +18,7 @@ export function shelfOf(product: ProductChoice, catalog: Catalog) {
 export const isMatched = (row: ReviewRow, catalog: Catalog) =>
   row.product.kind === "known" &&
   row.product.productId === row.match.product?.id &&
-  isRenamed(row, catalog)
+  (isRenamed(row, catalog) || !!synonymOf(row, catalog))
 
 function statusOf(row: ReviewRow, catalog: Catalog) {
   const { product, match } = row
@@ -46,6 +46,6 @@ export const detailsOf = (row: ReviewRow, isAsked: boolean, catalog: Catalog) =>
 
 /** The product's name, but "1 egg" for eggs. */
 export const shownName = (row: ReviewRow, catalog: Catalog) =>
-  row.isAnswered || isRenamed(row, catalog)
+  row.isAnswered || isRenamed(row, catalog) || synonymOf(row, catalog)
     ? nameOfChoice(row.product, catalog)
     : row.match.text

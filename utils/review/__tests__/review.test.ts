@@ -175,6 +175,14 @@ test("a row becomes a heading and back, and a typed line with a colon is one", (
   expect(drafts(back)).toEqual(drafts(review))
 })
 
+test("the title and method of a block pasted into the form can be restored", () => {
+  const block = "Pancakes\nIngredients\n2 eggs\n1 l milk\nMethod\nWhisk it all."
+  const { skipped } = withText(read("1 lime"), block, catalog).value
+  expect(skipped.map(({ source }) => source)).toEqual(
+    expect.arrayContaining(["Pancakes", "Whisk it all."])
+  )
+})
+
 test("a recipe cannot grow past the row limit", () => {
   const full = read("2 eggs\n".repeat(500))
   expect(withText(full, "1 leek", catalog).problem.message).toMatch(/500/)
