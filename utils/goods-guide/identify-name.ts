@@ -216,7 +216,7 @@ function withoutCount(good: Good): Good {
 export const identifyCounted = remembering((name): Identity => {
   const whole = identifyName(name)
   const last = wordsOf(name).at(-1)
-  if (!last || !isIn(BITS, last.key) || whole.name.endsWith(last.text))
+  if (!last || !isIn(BITS, last.key) || whole.name.includes(last.text))
     return whole
   return {
     key: stemKey(`${whole.name} ${last.text}`),
