@@ -7,7 +7,7 @@ test.use({ locale: "en-GB", timezoneId: "America/New_York" })
 
 async function buildCoffeeList(page: Page, amount: string) {
   await planGoods(page, `${amount} coffee`)
-  await expect(control(page, `coffee, ${amount}`)).toBeVisible()
+  await expect(control(page, `Coffee, ${amount}`)).toBeVisible()
   await tap(page, "Build list")
 }
 

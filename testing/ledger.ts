@@ -78,7 +78,8 @@ class Account {
 
   hearOfPurchase(more) {
     if (more <= 0) return
-    this.lastTick = more + (this.isTicked ? this.lastTick : 0)
+    this.lastTick = more + (this.isTicked || this.hasNews ? this.lastTick : 0)
+    this.hasNews = true
     this.bought += more
   }
 
@@ -174,5 +175,6 @@ export class Ledger {
       if (more) mine.boughtForThem = (mine.boughtForThem ?? 0) + more
     }
     hearOfMine()
+    for (const [mine] of pairs()) mine.hasNews = false
   }
 }

@@ -52,8 +52,12 @@ export function converterOf(
 
 export type Converter = ReturnType<typeof converterOf>
 
-/** A size is that of a pack or a piece, or else a second measure. */
-export const isPack = (size: Equivalent) => isBoughtWhole(size.unitId)
+const KITCHEN_MEASURES = ["cup", "tbsp", "tsp"]
+
+/** "1 can (400 g)" states a pack, while "1 onion (1 cup)" only measures twice. */
+export const isPack = ({ unitId, inUnitId, isEstimate }: Equivalent) =>
+  isBoughtWhole(unitId) &&
+  (isEstimate || !KITCHEN_MEASURES.includes(inUnitId ?? ""))
 
 /** The amount on each side of its size: 2 cans, and 800 g. Null without a size that fits. */
 export function sidesOf(

@@ -120,13 +120,11 @@ export function linesBoughtElsewhere(
     )
   return [...groupBy(purchases, ({ line }) => line)].flatMap(
     ([old, ofLine]) => {
-      let line = old
-      for (const [tripId, ofTrip] of groupBy(ofLine, (one) => one.tripId))
-        line = withBoughtElsewhere(
-          line,
-          tripId === line.planId ? null : tripId,
-          worthOf(ofTrip)
-        )
+      const byTrip = [...groupBy(ofLine, ({ tripId }) => tripId)]
+      const line = withBoughtElsewhere(
+        old,
+        byTrip.map(([tripId, ofTrip]) => [tripId, worthOf(ofTrip)])
+      )
       return line === old ? [] : [line]
     }
   )

@@ -10,6 +10,7 @@ import type {
   RowMatch,
 } from "@/types/file-review"
 import type { ProductMatch } from "@/types/goods"
+import { isBoughtWhole } from "@/utils/amounts/units"
 import { findByName, lookupOf } from "@/utils/catalog/lookup"
 import { matchProduct } from "@/utils/parser/match/match-product"
 import { nameKey } from "@/utils/text/names"
@@ -86,7 +87,14 @@ export function rowMatcher(
   function matchRow(item: Item): RowMatch {
     const sent = checked(sentProducts.byId.get(item.productId))
     const isTyped = file.kind === "list"
-    const match = matchProduct(sent.name, catalog, { ...item, isTyped })
+    // A list's notes no longer say "fresh", so its spoonful must not imply "dried".
+    const amount = isTyped &&
+      !isBoughtWhole(item.unitId) && { quantity: null, unitId: null }
+    const match = matchProduct(sent.name, catalog, {
+      ...item,
+      ...amount,
+      isTyped,
+    })
     const key = nameKey(match.text)
     const product = products.get(key) ?? receive(sent, match)
     products.set(key, product)

@@ -71,8 +71,11 @@ export function describeLine(
     const isTyped = line.needs.some((need) => isGood(need) && need.worth > 0)
     if (line.needs.some(isAnyAmount) && !isTyped)
       amount = `at least ${amount.replace("about ", "")}`
-    else if (line.needs.some((need) => need.quantity === null && !isGood(need)))
-      detail = inOneLine([detail, "plus a little"])
+    else if (
+      isBoughtWhole(line.unitId) &&
+      line.needs.some((need) => need.quantity === null && !isGood(need))
+    )
+      detail = inOneLine([detail, "plus a little extra"])
   }
   const earlier =
     line.boughtQty - (line.status === "ticked" ? line.lastTickQty : 0)

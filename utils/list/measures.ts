@@ -9,6 +9,7 @@ import type {
 import type { Good, Part, Weights } from "@/types/goods"
 import type { Demand } from "@/types/plan"
 import { converterOf, isPack, sidesOf } from "@/utils/amounts/converter"
+import { isBoughtWhole } from "@/utils/amounts/units"
 import { goodOfProduct } from "@/utils/goods-guide/find-good"
 import { partsIn } from "@/utils/goods-guide/parts"
 
@@ -64,13 +65,14 @@ export function measuresOf(
     ...guideFigures(guide),
   ])
 
-  /** A pack counts by its contents, and of two measures a weight is the one to buy by. */
+  /** A pack counts by its contents. Of two measures, a weight or a count is the one to buy by. */
   function measured(demand: Demand): Amount {
-    const [, contents] = sidesOf(demand, units) ?? []
-    const isBetter =
-      demand.size &&
-      (isPack(demand.size) || exact.factor(demand.size.inUnitId, "g"))
-    return contents && isBetter ? contents : demand
+    const sides = sidesOf(demand, units)
+    if (!sides || !demand.size) return demand
+    const [count, contents] = sides
+    if (isPack(demand.size) || exact.factor(contents.unitId, "g"))
+      return contents
+    return isBoughtWhole(count.unitId) ? count : demand
   }
 
   /** The grams of the good that one of this unit of a part costs. */

@@ -77,16 +77,20 @@ export function carriedGoods(line: ListLine) {
 /** Two phones may tell of one purchase, so the larger figure counts and not the sum. */
 export function withBoughtElsewhere(
   line: ListLine,
-  tripId: string | null,
-  bought: number
+  figures: [tripId: string, bought: number][]
 ) {
-  const more = atLeastZero(bought - boughtByTrip(line, tripId))
-  if (!more) return line
-  return revise(line, {
-    boughtQty: line.boughtQty + more,
-    lastTickQty: more + (line.status === "ticked" ? line.lastTickQty : 0),
-    boughtFor: tripId
-      ? { ...line.boughtFor, [tripId]: bought }
-      : line.boughtFor,
-  })
+  const boughtFor = { ...line.boughtFor }
+  let more = 0
+  for (const [tripId, bought] of figures) {
+    const isOwn = tripId === line.planId
+    const unknown = atLeastZero(
+      bought - boughtByTrip(line, isOwn ? null : tripId)
+    )
+    more += unknown
+    if (unknown && !isOwn) boughtFor[tripId] = bought
+  }
+  const lastTickQty = more + (line.status === "ticked" ? line.lastTickQty : 0)
+  return more
+    ? revise(line, { boughtQty: line.boughtQty + more, lastTickQty, boughtFor })
+    : line
 }

@@ -134,18 +134,21 @@ test("a phone's own list adds nothing", async () => {
   )
 })
 
-test("the other phone shows the same packs and goods, even with Combine off", async () => {
-  await planCaptured(
-    "Stew",
-    "2 (15 oz) cans chickpeas\n2 tsp fresh thyme\n1 tbsp grated ginger",
-    2
-  )
-  await ok(setCombining(true))
-  const sent = linesToBuy().map(
-    ({ category, shown }) => `${category} ${shown.replace("about ", "")}`
-  )
-  await sendList()
-  expect(
-    linesToBuy().map(({ category, shown }) => `${category} ${shown}`)
-  ).toEqual(sent)
-})
+test.each([true, false])(
+  "the other phone shows the same packs and goods (Combine: %s)",
+  async (isCombining) => {
+    await planCaptured(
+      "Stew",
+      "2 (15 oz) cans chickpeas\n2 tsp fresh thyme\n1 tbsp grated ginger",
+      2
+    )
+    await ok(setCombining(isCombining))
+    const sent = linesToBuy().map(
+      ({ category, shown }) => `${category} ${shown.replace("about ", "")}`
+    )
+    await sendList()
+    expect(
+      linesToBuy().map(({ category, shown }) => `${category} ${shown}`)
+    ).toEqual(sent)
+  }
+)

@@ -75,7 +75,7 @@ test.each([
       [1, "pinch"],
       [1, "tsp"],
     ],
-    ["1 tsp | plus a little"],
+    ["1 tsp"],
   ],
   [
     "joins packs however they were written",
@@ -137,6 +137,24 @@ test.each([
     "eggs",
     [[6, null, { ...TYPED, note: "for Gran" }]],
     ["6 | for Gran"],
+  ],
+  [
+    "says when a count is not quite all",
+    "limes",
+    [
+      [1, null],
+      [null, null],
+    ],
+    ["1 | plus a little extra"],
+  ],
+  [
+    "counts what a recipe also gives in cups",
+    "onions",
+    [
+      [2, "cup", sized(null, 1, "cup")],
+      [1, null],
+    ],
+    ["3"],
   ],
   ["leaves out water", "water", [[2, "cup"]], []],
   [
