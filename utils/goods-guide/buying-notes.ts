@@ -8,11 +8,13 @@ import {
 } from "@/constants/goods/words"
 import { listOf } from "@/constants/words"
 import type { Good } from "@/types/goods"
+import { stemKey } from "@/utils/text/names"
 import { identifyName } from "./identify-name"
 import { isIn, phrasesOf, remarksOf, textOfWords, wordsOf } from "./words"
 
 // A row of the list has room for a few words, and the line's sheet has the rest.
 const NOTE_START = 300
+const MOST_REMARKS = 3
 const MOST_WORDS = 7
 const AMOUNT = /[\d¼-¾⅐-⅞](?![\d%])/
 
@@ -70,12 +72,10 @@ export function buyingNotes(notes: string[], good?: Good) {
   )
   const holds = ({ text, isDemand }: Remark) =>
     isDemand || byNeed.every((need) => need.some((one) => one.text === text))
-  return [
-    ...new Set(
-      byNeed
-        .flat()
-        .filter(holds)
-        .map(({ text }) => text)
-    ),
-  ]
+  const texts = byNeed
+    .flat()
+    .filter(holds)
+    .map(({ text }) => text)
+  const spellings = new Map(texts.map((text) => [stemKey(text), text]))
+  return [...spellings.values()].slice(0, MOST_REMARKS)
 }

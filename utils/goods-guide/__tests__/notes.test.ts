@@ -51,6 +51,11 @@ test("only a demand outlasts a need that does not share it", () => {
   expect(buyingNotes([first, ""], potato)).toEqual(["waxy"])
 })
 
+test("a line shows three remarks at most, each in one spelling", () => {
+  const notes = ["Yukon-Gold", "yukon gold, waxy", "organic, red"]
+  expect(buyingNotes(notes, potato)).toEqual(["yukon gold", "waxy", "organic"])
+})
+
 test("a note of any length is read by its start", () => {
   const note = `ripe, juice, ${"(or, ".repeat(500_000)}`
   expect(buyingNotes([note])).toEqual(["ripe"])
