@@ -103,7 +103,7 @@ inspect("capturing a recipe", async ({ page, check, visit }) => {
   await tap(page, "Close")
   await visit(/^Edit 2 cans/, "Ingredient with a size")
   await tap(page, "Close")
-  await control(page, /^Unmatch/).scrollIntoViewIfNeeded()
+  await control(page, "Unmatch “scallions”").scrollIntoViewIfNeeded()
   await check("Rows")
   await visit(/^Heading: /, "Heading")
   await tap(page, "Close")
