@@ -6,17 +6,14 @@ import { fail, succeed } from "@/utils/result"
 import { tidyName } from "@/utils/text/names"
 import type { CopyLine } from "./copy/copy-line"
 import { copyLines } from "./copy/copy-lines"
-import { cleanLine } from "./page/clean-line"
-import { headsIngredients } from "./page/page-lines"
 import { readList } from "./page/read-list"
 import { readSteps } from "./page/steps"
 import { findLists } from "./recipe/find-lists"
 import { findMethod } from "./recipe/find-method"
-import { findTitle, mayBeTitle } from "./recipe/find-title"
+import { findTitle } from "./recipe/find-title"
 import { findServings } from "./recipe/servings"
-import { areControls, skim } from "./recipe/skim"
-import { textOf, tokenise } from "./tokens/tokens"
-import { WORDS } from "./tokens/vocabulary"
+import { skim } from "./recipe/skim"
+import { withTopAsName } from "./recipe/top-name"
 
 /** A page may give each ingredient a line for its bullet, number, unit, name and note. */
 const MOST_LINES = 6 * LIMITS.pasteRows
@@ -36,36 +33,6 @@ function layoutOf(copy: Copy, catalog: Catalog) {
   return lines && lines.length <= LIMITS.copyLines
     ? findLists(skim(lines, catalog))
     : null
-}
-
-/** A lone heading on top that names no part of the dish is its title. */
-function takeTitle(
-  paste: ParsedPaste,
-  top: CopyLine | undefined,
-  catalog: Catalog
-): ParsedPaste {
-  const { rows, skipped } = paste
-  const tokens = tokenise(
-    cleanLine(top?.source.slice(0, LIMITS.nameLength) ?? "", catalog).text
-  )
-  const name = textOf(tokens)
-  if (
-    !top ||
-    !rows.length ||
-    WORDS.headingOpeners.end(tokens, 0) ||
-    headsIngredients(tokens)
-  )
-    return paste
-  if (
-    skipped[0]?.source === top.source &&
-    !WORDS.chatter.end(tokens, 0) &&
-    !areControls(tokens)
-  )
-    return { ...paste, name, skipped: skipped.slice(1) }
-  return rows.every(({ section }) => section === name) &&
-    WORDS.dishParts.skip(tokens, 0) < tokens.length
-    ? { ...paste, name, rows: rows.map((row) => ({ ...row, section: "" })) }
-    : paste
 }
 
 /** The recipe in a copy, be that a few ingredients, a note or a whole page. */
@@ -107,27 +74,21 @@ export function parsePaste(copy: Copy, catalog: Catalog): Result<ParsedPaste> {
     end = to
   }
   skip(lines.slice(end, end + (isPage ? NEAR : MOST_LINES)))
-  const top = lines[0] && mayBeTitle(lines[0]) ? lines[0] : undefined
-  return succeed(title ? paste : takeTitle(paste, top, catalog))
+  return succeed(title ? paste : withTopAsName(paste, lines[0], catalog))
 }
 
 /** The steps in a copy: the method alone if it holds a whole recipe, or else every line. */
 export function parseMethod(copy: Copy, catalog: Catalog): Result<string[]> {
   const layout = layoutOf(copy, catalog)
   if (!layout) return tooMuch()
-  const {
-    lines,
-    lists: [list],
-  } = layout
+  const { lines, lists, isPage } = layout
   // Amounts among steps are no list of ingredients.
-  const isRecipe =
-    list &&
-    (list.heading?.sort === "opening"
-      ? layout.isPage ||
-        !lines.slice(0, list.from).some(({ sort }) => sort === "step")
-      : list.size >= 2 &&
-        !list.heading &&
-        !lines.slice(0, list.last).some(({ sort }) => sort === "step"))
+  const isRecipe = lists.slice(0, 1).some(({ heading, size, last }) => {
+    const followsStep = lines.slice(0, last).some(({ sort }) => sort === "step")
+    return heading
+      ? heading.sort === "opening" && (isPage || !followsStep)
+      : size >= 2 && !followsStep
+  })
   const text = (isRecipe && findMethod(layout).join("\n")) || joinSources(lines)
   return text.length > LIMITS.pasteLength ? tooMuch() : succeed(readSteps(text))
 }

@@ -35,7 +35,8 @@ export const NAME_WORDS = {
     good quality, best quality, top quality, high quality, quality, good,
     your favorite, your favourite, any, any kind, any type, any brand,
     any kind of, any type of,
-    your choice of, additional, more, optional, cold, warm, purchased, buy`,
+    your choice of, additional, more, optional, cold, warm, purchased,
+    reserved, remaining, buy`,
   /** Shapes that follow a size or a preparation: "1-inch pieces green beans". */
   cuts: `pieces, cubes, chunks, slices, strips, lengths, dice`,
   /** Names in which one of the words above does make another product. */

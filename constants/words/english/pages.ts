@@ -80,7 +80,7 @@ export const PAGE_WORDS = {
     view, see, read, more, less, edit, cook, cooking, mode, keep, screen, awake,
     prep, total, active, rest, resting, time, ready, calories, calorie, kcal,
     kj, cal, easy, difficulty, advertisement, ad, ads, sponsored, skip,
-    continue, close, substitutions, swaps, info, instacart, walmart, amazon,
+    continue, close, substitutions, swap, swaps, info, instacart, walmart, amazon,
     page, tap, day, part, option, enjoy, vote, star, photos, shares, checklist, ml, waiting, chill,
     additional`,
   /** A line that opens so is the page talking. */

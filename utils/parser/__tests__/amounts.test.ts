@@ -172,6 +172,7 @@ const KINDS = {
     ["3 cuillères à soupe d'eau", 3, "tbsp", "eau"],
     ["2 Prise(n) Zimt", 2, "pinch", "Zimt"],
     ["7 plump garlic cloves", 7, "clove", "garlic"],
+    ["2 bay leaves", 2, null, "bay leaves"],
     ["pinch of sumac", 1, "pinch", "sumac"],
     ["a few sprigs savory", null, "sprig", "savory"],
   ],
@@ -372,7 +373,12 @@ describe("the user's own units", () => {
       possibleUnit: "cups",
     })
     expect(rowOf("2 ladles stock").possibleUnit).toBe("ladles")
-    expect(rowOf("2 navel oranges").possibleUnit).toBeNull()
+    for (const text of [
+      "2 navel oranges",
+      "2 ox cheeks",
+      "2 stem ginger balls",
+    ])
+      expect(rowOf(text).possibleUnit).toBeNull()
     const mapped = changed({ synonyms: [synonym("ladle", "ml", 125)] })
     expect(briefOf("2 ladles stock", mapped)).toEqual([250, "ml", "stock"])
   })

@@ -97,6 +97,23 @@ it("leaves out what stands around a list", () => {
   expect(briefOf(html)).toEqual(["Sumac", "2 quinces"])
 })
 
+it("gives an amount to the name that is laid out beside it", () => {
+  const row = (name, amount) =>
+    `<div style="display: flex;"><div>${name}</div><div>${amount}</div></div>`
+  expect(
+    briefOf(row("spelt", "250 g") + row("quinces", "2") + row("Salt", ""))
+  ).toEqual(["250 g spelt", "2 quinces", "Salt"])
+  expect(briefOf(row("Topping", "2 eggs"))).toEqual(["Topping: 2 eggs"])
+})
+
+it("reads the servings in a field, but not the value of a tick box", () => {
+  const html = `<p>Serves<input type="number" value="6"></p>${list('<input type="checkbox" value="1">Salt')}`
+  expect(read(html).value).toMatchObject({
+    servings: 6,
+    rows: [{ name: "Salt", quantity: null }],
+  })
+})
+
 it("reads a table in any order of columns", () => {
   const html =
     "<table><tr><th>Item<th>Qty<tr><td>spelt<td>g<td>250<tr><td>sumac<td><td></table>"

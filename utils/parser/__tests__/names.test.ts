@@ -61,6 +61,8 @@ const KINDS = {
       "short-grain white rice",
       "or brown rice",
     ],
+    ["1 cup whole or 2% milk", "whole milk", "or 2%"],
+    ["1 cup reserved bean stock", "bean stock", "reserved"],
     ["100 g cheese, gouda", "cheese", "gouda"],
   ],
 }

@@ -196,6 +196,14 @@ describe("an ingredient over several lines", () => {
     ])
   })
 
+  it("gives amounts to the names above, though salt follows the last", () => {
+    expect(briefOf("kefir\n1 l\nspelt\n250 g\nsalt")).toEqual([
+      "1 l kefir",
+      "250 g spelt",
+      "salt",
+    ])
+  })
+
   it("never gives a stray number to a line that has its own", () => {
     expect(briefOf("6\n250 g spelt")).toEqual(["250 g spelt"])
   })

@@ -59,7 +59,7 @@ describe.each([
   ["a note with no headings", [NAME, "Serves 6", ROWS, STEPS]],
   ["a page", [MENU, CARD, "Did you make this?", MENU]],
   ["a page with no headings", [MENU, TOP, ROWS, STEPS, MENU]],
-  ["a page with long comments", [MENU, CARD, "1200 comments", COMMENTS]],
+  ["a page with long comments", [MENU, CARD, COMMENTS]],
   [
     "a page that tells it all first",
     [
@@ -104,7 +104,7 @@ describe.each([
       "Ingredients",
       ROWS,
       "Method",
-      STEPS.map((step, at) => [step, ROWS[at + 1], "Photo by Sam"]),
+      STEPS.map((step, at) => [step, ROWS[at + 1], "Jo Park"]),
     ],
   ],
   [

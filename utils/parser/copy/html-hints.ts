@@ -1,4 +1,4 @@
-// What an element's style and classes say of its text.
+// What an element's attributes say of its text.
 
 type Hint =
   | "unseen"
@@ -13,7 +13,10 @@ type Hint =
   | "note"
   | "cell"
 
-export type Hints = Partial<Record<Hint, boolean>> & { classes?: string }
+export type Hints = Partial<Record<Hint, boolean>> & {
+  classes?: string
+  value?: string
+}
 
 type Rules = [RegExp, Hint][]
 
@@ -39,18 +42,31 @@ const CLASS_RULES: Rules = [
 
 const LONGEST_VALUE = 30
 
-export function hintsOf(attribute: "style" | "class", value: string) {
-  const hints: Hints = attribute === "class" ? { classes: value } : {}
-  function apply(rules: Rules, text: string) {
-    for (const [pattern, hint] of rules)
-      if (pattern.test(text)) hints[hint] = true
-  }
-  if (attribute === "class") apply(CLASS_RULES, value)
-  else
-    for (const [property, rules] of Object.entries(STYLE_RULES)) {
-      const at = value.lastIndexOf(property) + property.length
-      if (at >= property.length)
-        apply(rules, value.slice(at, at + LONGEST_VALUE))
-    }
+function withRules(hints: Hints, rules: Rules, text: string) {
+  for (const [pattern, hint] of rules)
+    if (pattern.test(text)) hints[hint] = true
   return hints
 }
+
+function styleHints(style: string) {
+  const hints: Hints = {}
+  for (const [property, rules] of Object.entries(STYLE_RULES)) {
+    const at = style.lastIndexOf(property) + property.length
+    if (at >= property.length)
+      withRules(hints, rules, style.slice(at, at + LONGEST_VALUE))
+  }
+  return hints
+}
+
+/** The attributes that give hints. */
+export const HINT_READERS = new Map<string, (text: string) => Hints>([
+  ["style", styleHints],
+  ["class", (classes) => withRules({ classes }, CLASS_RULES, classes)],
+  [
+    "type",
+    (type) =>
+      /checkbox|radio|hidden|range/.test(type) ? { unseen: true } : {},
+  ],
+  // A page may show its servings in a field.
+  ["value", (value) => (/^\d[\d.,]{0,5}$/.test(value) ? { value } : {})],
+])

@@ -47,6 +47,8 @@ function frameOf(
   function open() {
     if (tag === "br") return void writer.breakLine()
     if (ITEMS.has(tag)) return writer.openItem()
+    if (tag === "input") return void writer.write(` ${hints.value ?? ""} `)
+    if (isBlock && hints.flex) return writer.openRow()
     if (isBlock) return writer.openBlock(tag === "p")
     if (parent.isFlex || tag === "sup") writer.write(" ")
     if (hints.note || tag === "sup") return writer.openNote()

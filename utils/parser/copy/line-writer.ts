@@ -1,4 +1,6 @@
 import { hasLetter } from "../tokens/letters"
+import { foldWords } from "../tokens/tokens"
+import { WORDS } from "../tokens/vocabulary"
 import type { CopyLine } from "./copy-line"
 
 export type TextMarks = Pick<CopyLine, "role" | "shape"> & { isBold?: boolean }
@@ -6,6 +8,7 @@ export type LineWriter = ReturnType<typeof lineWriter>
 
 const MOST_CELLS = 8
 const LONGEST_ITEM = 500
+const NUMBER_AND_WORD = /^[\d¼-¾⅐-⅞][^A-Za-zÀ-ž]{0,9}(\S{0,12})$/
 const WHOLE_ROW = /^[\d¼-¾⅐-⅞]\S{0,9} [^\d( ]+ [^\d(]{3}/
 
 /** One line for a list item or table row, unless it holds a whole list. */
@@ -29,6 +32,19 @@ function joinItem(cells: CopyLine[]): CopyLine[] {
       hasPlain,
     },
   ]
+}
+
+function isBareAmount(text: string) {
+  const word = NUMBER_AND_WORD.exec(text)?.[1]
+  return word === "" || WORDS.starterUnits.has(word && foldWords(word))
+}
+
+/** An amount that is laid out beside a name belongs to it, on whichever side it stands. */
+function joinRow(cells: CopyLine[]): CopyLine[] {
+  const [name, ...others] = cells.filter(({ source }) => !isBareAmount(source))
+  return name && !name.role && !others.length
+    ? [{ ...name, source: cells.map(({ source }) => source).join("\t") }]
+    : cells
 }
 
 /** Gathers text into lines. Each `open…` gives the function that closes it. */
@@ -65,6 +81,15 @@ export function lineWriter() {
     openBlock(isParagraph: boolean) {
       endLine(isParagraph)
       return () => endLine(isParagraph)
+    },
+    openRow() {
+      endLine()
+      const start = lines.length
+      return () => {
+        endLine()
+        if (lines.length === start + 2)
+          lines.push(...joinRow(lines.splice(start)))
+      }
     },
     openCell() {
       write("\t")

@@ -2,7 +2,7 @@
 // character at a time. So attributes and long texts are first swapped for numbers.
 import { Parser } from "htmlparser2"
 import { LIMITS } from "@/constants/limits"
-import { hintsOf, type Hints } from "./html-hints"
+import { HINT_READERS, type Hints } from "./html-hints"
 
 type Visitor = {
   open: (tag: string, hints: Hints) => void
@@ -25,9 +25,10 @@ export function walkHtml(html: string, { open, close, text }: Visitor) {
   const markup = html
     .replaceAll("\0", "")
     .replace(ATTRIBUTE, (attribute, name: string, value: string) => {
-      if (name !== "style" && name !== "class") return ""
+      const read = HINT_READERS.get(name)
+      if (!read) return ""
       if (!places.has(attribute))
-        places.set(attribute, ` ${hints.push(hintsOf(name, value)) - 1}`)
+        places.set(attribute, ` ${hints.push(read(value)) - 1}`)
       return places.get(attribute) ?? ""
     })
     .replace(
@@ -46,7 +47,7 @@ export function walkHtml(html: string, { open, close, text }: Visitor) {
         Object.assign(
           {},
           ...Object.keys(attributes)
-            .slice(0, 4)
+            .slice(0, HINT_READERS.size)
             .map((place) => hints[Number(place)])
         )
       )

@@ -1,6 +1,8 @@
 import { entriesOf } from "@/constants/words"
+import type { Catalog } from "@/types/catalog"
+import { isListedGood } from "../match/known-goods"
 import { withPlurals, wordList } from "../tokens/phrases"
-import { noteOf, type Token } from "../tokens/tokens"
+import { noteOf, textOf, type Token } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
 
 const sharedNouns = entriesOf("sharedNouns").map(([nouns, kinds]) => ({
@@ -18,7 +20,8 @@ export function firstOfDescriptors(kept: Token[], noun: Token[]) {
   const comma = kept.findIndex((token) => token.key === ",")
   const first = kept.slice(0, comma >= 0 && comma < or ? comma : or)
   const right = [...kept.slice(or + 1), ...noun]
-  const otherEnd = WORDS.descriptors.end(right, 0) || 1
+  const otherEnd =
+    WORDS.descriptors.end(right, 0) || WORDS.notCounts.end(right, 1) || 1
   const choices = [...kept.slice(0, or + 1), ...right.slice(0, otherEnd)]
   const shared = right.slice(otherEnd)
   if (!shared.length) return { name: right, note: noteOf(choices) }
@@ -36,7 +39,11 @@ export const isKindOf = (kind: Token, noun: Token) =>
 const LONGEST_CHOICE = 10
 
 /** The noun that a name leaves to its alternative: "chicken | or beef stock". */
-export function sharedNoun(name: Token[], tail: Token[]): Token[] {
+export function sharedNoun(
+  name: Token[],
+  tail: Token[],
+  catalog: Catalog
+): Token[] {
   const choices = tail.slice(0, LONGEST_CHOICE)
   const or = choices.findIndex(({ key }) => WORDS.or.has(key) || key === "/")
   if (or < 0 || (or > 0 && choices[0]?.key !== ",")) return []
@@ -54,5 +61,13 @@ export function sharedNoun(name: Token[], tail: Token[]): Token[] {
       if (end) return choices.slice(at, end)
     }
   }
-  return []
+  // A first choice that is no good by itself may be one with the noun.
+  const noun = choices.slice(or + 2, or + 3)
+  const isGood = (tokens: Token[]) => isListedGood(textOf(tokens), catalog)
+  return noun[0]?.kind === "word" &&
+    name.length &&
+    isGood([...name, ...noun]) &&
+    !isGood(name)
+    ? noun
+    : []
 }

@@ -64,7 +64,7 @@ function sizeEnd(tokens: Token[], start: number) {
   const end = WORDS.sizes.end(tokens, at) || lengthEnd(tokens, at)
   const cutEnd = end && WORDS.cuts.end(tokens, end)
   if (!cutEnd || tokens[cutEnd]?.kind !== "word") return end
-  return isOneOf(tokens[cutEnd], "of") ? cutEnd + 1 : cutEnd
+  return WORDS.of.skip(tokens, cutEnd)
 }
 
 function asideEnd(tokens: Token[], start: number) {

@@ -64,7 +64,7 @@ export function readName(
   const known = knownSpan(tokens, { start, end }, catalog)
   // In "rice or almond milk", the rice is not the product.
   const lacksNoun =
-    sharedNoun(tokens.slice(0, end), tokens.slice(end)).length > 0
+    sharedNoun(tokens.slice(0, end), tokens.slice(end), catalog).length > 0
   if (known && !(lacksNoun && known.end === end)) {
     return {
       name: tokens.slice(known.start, known.end),
@@ -81,7 +81,7 @@ export function readName(
     noun.filter((token) => !isAsideBracket(token))
   )
   return {
-    name: [...chosen.name, ...sharedNoun(chosen.name, tail)],
+    name: [...chosen.name, ...sharedNoun(chosen.name, tail, catalog)],
     notes: [
       noteOf(opening.asides),
       chosen.note,

@@ -1,5 +1,4 @@
 import { LIMITS } from "@/constants/limits"
-import { STARTER_UNITS } from "@/constants/starter-units"
 import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
 import { times } from "../amount/packs"
@@ -8,7 +7,6 @@ import { settleAmount, type RowReading } from "../amount/settle-amount"
 import { splitMultiplier, splitTrailingUnit } from "../amount/trailing-amount"
 import { isListedGood, namesGoods } from "../match/known-goods"
 import { hasLetter } from "../tokens/letters"
-import { withPlurals, wordList } from "../tokens/phrases"
 import {
   insideOf,
   isBreak,
@@ -20,11 +18,6 @@ import {
 import { WORDS } from "../tokens/vocabulary"
 import { isRemark } from "./asides"
 import { readName } from "./product-name"
-
-// A starter unit that the user deleted may still be meant as one.
-const starterUnits = wordList(() =>
-  withPlurals(STARTER_UNITS.map(({ name }) => name).join(", "))
-)
 
 export const nameAlone = (name: string): RowReading => ({
   quantity: null,
@@ -51,16 +44,18 @@ function nameTokens(rest: Token[]) {
 function possibleUnitOf(name: Token[], catalog: Catalog) {
   const [word, next] = name
   if (word?.kind !== "word" || next?.kind !== "word") return null
-  const isAbbreviation = /^[a-zß-ÿ]{1,2}$|\.$/.test(word.text)
+  const isAbbreviation = /^[^aeiouyA-ZÀ-ÿ]{1,3}$|\.$/.test(word.text)
   const looksLikeUnit =
     WORDS.unitLike.has(word.key) ||
-    starterUnits.has(word.key) ||
+    WORDS.starterUnits.has(word.key) ||
     ((isAbbreviation || WORDS.afterUnit.has(next.key)) &&
       !namesGoods(word.text, catalog) &&
       !WORDS.trimmings.has(word.key))
   return looksLikeUnit &&
     !WORDS.namesLikeAmounts.end(name, 0) &&
-    !isListedGood(textOf(name), catalog)
+    ![name, name.slice(0, 2)].some((words) =>
+      isListedGood(textOf(words), catalog)
+    )
     ? word.text
     : null
 }

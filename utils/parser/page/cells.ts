@@ -39,7 +39,8 @@ export const mayBeAmount = (text: string, catalog: Catalog) =>
 function cellsOf(line: string) {
   const cells = line.includes("\t") ? [] : line.split(SEPARATOR)
   const isRow =
-    cells.length === 3 &&
+    cells.length >= 3 &&
+    cells.length <= 4 &&
     !/[,;] /.test(line) &&
     cells.some((cell) => /^"?[\d\s.,/]+"?$/.test(cell))
   return (isRow ? cells : line.split(/\t|\|(?![^(]{0,80}\))/))

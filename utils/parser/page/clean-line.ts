@@ -15,7 +15,7 @@ const NUMBERING =
 const CHAT_STAMP =
   /^\[?(?=[\d/., -]{0,16}:\d\d)[\d/.,:\s-]{10,22}(?:[ap]m)?(?:\]| -) [^:]{1,40}: /i
 const MARKDOWN_LINK = /\[([^[\]]*)\](?=\(http)/g
-const ADDRESS = /\(?https?:\/\/[^\s)]*\)?|(?:#[a-z]\w* ?){2,}/g
+const ADDRESS_OR_TAGS = /\(?https?:\/\/[^\s)]*\)?|(?:#[a-z]\w* ?){2,}|^```\w*$/g
 const FRACTION_ENDING = /(?<=\/\d)(?:rd|th)s?\b/g
 const STYLED_LETTERS = /[\ufb00-\ufb06]|\ud835[\udc00-\udfff]/g
 const BOXED_COUNT = /^\[ ?(\d[\d.,/]{0,5}) ?\]/
@@ -76,7 +76,7 @@ export function cleanLine(source: string, catalog: Catalog): CleanLine {
       .replace(STYLED_LETTERS, (letter) => letter.normalize("NFKC"))
       .replace(CHAT_STAMP, "")
       .replace(MARKDOWN_LINK, "$1")
-      .replace(ADDRESS, "")
+      .replace(ADDRESS_OR_TAGS, "")
       .replace(PLURAL_ENDING, "")
   )
   const said = tidyName(orderCells(text, catalog))

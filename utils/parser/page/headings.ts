@@ -6,10 +6,11 @@ import { findProduct } from "@/utils/catalog/lookup"
 import { stemsOf } from "@/utils/text/names"
 import { isListedGood, namesGoods } from "../match/known-goods"
 import { readOpening } from "../name/asides"
-import { isProse } from "../recipe/skim"
+import { areControls, isProse, keysOf } from "../recipe/skim"
 import { hasLowerCase } from "../tokens/letters"
 import { foldLetters, textOf } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
+import type { PageLine } from "./page-lines"
 import {
   hasKnownGoods,
   isInCapitals,
@@ -30,11 +31,11 @@ const LONGEST_NAME = 9
 const LONGEST_NAME_IN_SENTENCE = 5
 const LOOK_AHEAD = 4
 
-const plainWordsOf = ({ tokens }: ReadLine) =>
+const plainWordsOf = ({ tokens }: PageLine) =>
   tokens.filter(({ kind }) => kind === "word")
 
 /** "Topping", "The filling". */
-export function isDishPart(line: ReadLine) {
+export function isDishPart(line: PageLine) {
   const words = plainWordsOf(line)
   const start = WORDS.articles.end(words, 0)
   return (
@@ -62,6 +63,11 @@ const isPageTalk = (line: ReadLine, { style, catalog }: Page) =>
   ) &&
   !hasKnownGoods(line, catalog) &&
   style.namesKnownGoods()
+
+/** "Shop with Acme". */
+const isButton = (line: ReadLine, catalog: Catalog) =>
+  line.readings.every(({ name }) => areControls(keysOf(name))) &&
+  !hasKnownGoods(line, catalog)
 
 /** "Chicken", above "2 chicken breasts". */
 function isNamedBelow(line: ReadLine, next: ReadLine) {
@@ -154,7 +160,12 @@ export function isHeading(at: number, page: Page) {
   const line = lines[at] as ReadLine
   if (isSetApart(at, page)) return true
   if (line.hasAmount) return false
-  if (isMarkedHeading(line) || isSentence(line) || isPageTalk(line, page))
+  if (
+    isMarkedHeading(line) ||
+    isButton(line, catalog) ||
+    isSentence(line) ||
+    isPageTalk(line, page)
+  )
     return true
   const [next, second] = lines
     .slice(at + 1, at + 1 + LOOK_AHEAD)

@@ -3,6 +3,7 @@ import type { Catalog } from "@/types/catalog"
 import { readAmount } from "../amount/leading-amount"
 import { splitTrailingUnit } from "../amount/trailing-amount"
 import { readUnit } from "../amount/unit-words"
+import { namesGoods } from "../match/known-goods"
 import { textOf, tokenise } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
 import { mayBeAmount } from "./cells"
@@ -10,6 +11,7 @@ import type { PageLine } from "./page-lines"
 import { isMarkedHeading } from "./page-style"
 
 const LONGEST_AMOUNT = 8
+const MOST_SEASONING = 40
 
 // Read again as one text, so that "1" and "1/2" make one number.
 const tokensOf = (first: PageLine, second: PageLine) =>
@@ -124,7 +126,16 @@ function amountsComeLast(lines: PageLine[], catalog: Catalog) {
         WORDS.uncounted.closes(name.tokens)
       return !isOdd && isAmountOf(line, name, catalog)
     }).length
-  return fits(-1) > fits(1)
+  const lead = fits(-1) - fits(1)
+  const last = lines.findLastIndex(({ kind }) => kind === "amount")
+  const below = lines[last + 1]
+  if (lead || !below) return lead > 0
+  // A line is left over either way: a heading on top, or salt or a button below.
+  return WORDS.seasonings.end(below.tokens, 0) &&
+    WORDS.seasonings.closes(below.tokens)
+    ? (lines[last]?.tokens[0]?.numeral?.value ?? 0) > MOST_SEASONING
+    : WORDS.controls.end(below.tokens, 0) > 0 &&
+        !namesGoods(textOf(below.tokens), catalog)
 }
 
 /** Gives each lone amount to its name. One that finds none stays an "amount". */

@@ -35,6 +35,11 @@ const isMethodHeading = (line: string) =>
 export function readSteps(text: string) {
   const lines = text
     .split(/[\n\r\v\f\u0085\u2028\u2029]/)
+    .flatMap((line) =>
+      isStepMarker(line.split("\t", 1)[0] ?? "")
+        ? line.replace("\t", "\n").split("\n")
+        : line
+    )
     .map((line) =>
       tidyName(line)
         .replace(BULLET, "")

@@ -11,6 +11,8 @@ const MOST_BETWEEN_STEPS = 6
 const SHORTEST_STEP = 60
 const SHORTEST_STEM = 4
 const GLANCE = 400
+/** A reader's comment has its date. */
+const YEAR = /\b20(?!00)\d\d\b/
 
 /** The openings of a text's longer words, which most of their forms share. */
 export const rootsOf = (keys: Keyed[]) =>
@@ -65,7 +67,8 @@ function partOf(
   // "Share the rice between bowls" is no button.
   if (WORDS.endings.end(keys, 0) && (hasTalk || !hasStop || !namesGood))
     return "end"
-  if (sort === "opening" || (hasTalk && !isLong)) return "end"
+  if (sort === "opening" || (!isLong && (hasTalk || YEAR.test(source))))
+    return "end"
   if (sort === "step") return "step"
   // Some pages repeat a step's ingredients below it.
   if (isAmount(line) && !hasStop && namesGood && !isCooking) return "aside"
@@ -84,6 +87,8 @@ function methodLines(
   const steps: string[] = []
   /** Kept only if a step follows. */
   let labels: string[] = []
+  /** A label that comes again credits a picture. */
+  const labelled = new Map<string, number>()
   let number = 0
   let isNumbered = false
   for (let at = 0; at < lines.length; at++) {
@@ -100,7 +105,10 @@ function methodLines(
       part === "end" ||
       (isPage &&
         !isNumbered &&
-        labels.length > (part === "unsure" ? 0 : MOST_BETWEEN_STEPS))
+        labels.length >
+          (part === "unsure" || (part === "step" && number > 2)
+            ? 0
+            : MOST_BETWEEN_STEPS))
     if (part !== "aside") isNumbered = false
     if (isOver && steps.length) {
       // A tip or a list of tools may stand between numbered steps.
@@ -113,15 +121,19 @@ function methodLines(
       if (next < 0) break
       at += next
       labels = []
-    } else if (part === "label") labels.push(line.source)
-    else if (part === "step" || part === "unsure") {
+    } else if (part === "label") {
+      labels.push(line.source)
+      labelled.set(line.source, (labelled.get(line.source) ?? 0) + 1)
+    } else if (part === "step" || part === "unsure") {
       for (const label of labels.slice(isPage && !steps.length ? -2 : 0))
         steps.push(label)
       steps.push(line.source)
       labels = []
     }
   }
-  return isPage ? steps : steps.concat(labels)
+  return isPage
+    ? steps.filter((step) => (labelled.get(step) ?? 0) < 2)
+    : steps.concat(labels)
 }
 
 /** The steps under each list or, where there are none, above the first. */

@@ -8,6 +8,7 @@ import { tellsServings } from "./servings"
 import { isProse, keysOf, type SkimmedLine } from "./skim"
 
 const TITLE_REACH = 400
+const CARD_REACH = 40
 const CUE_REACH = 4
 const LONGEST_TITLE = 100
 const LONGEST_BYLINE = 16
@@ -82,9 +83,15 @@ export function findTitle({ lines, lists, isPage }: Layout) {
     )
     const text = texts[at] ?? ""
     const echoes =
-      keys.length > 1
+      keys.length > 1 && (told.length || cue === 0)
         ? new Set(texts.filter((one, i) => i !== at && one.includes(text))).size
         : 0
+    const endsTrail = texts
+      .slice(Math.max(at - CUE_REACH, 0), at)
+      .some((one) => one.endsWith(text))
+    // The card's own title lacks what the page's adds for search engines.
+    const headsCard =
+      above.length - at <= CARD_REACH && (cue >= 0 || leadsStory)
     const signs: [holds: unknown, weight: number][] = [
       [line.role === "title", 5],
       [line.role === "heading", 1],
@@ -92,19 +99,12 @@ export function findTitle({ lines, lists, isPage }: Layout) {
       [cue >= 0, 3 - cue / 2],
       [leadsStory, 0.5],
       [true, Math.min(echoes, 2) + at / above.length],
-      // The last step of the trail that leads to the page.
-      [
-        echoes &&
-          texts
-            .slice(Math.max(at - CUE_REACH, 0), at)
-            .some((one) => one.endsWith(text)),
-        2.5,
-      ],
+      [echoes && endsTrail, 2],
+      [headsCard && (echoes || told.length >= Math.max(roots.length, 2)), 3],
       [true, Math.min(roots.filter((root) => recipe.has(root)).length, 4) / 2],
       [told.length, (2 * told.length) / roots.length],
       [roots.length > 1, 1],
-      [!hasLowerCase(line.source), -0.75],
-      [!hasCapital(line.source), -1.5],
+      [!hasCapital(line.source), -0.5],
       [!echoes && (cues[at] || line.sort !== "short"), -3],
       [WORDS.talk.isIn(keys.slice(0, -1)) || WORDS.chatter.end(keys, 0), -2],
     ]
@@ -116,7 +116,13 @@ export function findTitle({ lines, lists, isPage }: Layout) {
 
   const scores = above.map(scoreOf)
   const best = Math.max(...scores)
-  return best >= (isPage ? LEAST_SCORE : LEAST_SCORE / 2)
-    ? above[scores.indexOf(best)]
-    : undefined
+  if (best < (isPage ? LEAST_SCORE : LEAST_SCORE / 2)) return undefined
+  const spellings = above.filter(
+    (_, at) => texts[at] === texts[scores.indexOf(best)]
+  )
+  return (
+    spellings.find(
+      ({ source }) => hasCapital(source) && hasLowerCase(source)
+    ) ?? spellings[0]
+  )
 }

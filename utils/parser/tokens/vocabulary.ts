@@ -1,4 +1,6 @@
 // The word lists of all languages, ready to match against tokens.
+import { STARTER_UNIT_SYNONYMS } from "@/constants/starter-unit-synonyms"
+import { STARTER_UNITS } from "@/constants/starter-units"
 import { listOf, type ListName } from "@/constants/words"
 import { ENGLISH } from "@/constants/words/english"
 import { withPlurals, wordList, type WordList } from "./phrases"
@@ -37,6 +39,15 @@ export const WORDS = {
   inSteps: anyOf("linking", "joiners", "times"),
   notTitles: anyOf("credits", "endings", "bylines", "requests"),
   surelyInSteps: anyOf("articles", "times"),
+  /** Whether or not the catalog still has them. */
+  starterUnits: wordList(() =>
+    withPlurals(
+      STARTER_UNITS.flatMap(({ name }) => [
+        name,
+        ...(STARTER_UNIT_SYNONYMS[name] ?? []),
+      ]).join(", ")
+    )
+  ),
   yields: anyOf("servings", "makes"),
   controls: anyOf(
     "controls",
