@@ -10,6 +10,8 @@ type Hint =
   | "verbatim"
   | "bold"
   | "regular"
+  /** A field whose value is not shown. */
+  | "choice"
   | "note"
   | "cell"
 
@@ -62,11 +64,7 @@ function styleHints(style: string) {
 export const HINT_READERS = new Map<string, (text: string) => Hints>([
   ["style", styleHints],
   ["class", (classes) => withRules({ classes }, CLASS_RULES, classes)],
-  [
-    "type",
-    (type) =>
-      /checkbox|radio|hidden|range/.test(type) ? { unseen: true } : {},
-  ],
+  ["type", (type) => ({ choice: type !== "number" && type !== "text" })],
   // A page may show its servings in a field.
   ["value", (value) => (/^\d[\d.,]{0,5}$/.test(value) ? { value } : {})],
 ])

@@ -45,9 +45,13 @@ function frameOf(
     ((isHeading || BLOCKS.has(tag)) && !hints.inline)
 
   function open() {
+    if (tag === "input" && hints.value && !hints.choice) {
+      const close = isBlock ? writer.openBlock(false) : writer.openCell()
+      writer.write(hints.value)
+      return close
+    }
     if (tag === "br") return void writer.breakLine()
     if (ITEMS.has(tag)) return writer.openItem()
-    if (tag === "input") return void writer.write(` ${hints.value ?? ""} `)
     if (isBlock && hints.flex) return writer.openRow()
     if (isBlock) return writer.openBlock(tag === "p")
     if (parent.isFlex || tag === "sup") writer.write(" ")
