@@ -55,6 +55,8 @@ export type ProductMatch = {
   categoryId: string | null
   /** The row's note, after the words that the product's name leaves out. */
   note: string
+  /** The unit that the name held: leaf, for "7 basil leaves". */
+  countedIn?: string
   /** Known products that a cook would have to think about. Mostly none. */
   suggestions: Product[]
 } & (

@@ -14,24 +14,26 @@ export const nameKey = (text: string) => tidyName(text).toLowerCase()
 
 const PLAIN = /^[\0-~]*$/
 
-const unaccented = (text: string) =>
+/** Lower case, with no accents, ligatures or letters drawn in bold. Spacing stays. */
+export const foldLetters = (text: string) =>
   PLAIN.test(text)
     ? text.toLowerCase()
     : text
         .normalize("NFKD")
         .toLowerCase()
-        .replace(/[\u0300-\u036f]/g, "")
+        .replace(/[\u0300-\u036f\u00ad®]/g, "")
+        .replaceAll("’", "'")
         .replaceAll("œ", "oe")
         .replaceAll("æ", "ae")
         .replaceAll("ß", "ss")
 
 /** For text as it is typed: "creme" finds crème, and "oeuf" œuf. */
-export const searchKey = (text: string) => unaccented(nameKey(text))
+export const searchKey = (text: string) => foldLetters(nameKey(text))
 
 // Stems are not words: a singular and its plural both lose their ending. That
 // takes a few patterns for a whole list, where a dictionary takes dozens a word.
 const stemmed = (text: string) =>
-  unaccented(text.replace(/['’™\u00ad\u200b\u2060]/g, ""))
+  foldLetters(text.replace(/['’™\u00ad\u200b\u2060]/g, ""))
     .replaceAll("y", "i")
     .replace(/(ea|oa|al|kni)(?:ves|fes?)\b/g, "$1f")
     .replace(/(\B\wi|[cs]h|[su]s|[xo])es?\b/g, "$1")

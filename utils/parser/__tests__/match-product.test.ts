@@ -182,6 +182,19 @@ describe("the user's own names", () => {
   })
 })
 
+it.each([
+  ["7 fresh basil leaves", "leaf", "basil"],
+  ["4 lemon wedges", "wedge", "lemon"],
+  ["2 bay leaves", null, "bay leaves"],
+  ["6 broccoli florets", null, "broccoli florets"],
+])("counts “%s” by the unit %s", (line, unitId, name) => {
+  const [row] = parseLine(line, catalogWith())
+  expect(draftOf(row, matchLine(line))).toMatchObject({
+    unitId,
+    product: { name },
+  })
+})
+
 it("takes a typed part as a good of its own", () => {
   const match = matchLine("lemon juice", catalogWith(["lemons"]), {
     isTyped: true,

@@ -1,9 +1,5 @@
 import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
-import {
-  identifyCounted,
-  identifyName,
-} from "@/utils/goods-guide/identify-name"
 import { headGroup } from "@/utils/shelf-guide/head-word"
 import { groupOfPhrase } from "@/utils/shelf-guide/word-index"
 import { stemsOf } from "@/utils/text/names"
@@ -15,11 +11,3 @@ export const isListedGood = (name: string, catalog: Catalog) =>
 /** Whether the catalog has the name, or the shelf guide knows a word of it. */
 export const namesGoods = (name: string, catalog: Catalog) =>
   !!(findProduct(catalog, name) ?? headGroup(name))
-
-/** Whether a name ends in a unit that the guide weighs its good by: "basil leaves", but not "bay leaves". */
-export function endsInItsUnit(name: string, unitId: string) {
-  const whole = identifyName(name)
-  return (
-    whole.key !== identifyCounted(name).key && !!whole.good?.grams?.[unitId]
-  )
-}

@@ -8,6 +8,7 @@ import { identifyRow, type RowIdentity } from "@/utils/goods-guide/identify-row"
 import { noteBeside } from "@/utils/goods-guide/kept-words"
 import { suggestCategory } from "@/utils/shelf-guide/suggest-category"
 import { stemKey } from "@/utils/text/names"
+import { readBitsAsUnit } from "./counted-bits"
 import { namesWith } from "./product-index"
 import { findRespelled } from "./respelling"
 import { findSameGood } from "./same-good"
@@ -51,7 +52,11 @@ export function matchProduct(
   catalog: Catalog,
   facts: RowFacts = {}
 ): ProductMatch {
-  const row = clearOfNamesakes(identifyRow(name, facts), catalog)
+  const bits = readBitsAsUnit(name, facts, catalog)
+  const row = clearOfNamesakes(
+    identifyRow(bits?.name ?? name, { ...facts, ...bits }),
+    catalog
+  )
   const known = findKnown(row, catalog, facts)
   const match = {
     text: row.text,
@@ -59,6 +64,7 @@ export function matchProduct(
     categoryId: suggestCategory(row, catalog),
     note: noteBeside(known?.product.name ?? row.name, row),
     suggestions: [],
+    countedIn: bits?.unitId,
   }
   if (known) return { ...match, ...known }
 
@@ -80,8 +86,8 @@ export const draftOf = (
   match: ProductMatch
 ): ItemDraft => ({
   quantity,
-  unitId,
-  size,
+  unitId: unitId ?? match.countedIn ?? null,
+  size: size && { ...size, unitId: size.unitId ?? match.countedIn ?? null },
   product:
     match.kind === "unknown"
       ? { kind: "new", name: match.name, categoryId: match.categoryId }

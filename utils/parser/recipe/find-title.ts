@@ -1,6 +1,6 @@
 // A page's title stands above its byline, names what is cooked, and is often said twice.
+import { foldLetters } from "@/utils/text/names"
 import { hasCapital, hasLetter, hasLowerCase } from "../tokens/letters"
-import { foldLetters } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
 import type { Layout } from "./find-lists"
 import { rootsOf } from "./find-method"

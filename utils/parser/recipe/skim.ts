@@ -1,11 +1,11 @@
 // A page has thousands of lines, so each gets only a glance until the recipe is found.
 import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
+import { foldLetters } from "@/utils/text/names"
 import { opensUnit } from "../amount/unit-words"
 import type { CopyLine } from "../copy/copy-line"
 import { hasLetter } from "../tokens/letters"
 import type { Keyed } from "../tokens/phrases"
-import { foldLetters } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
 
 export type Sort =

@@ -1,5 +1,6 @@
 import { entriesOf, listOf, splitList } from "@/constants/words"
 import { leadingNumeral, type Numeral } from "@/utils/amounts/read-number"
+import { foldLetters } from "@/utils/text/names"
 import { hasLetter, LETTERS } from "./letters"
 
 export type Token = {
@@ -28,17 +29,7 @@ const LONGEST_NUMBER = 32
 const OPENING = "([{（【"
 const CLOSING = ")]}）】"
 
-/** A text in lower case, with no accents, ligatures or letters drawn in bold. */
-export const foldLetters = (text: string) =>
-  /[^ -~]/.test(text)
-    ? text
-        .normalize("NFKD")
-        .toLowerCase()
-        .replace(/[\u00ad\u0300-\u036f]|[®™]/g, "")
-        .replaceAll("’", "'")
-    : text.toLowerCase()
-
-/** The same, without hyphens and full stops. */
+/** `foldLetters`, without hyphens and full stops. */
 export const foldWords = (text: string) =>
   /^[a-zA-Z]*$/.test(text)
     ? text.toLowerCase()
