@@ -56,7 +56,7 @@ test("two weeks of seven dinners and fifteen goods", async ({ page }, info) => {
   const about = (good: RegExp) => first.filter((row) => good.test(row))
   expect(about(/^(Salt|Water|Olive oil|Carrots)/)).toEqual([])
   expect(about(/^(Chickpeas|Parmesan|Onion|Spring onion|Scallion)/)).toEqual([
-    "Onion, about 3",
+    "Onions, about 3",
     "Spring onions, 1 bunch, Need 6",
     "Parmesan cheese, 110 g",
     "Chickpeas, 2 cans, 400 g each",
@@ -74,10 +74,12 @@ test("two weeks of seven dinners and fifteen goods", async ({ page }, info) => {
   await tap(page, "Build list")
   await expect(control(page, /^Staples at home, .*Salt/)).toBeVisible()
   await tap(page, /^Have all carrots/, "checkbox")
+  await readThrough(page)
   await picture("stock-check")
   await tap(page, "Confirm and shop")
   await control(page, "Finish shopping").waitFor()
   expect((await readThrough(page)).rows).toEqual(first)
   await tap(page, /^Apples/, "checkbox")
+  await expect(control(page, /^Apples/, "checkbox")).toBeChecked()
   await picture("list")
 })

@@ -67,6 +67,8 @@ export type Buying = {
   /** `worth` is one pack in the line's unit. */
   pack: (Equivalent & { worth: number }) | null
   isEstimate: boolean
+  /** "onions" for the product "onion", if it is a good that is counted. */
+  plural?: string
   /** The remarks that matter in the aisle. */
   note: string
   /** Proposed by the guide; covered; needed beyond what a home keeps; running low. */

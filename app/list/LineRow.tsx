@@ -6,8 +6,7 @@ import { Row } from "@/components/Row"
 import { useProductName, useUnits } from "@/hooks/useCatalog"
 import { report } from "@/hooks/useToast"
 import { useLine, useTrip } from "@/hooks/useTrip"
-import { capitalised } from "@/utils/catalog/wording"
-import { describeLine, inOneLine } from "@/utils/list/describe-line"
+import { describeLine, inOneLine, titleOf } from "@/utils/list/describe-line"
 import { formatDue } from "@/utils/reminders/format-due"
 import { findReminder } from "@/utils/reminders/match"
 import { markUnavailable, openLineMenu } from "./line-actions"
@@ -33,7 +32,7 @@ export const LineRow = memo(function LineRow({ id }: { id: string }) {
     <Row
       role="checkbox"
       aria-checked={isTicked}
-      title={capitalised(name)}
+      title={titleOf(line, name)}
       value={amount}
       subtitle={subtitle}
       subtitleLines={3}

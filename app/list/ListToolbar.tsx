@@ -25,7 +25,7 @@ export function StoreSelector() {
         maxFontSizeMultiplier={1.4}
         style={styles.name}
       >
-        {store?.name ?? "Choose a store"}
+        {store?.name ?? "Any store"}
       </AppText>
       <Icon name="arrow-drop-down" size={19} tone="accent" />
     </Tappable>

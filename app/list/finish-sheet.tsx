@@ -16,8 +16,7 @@ import { openSheet } from "@/hooks/useSheets"
 import { hideToast, report } from "@/hooks/useToast"
 import type { ListLine } from "@/types/plan"
 import { productName } from "@/utils/catalog/lookup"
-import { capitalised } from "@/utils/catalog/wording"
-import { describeLine } from "@/utils/list/describe-line"
+import { describeLine, titleOf } from "@/utils/list/describe-line"
 import { goToTab } from "../navigation/navigation-ref"
 
 type Props = { planId: string; lines: ListLine[]; onFinished: () => void }
@@ -64,7 +63,7 @@ function FinishForm({ planId, lines, onFinished }: Props) {
         renderItem={({ item }) => (
           <ChoiceRow
             role="checkbox"
-            title={capitalised(productName(catalog, item.productId))}
+            title={titleOf(item, productName(catalog, item.productId))}
             value={describeLine(item, catalog.units).amount}
             subtitle={unheld.has(item.id) ? undefined : reminderText(item.id)}
             isChecked={carried.has(item.id)}

@@ -24,7 +24,7 @@ function LeftToBuy() {
     ({ lines }) => [...lines.values()].filter(isStillToBuy).length
   )
   return (
-    <AppText role="status" size="caption" tone="muted">
+    <AppText role="status" size="caption" tone="muted" numberOfLines={1}>
       {`${left} to buy · Tap what you have`}
     </AppText>
   )

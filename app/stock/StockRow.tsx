@@ -6,8 +6,7 @@ import { Row } from "@/components/Row"
 import { useProductName, useUnits } from "@/hooks/useCatalog"
 import { report } from "@/hooks/useToast"
 import { useLine } from "@/hooks/useTrip"
-import { capitalised } from "@/utils/catalog/wording"
-import { describeStock } from "@/utils/list/describe-line"
+import { describeStock, titleOf } from "@/utils/list/describe-line"
 import { hasAmount, isCoveredByStock, isStillToBuy } from "@/utils/list/line"
 import { openStockMenu } from "../list/line-actions"
 import { StockStepper } from "./StockStepper"
@@ -30,8 +29,7 @@ export const StockRow = memo(function StockRow({ id }: { id: string }) {
   )
   const unfold = (
     <IconButton
-      icon={isOpen ? "expand-less" : "exposure"}
-      tone="accent"
+      icon={isOpen ? "expand-less" : "expand-more"}
       label={`Have some ${name}`}
       aria-expanded={isOpen}
       onPress={() => setIsOpen(!isOpen)}
@@ -45,10 +43,10 @@ export const StockRow = memo(function StockRow({ id }: { id: string }) {
         aria-label={[`Have all ${name}`, amount, details]
           .filter(Boolean)
           .join(", ")}
-        title={capitalised(name)}
+        title={titleOf(line, name)}
         value={amount}
         subtitle={details}
-        subtitleLines={line.stockQty > 0 ? undefined : 1}
+        subtitleLines={2}
         tone={isStillToBuy(line) ? "text" : "muted"}
         isStruck={line.status === "removed"}
         leading={<CheckMark isChecked={hasAll} icon="home" />}

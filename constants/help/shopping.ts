@@ -20,7 +20,7 @@ export const SHOPPING_HELP = {
     controls: {
       "Have all":
         "Tap a line when you have enough, and it leaves the list. Tap again to take that back.",
-      "Have some": "The ± on a line opens At home and Options.",
+      "Have some": "The arrow on a line opens At home and Options.",
       "At home":
         "Type how much you have, in the unit shown or with a unit of your own, such as 0.5 kg.",
       "Less, More":

@@ -5,9 +5,8 @@ import { addGoodsToPlan } from "@/api/trip/plan-entries"
 import { getTrip } from "@/api/trip/trip-state"
 import type { Result } from "@/types/result"
 import { productName } from "@/utils/catalog/lookup"
-import { capitalised } from "@/utils/catalog/wording"
 import { readTypedGoods } from "@/utils/goods/typed-goods"
-import { describeLine } from "@/utils/list/describe-line"
+import { describeLine, titleOf } from "@/utils/list/describe-line"
 import { amountOf, toBuy } from "@/utils/list/line"
 import { matchProduct } from "@/utils/parser/match/match-product"
 
@@ -42,7 +41,7 @@ export function linesToBuy() {
         product,
         quantity: amountOf(line, toBuy(line)).quantity,
         unit: catalog.units.byId.get(line.unitId ?? "")?.name ?? null,
-        shown: [capitalised(product), amount, details]
+        shown: [titleOf(line, product), amount, details]
           .filter(Boolean)
           .join(", "),
       }

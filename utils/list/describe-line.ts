@@ -3,6 +3,7 @@ import type { ListLine } from "@/types/plan"
 import { describeBuyable, rounded, roughly } from "@/utils/amounts/buyable"
 import { formatAmount, unitLabel } from "@/utils/amounts/format"
 import { EPSILON, inHandyUnit, isBoughtWhole } from "@/utils/amounts/units"
+import { capitalised } from "@/utils/catalog/wording"
 import {
   amountOf,
   atLeastZero,
@@ -57,6 +58,15 @@ function neededQuantity(line: ListLine) {
     line.status === "ticked" ? atLeastZero(settled(line) - wanted(line)) : 0
   const whole = line.buying.pack?.worth ?? Number(isBoughtWhole(line.unitId))
   return spare < Math.min(whole, shown) - EPSILON ? shown - spare : shown
+}
+
+/** The row's title: "Onions" beside a count of 3, though the product is "onion". */
+export function titleOf(line: ListLine, name: string) {
+  const { pack, plural } = line.buying
+  const isMany =
+    (pack ?? line).unitId === null &&
+    (shownQuantity(line) || wanted(line)) > (pack?.worth ?? 1) + EPSILON
+  return capitalised(plural && isMany && hasAmount(line) ? plural : name)
 }
 
 /** What to pick up, and the line under the name. Screens, widget, print and text all show these. */

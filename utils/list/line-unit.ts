@@ -8,6 +8,8 @@ import type { Measures, Reading } from "./measures"
 
 type UnitId = string | null
 
+const PACK_SLACK = 1.08
+
 const isTyped = ({ demand }: Reading) => isGood(demand)
 
 const packsOf = (readings: Reading[]) =>
@@ -91,11 +93,17 @@ export function chooseUnit(readings: Reading[], measures: Measures): UnitId {
 /** The guide's pack. A weight is as easy to buy as a count, and exact. */
 function usualPack(
   unitId: UnitId,
+  total: number,
   { guide, exact, all }: Measures
 ): Buying["pack"] {
   if (!guide || guide.sold === "weight" || guide.sold === "volume") return null
   const packId = guide.sold === "piece" ? null : guide.sold
-  const worth = all.factor(packId, unitId)
+  const usual = all.factor(packId, unitId)
+  // Packs vary, so 15 oz is one can although the guide's holds 400 g.
+  const worth =
+    usual && packId
+      ? Math.max(usual, total / roundUp(total / (usual * PACK_SLACK)))
+      : usual
   const isBuyable =
     exact.factor(unitId, packId) ||
     (packId === null && exact.factor(unitId, "g")) ||
@@ -137,7 +145,8 @@ export function choosePack(
         ? held(a) - held(b)
         : b.worth - a.worth
     )
-  const pack = stated ?? (typed.length > 0 ? null : usualPack(unitId, measures))
+  const pack =
+    stated ?? (typed.length > 0 ? null : usualPack(unitId, total, measures))
   return pack && (pack.unitId === null || catalog.units.byId.has(pack.unitId))
     ? pack
     : null

@@ -1,4 +1,5 @@
 // From one product's demands to the lines that they make.
+import { plural } from "pluralize"
 import type { Part } from "@/types/goods"
 import type { Demand, NeedSource, Requirement } from "@/types/plan"
 import { sumOf } from "@/utils/amounts/pour"
@@ -6,6 +7,7 @@ import { rootOf, traitsOf } from "@/utils/amounts/units"
 import { buyingNotes } from "@/utils/goods-guide/buying-notes"
 import { partsIn } from "@/utils/goods-guide/parts"
 import { groupBy } from "@/utils/group-by"
+import { nameKey } from "@/utils/text/names"
 import { isGood } from "./line"
 import { choosePack, chooseUnit } from "./line-unit"
 import type { Measures, Reading } from "./measures"
@@ -91,6 +93,15 @@ function noteOf(demands: Demand[], part: string, { good }: Measures) {
     .join(", ")
 }
 
+function pluralOf({ good, product: { name } }: Measures) {
+  const noun = nameKey(name).split(" ").at(-1)
+  const isCountNoun =
+    good?.sold === "piece" &&
+    good.shelf !== "household" &&
+    good.names.split(/[, ]+/).includes(noun ?? "")
+  return isCountNoun && !name.endsWith("s") && { plural: plural(name) }
+}
+
 export function requirementOf(
   { key, readings, riders }: Group,
   measures: Measures,
@@ -127,6 +138,7 @@ export function requirementOf(
       ),
       note: noteOf(needs, part, measures),
       staple,
+      ...pluralOf(measures),
     },
   }
 }

@@ -1,8 +1,7 @@
 import type { Catalog } from "@/types/catalog"
 import type { ListLine } from "@/types/plan"
 import { productName } from "@/utils/catalog/lookup"
-import { capitalised } from "@/utils/catalog/wording"
-import { describeLine } from "@/utils/list/describe-line"
+import { describeLine, titleOf } from "@/utils/list/describe-line"
 import type { Shelf } from "@/utils/list/shelf-order"
 
 export const LIST_TITLE = "Shopping list"
@@ -20,7 +19,7 @@ export function listSections(
   const section = (heading: string, lines: ListLine[]) => ({
     heading,
     rows: lines.map((line) => ({
-      name: capitalised(productName(catalog, line.productId)),
+      name: titleOf(line, productName(catalog, line.productId)),
       ...describeLine(line, catalog.units),
     })),
   })

@@ -2,8 +2,7 @@ import type { Catalog } from "@/types/catalog"
 import type { ListLine } from "@/types/plan"
 import type { Store } from "@/types/store"
 import { productName } from "@/utils/catalog/lookup"
-import { capitalised } from "@/utils/catalog/wording"
-import { describeLine } from "@/utils/list/describe-line"
+import { describeLine, titleOf } from "@/utils/list/describe-line"
 import { describeProgress, progressOf } from "@/utils/list/progress"
 import { groupByShelf, orderCategories } from "@/utils/list/shelf-order"
 import { byName } from "@/utils/text/names"
@@ -58,7 +57,7 @@ export function takeSnapshot(
       .slice(0, WIDGET_LINES)
       .map((line) => ({
         id: line.id,
-        name: capitalised(productName(catalog, line.productId)),
+        name: titleOf(line, productName(catalog, line.productId)),
         amount: describeLine(line, catalog.units).amount,
       })),
   }

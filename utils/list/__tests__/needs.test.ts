@@ -1,5 +1,6 @@
 import * as fc from "fast-check"
 import { rebuild, rowText, sized, TYPED } from "@/testing/lines"
+import { titleOf } from "../describe-line"
 import { tick, toBuy, withDeleted } from "../line"
 import { withOwnQuantity, withStock } from "../own-amounts"
 
@@ -201,11 +202,23 @@ test.each([
     ],
     /^2$/,
   ],
+  ["chickpeas", [[15, "oz"]], /^1 can \| Need 15 oz$/],
   ["coffee", [[500, "g", TYPED]], /^500 g$/],
 ])("with Combine, %s %j is one line: %s", (product, needs, expected) => {
   expect(rows(needs, { product, isCombining: true })).toEqual([
     expect.stringMatching(expected),
   ])
+})
+
+test.each([
+  ["red onion", 3, null, "Red onions"],
+  ["onion", 1, null, "Onion"],
+  ["onion", 500, "g", "Onion"],
+  ["Zwiebel", 3, null, "Zwiebel"],
+])("%s, %d %s, is titled %s", (product, quantity, unitId, title) => {
+  expect(
+    titleOf(rebuild([], [[quantity, unitId]], { product }).lines[0], product)
+  ).toBe(title)
 })
 
 test("a default unit wins, and the region settles mixed systems", () => {
