@@ -1,4 +1,3 @@
-import MaterialIcons from "@expo/vector-icons/MaterialIcons"
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { StatusBar } from "expo-status-bar"
 import { useDeferredValue, useEffect, useMemo, useState } from "react"
@@ -9,6 +8,7 @@ import {
 } from "react-native-safe-area-context"
 import { CrashGuard } from "@/components/CrashGuard"
 import { Failure } from "@/components/Failure"
+import { IconFont } from "@/components/Icon"
 import { KeyboardProvider } from "@/components/keyboard"
 import { SheetHost } from "@/components/sheets/SheetHost"
 import { TapShield } from "@/components/TapShield"
@@ -29,7 +29,7 @@ import { useLaunch } from "./useLaunch"
 /** What the first screen needs and the database does not, done while that opens. */
 function warmUp() {
   // Otherwise each icon is drawn twice. If this fails, each asks again.
-  MaterialIcons.loadFont().catch(() => undefined)
+  IconFont.loadFont().catch(() => undefined)
   // The first comparison loads the locale's rules.
   compareText("a", "b")
 }

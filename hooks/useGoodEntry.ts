@@ -7,10 +7,7 @@ import { readTypedGoods } from "@/utils/goods/typed-goods"
 import { succeed } from "@/utils/result"
 import { useCatalog } from "./useCatalog"
 
-/** Saves goods. May return a remark to show after "Added". */
-export type SaveGoods = (
-  goods: ItemDraft[]
-) => Promise<Result<string | undefined>>
+export type SaveGoods = (goods: ItemDraft[]) => Promise<Result>
 
 /** The state of the field that goods are typed into. */
 export function useGoodEntry(save: SaveGoods) {
@@ -50,11 +47,7 @@ export function useGoodEntry(save: SaveGoods) {
       setOutcome(saved)
       return false
     }
-    setOutcome(
-      succeed(
-        [`Added ${describeAll(drafts)}`, saved.value].filter(Boolean).join(". ")
-      )
-    )
+    setOutcome(succeed(`Added ${describeAll(drafts)}`))
     return true
   }
 

@@ -10,14 +10,14 @@ import { rebuild } from "../trip/rebuild"
 import { getTrip } from "../trip/trip-state"
 
 /** What leaves the phone is the plan's current needs, even if "Update list" was showing. */
-async function updateList() {
+async function catchUpWithPlan() {
   if (getTrip().plan.status === "draft")
     refuse("There is no list yet. Build one from your plan.")
   unwrap(await change((tx) => rebuild(tx)))
 }
 
 export async function remainingSections() {
-  await updateList()
+  await catchUpWithPlan()
   const sections = listSections(getRemainingShelves(), getCatalog())
   return sections.length > 0
     ? sections
@@ -25,7 +25,7 @@ export async function remainingSections() {
 }
 
 export async function exportList() {
-  await updateList()
+  await catchUpWithPlan()
   const { plan, lines: ownLines } = getTrip()
   const others = plan.sharedTrips.map(({ joinedPlanId, ...trip }) => trip)
   const otherIds = others.map(({ tripId }) => tripId)

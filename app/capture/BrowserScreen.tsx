@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native"
-import { useEffect } from "react"
 import { Platform, StyleSheet, View } from "react-native"
 import { getCatalog } from "@/api/catalog/catalog-state"
 import { IconButton } from "@/components/IconButton"
@@ -13,11 +12,7 @@ import { useSheets } from "@/hooks/useSheets"
 import { report } from "@/hooks/useToast"
 import type { OpenPage, RecognisedRecipe } from "@/types/browser"
 import type { CapturedRecipe } from "@/types/review"
-import {
-  buildIndexes,
-  captureRecognised,
-  nameOfRecognised,
-} from "@/utils/browser/capture"
+import { captureRecognised, nameOfRecognised } from "@/utils/browser/capture"
 import { AddressBar } from "./browser/AddressBar"
 import { PageProblem } from "./browser/PageProblem"
 import { PageView } from "./browser/PageView"
@@ -31,7 +26,6 @@ import { useCapture } from "./useCapture"
 import { useSites } from "./useSites"
 
 const OFFLINE = "This address can't be opened until you are back online."
-const SETTLE_MS = 300
 
 /** Apart from the screen, which need not be drawn again when another covers it. */
 function BackKey({ onPress }: { onPress: (() => void) | undefined }) {
@@ -51,12 +45,6 @@ export function BrowserScreen() {
     sites.result?.ok ? sites.result.value : []
   )
   const hasCopied = useCapture((capture) => !!capture && !!recipe)
-
-  // While the user is still finding and selecting a recipe.
-  useEffect(() => {
-    const timer = setTimeout(() => buildIndexes(getCatalog()), SETTLE_MS)
-    return () => clearTimeout(timer)
-  }, [])
 
   const review = (capture: CapturedRecipe) =>
     navigation.navigate("ImportReview", { capture })

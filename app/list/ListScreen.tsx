@@ -6,10 +6,8 @@ import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
 import { GoodEntryBar } from "@/components/goods/GoodEntryBar"
 import { Screen } from "@/components/Screen"
-import type { SaveGoods } from "@/hooks/useGoodEntry"
 import { useActiveStore, useTrip } from "@/hooks/useTrip"
 import { isOnList } from "@/utils/list/line"
-import { succeed } from "@/utils/result"
 import { goToTab } from "../navigation/navigation-ref"
 import { DueReminders } from "../reminders/DueReminders"
 import { LineRow } from "./LineRow"
@@ -18,11 +16,6 @@ import { ShelfList } from "./ShelfList"
 import { StaleNotice } from "./StaleNotice"
 import { TripBar } from "./TripBar"
 import { useShelfRows } from "./useShelfRows"
-
-const save: SaveGoods = async (goods) => {
-  const added = await addGoodsToList(goods)
-  return added.ok ? succeed(undefined) : added
-}
 
 const STORE = <StoreSelector />
 const ACTIONS = <ListActions />
@@ -59,7 +52,7 @@ export function ListScreen() {
 
   return (
     <Screen title="Shopping List" subtitle={STORE} actions={ACTIONS}>
-      <GoodEntryBar save={save} wantedIds={productIds} />
+      <GoodEntryBar save={addGoodsToList} wantedIds={productIds} />
       <StaleNotice />
       <DueReminders />
       <ShelfList

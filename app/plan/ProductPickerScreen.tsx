@@ -13,7 +13,7 @@ import { RowList } from "@/components/RowList"
 import { Screen } from "@/components/Screen"
 import { askToDiscard } from "@/components/sheets/confirm"
 import { useCatalog } from "@/hooks/useCatalog"
-import { useGoodEntry, type SaveGoods } from "@/hooks/useGoodEntry"
+import { useGoodEntry } from "@/hooks/useGoodEntry"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { usePurchases } from "@/hooks/usePurchases"
 import { useQuery } from "@/hooks/useQuery"
@@ -28,15 +28,9 @@ import {
   oftenBoughtFirst,
   productsFor,
 } from "@/utils/goods/suggestions"
-import { succeed } from "@/utils/result"
 import { askGoodAmount } from "./good-amount-sheet"
 import { PickerHead } from "./PickerHead"
 import { usePlan } from "./usePlan"
-
-const save: SaveGoods = async (goods) => {
-  const saved = await addGoodsToPlan(goods)
-  return saved.ok ? succeed(undefined) : saved
-}
 
 export function ProductPickerScreen() {
   const catalog = useCatalog()
@@ -44,7 +38,7 @@ export function ProductPickerScreen() {
   const usuals = useQuery(loadUsuals, ["plans"])
   const purchases = usePurchases()
   const input = useRef<TextInput>(null)
-  const entry = useGoodEntry(save)
+  const entry = useGoodEntry(addGoodsToPlan)
   const isTyping = entry.text.trim() !== ""
   const good = entry.goods.at(-1)
   // "Add and close" may leave before the emptied field has rendered.

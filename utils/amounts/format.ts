@@ -84,16 +84,30 @@ export const formatContents = (
   units: Lookup<Unit>
 ) => formatAmount({ quantity, unitId: inUnitId }, units)
 
-/** "2 cans (15 oz each)" or "2 cups (240 g)". Only the quantity needs scaling. */
-export function formatSized(amount: SizedAmount, units: Lookup<Unit>) {
+/** "2 cans" and "15 oz each", or "2 cups" and "240 g". Only the quantity needs scaling. */
+export function sizedTexts(
+  amount: SizedAmount,
+  units: Lookup<Unit>
+): [amount: string, size: string] {
   const sides = sidesOf(amount, units)
-  if (!sides || !amount.size) return formatAmount(amount, units)
+  if (!sides || !amount.size) return [formatAmount(amount, units), ""]
   const [count, contents] = sides
+  // A carried-over good brings the guide's pack, which nobody stated.
+  if (amount.size.isEstimate)
+    return [formatAmount(inHandyUnit(amount, units), units), ""]
   if (isPack(amount.size)) {
     const each = isPlural(count.quantity) ? " each" : ""
-    return `${formatAmount(count, units)} (${formatContents(amount.size, units)}${each})`
+    return [
+      formatAmount(count, units),
+      formatContents(amount.size, units) + each,
+    ]
   }
   const isCount = conversionFactor(amount.unitId, count.unitId, units) !== null
   const second = inHandyUnit(isCount ? contents : count, units)
-  return `${formatAmount(amount, units)} (${formatAmount(second, units)})`
+  return [formatAmount(amount, units), formatAmount(second, units)]
+}
+
+export function formatSized(amount: SizedAmount, units: Lookup<Unit>) {
+  const [text, size] = sizedTexts(amount, units)
+  return size ? `${text} (${size})` : text
 }

@@ -9,7 +9,7 @@ import { recipeNameOf } from "@/utils/parser/page/recipe-name"
 import { countSteps } from "@/utils/parser/page/steps"
 import { parseMethod, parsePaste } from "@/utils/parser/parse-paste"
 import { fail, succeed } from "@/utils/result"
-import { reviewOfCapture, TOO_MANY_ROWS } from "@/utils/review/read-rows"
+import { TOO_MANY_ROWS } from "@/utils/review/read-rows"
 import { countOf } from "@/utils/text/names"
 import { pageKey, readAddress } from "./address"
 
@@ -38,16 +38,6 @@ export function readClip(
   return steps.ok
     ? succeed({ part, paste: { ...NOTHING, steps: steps.value } })
     : steps
-}
-
-const SAMPLE = `<h1>Soup</h1><p>Serves 2</p><h2>Ingredients</h2>
-<li>1 ½ cups (300 g) dried red lentils, rinsed<li>2 large onions or leeks<li>salt and pepper, to taste
-<h2>Method</h2><p>Simmer for 20 minutes.</p>`
-
-/** The first recipe that is read builds the word indexes, which costs more than reading it. */
-export function buildIndexes(catalog: Catalog) {
-  const paste = parsePaste({ text: "", html: SAMPLE }, catalog)
-  if (paste.ok) reviewOfCapture(paste.value, catalog)
 }
 
 const linesOf = ({ part, paste }: Clip) =>

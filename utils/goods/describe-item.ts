@@ -1,7 +1,7 @@
 // The texts of a row for an ingredient or a planned good.
 import type { Catalog, Lookup, SizedAmount, Unit } from "@/types/catalog"
 import type { Ingredient } from "@/types/recipe"
-import { formatSized } from "@/utils/amounts/format"
+import { sizedTexts } from "@/utils/amounts/format"
 import { inHandyUnit } from "@/utils/amounts/units"
 import { capitalised } from "@/utils/catalog/wording"
 import { goodOfProduct } from "@/utils/goods-guide/find-good"
@@ -12,9 +12,7 @@ export function amountTexts(
   item: SizedAmount & { note: string },
   units: Lookup<Unit>
 ) {
-  const text = formatSized(item, units)
-  const [, value = text, size] =
-    (item.size && /(.*) \((.*)\)$/.exec(text)) ?? []
+  const [value, size] = sizedTexts(item, units)
   return { value, subtitle: [size, item.note].filter(Boolean).join(" · ") }
 }
 

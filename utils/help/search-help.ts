@@ -1,6 +1,7 @@
 import memoizeOne from "memoize-one"
 import { IDLE_WORDS, LIKE_WORDS } from "@/constants/help/search-words"
 import type { HelpTopic } from "@/types/help"
+import { sumOf } from "@/utils/amounts/pour"
 import { stemsOf } from "@/utils/text/names"
 
 type Topics = Record<string, HelpTopic>
@@ -38,8 +39,6 @@ function matcherFor(word: string, isLast: boolean) {
     roots.includes(word) ? 1 : roots.some(isLike) ? LIKE_WORD_SHARE : 0
 }
 
-const sum = (numbers: number[]) => numbers.reduce((a, b) => a + b, 0)
-
 /** The lines that answer a question, best first. With no question, each topic's summary. */
 export function searchHelp(topics: Topics, typed: string) {
   const lines = linesOf(topics)
@@ -50,7 +49,7 @@ export function searchHelp(topics: Topics, typed: string) {
   const scoresByWord = words.map((word, at) => {
     const match = matcherFor(word, at === words.length - 1)
     const scores = lines.map(({ parts }) =>
-      sum(WEIGHTS.map((weight, part) => weight * match(parts[part])))
+      sumOf(WEIGHTS.map((weight, part) => weight * match(parts[part])))
     )
     const rarity = Math.log(1 + lines.length / scores.filter(Boolean).length)
     // The square root puts a line with each word once above one that repeats a single word.
@@ -59,7 +58,7 @@ export function searchHelp(topics: Topics, typed: string) {
   const ranked = lines
     .map((line, at) => ({
       line,
-      score: sum(scoresByWord.map((scores) => scores[at] ?? 0)),
+      score: sumOf(scoresByWord.map((scores) => scores[at] ?? 0)),
     }))
     .sort((a, b) => b.score - a.score)
   const least = CUT_OFF * (ranked[0]?.score ?? 0)
