@@ -20,6 +20,11 @@ const connection = {
   execAsync: async (sql: string) => void (await connect(sql)).exec(sql),
   runAsync: async (sql: string, params: SqlValue[]) =>
     void (await connect(sql)).run(sql, params),
+  prepareAsync: async (sql: string) => ({
+    executeAsync: (params: SqlValue[]): Promise<void> =>
+      connection.runAsync(sql, params),
+    finalizeAsync: async () => undefined,
+  }),
   async getAllAsync(sql: string, params: SqlValue[]) {
     const statement = (await connect(sql)).prepare(sql, params)
     const rows = []

@@ -1,4 +1,8 @@
-import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite"
+import {
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from "expo-sqlite"
 import { logError } from "@/utils/log-error"
 
 export type SqlValue = string | number | null
@@ -11,7 +15,8 @@ export type Reader = {
 export type Changes = Map<string, Map<string, object | null>>
 
 export type Transaction = Reader & {
-  run(sql: string, params: SqlValue[]): Promise<unknown>
+  /** Sent before the next read, or else at the end. */
+  run(sql: string, params: SqlValue[]): void
   exec(sql: string): Promise<void>
   changes: Changes
   /** Set it to collect the writes that take this transaction back. */
@@ -36,6 +41,28 @@ function enqueue<T>(job: (db: SQLiteDatabase) => Promise<T>): Promise<T> {
   return turn
 }
 
+// Every call into SQLite leaves JavaScript, so the usual statements stay prepared.
+const MOST_PREPARED = 100
+const LONGEST_PREPARED = 1500
+const prepared = new Map<string, SQLiteStatement>()
+
+async function write(db: SQLiteDatabase, sql: string, params: SqlValue[]) {
+  if (
+    !prepared.has(sql) &&
+    sql.length < LONGEST_PREPARED &&
+    prepared.size < MOST_PREPARED
+  )
+    prepared.set(sql, await db.prepareAsync(sql))
+  const statement = prepared.get(sql)
+  if (!statement) return db.runAsync(sql, params)
+  return statement.executeAsync(params).catch(async (error: unknown) => {
+    // SQLite would report this error again at the statement's next use.
+    prepared.delete(sql)
+    await statement.finalizeAsync().catch(() => undefined)
+    throw error
+  })
+}
+
 const readerOf = (db: SQLiteDatabase): Reader => ({
   all: (sql, params = []) => db.getAllAsync(sql, params),
 })
@@ -53,17 +80,35 @@ export const read = <T>(work: (reader: Reader) => Promise<T>) =>
 /** Commits all of `work` or none. `work` must not wait for the queue itself. */
 export const transact = <T>(work: (tx: Transaction) => Promise<T>) =>
   enqueue(async (db) => {
+    const waiting: [string, SqlValue[]][] = []
+    let sent: Promise<unknown> | undefined
+    function flush() {
+      for (const [sql, params] of waiting.splice(0))
+        sent = (sent ?? db.execAsync("BEGIN IMMEDIATE")).then(() =>
+          write(db, sql, params)
+        )
+      return sent
+    }
     const tx: Transaction = {
-      ...readerOf(db),
-      run: (sql, params) => db.runAsync(sql, params),
-      exec: (sql) => db.execAsync(sql),
+      async all(sql, params) {
+        await flush()
+        return readerOf(db).all(sql, params)
+      },
+      run: (sql, params) => void waiting.push([sql, params]),
+      async exec(sql) {
+        await (sent = flush() ?? db.execAsync("BEGIN IMMEDIATE"))
+        await db.execAsync(sql)
+      },
       changes: new Map(),
     }
-    await db.execAsync("BEGIN IMMEDIATE")
     let value: T
     try {
       value = await work(tx)
-      await db.execAsync("COMMIT")
+      // A tick is one statement, which is a transaction by itself.
+      const [only] = !sent && waiting.length === 1 ? waiting.splice(0) : []
+      await (only
+        ? write(db, ...only)
+        : flush()?.then(() => db.execAsync("COMMIT")))
     } catch (error) {
       // After some errors, a full disk among them, SQLite has rolled back already.
       await db.execAsync("ROLLBACK").catch(() => undefined)

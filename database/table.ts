@@ -113,7 +113,7 @@ export function defineTable<T extends { id: string }>(
       rows.map(({ id }) => id)
     )
     for (const batch of batches(rows)) {
-      await tx.run(
+      tx.run(
         `INSERT INTO ${name} (${stored.join()})
            VALUES ${Array(batch.length).fill(marks(stored.length)).join()}
            ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
@@ -127,7 +127,7 @@ export function defineTable<T extends { id: string }>(
     await keepForUndo(tx, ids)
     for (const batch of batches(ids)) {
       const sql = `DELETE FROM ${name} WHERE id IN ${marks(batch.length)}`
-      await tx.run(sql, batch)
+      tx.run(sql, batch)
     }
     for (const id of ids) record(tx, id, null)
   }

@@ -4,9 +4,9 @@ export function isAlike(a: unknown, b: unknown): boolean {
   if (typeof a === "number" && typeof b === "number")
     return Math.abs(a - b) < 1e-9 * Math.max(1, a)
   if (!a || !b || typeof a !== "object" || typeof b !== "object") return false
-  const entries = Object.entries(a)
+  const keys = Object.keys(a)
   return (
-    entries.length === Object.keys(b).length &&
-    entries.every(([key, value]) => isAlike(value, Reflect.get(b, key)))
+    keys.length === Object.keys(b).length &&
+    keys.every((key) => isAlike(Reflect.get(a, key), Reflect.get(b, key)))
   )
 }

@@ -9,23 +9,15 @@ import { findReminder } from "@/utils/reminders/match"
 import { getCatalog } from "../catalog/catalog-state"
 import { change, query, refuse } from "../common/actions"
 import { appendEntries, goodEntry, startPlan } from "./plan-entries"
-import { compareWithPlan, rebuild } from "./rebuild"
+import { isListStale, rebuild } from "./rebuild"
 import { followLines } from "./reminder-records"
 import { getActiveStore } from "./store-service"
 import { getTrip, tripIn, type Trip } from "./trip-state"
 
 export const buildList = () => change((tx) => rebuild(tx))
 
-/** Whether building again would change anything. */
-export const checkListIsStale = () =>
-  query(async (db) => {
-    const { saved, removedIds } = await compareWithPlan(
-      db,
-      getTrip(),
-      getCatalog()
-    )
-    return saved.length + removedIds.length > 0
-  })
+/** Whether the plan has changed since the list was built. */
+export const checkListIsStale = () => query(isListStale)
 
 /** What is still to buy and what is unavailable, each in shelf order. */
 export function getRemainingShelves() {

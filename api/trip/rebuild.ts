@@ -3,15 +3,15 @@ import type { Reader, Transaction } from "@/database/connection"
 import { findNeedSources } from "@/database/plan-repository"
 import { listLineTable, planTable } from "@/database/tables"
 import type { Catalog } from "@/types/catalog"
-import type { Plan } from "@/types/plan"
+import type { ListLine, NeedSource, Plan } from "@/types/plan"
 import { isStillToBuy } from "@/utils/list/line"
 import type { Household } from "@/utils/list/measures"
-import { reconcile } from "@/utils/list/reconcile"
-import { catalogIn } from "../catalog/catalog-state"
+import { differing, reconcile } from "@/utils/list/reconcile"
+import { catalogIn, getCatalog } from "../catalog/catalog-state"
 import { newId } from "../common/ids"
 import { regionCode } from "../device/region"
 import { followLines, overtakeReminders } from "./reminder-records"
-import { tripIn, type Trip } from "./trip-state"
+import { getTrip, tripIn } from "./trip-state"
 
 export const householdOf = (plan: Plan, catalog: Catalog): Household => ({
   catalog,
@@ -19,30 +19,40 @@ export const householdOf = (plan: Plan, catalog: Catalog): Household => ({
   isMetric: !CUSTOMARY_REGIONS.includes(regionCode()),
 })
 
-/** What building would write, for the whole list or for one product. */
-export const compareWithPlan = async (
-  db: Reader,
-  { plan, lines }: Trip,
-  catalog: Catalog,
-  productId?: string
+const writesFor = (
+  plan: Plan,
+  lines: ListLine[],
+  sources: NeedSource[],
+  catalog: Catalog
 ) =>
-  reconcile(
-    [...lines.values()].filter(
-      (line) => !productId || line.productId === productId
-    ),
-    await findNeedSources(db, plan.id, productId),
-    householdOf(plan, catalog),
-    { planId: plan.id, newId }
-  )
+  reconcile(lines, sources, householdOf(plan, catalog), {
+    planId: plan.id,
+    newId,
+  })
 
+/** Only products whose needs differ are worked out again, so the usual check is cheap. */
+export async function isListStale(db: Reader) {
+  const { plan, lines } = getTrip()
+  const [old, sources] = differing(
+    [...lines.values()],
+    await findNeedSources(db, plan.id)
+  )
+  const { saved, removedIds } = writesFor(plan, old, sources, getCatalog())
+  return saved.length + removedIds.length > 0
+}
+
+/** The whole list, or the lines of one product. */
 export async function rebuild(tx: Transaction, productId?: string) {
   const trip = tripIn(tx)
   const isFirst = trip.plan.status === "draft"
-  const { lines, saved, removedIds, heirs } = await compareWithPlan(
-    tx,
-    trip,
-    catalogIn(tx),
-    isFirst ? undefined : productId
+  const onlyId = isFirst ? undefined : productId
+  const { lines, saved, removedIds, heirs } = writesFor(
+    trip.plan,
+    [...trip.lines.values()].filter(
+      (line) => !onlyId || line.productId === onlyId
+    ),
+    await findNeedSources(tx, trip.plan.id, onlyId),
+    catalogIn(tx)
   )
   await listLineTable.remove(tx, removedIds)
   await listLineTable.save(tx, saved)

@@ -19,14 +19,11 @@ export function useListIsStale() {
 
   useFocusEffect(
     useCallback(() => {
-      let timer = setTimeout(check, 0)
-      const stop = watchTables(
-        ["plans", "planEntries", "recipes", "cookbooks", "units"],
-        () => {
-          clearTimeout(timer)
-          timer = setTimeout(check, DELAY_MS)
-        }
-      )
+      let timer = setTimeout(check, DELAY_MS)
+      const stop = watchTables(["planEntries", "recipes", "cookbooks"], () => {
+        clearTimeout(timer)
+        timer = setTimeout(check, DELAY_MS)
+      })
       return () => {
         clearTimeout(timer)
         stop()
@@ -35,7 +32,7 @@ export function useListIsStale() {
   )
   // Printing and sharing update the list too.
   useEffect(
-    () => (isStale ? watchTables(["listLines"], check) : undefined),
+    () => (isStale ? watchTables(["listLines", "plans"], check) : undefined),
     [isStale, check]
   )
   return { isStale, check }

@@ -1,3 +1,4 @@
+import memoizeOne from "memoize-one"
 import type {
   Amount,
   Equivalent,
@@ -50,7 +51,9 @@ export function converterOf(
   }
 }
 
-export type Converter = ReturnType<typeof converterOf>
+export const unitConverter = memoizeOne((units: Lookup<Unit>) =>
+  converterOf(units)
+)
 
 const KITCHEN_MEASURES = ["cup", "tbsp", "tsp"]
 

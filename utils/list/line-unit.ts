@@ -107,7 +107,8 @@ function usualPack(
   const isBuyable =
     exact.factor(unitId, packId) ||
     (packId === null && exact.factor(unitId, "g")) ||
-    traitsOf(unitId)?.kind === "whole"
+    traitsOf(unitId)?.kind === "whole" ||
+    (unitId === null && usual === 1)
   return worth && !isBuyable
     ? {
         unitId: packId,

@@ -8,7 +8,12 @@ import type {
 } from "@/types/catalog"
 import type { Good, Part, Weights } from "@/types/goods"
 import type { Demand } from "@/types/plan"
-import { converterOf, isPack, sidesOf } from "@/utils/amounts/converter"
+import {
+  converterOf,
+  isPack,
+  sidesOf,
+  unitConverter,
+} from "@/utils/amounts/converter"
 import { isBoughtWhole } from "@/utils/amounts/units"
 import { goodOfProduct } from "@/utils/goods-guide/find-good"
 import { partsIn } from "@/utils/goods-guide/parts"
@@ -57,13 +62,15 @@ export function measuresOf(
       ? STICK
       : []
   const sizes = demands.flatMap(({ size }) => size ?? [])
-  const exact = converterOf(units, sticks)
-  const all = converterOf(units, [
+  const exact =
+    sticks.length > 0 ? converterOf(units, sticks) : unitConverter(units)
+  const known = [
     ...product.equivalents,
     ...sticks,
     ...sizes,
     ...guideFigures(guide),
-  ])
+  ]
+  const all = known.length > 0 ? converterOf(units, known) : exact
 
   /** A pack counts by its contents. Of two measures, a weight or a count is the one to buy by. */
   function measured(demand: Demand): Amount {

@@ -46,6 +46,10 @@ function linesOfProduct(
   const make = (requirement: Requirement) =>
     newLine(context.newId(), context.planId, requirement)
   if (oldLines.length === 0) return [...wanted.values()].map(make)
+  const [only] = oldLines
+  const [asked] = wanted.values()
+  const isSingle = oldLines.length === 1 && wanted.size === 1
+  if (isSingle && isAlike(only, { ...only, ...asked })) return oldLines
   const old = regroupLines(oldLines, measures, wanted, context)
   keepOwnAmount(wanted, old)
   const earlier = oldLines.flatMap((line) => line.needs)
@@ -117,4 +121,24 @@ export function reconcile(
     removedIds: [...before.keys()].filter((id) => !keptIds.has(id)),
     heirs: context.heirs,
   }
+}
+
+/** The lines and sources of the products for which the plan asks something else than the list holds. */
+export function differing(
+  lines: ListLine[],
+  sources: NeedSource[]
+): [ListLine[], NeedSource[]] {
+  const unmatched = groupBy(sources, ({ productId }) => productId)
+  const changed = new Set<string>()
+  for (const { productId, needs } of lines) {
+    const left = unmatched.get(productId) ?? []
+    for (const { worth, ...demand } of needs) {
+      const at = left.findIndex((source) => isAlike(demandOf(source), demand))
+      if (at < 0) changed.add(productId)
+      else left.splice(at, 1)
+    }
+  }
+  const differs = ({ productId }: { productId: string }) =>
+    changed.has(productId) || !!unmatched.get(productId)?.length
+  return [lines.filter(differs), sources.filter(differs)]
 }
