@@ -1,9 +1,16 @@
 import type { Words } from "./english"
 
 export const DUTCH: Partial<Words> = {
-  numbers: { een: 1, "anderhalf, anderhalve": 1.5, twee: 2, drie: 3, vier: 4 },
-  factors: { halve: 1 / 2 },
-  measures: { blikken: [1, "can"] },
+  counting: `een, twee, drie, vier, vijf, zes, zeven, acht, negen, tien`,
+  numbers: { "anderhalf, anderhalve": 1.5 },
+  factors: { halve: 1 / 2, dozijn: 12 },
+  measures: {
+    blikken: [1, "can"],
+    ons: [100, "g"],
+    pond: [500, "g"],
+    pakken: [1, "package"],
+    potten: [1, "jar"],
+  },
   trailingUnits: {
     clove: "knoflook",
     stalk: "bleekselderij",
@@ -15,7 +22,7 @@ export const DUTCH: Partial<Words> = {
   vagueAmounts: `een beetje, beetje, een paar`,
   of: `van`,
   articles: `het`,
-  measureWords: `flinke`,
+  measureWords: `flinke, afgestreken, volle, opgehoopte`,
   soldByLength: `gember`,
   parts: `sap, rasp`,
   each: `per stuk`,
@@ -23,7 +30,7 @@ export const DUTCH: Partial<Words> = {
   perPerson: `per persoon`,
   preparations: `
     gesnipperd, gesnipperde, gesneden, fijngehakt, fijngehakte, fijngesneden,
-    gesmolten, geraspt, versgemalen`,
+    gesmolten, geraspt, versgemalen, geperst, geschild, uitgelekt`,
   manners: `fijn, grof`,
   sizes: `grote, middelgrote`,
   varieties: `rood, rode, groen, groene`,
@@ -54,4 +61,10 @@ export const DUTCH: Partial<Words> = {
   dishParts: `deeg, vulling, saus, garnering`,
   dishPartEndings: `deeg, vulling, bodem`,
   seasonings: `zout, peper`,
+  between: `tussen`,
+  greetings: `hoi`,
+  requests: `kun je, kan je, wil je, koop, haal, neem`,
+  fetching: `nog, even, halen, kopen, meenemen, mee`,
+  replies: `beantwoorden`,
+  ago: `geleden`,
 }

@@ -1,15 +1,16 @@
 import type { Words } from "./english"
 
 export const FRENCH: Partial<Words> = {
-  numbers: { "un, une": 1, deux: 2, trois: 3, quatre: 4, cinq: 5 },
-  factors: { "demi, demie": 1 / 2 },
+  counting: `un, deux, trois, quatre, cinq, six, sept, huit, neuf, dix`,
+  numbers: { une: 1, douze: 12 },
+  factors: { "demi, demie": 1 / 2, douzaine: 12, dizaine: 10 },
   ranges: `à, ou`,
-  leadIns: `environ`,
+  leadIns: `environ, de`,
   about: `environ, env`,
   vagueAmounts: `un peu, quelques`,
   of: `de, d'`,
   articles: `le, la, les, l'`,
-  measureWords: `bonne, belle`,
+  measureWords: `bon, bonne, bonnes`,
   hedges: `rase, rases, bombée, bombées`,
   soldByLength: `gingembre`,
   unitLike: `verre`,
@@ -22,13 +23,16 @@ export const FRENCH: Partial<Words> = {
   sizeLinks: `de`,
   perPerson: `par personne, par pers, par convive`,
   preparations: `
-    émincé, émincée, émincés, émincées, ciselé, ciselée, coupé, coupée, coupés,
-    coupées, fondu, ramolli`,
+    émincé, émincée, émincés, émincées, ciselé, ciselée, coupé, coupée,
+    coupés, coupées, fondu, ramolli, haché, hachée, hachés, hachées, râpé,
+    râpée, râpés, râpées, épluché, épluchée, épluchés, épluchées, écrasé,
+    écrasée, écrasées, battu, battus, égoutté, égouttés`,
   manners: `finement`,
   sizes: `
     petit, petite, petits, petites, gros, grosses, moyen, moyenne, moyens,
-    moyennes, de taille moyenne`,
-  keptNames: `petit pois, petits pois, petit beurre, petit suisse, gros sel`,
+    moyennes, de taille moyenne, grosse, beau, beaux, belle, belles`,
+  keptNames: `
+    petit pois, petits pois, petit beurre, petit suisse, gros sel`,
   varieties: `rouge, vert`,
   noteOpeners: `ou, pour, selon, facultatif`,
   linking: `en, et`,
@@ -60,4 +64,12 @@ export const FRENCH: Partial<Words> = {
   headingOpeners: `pour`,
   dishParts: `garniture`,
   seasonings: `sel, poivre`,
+  between: `entre`,
+  greetings: `salut, coucou, bonjour`,
+  requests: `
+    tu peux, peux-tu, pourrais-tu, achète, prends, il faut, il nous faut,
+    pense à, n'oublie pas`,
+  fetching: `acheter, prendre, ramener, d', stp, s'il te plaît, merci`,
+  replies: `répondre`,
+  aisles: `légumes, viande, crèmerie, épicerie, surgelés`,
 }

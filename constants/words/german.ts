@@ -1,28 +1,31 @@
 import type { Words } from "./english"
 
 export const GERMAN: Partial<Words> = {
+  counting: `ein, zwei, drei, vier, fünf, sechs, sieben, acht, neun, zehn`,
   numbers: {
-    "ein, eine, einer, einen": 1,
+    "eine, einer, einen": 1,
     "anderthalb, eineinhalb": 1.5,
-    zwei: 2,
-    drei: 3,
-    vier: 4,
-    fünf: 5,
-    sechs: 6,
+    zwölf: 12,
   },
-  factors: { "halbe, halben, halber, halbes": 1 / 2, viertel: 1 / 4 },
+  factors: {
+    "halbe, halben, halber, halbes": 1 / 2,
+    viertel: 1 / 4,
+    Dutzend: 12,
+  },
   measures: {
     "Pfund, Pfd": [500, "g"],
     "dag, dkg": [10, "g"],
     Gläser: [1, "jar"],
     Packungen: [1, "package"],
     "Knolle, Knollen": [1, "bulb"],
+    "Tüte, Tüten": [1, "package"],
   },
   trailingUnits: {
     clove: "Knoblauch",
     stalk: "Sellerie, Lauch, Porree, Rhabarber",
     bulb: "Knoblauch, Fenchel",
     sprig: "Thymian, Rosmarin",
+    slice: "Toast, Brot, Speck, Schinken",
   },
   ranges: `bis, oder`,
   leadIns: `ca, etwa, je, evtl`,
@@ -43,18 +46,23 @@ export const GERMAN: Partial<Words> = {
   preparations: `
     gehackt, gehackte, gehackter, gerieben, geriebene, geriebener, gewürfelt,
     geschmolzen, geschmolzene, geschält, weiche, frisch gemahlen,
-    frisch gemahlener`,
+    frisch gemahlener, gewürfelte, geschnitten, geschnittene, geraspelt,
+    geraspelte, gepresst, zerdrückt, zerlassen, zerlassene, weich, verquirlt,
+    abgetropft, gewaschen, geputzt, halbiert, zimmerwarm`,
   manners: `fein, grob, frisch`,
   sizes: `
     kleine, kleiner, kleines, kl, große, großer, großes, grosse, mittelgroße,
-    mittelgroß, m.-große`,
+    mittelgroß, m.-große, klein, groß, mittlere, mittelgroßer, mittelgroßes`,
   advice: `kalte, kaltes, kalter`,
   varieties: `rot, rote, grün, grüne, gelb, gelbe`,
-  noteOpeners: `ca, alternativ, evtl, oder, für, zum, zur, nach, z.B., bitte`,
+  noteOpeners: `
+    ca, alternativ, evtl, oder, für, zum, zur, nach, z.B., bitte, danke`,
   linking: `und`,
   or: `oder`,
   and: `und`,
-  requests: `bitte, wir brauchen, kauf, kauf bitte`,
+  requests: `
+    bitte, wir brauchen, kauf, kauf bitte, kannst du, könntest du,
+    bring bitte, hol, ich brauche, denk an`,
   ingredientHeadings: `
     Zutaten, Zutatenliste, das brauchst du, du brauchst, das brauchts,
     das braucht's`,
@@ -85,11 +93,17 @@ export const GERMAN: Partial<Words> = {
     verrühren, vermischen, mischen, schneiden, erhitzen, backen, kochen,
     vorheizen, anbraten, geben, servieren`,
   noteLineOpeners: `mit, ohne, zzgl`,
-  nutrients: `Energie, Kalorien, Kohlenhydrate, Ballaststoffe`,
+  nutrients: `Energie, Kalorien, Kohlenhydrate, Ballaststoffe, KH`,
   nutrientsAlsoGoods: `Fett, Eiweiß`,
   headingOpeners: `für, zum, außerdem`,
   dishParts: `Teig, Füllung, Belag, Soße, Guss`,
   dishPartEndings: `
     teig, füllung, belag, guss, masse, boden, marinade, dressing`,
   seasonings: `Salz, Pfeffer`,
+  between: `zwischen`,
+  greetings: `hallo`,
+  fetching: `noch, mal, mit, mitbringen, kaufen, holen, besorgen`,
+  replies: `antworten`,
+  aisles: `Obst, Gemüse, Fleisch, Milchprodukte, Kühlregal, Getränke`,
+  ago: `Tagen, Wochen, Monaten, Jahren`,
 }

@@ -11,7 +11,7 @@ import { OTHERS } from "./others"
 import { PORTUGUESE } from "./portuguese"
 import { SPANISH } from "./spanish"
 
-const LANGUAGES: Partial<Words>[] = [
+export const LANGUAGES: Partial<Words>[] = [
   ENGLISH,
   GERMAN,
   FRENCH,
@@ -36,6 +36,10 @@ export const listOf = (...names: ListName[]) =>
     .flatMap((name) => LANGUAGES.map((words) => words[name]))
     .filter(Boolean)
     .join(", ")
+
+/** For a regular expression: any word of a list that holds only letters. */
+export const patternOf = (name: ListName) =>
+  `(?:${splitList(listOf(name)).join("|")})`
 
 /** A table's entries in every language. */
 export const entriesOf = <Name extends TableName>(name: Name) =>

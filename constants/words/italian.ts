@@ -1,15 +1,23 @@
 import type { Words } from "./english"
 
 export const ITALIAN: Partial<Words> = {
-  numbers: { due: 2, tre: 3, quattro: 4 },
-  factors: { "mezzo, mezza": 1 / 2 },
-  measures: { "etto, etti, hg": [100, "g"] },
+  counting: `uno, due, tre, quattro, cinque, sei, sette, otto, nove, dieci`,
+  numbers: { dodici: 12 },
+  factors: { "mezzo, mezza": 1 / 2, dozzina: 12 },
+  measures: {
+    "etto, etti, hg": [100, "g"],
+    chilo: [1, "kg"],
+    "scatola, scatole, scatoletta, scatolette, lattine": [1, "can"],
+    "barattolo, barattoli, vasetto, vasetti": [1, "jar"],
+    confezioni: [1, "package"],
+  },
   leadIns: `circa`,
   about: `circa`,
   vagueAmounts: `q.b.`,
   of: `di`,
   articles: `il`,
-  hedges: `+ q.b., raso, rasi, colmo, colmi`,
+  hedges: `
+    + q.b., raso, rasi, colmo, colmi, abbondante, abbondanti, scarso, scarsi`,
   unitLike: `bicchiere`,
   namesLikeAmounts: `quattro formaggi`,
   numberLabels: `tipo`,
@@ -17,8 +25,12 @@ export const ITALIAN: Partial<Words> = {
   each: `ciascuno, ciascuna`,
   sizeLinks: `da, di`,
   perPerson: `a persona, per persona, a testa`,
-  preparations: `tritato, grattugiato`,
-  sizes: `piccola, piccolo, piccole, piccoli, medie, grandi`,
+  preparations: `
+    tritato, grattugiato, tritata, tritati, tritate, grattugiata, tagliato,
+    tagliata, fuso, sbattuto, sbattute`,
+  sizes: `
+    piccola, piccolo, piccole, piccoli, medie, grandi, media, medio, medi,
+    grossa, grosso`,
   noteOpeners: `circa, di circa, oppure, q.b., qb, a piacere`,
   linking: `e`,
   and: `e`,
@@ -41,4 +53,10 @@ export const ITALIAN: Partial<Words> = {
   headingOpeners: `per`,
   dishParts: `impasto, ripieno`,
   seasonings: `pepe`,
+  between: `tra`,
+  greetings: `ciao`,
+  requests: `puoi, prendi, ci servono, ci serve, per favore`,
+  fetching: `comprare, prendere, grazie`,
+  replies: `rispondi`,
+  ago: `fa`,
 }

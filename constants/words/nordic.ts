@@ -2,13 +2,17 @@ import type { Words } from "./english"
 
 /** Swedish, Danish and Norwegian. */
 export const NORDIC: Partial<Words> = {
-  numbers: { "en, ett": 1, två: 2 },
-  factors: { "halv, halvt": 1 / 2 },
+  trailingUnits: { clove: "vitlök, hvidløg, hvitløk" },
+  counting: `en, två, tre, fyra, fem, sex, sju`,
+  numbers: { ett: 1, "halvanden, halvannen": 1.5, seks: 6, tio: 10 },
+  factors: { "halv, halvt": 1 / 2, "dussin, dusin": 12 },
   measures: {
     krm: [1, "ml"],
     "dåse, dåser, burkar": [1, "can"],
     förp: [1, "package"],
     fed: [1, "clove"],
+    "boks, bokser": [1, "can"],
+    "paket, pakker": [1, "package"],
   },
   ranges: `til, till`,
   countWords: `st`,
@@ -38,4 +42,14 @@ export const NORDIC: Partial<Words> = {
   headingOpeners: `til, till`,
   dishParts: `fyllning, tilbehør, servering`,
   seasonings: `peppar, peber`,
+  between: `mellan`,
+  measureWords: `rågad, rågade, struken, strukna, toppet`,
+  preparations: `
+    hackad, hackade, finhackad, finhackade, skivad, smält, hakket, finhakket,
+    smeltet`,
+  sizes: `stor, stort, stora, liten, litet, lille, små, medelstor, medelstora`,
+  requests: `kan du, köp, køb, kjøp, vi behöver`,
+  fetching: `köpa, handla, købe, kjøpe, tack`,
+  replies: `svara, svar`,
+  ago: `sedan, siden`,
 }

@@ -1,6 +1,9 @@
 import type { Words } from "./english"
 
 export const PORTUGUESE: Partial<Words> = {
+  factors: { dúzia: 12 },
+  counting: `um, dois, três, quatro, cinco, seis, sete, oito, nove, dez`,
+  numbers: { uma: 1, duas: 2, "meio, meia": 0.5 },
   measures: {
     "colher de sopa, colheres de sopa, colher (sopa), colheres (sopa)": [
       1,
@@ -21,4 +24,5 @@ export const PORTUGUESE: Partial<Words> = {
   talk: `receita, receitas`,
   servings: `porções, pessoas`,
   makes: `rendimento, rende`,
+  sizes: `médias, médios`,
 }

@@ -1,14 +1,13 @@
 import type { Words } from "./english"
 
 export const SPANISH: Partial<Words> = {
-  numbers: {
-    "un, una, uno": 1,
-    "medio, media": 0.5,
-    dos: 2,
-    tres: 3,
-    cuatro: 4,
-    cinco: 5,
+  measures: {
+    "cucharada de postre, cucharadas de postre": [2, "tsp"],
+    "bote, tarro, frasco": [1, "jar"],
   },
+  factors: { docena: 12, cuarto: 1 / 4 },
+  counting: `uno, dos, tres, cuatro, cinco, seis, siete, ocho, nueve, diez`,
+  numbers: { una: 1, "medio, media": 0.5 },
   ranges: `o`,
   leadIns: `unos, unas`,
   vagueAmounts: `un poco`,
@@ -19,7 +18,10 @@ export const SPANISH: Partial<Words> = {
   parts: `zumo, jugo, ralladura`,
   each: `cada uno, cada una`,
   perPerson: `por persona, por comensal, por ración`,
-  preparations: `picado, picados, picadas, troceado`,
+  preparations: `
+    picado, picados, picadas, troceado, picada, troceada, troceados,
+    troceadas, rallado, rallada, pelado, pelada, pelados, peladas, cortado,
+    cortada, cortados, cortadas, batido, batidos, derretida`,
   manners: `finamente`,
   sizes: `
     grande, grandes, mediana, mediano, medianas, medianos, pequeña, pequeño,
@@ -53,4 +55,9 @@ export const SPANISH: Partial<Words> = {
   headingOpeners: `para`,
   dishParts: `relleno`,
   seasonings: `sal, pimienta`,
+  greetings: `hola`,
+  requests: `
+    compra, puedes, podrías, trae, necesitamos, necesito, hay que, por favor`,
+  fetching: `comprar, traer, gracias`,
+  replies: `responder`,
 }

@@ -4,11 +4,12 @@ import type { Catalog } from "@/types/catalog"
 import type { Result } from "@/types/result"
 import { fail, succeed } from "@/utils/result"
 import { tidyName } from "@/utils/text/names"
+import { beforeComments } from "./copy/before-comments"
 import type { CopyLine } from "./copy/copy-line"
 import { copyLines } from "./copy/copy-lines"
 import { readList } from "./page/read-list"
 import { readSteps } from "./page/steps"
-import { findLists } from "./recipe/find-lists"
+import { findLists, isFullList } from "./recipe/find-lists"
 import { findMethod } from "./recipe/find-method"
 import { findTitle } from "./recipe/find-title"
 import { findServings } from "./recipe/servings"
@@ -28,11 +29,20 @@ const tooMuch = () =>
 const joinSources = (lines: CopyLine[]) =>
   lines.map(({ source }) => source).join("\n")
 
-function layoutOf(copy: Copy, catalog: Catalog) {
+function layoutOfAll(copy: Copy, catalog: Catalog) {
   const lines = copyLines(copy)
   return lines && lines.length <= LIMITS.copyLines
     ? findLists(skim(lines, catalog))
     : null
+}
+
+/** Readers' comments are most of a page, and are read only if no recipe comes before them. */
+function layoutOf(copy: Copy, catalog: Catalog) {
+  const top = beforeComments(copy)
+  const layout = top && layoutOfAll(top, catalog)
+  return layout?.lists.some(isFullList) && findMethod(layout).length
+    ? layout
+    : layoutOfAll(copy, catalog)
 }
 
 /** The recipe in a copy, be that a few ingredients, a note or a whole page. */

@@ -2,28 +2,14 @@ import type { Table } from "../table"
 
 /** Words around an amount. */
 export const AMOUNT_WORDS = {
-  /** Words that open a count. */
+  /** One, two, three and so on, with none left out. */
+  counting: `
+    one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve,
+    thirteen, fourteen, fifteen, sixteen, seventeen, eighteen, nineteen,
+    twenty`,
+  /** Other words that open a count. */
   numbers: {
-    "a, an, one": 1,
-    two: 2,
-    three: 3,
-    four: 4,
-    five: 5,
-    six: 6,
-    seven: 7,
-    eight: 8,
-    nine: 9,
-    ten: 10,
-    eleven: 11,
-    twelve: 12,
-    thirteen: 13,
-    fourteen: 14,
-    fifteen: 15,
-    sixteen: 16,
-    seventeen: 17,
-    eighteen: 18,
-    nineteen: 19,
-    twenty: 20,
+    "a, an": 1,
     thirty: 30,
     forty: 40,
     fifty: 50,
@@ -56,6 +42,8 @@ export const AMOUNT_WORDS = {
     "strip, rasher": "bacon",
   } as Table<string>,
   ranges: `to, or`,
+  /** After it, "and" makes a range too. */
+  between: `between`,
   plus: `plus, +`,
   minus: `minus, less`,
   /** A number before one of these counts nothing. */
@@ -66,7 +54,7 @@ export const AMOUNT_WORDS = {
     just under, ~, ±, scant, a scant, generous, a generous, a good, heaping,
     heaped, optional, optionally, another, additional, an additional, extra,
     an extra, a further, qty, buy, get, plus, and, serve with, garnish with,
-    top with`,
+    top with, grab, need, you need, just, only`,
   /** They follow a number or its unit and do not change it. */
   hedges: `or more, or less, or so, more or less, ish, weight`,
   /** They follow a count and only say that it is one: "12 ct eggs". */

@@ -19,12 +19,14 @@ export const PAGE_WORDS = {
   closingHeadings: `
     notes, recipe notes, cook's notes, tips, key equipment, nutrition,
     nutrition facts, nutritional information, nutrition information,
-    nutrition per serving, each serving contains, equipment, special equipment,
-    tools, utensils, note, tip, recipe tips, top tips, cook's note, cook's tip,
-    chef's note, chef's notes, editor's note, variations, storage, macros,
-    nutrition info, nutritional info, nutritional facts, nutritional analysis,
-    nutritional value, nutritional values, nutrition values, equipment needed,
-    recommended equipment, cookware, comments, reviews, FAQ, FAQs`,
+    nutrition per serving, each serving contains, equipment,
+    special equipment, tools, utensils, note, tip, recipe tips, top tips,
+    cook's note, cook's tip, chef's note, chef's notes, editor's note,
+    variations, storage, macros, nutrition info, nutritional info,
+    nutritional facts, nutritional analysis, nutritional value,
+    nutritional values, nutrition values, equipment needed,
+    recommended equipment, cookware, comments, reviews, FAQ, FAQs, timestamps,
+    chapters`,
   /** A line that opens so comes after the recipe. */
   endings: `
     did you, have you, tried this, made this, made it, I made, love this,
@@ -46,6 +48,10 @@ export const PAGE_WORDS = {
     votes, reply, email, inbox, newsletter, subscribe, instagram, facebook,
     pinterest, twitter, affiliate, privacy, javascript, browser, website, blog,
     post, cookbook, copyright`,
+  /** Alone on a line, they are a button under a reader's comment. */
+  replies: `reply, leave a reply, cancel reply, log in to reply`,
+  /** They end the age of a comment. */
+  ago: `ago`,
   /** They open a line just under the title. */
   bylines: `
     by, author, recipe by, submitted, written, created, tested, published,
@@ -70,19 +76,20 @@ export const PAGE_WORDS = {
   controls: `
     x, us, uk, customary, metric, imperial, original, standard, units, unit,
     usm, m, cups, grams, ounces, weight, volume, scale, convert, conversion,
-    converter, measurements, measures, switch, toggle, adjust, change, increase,
-    decrease, reset, amount, quantity, qty, item, items, name, size, number, of,
-    for, the, to, in, on, off, and, or, my, your, this, all, a, per, print, pin,
-    save, saved, share, email, rate, review, reviews, rating, ratings, votes,
-    stars, comments, jump, recipe, recipes, video, copy, copied, clipboard, add,
-    added, list, cart, basket, shop, shopping, grocery, groceries, buy, get,
-    order, online, now, select, deselect, check, uncheck, clear, show, hide,
-    view, see, read, more, less, edit, cook, cooking, mode, keep, screen, awake,
-    prep, total, active, rest, resting, time, ready, calories, calorie, kcal,
-    kj, cal, easy, difficulty, advertisement, ad, ads, sponsored, skip,
-    continue, close, substitutions, swap, swaps, info, instacart, walmart, amazon,
-    page, tap, day, part, option, enjoy, vote, star, photos, shares, checklist, ml, waiting, chill,
-    additional`,
+    converter, measurements, measures, switch, toggle, adjust, change,
+    increase, decrease, reset, amount, quantity, qty, item, items, name, size,
+    number, of, for, the, to, in, on, off, and, or, my, your, this, all, a,
+    per, print, pin, save, saved, share, email, rate, review, reviews, rating,
+    ratings, votes, stars, comments, jump, recipe, recipes, video, copy,
+    copied, clipboard, add, added, list, cart, basket, shop, shopping,
+    grocery, groceries, buy, get, order, online, now, select, deselect, check,
+    uncheck, clear, show, hide, view, see, read, more, less, edit, cook,
+    cooking, mode, keep, screen, awake, prep, total, active, rest, resting,
+    time, ready, calories, calorie, kcal, kj, cal, easy, difficulty,
+    advertisement, ad, ads, sponsored, skip, continue, close, substitutions,
+    swap, swaps, info, instacart, walmart, amazon, page, tap, day, part,
+    option, enjoy, vote, star, photos, shares, checklist, ml, waiting, chill,
+    additional, no, nr`,
   /** A line that opens so is the page talking. */
   chatter: `
     original recipe, this recipe, oops, something went wrong,
@@ -99,13 +106,18 @@ export const PAGE_WORDS = {
     when, while, meanwhile, how to, follow, published, updated, posted,
     allergens, allergy, difficulty, check off, step, special equipment,
     equipment :, www`,
+  /** They open a message, maybe with a name after them. */
+  greetings: `hi, hey, hello`,
   /** They open a message that asks for goods. */
   requests: `
-    hi, hey, please, pls, can you, could you, would you, will you, can u,
-    pick up, bring me, bring home, get me, get us, buy me, we need,
-    I need, we're out of, we are out of, don't forget, remember, also`,
-  /** They belong to a request only after one of those. */
-  fetching: `bring, grab, get, buy, fetch, add`,
+    please, pls, can you, could you, would you, will you, can u, could u,
+    would you mind, pick up, bring me, bring home, get me, get us, buy me,
+    we need, I need, we're out of, we are out of, don't forget, dont forget,
+    remember, also`,
+  /** They belong to a request, before its goods or after them, only with one of those. */
+  fetching: `
+    bring, grab, get, buy, fetch, add, getting, buying, picking up, to, me,
+    us, just, maybe`,
   /** A sentence that opens so is a step of the method. */
   cookingVerbs: `
     preheat, heat, mix, stir, whisk, beat, combine, add, pour, bake, cook,
@@ -124,11 +136,11 @@ export const PAGE_WORDS = {
   /** Beside a number, they make a nutrition figure. */
   nutrients: `
     total fat, saturated fat, saturates, protein, carbs, carbohydrate,
-    carbohydrates, sugars, fibre, fiber, sodium, cholesterol, energy, calories,
-    net carbs, total carbohydrate, dietary fiber, total sugars, trans fat,
-    potassium, calcium`,
+    carbohydrates, sugars, fibre, fiber, sodium, cholesterol, energy,
+    calories, net carbs, total carbohydrate, dietary fiber, total sugars,
+    trans fat, potassium, calcium, kcal, cal, cals, kj, P`,
   /** These do so only below another. */
-  nutrientsAlsoGoods: `fat, fats, sugar, salt, iron`,
+  nutrientsAlsoGoods: `fat, fats, sugar, salt, iron, C, F`,
   /** A line that opens so heads a group. */
   headingOpeners: `
     for, to serve, to garnish, to finish, to decorate, to assemble, to make,
@@ -144,7 +156,17 @@ export const PAGE_WORDS = {
     side, serving, serve with, accompaniment, aromatics, seasonings, spices,
     vegetables, veggies, protein, products, goods, pantry, produce, options,
     suggestions`,
-  /** The same as the end of a compound: "Hefeteig". */
+  /** They head a group only when they stand alone. */
+  aisles: `
+    dairy, meat, seafood, bakery, deli, fruit, veg, frozen, chilled, fridge,
+    freezer, cupboard, drinks, beverages, household, toiletries`,
+  /** Goods that a recipe may also make, so that they can head a group. */
+  homeMade: `
+    ice cream, whipped cream, custard, caramel, compote, curd, jam, syrup,
+    pastry, pesto, hummus, salsa, guacamole, mayonnaise, mayo, aioli, gravy,
+    tzatziki, raita, chutney, dip, stuffing, croutons, granola, mash,
+    flatbread`,
+  /** A part of the dish as the end of a compound: "Hefeteig". */
   dishPartEndings: "",
   /** What a title on top ends in, besides those. */
   dishes: `

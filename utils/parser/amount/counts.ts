@@ -129,7 +129,9 @@ export function readCount(tokens: Token[], start: number): Count | null {
   if (!low) return null
   // "2 à 3" is a range, but "half a 400 g tin" is not.
   const isPartOf = low.value < 1 && WORDS.fillers.end(tokens, low.end)
-  const signEnd = isPartOf ? 0 : rangeSignEnd(tokens, low.end)
+  const signEnd = WORDS.between.has(tokens[start - 1]?.key)
+    ? WORDS.and.end(tokens, low.end)
+    : !isPartOf && rangeSignEnd(tokens, low.end)
   const high = signEnd ? readSingle(tokens, signEnd) : null
   if (high && !(high.value < low.value)) return high
   // "2/3 + 1/4 cup"

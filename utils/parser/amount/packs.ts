@@ -6,6 +6,7 @@ import {
   isDash,
   isOneOf,
   noteOf,
+  numberWords,
   textOf,
   tokenise,
   type Token,
@@ -105,8 +106,10 @@ export function readCounted(
   const at = hasSign
     ? count.end + 1
     : WORDS.countWords.end(tokens, count.end) || fillerEnd(tokens, count.end)
-  // "3-cheese blend"
-  if (tokens[at]?.gap === "-" && !isTimes) return null
+  // "3-cheese blend" counts nothing, unlike "a half-lemon".
+  const isPart =
+    count.quantity < 1 && numberWords.has(tokens[at - 2]?.key ?? "")
+  if (tokens[at]?.gap === "-" && !isTimes && !isPart) return null
 
   const sizeAt = WORDS.sizes.skip(tokens, at)
   const size = readPackSize(tokens, sizeAt, catalog)

@@ -63,9 +63,7 @@ function readLeading(tokens: Token[], catalog: Catalog): Placed | null {
   const unitIsName =
     WORDS.unitsAlsoGoods.has(tokens[amount.end - 1]?.key) &&
     (isRemark(rest) || isBreak(rest[0]))
-  // "1 zest of one lime" says one twice.
-  if (!unitIsName)
-    return (!amount.unitId && readPartOf(rest, catalog)) || { amount, rest }
+  if (!unitIsName) return { amount, rest }
   // "5 whole cloves" has no unit: the cloves are the product.
   const count =
     readAmount(tokens.slice(0, amount.end - 1), 0, catalog) ?? NO_AMOUNT

@@ -25,10 +25,10 @@ const trailingUnits = entriesOf("trailingUnits").map(([ids, goods]) => ({
   ids: splitList(ids),
   goods: wordList(() => goods),
 }))
-const COMPOUND_GOOD = new RegExp(
-  `^(?:${entriesOf("trailingUnits")
+const COMPOUND = new RegExp(
+  `\\b(${entriesOf("trailingUnits")
     .flatMap(([, goods]) => splitList(goods))
-    .join("|")})(?=[a-z]{3})`,
+    .join("|")})(?:s(?=[kf]))?(?=[a-z]{3,12}$)`,
   "i"
 )
 const LONGEST_NAME = 12
@@ -114,15 +114,11 @@ export function readTrailingAmount(
   return null
 }
 
-/** "Knoblauchzehen" is the product and its unit in one word. */
-function partCompound(name: Token[]) {
-  const last = name.at(-1)
-  const cut = COMPOUND_GOOD.exec(last?.text ?? "")?.[0].length
-  if (!last || !cut) return name
-  return tokenise(
-    `${textOf(name.slice(0, -1))} ${last.text.slice(0, cut)} ${last.text.slice(cut)}`
-  )
-}
+/** "Knoblauchzehen" is the product and its unit in one word, maybe with an s between. */
+const partCompound = (name: Token[]) =>
+  COMPOUND.test(textOf(name))
+    ? tokenise(textOf(name).replace(COMPOUND, "$1 "))
+    : name
 
 /** The unit that ends a counted name: "2 garlic cloves". */
 export function splitTrailingUnit(name: Token[], catalog: Catalog) {

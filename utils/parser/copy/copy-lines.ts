@@ -1,6 +1,7 @@
 import { Parser } from "htmlparser2"
 import { LIMITS } from "@/constants/limits"
 import type { Copy } from "@/types/capture"
+import { headingSort, keysOf } from "../recipe/skim"
 import { foldWords } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
 import type { CopyLine } from "./copy-line"
@@ -9,14 +10,18 @@ import { htmlLines } from "./html-lines"
 const MARKUP = /^\s*<[a-z!?][^<>]*>|<\/[a-z][\w-]{0,20}>|<br ?\/?>/i
 const NEW_LINE = /\r\n?|[\v\f\u0085\u2028\u2029]/g
 const EMOJI = "(?:[\\u2600-\\u27bf\\ufe0f]|[\\ud83c-\\ud83e][\\udc00-\\udfff])"
-const MAY_RUN_ON = /[^ ][ ]?[•·\u25a1-\u27bf\ud83c-\ud83e]/
+const MAY_RUN_ON = /[^ ] ?[•·\u25a1-\u27bf\ud83c-\ud83e]/
 // Some pages and captions run their lines together, and only bullets tell them apart.
 const NEXT_BULLET = new RegExp(
-  `(?=[▢☐□•]|(?<= )· |(?<= )${EMOJI}{1,4} ?[\\d¼-¾])`
+  `(?=[▢☐□•]|(?<= )· |(?<=[ a-ž])${EMOJI}{1,4} ?[\\d¼-¾])`
 )
-const NEXT_EMOJI = new RegExp(`(?=[▢☐□•]|(?<= )${EMOJI}{1,4} ?[\\w¼-ž])`)
+const NEXT_EMOJI = new RegExp(`(?=[▢☐□•]|(?<=[ a-ž])${EMOJI}{1,4} ?[\\w¼-ž])`)
 const OPENS_WITH_EMOJI = new RegExp(`^${EMOJI}`)
-const MARKDOWN_HEADING = /^(#{1,6}) +(.+)|^\*\*([^\d*][^*]*)\*\*:?$/
+// "## Fish", or a name between equal marks: "**Fish**", "== Fish ==".
+const MARKED_HEADING =
+  /^(#{1,6}) +(.+)|^([*_=~-]{1,8}) ?([^\d*_=~ -][^*_=~]{0,80}?) ?\3:?$/
+const LIST_AFTER_HEADING =
+  /(^|[\n.!\u2600-\u27bf\udc00-\udfff]) ?([A-Za-zÀ-ž][^\n.!:]{4,40}?(?= ?:| [-–] )|[A-Za-zÀ-ž'’ ]{5,20}?(?= \d\S* \D))(?: ?:| [-–])? ?(?=[^\s:])/g
 const LONGEST_CAPTION = 3000
 
 /** A phone that is asked for HTML gives plain text as it is, or escaped. */
@@ -33,11 +38,11 @@ function unescaped(html: string) {
 function partHeadings(text: string) {
   if (text.length > LONGEST_CAPTION) return text
   return text.replace(
-    /(^|[\n.!\u2600-\u27bf\udc00-\udfff]) ?([A-Za-zÀ-ž'’ ]{5,20}?)(?: ?: ?(?=\S)| (?=\d\S* \D))/g,
+    LIST_AFTER_HEADING,
     (all, before: string, heading: string) => {
-      const key = foldWords(heading)
       const isHeading =
-        WORDS.ingredientHeadings.has(key) || WORDS.methodHeadings.has(key)
+        headingSort(keysOf(heading), heading) === "opening" ||
+        WORDS.methodHeadings.has(foldWords(heading))
       // A step may say "You will need 2 tins".
       return isHeading && (all.includes(":") || before !== ".")
         ? `${before.replace("\n", "")}\n${heading}\n`
@@ -49,7 +54,8 @@ function partHeadings(text: string) {
 function textLines(text: string) {
   const lines: CopyLine[] = []
   let followsBlank = false
-  for (const raw of partHeadings(text.replace(NEW_LINE, "\n")).split("\n")) {
+  const unbroken = text.replace(NEW_LINE, "\n").replaceAll("\u00ad\n", "")
+  for (const raw of partHeadings(unbroken).split("\n")) {
     const source = raw.trim()
     if (source) lines.push({ source, followsBlank })
     followsBlank = !source
@@ -59,7 +65,7 @@ function textLines(text: string) {
 
 function readMarks(line: CopyLine): CopyLine | CopyLine[] {
   const { source } = line
-  const [, level, title, bold] = MARKDOWN_HEADING.exec(source) ?? []
+  const [, level, title, , bold] = MARKED_HEADING.exec(source) ?? []
   const heading = title ?? bold
   if (heading) {
     const role = level === "#" ? "title" : level ? "heading" : undefined

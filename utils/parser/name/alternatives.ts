@@ -1,5 +1,6 @@
 import { entriesOf } from "@/constants/words"
 import type { Catalog } from "@/types/catalog"
+import { identifyName } from "@/utils/goods-guide/identify-name"
 import { isListedGood } from "../match/known-goods"
 import { withPlurals, wordList } from "../tokens/phrases"
 import { noteOf, textOf, type Token } from "../tokens/tokens"
@@ -63,7 +64,8 @@ export function sharedNoun(
   }
   // A first choice that is no good by itself may be one with the noun.
   const noun = choices.slice(or + 2, or + 3)
-  const isGood = (tokens: Token[]) => isListedGood(textOf(tokens), catalog)
+  const isGood = (tokens: Token[]) =>
+    isListedGood(textOf(tokens), catalog) || identifyName(textOf(tokens)).good
   return noun[0]?.kind === "word" &&
     name.length &&
     isGood([...name, ...noun]) &&

@@ -76,13 +76,20 @@ function endsName(tokens: Token[], at: number, catalog: Catalog) {
       lengthEnd(tokens, at) || readMeasure(tokens, at, catalog)?.unitId
     return token.gap === " " && !!isMeasure
   }
+  // "Kichererbsen à 400 g"
+  if (WORDS.sizeLinks.has(token.key) && tokens[at + 1]?.numeral)
+    return endsName(tokens, at + 1, catalog)
   if (token.kind !== "word" || WORDS.varieties.end(tokens, at)) return false
   const end = weakOpenerEnd(tokens, at, catalog)
   if (!end) return endsInDescription(tokens, at)
   // "Half and half" and "Head and Shoulders" go on, "peeled and diced" does not.
   if (WORDS.and.has(token.key))
     return isBoundary(tokens, end) || preparationEnd(tokens, end) > 0
-  return !goodsFollow(tokens, end, catalog)
+  // "Carne picada" and "pan rallado" are bought that way.
+  return (
+    !goodsFollow(tokens, end, catalog) &&
+    !isListedGood(textOf(tokens.slice(0, end)), catalog)
+  )
 }
 
 /** The index after the noun that starts at a token; `start` if there is none. */

@@ -43,6 +43,9 @@ function isPlainGood(stretch: ReadStretch | undefined, catalog: Catalog) {
   )
 }
 
+const isAmountAndWord = ({ row, tokens }: ReadStretch) =>
+  !!tokens[0]?.numeral && row.name === tokens.at(-1)?.text
+
 /** "Cheese and onion crisps" are one product, unlike "salt and black pepper". */
 function isJoinedByAnd(left: string, right: ReadStretch, catalog: Catalog) {
   const words = tokenise(right.row.name)
@@ -122,17 +125,25 @@ function groupStretches(
   const lastChoice = stretches.findLastIndex(({ tokens }) =>
     WORDS.or.has(tokens[0]?.key)
   )
+  const areAllCounted =
+    stretches.length > 2 && stretches.every(({ row }) => row.quantity)
 
   function opensGroup(last: ReadStretch, next: ReadStretch, at: number) {
     if (isShopping && opensItem(last, next, catalog)) return true
-    if (!isPlainGood(next, catalog)) return false
     const hasAnd = next.signs.some(({ key }) => WORDS.and.has(key))
-    if (next.row.quantity !== null) {
-      return hasAnd || (isListing && !isRestated(last.row.name, next.row.name))
-    }
     const isMore = next.signs.some(
       ({ kind, key }) => kind === "word" && WORDS.plus.has(key)
     )
+    // A name that is not known is a good too, where amounts leave no doubt.
+    if (!isPlainGood(next, catalog))
+      return (
+        isListing &&
+        isAmountAndWord(next) &&
+        (areAllCounted || (hasAnd && !isMore && !!next.row.unitId))
+      )
+    if (next.row.quantity !== null) {
+      return hasAnd || (isListing && !isRestated(last.row.name, next.row.name))
+    }
     if (!isListing || isMore || !isPlainGood(last, catalog)) return false
     if (hasAnd) return !isJoinedByAnd(last.row.name, next, catalog)
     if (at < lastChoice) return false

@@ -3,7 +3,7 @@ import type { Catalog } from "@/types/catalog"
 import { readAmount } from "../amount/leading-amount"
 import { labelEnd, partsEnd } from "../amount/place-amount"
 import { isListedGood } from "../match/known-goods"
-import { isOneOf, type Token } from "../tokens/tokens"
+import { isDash, isOneOf, type Token } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
 import { readOpening } from "./asides"
 
@@ -26,6 +26,18 @@ function runsOn(tokens: Token[], at: number, catalog: Catalog) {
   )
 }
 
+/** A dash or slash parts goods only where it comes again: "1 leek / 2 eggs / 1 lime". */
+function dividersIn(tokens: Token[]) {
+  const dividers = tokens.filter(
+    (token, at) =>
+      (isDash(token) || token.key === "/") &&
+      token.gap &&
+      tokens[at - 1]?.kind === "word" &&
+      tokens[at + 1]?.numeral
+  )
+  return new Set(tokens[0]?.numeral && dividers.length > 1 ? dividers : [])
+}
+
 /** No sign before the first noun counts: "peeled and diced", "1 and 1/2". */
 export function stretchesOf(
   tokens: Token[],
@@ -34,12 +46,14 @@ export function stretchesOf(
 ) {
   let last: Stretch = { signs: [], tokens: [] }
   const stretches = [last]
+  const dividers = dividersIn(tokens)
   let joinedUntil = nounStart
   tokens.forEach((token, at) => {
     joinedUntil = Math.max(joinedUntil, WORDS.joinedNames.end(tokens, at))
     if (at > joinedUntil && runsOn(tokens, at, catalog))
       stretches.push((last = { signs: [], tokens: [token] }))
-    else if (at < joinedUntil || !isSign(token)) last.tokens.push(token)
+    else if (at < joinedUntil || !(isSign(token) || dividers.has(token)))
+      last.tokens.push(token)
     else if (!last.tokens.length) last.signs.push(token)
     else stretches.push((last = { signs: [token], tokens: [] }))
   })

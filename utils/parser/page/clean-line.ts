@@ -3,7 +3,7 @@ import { plainDigits } from "@/utils/amounts/read-number"
 import { tidyName } from "@/utils/text/names"
 import { keysOf } from "../recipe/skim"
 import { LETTERS } from "../tokens/letters"
-import { textOf, tokenise } from "../tokens/tokens"
+import { isBreak, isOneOf, textOf, tokenise } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
 import { orderCells, spaceUnit } from "./cells"
 
@@ -11,16 +11,17 @@ import { orderCells, spaceUnit } from "./cells"
 const INVISIBLE = /[\u200e\u200f\u202a-\u202e\u2061-\u2069\ufeff\ufffc]/g
 const TICK_BOX = /^(?:[-*] )?\[[ xX]?\]/
 const NUMBERING =
-  /^(?:\d{1,3}[.)](?:\s+|(?=[A-Za-zÀ-ž]{3}))|\d\ufe0f?\u20e3\s*)(?=\S)/
+  /^(?:\d{1,3}[.)](?:\s+|(?=[A-Za-zÀ-ž]{3}))|[a-z]\) |\d\ufe0f?\u20e3\s*)(?=\S)/
 const CHAT_STAMP =
   /^\[?(?=[\d/., -]{0,16}:\d\d)[\d/.,:\s-]{10,22}(?:[ap]m)?(?:\]| -) [^:]{1,40}: /i
 const MARKDOWN_LINK = /\[([^[\]]*)\](?=\(http)/g
 const ADDRESS_OR_TAGS = /\(?https?:\/\/[^\s)]*\)?|(?:#[a-z]\w* ?){2,}|^```\w*$/g
 const FRACTION_ENDING = /(?<=\/\d)(?:rd|th)s?\b/g
 const STYLED_LETTERS = /[\ufb00-\ufb06]|\ud835[\udc00-\udfff]/g
-const BOXED_COUNT = /^\[ ?(\d[\d.,/]{0,5}) ?\]/
+const BOXED_AMOUNT = /^[[(] ?(\d[\d.,/]{0,5} ?[a-z]{0,4}) ?[\])](?= ?[^\d ])/
 // Scanned text has a letter for the digit.
-const SCANNED_ONE = /\b[lI](?=\/\d)/g
+const SCANNED_ONE = /\b[lI](?=\/\d)|^[lI](?=[\dO]+ ?[a-z]| \d\/)|^l(?= \D)/g
+const SCANNED_ZEROS = /(?<=^\d{1,3})O{1,3}(?=[\d ]|g\b|ml\b)/
 // Anything before the text that cannot open a name, an amount or a note.
 const BULLET = new RegExp(
   `^(?:[^${LETTERS}\\d(["“‘'~±$€£.,]|\\.{2,}|\\.(?!\\d)|o (?=\\d))+`,
@@ -54,19 +55,28 @@ const withoutPrice = (price: string) =>
     ? " "
     : price.replace(/[^()]/g, "")
 
-/** "Could you pick up 2 lemons?" */
+/** "Hi Sam, could you pick up 2 lemons?" */
 function withoutRequest(text: string) {
-  if (!WORDS.requests.end(keysOf(text.slice(0, LONGEST_REQUEST)), 0))
-    return text
-  const tokens = tokenise(text.replace(/[?!]+$/, ""))
-  let start = 0
-  for (
-    let end = WORDS.requests.end(tokens, 0);
-    end;
-    end = WORDS.requests.end(tokens, start) || WORDS.fetching.end(tokens, start)
+  if (!WORDS.askings.end(keysOf(text.slice(0, LONGEST_REQUEST)), 0)) return text
+  const tokens = tokenise(text).filter((token) => !isOneOf(token, "?", "!"))
+  const greeting = WORDS.greetings.end(tokens, 0)
+  const isNamed = greeting && isBreak(tokens[greeting + 1])
+  let start = isNamed ? greeting + 1 : greeting
+  do
+    start = WORDS.inRequests.skip(
+      tokens,
+      start + Number(isBreak(tokens[start]))
+    )
+  while (isBreak(tokens[start]))
+  const end = tokens.findIndex(
+    (_, at) =>
+      at > Math.max(start, tokens.length - LONGEST_REQUEST) &&
+      WORDS.inRequests.skip(tokens, at) === tokens.length
   )
-    start = tokens[end]?.kind === "mark" ? end + 1 : end
-  return textOf(tokens.slice(start))
+  // "Hello Panda" asks for nothing.
+  return start > greeting
+    ? textOf(tokens.slice(start, end < 0 ? undefined : end))
+    : text
 }
 
 /** One line in plain digits, less its bullet, links, prices and footnote marks. */
@@ -83,8 +93,10 @@ export function cleanLine(source: string, catalog: Catalog): CleanLine {
   return {
     bullet,
     text: withoutRequest(spaceUnit(said, catalog))
-      .replace(BOXED_COUNT, "$1 ")
+      .replace(BOXED_AMOUNT, "$1 ")
       .replace(SCANNED_ONE, "1")
+      .replace(SCANNED_ZEROS, (letters) => "0".repeat(letters.length))
+      .replace(/^(\d) ,(?=\d)/, "$1,")
       .replace(FRACTION_ENDING, "")
       .replace(PRICE, withoutPrice)
       .replace(FOOTNOTE, "")

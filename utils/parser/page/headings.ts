@@ -1,6 +1,6 @@
 // A line with no amount may be an ingredient or a heading. The rest of the
 // paste decides, and in doubt it is an ingredient.
-import { listOf, splitList } from "@/constants/words"
+import { patternOf } from "@/constants/words"
 import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
 import { stemsOf, foldLetters } from "@/utils/text/names"
@@ -24,7 +24,7 @@ import {
 export type Page = { lines: ReadLine[]; style: PageStyle; catalog: Catalog }
 
 const COMPOUND_PART = new RegExp(
-  `(?:${splitList(foldLetters(listOf("dishPartEndings"))).join("|")})$`
+  `${foldLetters(patternOf("dishPartEndings"))}$`
 )
 const LONGEST_HEADING = 10
 const LONGEST_NAME = 9
@@ -34,12 +34,12 @@ const LOOK_AHEAD = 4
 const plainWordsOf = ({ tokens }: PageLine) =>
   tokens.filter(({ kind }) => kind === "word")
 
-/** "Topping", "The filling". */
+/** "Topping", "The filling", "Fruit and veg". */
 export function isDishPart(line: PageLine) {
   const words = plainWordsOf(line)
   const start = WORDS.articles.end(words, 0)
   return (
-    words.length > start && WORDS.dishParts.skip(words, start) === words.length
+    words.length > start && WORDS.groups.skip(words, start) === words.length
   )
 }
 
@@ -125,7 +125,13 @@ function isUnmarkedHeading(at: number, next: ReadLine, page: Page) {
   const opensGroup =
     (at ? line.followsBlank && !next.followsBlank : next.followsBlank) &&
     !style.usesBlankLines
+  const isMadeBelow =
+    (opensGroup || style.opensWithName) &&
+    WORDS.homeMade.closes(line.tokens) &&
+    next.hasAmount &&
+    lines[at + 2]?.hasAmount
   return (
+    isMadeBelow ||
     (opensGroup &&
       (WORDS.dishes.closes(line.tokens) || !isListedGood(text, catalog))) ||
     (WORDS.articles.has(line.tokens[0]?.key) &&

@@ -3,25 +3,21 @@ import type { Catalog } from "@/types/catalog"
 import { readAmount } from "../amount/leading-amount"
 import { splitTrailingUnit } from "../amount/trailing-amount"
 import { readUnit } from "../amount/unit-words"
-import { namesGoods } from "../match/known-goods"
-import { textOf, tokenise } from "../tokens/tokens"
+import { isListedGood, namesGoods } from "../match/known-goods"
+import { textOf } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
 import { mayBeAmount } from "./cells"
-import type { PageLine } from "./page-lines"
-import { isMarkedHeading } from "./page-style"
+import { isDishPart } from "./headings"
+import { joinLines, type PageLine } from "./page-lines"
+import { isMarkedHeading, startsLow } from "./page-style"
 
 const LONGEST_AMOUNT = 8
 const MOST_SEASONING = 40
 
-// Read again as one text, so that "1" and "1/2" make one number.
-const tokensOf = (first: PageLine, second: PageLine) =>
-  tokenise(`${textOf(first.tokens)} ${textOf(second.tokens)}`)
+const inOrder = (...cells: PageLine[]) =>
+  cells.map(({ tokens }) => textOf(tokens)).join(" ")
 
-const joinLines = (first: PageLine, second: PageLine): PageLine => ({
-  ...first,
-  source: `${first.source}\n${second.source}`,
-  tokens: tokensOf(first, second),
-})
+const isLoneAmount = ({ kind }: PageLine) => kind === "amount"
 
 const isNumberAlone = ({ kind, tokens }: PageLine) =>
   kind === "amount" && !tokens.some((token) => token.kind === "word")
@@ -62,10 +58,10 @@ function joinAmounts(lines: PageLine[], catalog: Catalog) {
   const joined: PageLine[] = []
   for (const line of lines) {
     const last = joined.at(-1)
-    if (last && areServings(last, line)) {
-      joined.splice(-1, 1, { ...joinLines(last, line), kind: "noise" })
-    } else if (last && continuesAmount(last, line, catalog)) {
-      joined.splice(-1, 1, joinLines(last, line))
+    const isNoise = last && areServings(last, line)
+    if (last && (isNoise || continuesAmount(last, line, catalog))) {
+      const both = joinLines(last, line, inOrder(last, line))
+      joined.splice(-1, 1, isNoise ? { ...both, kind: "noise" } : both)
     } else joined.push(line)
   }
   return joined
@@ -127,19 +123,30 @@ function amountsComeLast(lines: PageLine[], catalog: Catalog) {
       return !isOdd && isAmountOf(line, name, catalog)
     }).length
   const lead = fits(-1) - fits(1)
-  const last = lines.findLastIndex(({ kind }) => kind === "amount")
-  const below = lines[last + 1]
-  if (lead || !below) return lead > 0
-  // A line is left over either way: a heading on top, or salt or a button below.
+  const last = lines.findLastIndex(isLoneAmount)
+  const [top, below] = [
+    lines[lines.findIndex(isLoneAmount) - 1],
+    lines[last + 1],
+  ]
+  if (lead || !top || !below) return lead > 0
+  // A line is left over either way: a heading or salt on top, or salt or a button below.
+  const isTopGood =
+    isListedGood(inOrder(top), catalog) &&
+    startsLow(top) === startsLow(below) &&
+    top.shape === below.shape &&
+    !isDishPart(top) &&
+    !WORDS.seasonings.closes(top.tokens)
+  if (isTopGood) return true
   return WORDS.seasonings.end(below.tokens, 0) &&
     WORDS.seasonings.closes(below.tokens)
     ? (lines[last]?.tokens[0]?.numeral?.value ?? 0) > MOST_SEASONING
     : WORDS.controls.end(below.tokens, 0) > 0 &&
-        !namesGoods(textOf(below.tokens), catalog)
+        !namesGoods(inOrder(below), catalog)
 }
 
 /** Gives each lone amount to its name. One that finds none stays an "amount". */
 export function joinCells(cells: PageLine[], catalog: Catalog): PageLine[] {
+  if (!cells.some(isLoneAmount)) return cells
   const lines = settleKinds(joinAmounts(cells, catalog), catalog)
   const namesFirst = amountsComeLast(lines, catalog)
   const joined: PageLine[] = []
@@ -153,11 +160,9 @@ export function joinCells(cells: PageLine[], catalog: Catalog): PageLine[] {
       !last.isFromCells &&
       isAmountOf(amount, name, catalog)
     ) {
-      const tokens = tokensOf(amount, name)
       joined.splice(-1, 1, {
-        ...joinLines(last, line),
+        ...joinLines(last, line, inOrder(amount, name)),
         shape: name.shape,
-        tokens,
         kind: "text",
         isFromCells: true,
       })

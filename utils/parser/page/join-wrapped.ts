@@ -5,7 +5,7 @@ import { isKindOf } from "../name/alternatives"
 import { isRemark } from "../name/asides"
 import { textOf, tokenise } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
-import type { PageLine } from "./page-lines"
+import { joinLines, type PageLine } from "./page-lines"
 import { startsLow } from "./page-style"
 
 /** A line is full from this share of the longest. */
@@ -60,12 +60,7 @@ export function joinWrapped(lines: PageLine[], catalog: Catalog) {
   for (const line of lines) {
     const above = joined.at(-1)
     const text = above && joinedText(above, line, width, catalog)
-    if (above && text)
-      joined.splice(-1, 1, {
-        ...above,
-        source: `${above.source}\n${line.source}`,
-        tokens: tokenise(text),
-      })
+    if (above && text) joined.splice(-1, 1, joinLines(above, line, text))
     else joined.push(line)
   }
   return joined

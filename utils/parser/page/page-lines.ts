@@ -12,6 +12,7 @@ import { tokenise, type Token } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
 import { isAmountAlone } from "./cells"
 import { cleanLine } from "./clean-line"
+import { withoutNumbering } from "./numbering"
 
 type LineKind =
   /** Buttons, times, servings, adverts and steps. */
@@ -64,28 +65,21 @@ function kindOf(
   return isNoise ? "noise" : "text"
 }
 
-/** Whether a table's first column only numbers its rows. */
-function hasRowNumbers(lines: SkimmedLine[]) {
-  const numbers = lines.flatMap(({ source }) => /^\d+(?=\t)/.exec(source) ?? [])
-  return (
-    numbers.length > 1 &&
-    numbers.every((number, at) => Number(number) === at + 1) &&
-    lines.filter(({ source }) => /^\d+\t(?:.*\t)?\d/.test(source)).length >
-      numbers.length / 2
-  )
-}
+/** Two lines as one, which is read again: "1" and "1/2" make one number. */
+export const joinLines = (first: PageLine, second: PageLine, text: string) => ({
+  ...first,
+  source: `${first.source}\n${second.source}`,
+  tokens: tokenise(text),
+})
 
 export function pageLinesOf(
   lines: SkimmedLine[],
   catalog: Catalog
 ): PageLine[] {
-  const isNumbered = hasRowNumbers(lines)
+  const texts = withoutNumbering(lines.map(({ source }) => source))
   let looseBullet = ""
-  return lines.map((line) => {
-    const clean = cleanLine(
-      isNumbered ? line.source.replace(/^\d+\t/, "") : line.source,
-      catalog
-    )
+  return lines.map((line, at) => {
+    const clean = cleanLine(texts[at] ?? "", catalog)
     const tokens = tokenise(clean.text)
     const bullet = clean.bullet || looseBullet
     // A bullet on a line of its own belongs to the next.

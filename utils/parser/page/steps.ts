@@ -1,10 +1,10 @@
-import { listOf, splitList } from "@/constants/words"
+import { patternOf } from "@/constants/words"
 import { tidyName } from "@/utils/text/names"
 import { hasLetter } from "../tokens/letters"
 import { foldWords } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
 
-const STEP_WORD = `(?:${splitList(listOf("stepWords")).join("|")})`
+const STEP_WORD = patternOf("stepWords")
 const MARKER = new RegExp(
   `^(?:(${STEP_WORD} ?\\d{1,2})(?: ?(?:[a-z]{2,3}|/) ?\\d{1,2})?|\\(?(\\d{1,2})) ?[.:)]?$`,
   "i"

@@ -2,7 +2,13 @@
 import { listAround, type List } from "./list-bounds"
 import { runsOf, type Run } from "./runs"
 import { tellsServings } from "./servings"
-import { headsSteps, isAmount, isProse, type SkimmedLine } from "./skim"
+import {
+  headsSteps,
+  isAmount,
+  isDated,
+  isProse,
+  type SkimmedLine,
+} from "./skim"
 
 export type Layout = {
   lines: SkimmedLine[]
@@ -23,6 +29,13 @@ const FULL_SIZE = 12
 const CARD_SCORE = 20
 
 const isOpened = ({ heading }: Run) => heading?.sort === "opening"
+
+export const isFullList = (run: Run) => isOpened(run) && run.size >= 2
+
+/** Comments have their dates, where a recipe has two at most. */
+const isAmongComments = ({ first }: Run, lines: SkimmedLine[], from: number) =>
+  lines.slice(Math.max(from, first - METHOD_REACH), first).filter(isDated)
+    .length > 2
 
 /** An ingredient is known again by its first words. */
 const openingsOf = ({ first, last }: Run, lines: SkimmedLine[]) =>
@@ -54,7 +67,10 @@ function goesOn(
 
 function candidatesOf(lines: SkimmedLine[], isPage: boolean) {
   const candidates: Candidate[] = []
+  let recipe: Run | undefined
   for (const run of runsOf(lines, isPage)) {
+    if (recipe && isAmongComments(run, lines, recipe.last)) continue
+    if (isFullList(run)) recipe ??= run
     const before = candidates.at(-1)
     const openings = openingsOf(run, lines)
     // A list is printed again for other screens, and in part under each step.

@@ -3,7 +3,14 @@ import { isStepMarker, stepNumberOf } from "../page/steps"
 import type { Keyed } from "../tokens/phrases"
 import { WORDS } from "../tokens/vocabulary"
 import type { Layout } from "./find-lists"
-import { headsSteps, isAmount, isProse, keysOf, type SkimmedLine } from "./skim"
+import {
+  headsSteps,
+  isAmount,
+  isDated,
+  isProse,
+  keysOf,
+  type SkimmedLine,
+} from "./skim"
 
 const HEADING_REACH = 80
 const NEXT_STEP_REACH = 30
@@ -11,8 +18,6 @@ const MOST_BETWEEN_STEPS = 6
 const SHORTEST_STEP = 60
 const SHORTEST_STEM = 4
 const GLANCE = 400
-/** A reader's comment has its date. */
-const YEAR = /\b20(?!00)\d\d\b/
 
 /** The openings of a text's longer words, which most of their forms share. */
 export const rootsOf = (keys: Keyed[]) =>
@@ -67,7 +72,7 @@ function partOf(
   // "Share the rice between bowls" is no button.
   if (WORDS.endings.end(keys, 0) && (hasTalk || !hasStop || !namesGood))
     return "end"
-  if (sort === "opening" || (!isLong && (hasTalk || YEAR.test(source))))
+  if (sort === "opening" || (!isLong && (hasTalk || isDated(line))))
     return "end"
   if (sort === "step") return "step"
   // Some pages repeat a step's ingredients below it.

@@ -5,7 +5,7 @@ import { WORDS } from "../tokens/vocabulary"
 import type { Layout } from "./find-lists"
 import { rootsOf } from "./find-method"
 import { tellsServings } from "./servings"
-import { isProse, keysOf, type SkimmedLine } from "./skim"
+import { isDated, isProse, keysOf, type SkimmedLine } from "./skim"
 
 const TITLE_REACH = 400
 const CARD_REACH = 40
@@ -15,7 +15,7 @@ const LONGEST_BYLINE = 16
 const LEAST_SCORE = 3
 const GLANCE = 300
 const TRAIL = /[»›→|]| [>/] |[/:?.,]$|https?:/
-const DATE_OR_STARS = /\b20\d\d\b|[★☆⭐]|^\(?[0-5][.,]\d/
+const STARS = /[★☆⭐]|^\(?[0-5][.,]\d/
 
 /** Whether the line tells who wrote the recipe, how good it is or how long it takes. */
 function isCue(line: SkimmedLine) {
@@ -29,7 +29,8 @@ function isCue(line: SkimmedLine) {
     return false
   return (
     sort === "figure" ||
-    DATE_OR_STARS.test(source) ||
+    isDated(line) ||
+    STARS.test(source) ||
     tellsServings(line) ||
     (sort === "counted" && WORDS.times.isIn(keysOf(source).slice(1, 2))) ||
     WORDS.talk.closes(keysOf(source))

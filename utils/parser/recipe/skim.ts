@@ -1,4 +1,5 @@
 // A page has thousands of lines, so each gets only a glance until the recipe is found.
+import { patternOf } from "@/constants/words"
 import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
 import { foldLetters } from "@/utils/text/names"
@@ -38,6 +39,9 @@ const KEY = new RegExp(
 const NUMBERING = /^\d{1,3}[.)]\s/
 // "5-minute meals", "4th of July", "3 May 2024".
 const NO_COUNT = /^\d+(?:-\D|\+|th|st|nd|rd)|\b20\d\d\b/
+// A chapter of a video.
+const TIMESTAMP = /^\W?\d\d?:\d\d|\d:\d\d\W?$/
+const DATE = new RegExp(`\\b20(?!00)\\d\\d\\b| ${patternOf("ago")}$`)
 const SENTENCE_END = /[.!?。…]["”)*]? ?\W{0,4}$|[a-z]{3}[.!?] [A-Z]/
 const SHORTEST_SENTENCE = 70
 const LONGEST_NAME = 160
@@ -59,6 +63,8 @@ export const isProse = ({ sort }: SkimmedLine) =>
 export const isAmount = ({ sort }: SkimmedLine) =>
   sort === "measured" || sort === "counted"
 
+export const isDated = ({ source }: CopyLine) => DATE.test(source)
+
 export const isPageHeading = ({ sort }: SkimmedLine) =>
   sort === "opening" || sort === "method" || sort === "closing"
 
@@ -71,7 +77,7 @@ export function areControls(keys: Keyed[], start = 0) {
   return true
 }
 
-function headingSort(keys: Keyed[], text: string): Sort | null {
+export function headingSort(keys: Keyed[], text: string): Sort | null {
   if (keys.length > LONGEST_HEADING || /[.,]$/.test(text)) return null
   const beforeBracket = () => keysOf(text.split("(")[0] ?? "").length
   const fills = (end: number) =>
@@ -94,9 +100,10 @@ function isNutrition(keys: Keyed[], followsOne: boolean) {
   const start = keys.findIndex((word) => !isNumber(word))
   if (start < 0) return false
   if (start === 0) return isNumber(keys[list.end(keys, 0)])
+  const end = list.end(keys, start) || list.end(keys, start + 1)
   return (
-    list.end(keys, start) === keys.length ||
-    list.end(keys, start + 1) === keys.length
+    end === keys.length ||
+    (end > 0 && isNumber(keys[end]) && WORDS.anyNutrients.isIn(keys.slice(end)))
   )
 }
 
@@ -129,6 +136,7 @@ function hasMeasure(keys: Keyed[], isLeading: boolean, catalog: Catalog) {
 export function skim(lines: CopyLine[], catalog: Catalog): SkimmedLine[] {
   let followsNumber = false
   let followsNutrient = false
+  let followsList = false
 
   function sortOf({ source, role }: CopyLine): Sort {
     const text = source.replace(NUMBERING, "")
@@ -140,9 +148,14 @@ export function skim(lines: CopyLine[], catalog: Catalog): SkimmedLine[] {
     followsNumber = false
     if (text.length > LONGEST_ROW) return "sentence"
     const keys = keysOf(text.slice(0, GLANCE))
-    followsNutrient = !isLong && isNutrition(keys, followsNutrient)
-    if (followsNutrient) return "figure"
-    if (isLeading && hasMeasure(keys, true, catalog)) return "measured"
+    const isNutrient = !isLong && isNutrition(keys, followsNutrient)
+    // Calories alone may stand above a list that opens with sugar.
+    followsNutrient = isNutrient && (followsList || !areControls(keys))
+    if (isNutrient) return "figure"
+    if (isLeading && hasMeasure(keys, true, catalog)) {
+      followsList = true
+      return "measured"
+    }
     if (isStep(keys, text)) return "step"
     // A capital after the number opens a numbered step.
     if (isLong)
@@ -157,7 +170,7 @@ export function skim(lines: CopyLine[], catalog: Catalog): SkimmedLine[] {
       followsNumber = isLeading
       return "short"
     }
-    if (areControls(keys) || /^\d\d?:\d\d/.test(text)) return "figure"
+    if (areControls(keys) || TIMESTAMP.test(text)) return "figure"
     if (
       isCell
         ? opensUnit(keys[0]?.key ?? "", catalog)

@@ -1,4 +1,4 @@
-import { entriesOf, listOf, splitList } from "@/constants/words"
+import { entriesOf, LANGUAGES, listOf, splitList } from "@/constants/words"
 import { leadingNumeral, type Numeral } from "@/utils/amounts/read-number"
 import { foldLetters } from "@/utils/text/names"
 import { hasLetter, LETTERS } from "./letters"
@@ -45,6 +45,9 @@ const valuesOf = (name: "numbers" | "factors") =>
   )
 
 export const numberWords = valuesOf("numbers")
+for (const { counting } of LANGUAGES)
+  for (const [at, word] of (counting ? splitList(counting) : []).entries())
+    numberWords.set(foldWords(word), at + 1)
 export const factorWords = valuesOf("factors")
 
 // "two-pound" and "inch-thick" are read as two words, "sun-dried" as one.

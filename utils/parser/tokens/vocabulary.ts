@@ -20,9 +20,11 @@ export const WORDS = {
   flavouredGoods: inAnyNumber("flavouredGoods"),
   unitLike: inAnyNumber("unitLike"),
   dishParts: inAnyNumber("dishParts"),
+  groups: inAnyNumber("dishParts", "aisles", "and"),
   dishes: inAnyNumber("dishParts", "dishes"),
   descriptors: anyOf("qualities", "varieties"),
   noteOpeners: anyOf("noteOpeners", "perPerson"),
+  leadIns: anyOf("leadIns", "between", "perPerson"),
   hedges: anyOf("hedges", "perPerson"),
   beforeUnit: anyOf(
     "measureWords",
@@ -31,7 +33,7 @@ export const WORDS = {
     "manners",
     "preparations"
   ),
-  aroundSize: anyOf("sizeLeads", "about", "each", "total"),
+  aroundSize: anyOf("sizeLeads", "sizeLinks", "about", "each", "total"),
   staples: anyOf("seasonings", "uncounted"),
   chatter: anyOf("chatter", "credits"),
   anyNutrients: anyOf("nutrients", "nutrientsAlsoGoods"),
@@ -48,6 +50,8 @@ export const WORDS = {
       ]).join(", ")
     )
   ),
+  askings: anyOf("greetings", "requests"),
+  inRequests: anyOf("requests", "fetching"),
   yields: anyOf("servings", "makes"),
   controls: anyOf(
     "controls",
