@@ -6,10 +6,9 @@ import {
 } from "./connection"
 import { FIRST_SCHEMA } from "./migrations/001-first-schema"
 import { GOODS } from "./migrations/002-goods"
-import { ORIGINS } from "./migrations/002-origins"
 
 /** Migration N is at index N - 1. A released migration never changes. */
-const MIGRATIONS = [FIRST_SCHEMA, GOODS + ORIGINS]
+const MIGRATIONS = [FIRST_SCHEMA, GOODS]
 
 /**
  * Brings the database up to date in one transaction, and calls `seed` in it on

@@ -41,7 +41,7 @@ export const findNeedSources = async (
 ) =>
   decode(
     await db.all<NeedSource>(
-      `SELECT e.id AS entryId, e.tripId, r.name AS recipeName,
+      `SELECT e.id AS entryId, e.tripId, e.isOneOff, r.name AS recipeName,
        coalesce(e.servings, 1) AS plannedServings,
        coalesce(r.servings, 1) AS recipeServings,
        coalesce(i.productId, e.productId) AS productId,
@@ -57,7 +57,7 @@ export const findNeedSources = async (
      ORDER BY e.position, i.position`,
       [planId, productId]
     ),
-    ["size"]
+    ["size", "isOneOff"]
   )
 
 export const findLiveReminders = (db: Reader) =>

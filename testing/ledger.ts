@@ -3,18 +3,30 @@
 /** The amount of a product that a home keeps, if it is a staple. */
 const KEPT = 500
 
-const positive = (grams) => Math.max(0, grams)
+const positive = (grams) => (grams > 0.001 ? grams : 0)
+const sum = (rows, field) => rows.reduce((all, row) => all + row[field], 0)
+
+/** Takes from each row in turn, and gives what was not there to take. */
+function takeFrom(rows, field, grams) {
+  for (const row of rows) {
+    const taken = Math.min(row[field], grams)
+    row[field] = positive(row[field] - taken)
+    grams -= taken
+  }
+  return grams
+}
 
 /** One product on one trip. */
 class Account {
   cooked = 0
-  typed = 0
+  /** Typed, carried over or from a reminder. */
+  goods = []
   /** The other phone's share, and the part of `bought` that was for it. */
-  theirs = 0
+  theirs = { grams: 0 }
   boughtForThem = undefined
+  /** Goods that joined a line, each with how much of that was seen to by then. */
+  added = []
   own = null
-  /** Asked for although there was enough. */
-  extra = 0
   stock = 0
   bought = 0
   lastTick = 0
@@ -22,19 +34,25 @@ class Account {
   isDeleted = false
   hasReminder = false
 
-  constructor({ isStaple = false, held = 0, boughtEarlier = 0 } = {}) {
-    Object.assign(this, { isStaple, held, boughtEarlier })
+  constructor({ isStaple = false, held = [], boughtEarlier = 0, last } = {}) {
+    Object.assign(this, { isStaple, held, boughtEarlier, last })
   }
 
   get need() {
-    return this.cooked + this.typed + this.theirs
+    return this.cooked + sum(this.goods, "grams") + this.theirs.grams
   }
 
+  gramsAdded = (from = 0) => sum(this.added.slice(from), "grams")
+
   get chosen() {
-    const { own, need } = this
-    if (!own) return need
-    if (need > own.at) return own.grams + need - own.at
-    return own.grams > own.at ? own.grams : Math.min(own.grams, need)
+    const { own } = this
+    if (!own) return this.need
+    const need = this.need - this.gramsAdded()
+    if (need > own.at) return own.grams + this.need - own.at
+    return (
+      this.gramsAdded() +
+      (positive(own.grams - own.at) ? own.grams : Math.min(own.grams, need))
+    )
   }
 
   get atHome() {
@@ -44,43 +62,104 @@ class Account {
     )
   }
 
+  get seenTo() {
+    return this.stock + this.bought + this.dropped
+  }
+
   /** The law: what was asked for and is in no other place is open. */
   get balance() {
-    return this.chosen + this.extra - this.atHome - this.bought - this.dropped
+    return Math.max(
+      this.chosen - this.atHome - this.bought - this.dropped,
+      ...this.added.map(
+        ({ after }, at) => this.gramsAdded(at) - positive(this.seenTo - after)
+      )
+    )
   }
 
   get open() {
     return positive(this.balance)
   }
 
-  /** By reminders, of earlier trips and of this one. */
-  get reminded() {
-    return (
-      positive(this.held - this.bought) + (this.hasReminder ? this.open : 0)
-    )
+  /** The reminders of earlier trips, each with what this trip's purchases leave of it. */
+  get stillHeld() {
+    const rows = this.held.map((one) => ({
+      ...one,
+      left: one.mine + one.theirs,
+    }))
+    takeFrom(rows, "left", this.bought)
+    return rows
   }
 
-  /** So that what is asked for next opens in full. */
-  forgetSurplus() {
-    const surplus = positive(-this.balance)
-    const undropped = Math.min(surplus, this.dropped)
-    if (this.need < this.own?.at)
-      this.own = { grams: this.chosen, at: this.need }
-    this.dropped -= undropped
-    this.extra += surplus - undropped
+  get reminded() {
+    return sum(this.stillHeld, "left") + (this.hasReminder ? this.open : 0)
+  }
+
+  markAdded(good) {
+    if (this.hasLine)
+      this.added.push(Object.assign(good, { after: this.seenTo }))
+  }
+
+  add(good) {
+    this.goods.push(good)
+    this.markAdded(good)
+  }
+
+  setTheirs(grams) {
+    if (grams && !this.theirs.grams && this.boughtForThem === undefined)
+      this.markAdded(this.theirs)
+    this.theirs.grams = grams
+  }
+
+  planReminders() {
+    const rows = this.stillHeld
+    for (const { mine, theirs, left } of rows.filter((one) => one.left)) {
+      const part = left / (mine + theirs)
+      if (theirs) this.setTheirs(this.theirs.grams + theirs * part)
+      if (mine) this.add({ grams: mine * part, isOneOff: true })
+      this.hasLine = true
+    }
+    this.held = rows.filter((one) => !one.left)
+  }
+
+  afterStep() {
+    if (this.need === 0 && this.hadOnlyGoods) this.own = null
+    this.hadOnlyGoods = this.need > 0 && this.cooked === 0
+    this.added = this.added.filter(({ grams }) => grams)
+    for (const good of this.added)
+      good.after = Math.min(good.after, this.seenTo)
+    if (this.open > 0) this.isDeleted = false
   }
 
   buy(grams) {
-    this.bought += grams
-    const share = Math.max(this.boughtForThem ?? 0, grams > 0 ? this.theirs : 0)
-    if (this.theirs || share) this.boughtForThem = Math.min(share, this.bought)
+    const theirs = this.theirs.grams
+    this.bought = positive(this.bought + grams)
+    const share = Math.max(this.boughtForThem ?? 0, grams > 0 ? theirs : 0)
+    if (!theirs && !share) return
+    const isAllTheirs =
+      !positive(this.need - theirs) && this.boughtForOld === undefined
+    this.boughtForThem = isAllTheirs
+      ? this.bought
+      : Math.min(share, this.bought)
   }
 
   hearOfPurchase(more) {
-    if (more <= 0) return
+    if (!positive(more)) return
     this.lastTick = more + (this.isTicked || this.hasNews ? this.lastTick : 0)
     this.hasNews = true
     this.bought += more
+  }
+
+  /** Of the trip before, whose leftovers it lowers. */
+  hearOfLatePurchase(bought) {
+    const { last } = this
+    const before = last.left.mine
+    last.hearOfPurchase(bought - last.boughtForMe)
+    const carried = this.goods.filter(({ isOneOff }) => isOneOff)
+    takeFrom(
+      this.held,
+      "mine",
+      takeFrom(carried, "grams", before - last.left.mine)
+    )
   }
 
   get isTicked() {
@@ -94,22 +173,36 @@ class Account {
   /** What each phone wants after stock. */
   get shares() {
     const wanted = positive(this.balance + this.bought)
-    const theirs = Math.min(wanted, this.theirs)
-    return { mine: wanted - theirs, theirs }
+    const theirs = Math.min(wanted, this.theirs.grams)
+    return { mine: positive(wanted - theirs), theirs }
+  }
+
+  /** What is open for each phone. */
+  get left() {
+    const theirs = Math.min(
+      this.open,
+      positive(this.shares.theirs - (this.boughtForThem ?? 0))
+    )
+    return { mine: positive(this.open - theirs), theirs }
   }
 
   next() {
+    const held = this.stillHeld
+      .filter(({ left }) => left)
+      .map(({ mine, theirs, left }) => ({
+        mine: (mine * left) / (mine + theirs),
+        theirs: (theirs * left) / (mine + theirs),
+      }))
     const next = new Account({
       isStaple: this.isStaple,
-      held: this.reminded,
+      held: this.hasReminder ? [...held, this.left] : held,
       boughtEarlier: this.boughtEarlier + (this.boughtForThem ?? 0),
+      last: this,
     })
-    const carried = this.hasReminder ? 0 : this.open
-    next.theirs = Math.min(
-      carried,
-      positive(this.shares.theirs - (this.boughtForThem ?? 0))
-    )
-    next.typed = carried - next.theirs
+    if (!this.hasReminder) {
+      next.setTheirs(this.left.theirs)
+      next.add({ grams: this.left.mine, isOneOff: true })
+    }
     return next
   }
 }
@@ -135,37 +228,40 @@ export class Ledger {
         mine,
         sender.accounts.get(name),
       ])
+    const boughtForUs = (sent) =>
+      sent.boughtEarlier +
+      (sent.shares.theirs > 0 ? (sent.boughtForThem ?? 0) : 0)
     const hearOfMine = () => {
       if (sender.other.trip !== this.trip) return
       for (const [mine, sent] of pairs()) {
-        const bought =
-          sent.boughtEarlier +
-          (sent.shares.theirs > 0 ? (sent.boughtForThem ?? 0) : 0)
         if (mine.need > 0 || mine.hasLine)
-          mine.hearOfPurchase(bought - mine.boughtForMe)
+          mine.hearOfPurchase(boughtForUs(sent) - mine.boughtForMe)
       }
     }
+    if (sender.other.trip === this.trip - 1)
+      for (const [mine, sent] of pairs())
+        mine.hearOfLatePurchase(boughtForUs(sent))
     if (this.other.trip !== sender.trip) {
       if (this.other.joined === this.trip) {
         hearOfMine()
         this.finish()
       }
       this.other = { trip: sender.trip, joined: this.trip }
-      for (const [mine] of pairs())
+      for (const [mine] of pairs()) {
+        mine.setTheirs(0)
+        mine.added = mine.added.filter(({ grams }) => grams)
         Object.assign(mine, {
-          theirs: 0,
           boughtEarlier: 0,
           boughtForThem: undefined,
           boughtForOld: mine.boughtForThem,
         })
+      }
     }
     for (const [mine, sent] of pairs()) {
       const theirs = positive(sent.shares.mine - mine.boughtEarlier)
-      if (theirs && !mine.theirs && mine.boughtForThem === undefined)
-        mine.forgetSurplus()
-      mine.theirs = theirs
-      if (mine.need === 0) mine.extra = 0
-      if (mine.open > 0) mine.isDeleted = false
+      takeFrom(mine.held, "theirs", Infinity)
+      mine.setTheirs(theirs)
+      mine.afterStep()
       const more =
         theirs &&
         positive(

@@ -18,6 +18,7 @@ export function rebuild(
     entryId: `entry ${n}`,
     recipeName: "Dinner",
     tripId: null,
+    isOneOff: false,
     note: "",
     size: null,
     quantity,

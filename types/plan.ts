@@ -53,8 +53,16 @@ export type Demand = SizedAmount & {
   entryId: string
   /** Null for a good. */
   recipeName: string | null
+  isOneOff: boolean
   tripId: string | null
   note: string
+}
+
+/** What is left to buy for one trip, away from its line. Null is this phone's own trip. */
+export type Leftover = SizedAmount & {
+  productId: string
+  note: string
+  tripId: string | null
 }
 
 /** A demand on a line, with what it comes to in the line's unit. */
@@ -88,8 +96,8 @@ export type ListLine = {
   /** The user's own quantity, and what was required when they set it. */
   ownQty: number | null
   ownBaseQty: number
-  /** What it took to open a good that was typed when there was enough already. */
-  againQty: number
+  /** The goods that were added to the line, in order, and how much was seen to after each. */
+  additions: { key: string; metQty: number }[]
   stockQty: number
   /** The stock that was entered before "Have all". */
   typedStockQty: number
@@ -100,6 +108,8 @@ export type ListLine = {
   boughtFor: Record<string, number>
   /** What was open when the user deleted the line. */
   droppedQty: number
+  /** The part of `droppedQty` that restoring takes back. */
+  lastDropQty: number
   status: LineStatus
   /** Removed by the user, as opposed to covered by stock. */
   isDeleted: boolean

@@ -8,6 +8,8 @@ export type Reminder = SizedAmount & {
   lineId: string | null
   /** What it held at the last Finish. Its quantity is that, less what was bought since. */
   heldQty: number | null
+  /** The trips that asked for it, in proportion. A share of null is for any amount. */
+  heldFor: { tripId: string | null; share: number | null }[]
   productId: string
   note: string
   dueAt: number

@@ -3,28 +3,26 @@ import { v5 } from "uuid"
 import type { Reader, Transaction } from "@/database/connection"
 import { findLinesBoughtFor } from "@/database/exchange-repository"
 import { findEntries, nextPosition } from "@/database/plan-repository"
-import { listLineTable, planEntryTable, planTable } from "@/database/tables"
+import { planEntryTable, planTable } from "@/database/tables"
 import type { Item, ListFile, Share } from "@/types/exchange"
 import type { Answers, FileReview, ListNews } from "@/types/file-review"
 import type { Plan, SharedTrip } from "@/types/plan"
 import { rootOf } from "@/utils/amounts/units"
 import { lookupOf } from "@/utils/catalog/lookup"
-import {
-  lessEarlierPurchases,
-  linesBoughtElsewhere,
-} from "@/utils/exchange/list-shares"
+import { lessEarlierPurchases } from "@/utils/exchange/list-shares"
 import { isAlike } from "@/utils/is-alike"
 import { isNeeded } from "@/utils/list/line"
-import { catalogIn } from "../catalog/catalog-state"
+import { narrowed } from "@/utils/reminders/follow"
 import { idsOf } from "../catalog/catalog-uses"
 import { refuse } from "../common/actions"
+import { getHousehold } from "../trip/household"
 import { finishTrip, unheldLineIds } from "../trip/list-service"
-import { appendEntries, goodEntry } from "../trip/plan-entries"
-import { householdOf, rebuild } from "../trip/rebuild"
-import { followLines } from "../trip/reminder-records"
+import { appendEntries, oneOffEntry } from "../trip/plan-entries"
+import { editReminders } from "../trip/reminder-records"
 import { getTrip, tripIn } from "../trip/trip-state"
 import { undoableChange } from "../trip/undoable"
 import { planCatalog } from "./import-catalog"
+import { buildWithPurchases, takeOffLatePurchases } from "./list-purchases"
 
 const tripIdsOf = (trips: SharedTrip[]) => trips.map(({ tripId }) => tripId)
 
@@ -100,7 +98,7 @@ async function saveVersion1Lines(
       v5.URL
     )
     return {
-      ...goodEntry({ ...localise(line), isOneOff: true }),
+      ...oneOffEntry(localise(line)),
       id,
       planId: plan.id,
       position: first + at,
@@ -117,21 +115,23 @@ async function replaceShares(
 ) {
   const { plan } = tripIn(tx)
   const outdated = trips.flatMap((trip) => lastOfPhone(plan, trip) ?? [])
+  const isOutdated = ({ tripId }: { tripId?: string | null }) =>
+    outdated.some((trip) => trip.tripId === tripId)
   const entries = await findEntries(tx, plan.id)
-  await planEntryTable.remove(
-    tx,
-    idsOf(
-      entries.filter(
-        ({ tripId }) => tripId && tripIdsOf(outdated).includes(tripId)
+  await planEntryTable.remove(tx, idsOf(entries.filter(isOutdated)))
+  await editReminders(tx, (reminders) =>
+    reminders
+      .filter(({ lineId, heldFor }) => !lineId && heldFor.some(isOutdated))
+      .map((reminder) =>
+        narrowed(reminder, (goods) => goods.filter((good) => !isOutdated(good)))
       )
-    )
   )
   await appendEntries(
     tx,
     plan.id,
     shares
       .filter(({ tripId }) => tripIdsOf(trips).includes(tripId))
-      .map(({ bought, ...good }) => goodEntry({ ...good, isOneOff: true }))
+      .map(({ bought, ...good }) => oneOffEntry(good))
   )
   const latest = trips.map((trip) => ({
     joinedPlanId: plan.id,
@@ -143,22 +143,6 @@ async function replaceShares(
     ...latest,
   ]
   await planTable.save(tx, [{ ...plan, sharedTrips }])
-}
-
-async function buildWithPurchases(tx: Transaction, shares: Share[]) {
-  await rebuild(tx)
-  const { plan, lines } = tripIn(tx)
-  const current = [plan.id, ...tripIdsOf(plan.sharedTrips)]
-  const told = shares.filter(({ tripId }) => current.includes(tripId))
-  await listLineTable.save(
-    tx,
-    linesBoughtElsewhere(
-      [...lines.values()],
-      told,
-      householdOf(plan, catalogIn(tx))
-    )
-  )
-  await followLines(tx)
 }
 
 /** Gives how many shares an earlier trip of this phone had bought already. */
@@ -185,17 +169,14 @@ export const importList = (
         bought: (share.bought * (item.quantity ?? 1)) / (share.quantity ?? 1),
       }
     })
+    await takeOffLatePurchases(tx, received)
     if (news.isNewTrip && !answers.keepsTrip) {
       await buildWithPurchases(tx, received)
       await finishTrip(tx, unheldLineIds(tripIn(tx)))
     }
     const finished = await findLinesBoughtFor(tx, tripIdsOf(file.trips))
-    const shares = lessEarlierPurchases(
-      received,
-      finished,
-      householdOf(plan, catalogIn(tx))
-    )
-    if (file.version === 1)
+    const shares = lessEarlierPurchases(received, finished, getHousehold(tx))
+    if (file.trips.length === 0)
       await saveVersion1Lines(tx, file, news, catalog.localise)
     else await replaceShares(tx, news.trips, shares)
     await buildWithPurchases(tx, shares)

@@ -1,8 +1,8 @@
 import { planTable } from "@/database/tables"
 import { combineExample } from "@/utils/list/combine-example"
-import { getCatalog } from "../catalog/catalog-state"
 import { change } from "../common/actions"
-import { householdOf, rebuildIfListed } from "./rebuild"
+import { getHousehold } from "./household"
+import { rebuildIfListed } from "./rebuild"
 import { getTrip } from "./trip-state"
 
 export const setCombining = (isCombining: boolean) =>
@@ -15,8 +15,8 @@ export const setCombining = (isCombining: boolean) =>
 export function findCombineExample() {
   const { plan, lines } = getTrip()
   if (plan.isCombining !== null) return undefined
-  return combineExample(
-    [...lines.values()],
-    householdOf({ ...plan, isCombining: true }, getCatalog())
-  )
+  return combineExample([...lines.values()], {
+    ...getHousehold(),
+    isCombining: true,
+  })
 }

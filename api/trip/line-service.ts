@@ -10,7 +10,7 @@ import { ended } from "@/utils/reminders/follow"
 import { findReminder } from "@/utils/reminders/match"
 import { getCatalog } from "../catalog/catalog-state"
 import { change, refuse, unwrap } from "../common/actions"
-import { householdOf } from "./rebuild"
+import { getHousehold } from "./household"
 import { followLines } from "./reminder-records"
 import { getTrip } from "./trip-state"
 
@@ -61,11 +61,8 @@ export const stepStock = (id: string, direction: 1 | -1) =>
   })
 
 function read(text: string, line: ListLine, fieldOf: typeof own.needField) {
-  const catalog = getCatalog()
-  const household = householdOf(getTrip().plan, catalog)
-  return unwrap(
-    readTypedAmount(text, line, fieldOf(line, catalog.units), household)
-  )
+  const field = fieldOf(line, getCatalog().units)
+  return unwrap(readTypedAmount(text, line, field, getHousehold()))
 }
 
 export const setStock = (id: string, text: string) =>
@@ -78,11 +75,13 @@ export const setStock = (id: string, text: string) =>
 
 /** Blank goes back to what the plan requires. */
 export const setOwnQuantity = (id: string, text: string) =>
-  editLines([id], (line) =>
-    text.trim()
-      ? own.withOwnQuantity(...read(text, line, own.needField))
-      : own.withOwnQuantity(line, null)
-  )
+  editLines([id], (old) => {
+    if (!text.trim()) return own.withOwnQuantity(old, null)
+    const [line, quantity] = read(text, old, own.needField)
+    return quantity > 0 || rules.hasAmount(old)
+      ? own.withOwnQuantity(line, quantity)
+      : rules.withDeleted(old, true)
+  })
 
 export const setShownAmount = (id: string, text: string) =>
   editLines([id], (old) => {

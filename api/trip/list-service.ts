@@ -8,7 +8,7 @@ import { afterFinish } from "@/utils/reminders/follow"
 import { findReminder } from "@/utils/reminders/match"
 import { getCatalog } from "../catalog/catalog-state"
 import { change, query, refuse } from "../common/actions"
-import { appendEntries, goodEntry, startPlan } from "./plan-entries"
+import { appendEntries, oneOffEntry, startPlan } from "./plan-entries"
 import { isListStale, rebuild } from "./rebuild"
 import { followLines } from "./reminder-records"
 import { getActiveStore } from "./store-service"
@@ -53,11 +53,7 @@ export async function finishTrip(tx: Transaction, carriedLineIds: string[]) {
     .flatMap((id) => lines.get(id) ?? [])
     .filter(isStillToBuy)
     .flatMap(carriedGoods)
-  await appendEntries(
-    tx,
-    next.id,
-    goods.map((good) => goodEntry({ ...good, isOneOff: true }))
-  )
+  await appendEntries(tx, next.id, goods.map(oneOffEntry))
 }
 
 export const finishShopping = (planId: string, carriedLineIds: string[]) =>

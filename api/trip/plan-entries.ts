@@ -35,7 +35,7 @@ export async function startPlan(tx: Transaction, last?: Plan) {
   return plan
 }
 
-export const goodEntry = (good: WantedGood): UnplacedEntry => ({
+const goodEntry = (good: WantedGood): UnplacedEntry => ({
   size: null,
   isOneOff: false,
   ...good,
@@ -43,6 +43,9 @@ export const goodEntry = (good: WantedGood): UnplacedEntry => ({
   recipeId: null,
   servings: null,
 })
+
+export const oneOffEntry = (good: WantedGood) =>
+  goodEntry({ ...good, isOneOff: true })
 
 export async function appendEntries(
   tx: Transaction,

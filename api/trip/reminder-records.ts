@@ -2,11 +2,25 @@
 // notifications follow the committed rows.
 import type { Transaction } from "@/database/connection"
 import { reminderTable } from "@/database/tables"
+import type { Reminder } from "@/types/reminder"
 import { isAlike } from "@/utils/is-alike"
 import { ended, remindersAfter } from "@/utils/reminders/follow"
 import { withStatus } from "@/utils/reminders/match"
-import { catalogIn } from "../catalog/catalog-state"
+import { getHousehold } from "./household"
 import { getTrip, tripIn } from "./trip-state"
+
+/** `edit` gets the reminders soonest first. */
+export function editReminders(
+  tx: Transaction,
+  edit: (reminders: Reminder[]) => Reminder[]
+) {
+  const { reminders } = tripIn(tx)
+  const next = edit([...reminders.values()].sort((a, b) => a.dueAt - b.dueAt))
+  return reminderTable.save(
+    tx,
+    next.filter((reminder) => !isAlike(reminder, reminders.get(reminder.id)))
+  )
+}
 
 /** Call it after every write to lines. */
 export async function followLines(
@@ -14,17 +28,13 @@ export async function followLines(
   heirs = new Map<string, string>()
 ) {
   if (getTrip().reminders.size === 0) return
-  const { lines, reminders } = tripIn(tx)
-  const { units } = catalogIn(tx)
-  const next = remindersAfter([...reminders.values()], {
-    lines,
-    heirs,
-    units,
-    now: Date.now(),
-  })
-  await reminderTable.save(
-    tx,
-    next.filter((reminder) => !isAlike(reminder, reminders.get(reminder.id)))
+  await editReminders(tx, (reminders) =>
+    remindersAfter(reminders, {
+      lines: tripIn(tx).lines,
+      heirs,
+      household: getHousehold(tx),
+      now: Date.now(),
+    })
   )
 }
 

@@ -2,9 +2,9 @@
 import type { Transaction } from "@/database/connection"
 import { listLineTable, reminderTable } from "@/database/tables"
 import type { Reminder } from "@/types/reminder"
-import { isStillToBuy, leftOn, withUnavailable } from "@/utils/list/line"
+import { isStillToBuy, withUnavailable } from "@/utils/list/line"
 import { dueAtField } from "@/utils/reminders/due-time"
-import { ended } from "@/utils/reminders/follow"
+import { ended, goodsOf, heldOn } from "@/utils/reminders/follow"
 import {
   describeWanted,
   withStatus,
@@ -20,7 +20,7 @@ import {
   requestNotifications,
   scheduleNotification,
 } from "../device/notifications"
-import { appendEntries, goodEntry } from "./plan-entries"
+import { appendEntries, oneOffEntry } from "./plan-entries"
 import { rebuildIfListed } from "./rebuild"
 import { getTrip } from "./trip-state"
 
@@ -70,7 +70,8 @@ export const syncNotifications = (isLaunch = false) =>
     }
   })
 
-type Subject = Wanted & Pick<Reminder, "lineId" | "heldQty" | "note">
+type Subject = Wanted &
+  Pick<Reminder, "lineId" | "heldQty" | "heldFor" | "note">
 
 /** The reminder belongs to the current plan, whose list then leaves it alone. */
 const setReminder = (
@@ -113,7 +114,7 @@ export function remindOfLine(lineId: string, dueAt: number) {
   function findWanted() {
     const line = getTrip().lines.get(lineId)
     return line && isStillToBuy(line)
-      ? { ...leftOn(line), lineId, heldQty: null }
+      ? heldOn(line)
       : refuse("That is no longer to buy.")
   }
   return setReminder(findWanted, (other) => other.lineId === lineId, dueAt)
@@ -146,18 +147,17 @@ export const cancelReminder = (id: string) => endReminder(id)
 
 /** Puts a due good up for buying: on its line if it still has one, and else on the plan. */
 export const planReminder = (id: string) =>
-  endReminder(
-    id,
-    async (tx, { lineId, productId, quantity, unitId, size, note }) => {
-      const { plan, lines } = getTrip()
-      const line = lines.get(lineId ?? "")
-      if (line) return listLineTable.save(tx, [withUnavailable(line, false)])
-      await appendEntries(tx, plan.id, [
-        goodEntry({ productId, quantity, unitId, size, note, isOneOff: true }),
-      ])
-      await rebuildIfListed(tx, productId)
-    }
-  )
+  endReminder(id, async (tx, reminder) => {
+    const { plan, lines } = getTrip()
+    const line = lines.get(reminder.lineId ?? "")
+    if (line) return listLineTable.save(tx, [withUnavailable(line, false)])
+    await appendEntries(
+      tx,
+      plan.id,
+      goodsOf(reminder, reminder.quantity).map(oneOffEntry)
+    )
+    await rebuildIfListed(tx, reminder.productId)
+  })
 
 /** Goes by the clock, since a phone does not say which notifications it showed. */
 export const markFired = () =>

@@ -4,6 +4,7 @@ import {
   type Changes,
   type Transaction,
 } from "@/database/connection"
+import { planTable } from "@/database/tables"
 import { change, refuse } from "../common/actions"
 import { getTrip, loadTrip } from "./trip-state"
 
@@ -17,7 +18,12 @@ onCommit((changes) => {
   const overlaps = [...changes].some(([table, rows]) =>
     [...rows.keys()].some((id) => undoable?.get(table)?.has(id))
   )
-  if (overlaps || changes.has("plans")) undoable = undefined
+  // New rows may point at products and units that undoing would remove.
+  const buildsOn = changes.has("planEntries") || changes.has("ingredients")
+  const isNewList = planTable
+    .changesIn(changes)
+    ?.saved.some(({ status }) => status !== "shopping")
+  if (overlaps || buildsOn || isNewList) undoable = undefined
 })
 
 /** Like `change`, and gives an action that puts every row back as it was. */

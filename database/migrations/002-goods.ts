@@ -14,9 +14,10 @@ ALTER TABLE plans ADD isCombining TEXT NOT NULL DEFAULT 'null';
 ALTER TABLE plans ADD sharedTrips TEXT NOT NULL DEFAULT '[]';
 
 ALTER TABLE listLines ADD ownBaseQty REAL NOT NULL DEFAULT 0;
-ALTER TABLE listLines ADD againQty REAL NOT NULL DEFAULT 0;
+ALTER TABLE listLines ADD additions TEXT NOT NULL DEFAULT '[]';
 ALTER TABLE listLines ADD typedStockQty REAL NOT NULL DEFAULT 0;
 ALTER TABLE listLines ADD droppedQty REAL NOT NULL DEFAULT 0;
+ALTER TABLE listLines ADD lastDropQty REAL NOT NULL DEFAULT 0;
 ALTER TABLE listLines ADD boughtFor TEXT NOT NULL DEFAULT '{}';
 ALTER TABLE listLines ADD isUnavailable TEXT NOT NULL DEFAULT 'false';
 ALTER TABLE listLines ADD buying TEXT NOT NULL
@@ -24,9 +25,17 @@ ALTER TABLE listLines ADD buying TEXT NOT NULL
 
 ALTER TABLE reminders ADD lineId TEXT;
 ALTER TABLE reminders ADD heldQty REAL;
+ALTER TABLE reminders ADD heldFor TEXT NOT NULL DEFAULT '[{"tripId":null,"share":1}]';
 ALTER TABLE reminders ADD size TEXT NOT NULL DEFAULT 'null';
 ALTER TABLE reminders ADD note TEXT NOT NULL DEFAULT '';
 ALTER TABLE reminders ADD isResting TEXT NOT NULL DEFAULT 'false';
+
+-- No foreign key: a record whose product or cookbook is gone is ignored, and
+-- holds again if that is undone.
+CREATE TABLE origins (
+  id TEXT PRIMARY KEY,
+  localId TEXT NOT NULL
+);
 
 CREATE VIEW roots AS
   WITH RECURSIVE chain (id, rootId, factor) AS (
@@ -51,7 +60,8 @@ UPDATE listLines SET
     FROM (SELECT DISTINCT value ->> 'note' AS note FROM json_each(needs)) WHERE note <> ''
   ), '')),
   needs = (
-    SELECT json_group_array(json_set(value, '$.size', NULL, '$.tripId', NULL, '$.worth', coalesce(
+    SELECT json_group_array(json_set(value,
+      '$.size', NULL, '$.tripId', NULL, '$.isOneOff', json('false'), '$.worth', coalesce(
       (value ->> 'quantity')
         * (SELECT factor FROM roots WHERE roots.id IS value ->> 'unitId')
         / (SELECT factor FROM roots WHERE roots.id IS unitId),

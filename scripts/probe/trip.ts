@@ -30,7 +30,7 @@ let daysWaited = 0
 const realNow = Date.now
 Date.now = () => realNow() + daysWaited * DAY_MS
 
-const STEPS = {
+export const STEPS = {
   recipe: (name: string, servings: number, text: string) =>
     planCaptured(name, text, servings),
   async servings(name: string, servings: number) {
@@ -66,16 +66,21 @@ const STEPS = {
 
 type Step = [keyof typeof STEPS, ...never[]]
 
+/** Updates the list. A reminder that it overtakes keeps its time. */
+export async function afterStep() {
+  unwrap(await buildList())
+  for (const { id, dueAt, awaitsAnswer } of getTrip().reminders.values()) {
+    if (awaitsAnswer) unwrap(await remindAgain(id, dueAt))
+  }
+}
+
 /** Runs a shopping trip on new phones, accepting whatever is preselected. */
 export async function answer({ steps }: { steps: Step[] }) {
   await newPhones()
   for (const [verb, ...values] of steps) {
     const run: (...values: never[]) => unknown = STEPS[verb]
     await run(...values)
-    unwrap(await buildList())
-    for (const { id, dueAt, awaitsAnswer } of getTrip().reminders.values()) {
-      if (awaitsAnswer) unwrap(await remindAgain(id, dueAt))
-    }
+    await afterStep()
   }
   return { lines: linesToBuy() }
 }

@@ -2,26 +2,18 @@
 import type { Amount, Lookup, SizedAmount, Unit } from "@/types/catalog"
 import { sidesOf } from "./converter"
 import { formatAmount, formatContents } from "./format"
-import {
-  EPSILON,
-  inHandyUnit,
-  isBoughtWhole,
-  isMetric,
-  isNeat,
-  traitsOf,
-} from "./units"
+import { EPSILON, inHandyUnit, isCounted, isMetric, isNeat } from "./units"
 
 export const roundUp = (quantity: number, step = 1) =>
   quantity > 0 ? Math.max(1, Math.ceil(quantity / step - EPSILON)) * step : 0
-
-const isCounted = (unitId: string | null) =>
-  isBoughtWhole(unitId) || traitsOf(unitId)?.kind === "portion"
 
 function roundingStep(quantity: number, unitId: string | null) {
   if (isCounted(unitId) || unitId === "oz") return 1
   if (!isMetric(unitId)) return quantity < 0.25 ? 0.125 : 0.25
   const step = 10 ** (Math.floor(Math.log10(quantity)) - 1)
-  return unitId === "g" || unitId === "ml" ? Math.max(step, 5) : step
+  return unitId === "g" || unitId === "ml"
+    ? Math.max(step, quantity < 10 ? 1 : 5)
+    : step
 }
 
 /** In its handiest unit, and rounded up to a number that a person would write. */
@@ -55,8 +47,12 @@ export function describeBuyable(
   const [count] = sidesOf(wanted, units) ?? []
   if (!count?.quantity || !wanted.size) {
     const exact = formatAmount(wanted, units)
+    // "Need 1½" helps, and "Need 2.23" does not.
     const isPartial =
-      isCounted(wanted.unitId) && !isEstimate && exact !== measure
+      isCounted(wanted.unitId) &&
+      !isEstimate &&
+      exact !== measure &&
+      !exact.includes(".")
     return { amount: measure, detail: isPartial ? `Need ${exact}` : "" }
   }
   const quantity = roundUp(count.quantity)

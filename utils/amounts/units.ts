@@ -38,6 +38,9 @@ export function conversionFactor(
 export const isBoughtWhole = (unitId: string | null) =>
   unitId === null || traitsOf(unitId)?.kind === "whole"
 
+export const isCounted = (unitId: string | null) =>
+  isBoughtWhole(unitId) || traitsOf(unitId)?.kind === "portion"
+
 export const stepOf = (unitId: string | null) => traitsOf(unitId)?.step ?? 1
 
 const ladder = (steps: Record<string, string>) =>
@@ -73,7 +76,8 @@ const isWhole = (quantity: number) =>
 
 /** Whether a person would write this number with this unit. */
 export function isNeat(quantity: number, unitId: string | null) {
-  if ((unitId === "g" || unitId === "ml") && !isWhole(quantity)) return false
+  const isFine = unitId === "g" || unitId === "ml"
+  if (isFine && !isWhole(quantity < 10 ? quantity * 10 : quantity)) return false
   if (isMetric(unitId))
     return Math.abs(Number(quantity.toPrecision(3)) / quantity - 1) < EPSILON
   return (

@@ -1,6 +1,7 @@
 // The shares of a list, into a file and out of one.
 import type { Item, Share } from "@/types/exchange"
-import type { ListLine } from "@/types/plan"
+import type { ListLine, Need } from "@/types/plan"
+import { pour } from "@/utils/amounts/pour"
 import { groupBy } from "@/utils/group-by"
 import {
   atLeastZero,
@@ -9,13 +10,29 @@ import {
   sizedAmountOf,
   worthOf,
 } from "@/utils/list/line"
-import type { Household } from "@/utils/list/measures"
+import { worthOn, type Household } from "@/utils/list/measures"
 import {
-  anyAmountTrips,
+  anyAmountGoods,
   sharesOf,
   withBoughtElsewhere,
 } from "@/utils/list/shares"
-import { worthOn } from "@/utils/list/typed-amount"
+
+/** In the terms of the phone that sent it, which may not convert as this one does. The figures are fractions. */
+const asSent = (
+  { productId }: ListLine,
+  { quantity, unitId, size, note }: Need,
+  tripId: string,
+  wanted: number,
+  bought: number
+): Share => ({
+  productId,
+  quantity: quantity && quantity * wanted,
+  unitId,
+  size,
+  note,
+  tripId,
+  bought: (quantity ?? 1) * bought,
+})
 
 function packShare(
   line: ListLine,
@@ -23,30 +40,42 @@ function packShare(
   wanted: number,
   bought: number
 ): Share[] {
+  if (wanted === 0) return []
   const share = { ...leftOn(line), ...sizedAmountOf(line, wanted), tripId }
-  if (hasAmount(line))
-    return wanted > 0
-      ? [{ ...share, bought: sizedAmountOf(line, bought).quantity ?? 0 }]
-      : []
   // One for each time that it was asked for.
-  return Array.from({ length: Math.round(wanted) }, (_, nth) => ({
-    ...share,
-    bought: Number(nth < bought),
-  }))
+  if (!hasAmount(line))
+    return Array.from({ length: Math.round(wanted) }, (_, nth) => ({
+      ...share,
+      bought: Number(nth < bought),
+    }))
+  const sent = line.needs.filter(
+    (need) => need.tripId === tripId && need.worth > 0
+  )
+  if (sent.length === 0)
+    return [{ ...share, bought: sizedAmountOf(line, bought).quantity ?? 0 }]
+  const asked = worthOf(sent)
+  const parts = pour(
+    bought,
+    sent.map(({ worth }) => worth)
+  )
+  return sent.map((need, at) =>
+    asSent(line, need, tripId, wanted / asked, (parts[at] ?? 0) / need.worth)
+  )
 }
 
 export const packLine = (line: ListLine): Share[] => [
   ...sharesOf(line).flatMap(({ tripId, wanted, bought }) =>
     packShare(line, tripId ?? line.planId, wanted, bought)
   ),
-  ...anyAmountTrips(line).map((tripId) => ({
-    ...leftOn(line),
-    quantity: null,
-    unitId: null,
-    size: null,
-    tripId: tripId ?? line.planId,
-    bought: 0,
-  })),
+  ...anyAmountGoods(line)
+    .filter(({ tripId }) => !tripId)
+    .map((good) => ({ ...good, tripId: line.planId, bought: 0 })),
+  // "Some" and a pinch are bought with the amount that they joined.
+  ...line.needs.flatMap((need) =>
+    need.tripId && need.worth === 0
+      ? [asSent(line, need, need.tripId, 1, Number(line.status === "ticked"))]
+      : []
+  ),
 ]
 
 /** What a finished trip's line bought for trips that may still be going on. */
@@ -67,9 +96,7 @@ function lineFinder(lines: ListLine[], household: Household) {
       )
       .sort((a, b) => b.buying.part.length - a.buying.part.length)
       .flatMap((line) => {
-        const worth = hasAmount(line)
-          ? worthOn(line, item.unitId, household)
-          : 1
+        const worth = hasAmount(line) ? worthOn(line, item, household) : 1
         return worth ? [{ line, worth }] : []
       })
 }

@@ -11,8 +11,10 @@ import {
   isAnyAmount,
   isEstimated,
   isGood,
+  isTyped,
   settled,
   sizedAmountOf,
+  smallestBuy,
   wanted,
 } from "./line"
 import { shownQuantity, type AmountField } from "./own-amounts"
@@ -56,8 +58,9 @@ function neededQuantity(line: ListLine) {
   const shown = shownQuantity(line)
   const spare =
     line.status === "ticked" ? atLeastZero(settled(line) - wanted(line)) : 0
-  const whole = line.buying.pack?.worth ?? Number(isBoughtWhole(line.unitId))
-  return spare < Math.min(whole, shown) - EPSILON ? shown - spare : shown
+  return spare < Math.min(smallestBuy(line), shown) - EPSILON
+    ? shown - spare
+    : shown
 }
 
 /** The row's title: "Onions" beside a count of 3, though the product is "onion". */
@@ -78,8 +81,8 @@ export function describeLine(
   const { pack, note } = line.buying
   let { amount, detail } = buyable(line, quantity, units)
   if (amount && !pack && line.ownQty === null) {
-    const isTyped = line.needs.some((need) => isGood(need) && need.worth > 0)
-    if (line.needs.some(isAnyAmount) && !isTyped)
+    const isStated = line.needs.some((need) => isTyped(need) && need.worth > 0)
+    if (line.needs.some(isAnyAmount) && !isStated)
       amount = `at least ${amount.replace("about ", "")}`
     else if (
       isBoughtWhole(line.unitId) &&

@@ -3,23 +3,18 @@ import type { Buying } from "@/types/plan"
 import { roundUp } from "@/utils/amounts/buyable"
 import { isPack } from "@/utils/amounts/converter"
 import { EPSILON, isMetric, traitsOf } from "@/utils/amounts/units"
-import { isGood } from "./line"
+import { isGood, isTyped } from "./line"
 import type { Measures, Reading } from "./measures"
 
 type UnitId = string | null
 
 const PACK_SLACK = 1.08
 
-const isTyped = ({ demand }: Reading) => isGood(demand)
-
-const packsOf = (readings: Reading[]) =>
-  readings.flatMap(({ demand: { size } }) =>
-    size && isPack(size) ? [size] : []
-  )
+const isPacked = ({ demand: { size } }: Reading) => !!size && isPack(size)
 
 /** The largest unit used in the family that holds the most. The region settles mixed systems. */
 function unitAmong(readings: Reading[], measures: Measures): UnitId {
-  const sizeOf = ({ unitId }: Reading) => measures.all.place(unitId).factor
+  const sizeOf = ({ unitId }: Reading) => measures.sizeOf(unitId)
   // The id settles a tie, so that the order of entries never does.
   const most = (some: Reading[], by: (reading: Reading) => number) =>
     some.reduce((a, b) =>
@@ -41,28 +36,27 @@ function unitAmong(readings: Reading[], measures: Measures): UnitId {
 /** What the guide says to buy it in, unless the needs are in something buyable already. */
 function unitSoldIn(
   readings: Reading[],
-  { guide, exact, isMetric: isMetricRegion }: Measures
+  { good, guide, exact, isMetric: isMetricRegion }: Measures
 ): UnitId[] {
   const [first] = readings
-  if (!guide || !first) return []
+  if (!good || !first) return []
   const isPlain = readings.every(
     ({ unitId, isCost }) => !isCost && exact.factor(unitId, first.unitId)
   )
+  // Without Combine it only chooses among amounts that are joined already.
+  if (isPlain && !guide) return []
   const usedIn = (rootId: string, fallback: string) =>
     readings.some(
       ({ unitId, isCost }) => !isCost && exact.factor(unitId, rootId)
     )
       ? rootId
       : fallback
-  if (
-    guide.sold === "weight" &&
-    !(isPlain && !exact.factor(first.unitId, "ml"))
-  )
+  if (good.sold === "weight" && !(isPlain && !exact.factor(first.unitId, "ml")))
     return [usedIn("g", isMetricRegion ? "g" : "oz")]
   if (isPlain) return []
-  if (guide.sold === "volume")
+  if (good.sold === "volume")
     return [usedIn("ml", isMetricRegion ? "ml" : "cup")]
-  return guide.sold === "piece" ? [null] : []
+  return good.sold === "piece" ? [null] : []
 }
 
 /** The user's default unit, a typed good's, what it is sold in, or what the recipes used. */
@@ -75,8 +69,8 @@ export function chooseUnit(readings: Reading[], measures: Measures): UnitId {
     return product.defaultUnitId
   const written = readings.filter(({ isCost }) => !isCost)
   const deciding = [
-    written.filter(isTyped),
-    written.filter((one) => packsOf([one]).length > 0),
+    written.filter(({ demand }) => isTyped(demand)),
+    written.filter(isPacked),
   ].find((some) => some.length > 0)
   if (deciding) return unitAmong(deciding, measures)
   for (const soldId of unitSoldIn(readings, measures).filter(fits)) {
@@ -85,7 +79,9 @@ export function chooseUnit(readings: Reading[], measures: Measures): UnitId {
     )
     return inFamily.length > 0 ? unitAmong(inFamily, measures) : soldId
   }
-  if (written.length > 0) return unitAmong(written, measures)
+  const goods = written.filter(({ demand }) => isGood(demand))
+  if (written.length > 0)
+    return unitAmong(goods.length > 0 ? goods : written, measures)
   // 4 cups of cooked rice are so many cups of dry.
   return readings.map(({ demand }) => demand.unitId).find(fits) ?? "g"
 }
@@ -128,11 +124,9 @@ export function choosePack(
   measures: Measures
 ): Buying["pack"] {
   const { all, exact, catalog } = measures
-  const typed = readings.filter(
-    (one) => isTyped(one) && packsOf([one]).length === 0
-  )
+  const typed = readings.filter((one) => isTyped(one.demand) && !isPacked(one))
   const held = ({ worth }: { worth: number }) => roundUp(total, worth)
-  const [stated] = packsOf(readings)
+  const [stated] = measures.packs
     .filter((pack) =>
       typed.every((one) => exact.factor(one.unitId, pack.unitId))
     )

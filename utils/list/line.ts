@@ -4,12 +4,15 @@ import type { Amount, SizedAmount } from "@/types/catalog"
 import type { Demand, ListLine, Need } from "@/types/plan"
 import { roundUp } from "@/utils/amounts/buyable"
 import { pour, sumOf } from "@/utils/amounts/pour"
-import { EPSILON, isBoughtWhole } from "@/utils/amounts/units"
+import { EPSILON, isCounted } from "@/utils/amounts/units"
 
 export const atLeastZero = (quantity: number) =>
   quantity < EPSILON ? 0 : quantity
 
 export const isGood = (demand: Demand) => demand.recipeName === null
+
+/** What was carried over or received may be a sum of recipes. */
+export const isTyped = (demand: Demand) => isGood(demand) && !demand.isOneOff
 
 /** "milk", typed with no amount: as much as the user usually buys. */
 export const isAnyAmount = (demand: Demand) =>
@@ -29,15 +32,45 @@ export const required = ({
 }: Pick<ListLine, "requiredQty" | "needs">) =>
   requiredQty ?? Math.max(worthOf(needs), Math.min(needs.length, 1))
 
+/** Each file gives a share new entries, so shares go by their trip. */
+export const additionKey = (demand: Demand) =>
+  demand.tripId ? `${demand.tripId}|${isAnyAmount(demand)}` : demand.entryId
+
+const worthAdded = ({ needs }: ListLine, additions: ListLine["additions"]) =>
+  sumOf(
+    additions.map(({ key }) =>
+      worthOf(needs.filter((need) => additionKey(need) === key))
+    )
+  )
+
 /** An own quantity grows with the need. As that shrinks, only a lowered one follows. */
-export function chosen(line: ListLine, need = required(line)) {
+export function chosen(line: ListLine) {
   const { ownQty, ownBaseQty } = line
-  if (ownQty === null) return need
-  if (need > ownBaseQty) return ownQty + need - ownBaseQty
-  return ownQty > ownBaseQty + EPSILON ? ownQty : Math.min(ownQty, need)
+  if (ownQty === null) return required(line)
+  const added = worthAdded(line, line.additions)
+  const need = required(line) - added
+  if (need > ownBaseQty) return added + ownQty + need - ownBaseQty
+  return (
+    added + (ownQty > ownBaseQty + EPSILON ? ownQty : Math.min(ownQty, need))
+  )
 }
 
-export const wanted = (line: ListLine) => chosen(line) + line.againQty
+/** An added good opens in full: nothing that was at home, bought or dropped before counts for it. */
+export function wanted(line: ListLine) {
+  const { additions, lastTickQty } = line
+  if (additions.length === 0) return chosen(line)
+  const open = Math.max(
+    chosen(line) - settled(line),
+    ...additions.map(
+      ({ metQty }, at) => worthAdded(line, additions.slice(at)) - metQty
+    )
+  )
+  if (open > EPSILON) return settled(line) + open
+  // One without an amount reopens the line as it was.
+  return additions.some(({ metQty }) => metQty === 0)
+    ? settled(line) + (lastTickQty || chosen(line) || required(line) || 1)
+    : settled(line) + open
+}
 
 export const isNeeded = (line: ListLine) =>
   line.needs.length > 0 || wanted(line) > 0
@@ -57,13 +90,9 @@ export const settled = (line: ListLine) =>
 export const toBuy = (line: ListLine) =>
   atLeastZero(wanted(line) - settled(line))
 
-/** Nobody buys two thirds of an egg or of a can. */
-export function toPickUp(line: ListLine) {
-  const whole = line.buying.pack?.worth ?? Number(isBoughtWhole(line.unitId))
-  return whole
-    ? Math.max(roundUp(toBuy(line), whole), toBuy(line))
-    : toBuy(line)
-}
+/** Nobody buys two thirds of an egg or of a can. 0 if any amount can be bought. */
+export const smallestBuy = (line: ListLine) =>
+  line.buying.pack?.worth ?? Number(isCounted(line.unitId))
 
 export const amountOf = (line: ListLine, quantity: number): Amount => ({
   quantity: hasAmount(line) ? quantity : null,
@@ -102,9 +131,17 @@ function statusOf(line: ListLine) {
   return line.boughtQty > 0 && !line.isDeleted ? "ticked" : "removed"
 }
 
+const seenTo = (line: ListLine) =>
+  line.stockQty + line.boughtQty + line.droppedQty
+
 /** The line with these changes, and the status that follows from them. */
 export function revise(line: ListLine, changed: Partial<ListLine>): ListLine {
   const next = { ...line, ...changed }
+  if (!changed.additions)
+    next.additions = line.additions.map(({ key, metQty }) => ({
+      key,
+      metQty: atLeastZero(metQty + seenTo(next) - seenTo(line)),
+    }))
   next.status = statusOf(next)
   next.isDeleted &&= next.status === "removed"
   next.isCleared &&= next.status === "ticked"
@@ -147,7 +184,8 @@ export function withBought(
 
 export function tick(line: ListLine) {
   if (!isStillToBuy(line)) return line
-  const picked = toPickUp(line)
+  const whole = smallestBuy(line)
+  const picked = Math.max(toBuy(line), whole && roundUp(toBuy(line), whole))
   return withBought(line, line.boughtQty + picked, picked)
 }
 
@@ -161,8 +199,18 @@ export function untick(line: ListLine) {
 export const withUnavailable = (line: ListLine, isUnavailable: boolean) =>
   isStillToBuy(line) ? revise(line, { isUnavailable }) : line
 
-export const withDeleted = (line: ListLine, isDeleted: boolean) =>
-  revise(line, {
-    isDeleted,
-    droppedQty: isDeleted ? line.droppedQty + toBuy(line) : 0,
-  })
+/** Restoring takes back the latest deletion, or all of them if that opens nothing. */
+export function withDeleted(line: ListLine, isDeleted: boolean) {
+  const { droppedQty } = line
+  const last = line.isDeleted ? line.lastDropQty : 0
+  const restored = (left: number) =>
+    revise(line, { isDeleted, droppedQty: left, lastDropQty: 0 })
+  if (isDeleted)
+    return revise(line, {
+      isDeleted,
+      droppedQty: droppedQty + toBuy(line),
+      lastDropQty: last + toBuy(line),
+    })
+  const latest = restored(atLeastZero(droppedQty - line.lastDropQty))
+  return toBuy(latest) > 0 ? latest : restored(0)
+}

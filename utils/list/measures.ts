@@ -7,7 +7,7 @@ import type {
   SizedAmount,
 } from "@/types/catalog"
 import type { Good, Part, Weights } from "@/types/goods"
-import type { Demand } from "@/types/plan"
+import type { Demand, ListLine } from "@/types/plan"
 import {
   converterOf,
   isPack,
@@ -17,6 +17,7 @@ import {
 import { isBoughtWhole } from "@/utils/amounts/units"
 import { goodOfProduct } from "@/utils/goods-guide/find-good"
 import { partsIn } from "@/utils/goods-guide/parts"
+import { isTyped } from "./line"
 
 /** All that a list depends on beside its plan. */
 export type Household = {
@@ -31,7 +32,7 @@ const STICK: Equivalent[] = [
 ]
 
 /** The guide's cup is 240 ml, whatever the user's is. */
-export const equivalentsOf = (grams: Weights = {}) =>
+const equivalentsOf = (grams: Weights = {}) =>
   Object.entries(grams).map(([unit, quantity = 0]): Equivalent => ({
     unitId: unit === "piece" ? null : unit === "cup" ? "ml" : unit,
     quantity: unit === "cup" ? quantity / 240 : quantity,
@@ -48,6 +49,35 @@ const TRACES: Equivalent[] = Object.entries({
 export const guideFigures = (good: Good | undefined) =>
   good ? [...equivalentsOf(good.grams), ...TRACES] : []
 
+/** Smallest first. A pack under about half of the largest would be bought by the dozen. */
+function statedSizes(demands: SizedAmount[], units: Catalog["units"]) {
+  const { place } = unitConverter(units)
+  const contentsOf = (size: Equivalent) =>
+    size.quantity * place(size.inUnitId).factor
+  const sizes = demands.flatMap(({ size }) => size ?? [])
+  const isDwarfed = (size: Equivalent) =>
+    sizes.some(
+      (other) =>
+        other.unitId === size.unitId &&
+        contentsOf(size) < 0.45 * contentsOf(other)
+    )
+  return sizes
+    .filter((size) => !isDwarfed(size))
+    .sort((a, b) => contentsOf(a) - contentsOf(b))
+}
+
+/** A large and a small onion are two onions, whatever each weighs. */
+function isMixedPieces(demands: SizedAmount[], good: Good | undefined) {
+  const pieces = demands.filter(
+    (demand) =>
+      demand.quantity !== null && (demand.size ?? demand).unitId === null
+  )
+  return (
+    good?.sold === "piece" &&
+    new Set(pieces.map(({ size }) => size?.quantity)).size > 1
+  )
+}
+
 /** The sizes that `demands` state count too, so that 1 can joins 2 cans of 400 g. */
 export function measuresOf(
   product: Product,
@@ -61,7 +91,11 @@ export function measuresOf(
     good?.hasSticks && demands.some(({ unitId }) => unitId === "stick")
       ? STICK
       : []
-  const sizes = demands.flatMap(({ size }) => size ?? [])
+  const sizes = statedSizes(demands, units)
+  const countsPieces = isMixedPieces(demands, good)
+  const packs = sizes.filter(
+    (size) => isPack(size) && !(countsPieces && size.unitId === null)
+  )
   const exact =
     sticks.length > 0 ? converterOf(units, sticks) : unitConverter(units)
   const known = [
@@ -77,6 +111,7 @@ export function measuresOf(
     const sides = sidesOf(demand, units)
     if (!sides || !demand.size) return demand
     const [count, contents] = sides
+    if (countsPieces && count.unitId === null) return count
     if (isPack(demand.size) || exact.factor(contents.unitId, "g"))
       return contents
     return isBoughtWhole(count.unitId) ? count : demand
@@ -94,9 +129,10 @@ export function measuresOf(
   /** "2 tbsp juice" measures a part, while "juice of 2" counts whole lemons. */
   function read(demand: Demand) {
     const amount = measured(demand)
-    const parts = good?.parts
-      ? partsIn(demand.note).filter((one) => good.parts?.[one])
-      : []
+    const parts =
+      good?.parts && !isTyped(demand)
+        ? partsIn(demand.note).filter((one) => good.parts?.[one])
+        : []
     const isPacked = demand.size && isPack(demand.size)
     const cost = parts[0] && !isPacked ? costOf(parts[0], amount.unitId) : null
     const quantity = amount.quantity ?? 0
@@ -123,8 +159,36 @@ export function measuresOf(
   const keyOf = (part: string, unitId: string | null) =>
     `${part}|${all.place(unitId).rootId ?? ""}`
 
-  return { ...household, product, good, guide, exact, all, read, keyOf }
+  /** In its root, so that the units of one line compare. */
+  const sizeOf = (unitId: string | null) => all.place(unitId).factor
+
+  return {
+    ...household,
+    product,
+    good,
+    guide,
+    packs,
+    exact,
+    all,
+    read,
+    keyOf,
+    sizeOf,
+  }
 }
 
 export type Measures = ReturnType<typeof measuresOf>
 export type Reading = ReturnType<Measures["read"]>
+
+/** How many of the line's unit one of this unit is, or null if that is not known. */
+export function worthOn(
+  line: ListLine,
+  { unitId, size }: Omit<SizedAmount, "quantity">,
+  household: Household
+) {
+  const product = household.catalog.products.byId.get(line.productId)
+  if (line.buying.pack?.unitId === unitId) return line.buying.pack.worth
+  const amounts = [...line.needs, { quantity: null, unitId, size }]
+  return product
+    ? measuresOf(product, amounts, household).all.factor(unitId, line.unitId)
+    : null
+}

@@ -8,13 +8,15 @@ import { buyingNotes } from "@/utils/goods-guide/buying-notes"
 import { partsIn } from "@/utils/goods-guide/parts"
 import { groupBy } from "@/utils/group-by"
 import { nameKey } from "@/utils/text/names"
-import { isGood } from "./line"
+import { isGood, isTyped } from "./line"
 import { choosePack, chooseUnit } from "./line-unit"
 import type { Measures, Reading } from "./measures"
 import { isFromTap, stapleStateOf } from "./staples"
 
 /** The key of a line without an amount. */
 export const SOME = ""
+
+type Staple = Requirement["buying"]["staple"]
 
 const SHARED_PARTS: Part[][] = [
   ["juice", "zest"],
@@ -34,8 +36,15 @@ export const demandOf = ({
 })
 
 /** By line. "Some" and a pinch go with the first real amount, and add nothing to it. */
-export function groupDemands(demands: Demand[], measures: Measures) {
-  const counted = demands.filter(({ quantity }) => quantity !== null)
+export function groupDemands(
+  demands: Demand[],
+  measures: Measures,
+  staple: Staple
+) {
+  // A staple that is running low is bought as a new pack, whatever the recipes take of it.
+  const counted = demands.filter(
+    (demand) => demand.quantity !== null && (staple !== "low" || isGood(demand))
+  )
   const real = counted.filter(
     ({ unitId }) =>
       traitsOf(rootOf(unitId, measures.catalog.units).rootId)?.kind !== "trace"
@@ -57,7 +66,7 @@ export function groupDemands(demands: Demand[], measures: Measures) {
   }))
 }
 
-type Group = ReturnType<typeof groupDemands>[number]
+export type Group = ReturnType<typeof groupDemands>[number]
 
 /** Within one recipe, the lemon that is zested also gives its juice. */
 function shareWholes(priced: { reading: Reading; worth: number }[]) {
@@ -81,14 +90,22 @@ function shareWholes(priced: { reading: Reading; worth: number }[]) {
 function noteOf(demands: Demand[], part: string, { good }: Measures) {
   const isPart = (remark: string) =>
     !!good?.parts && partsIn(remark).some((one) => good.parts?.[one])
+  const remarksOf = (goods: Demand[]) =>
+    goods.flatMap(({ note }) => note.split(", "))
   const remarks = [
-    ...demands.filter(isGood).flatMap(({ note }) => note.split(", ")),
+    ...remarksOf(demands.filter(isGood)),
     ...buyingNotes(
       demands.map((demand) => (isGood(demand) ? "" : demand.note)),
       good
     ),
   ]
-  return [...new Set([part, ...remarks.filter((remark) => !isPart(remark))])]
+  return [
+    ...new Set([
+      part,
+      ...remarksOf(demands.filter(isTyped)),
+      ...remarks.filter((remark) => !isPart(remark)),
+    ]),
+  ]
     .filter(Boolean)
     .join(", ")
 }
@@ -105,12 +122,10 @@ function pluralOf({ good, product: { name } }: Measures) {
 export function requirementOf(
   { key, readings, riders }: Group,
   measures: Measures,
-  staple: Requirement["buying"]["staple"],
+  staple: Staple,
   unitId = key === SOME ? null : chooseUnit(readings, measures)
 ): Requirement {
-  const { all, exact } = measures
-  // The readings of one group have one root, so their sizes in it compare.
-  const sizeOf = (id: string | null) => all.place(id).factor
+  const { exact, sizeOf } = measures
   const priced = readings.map((reading) => ({
     reading,
     worth: reading.quantity * (sizeOf(reading.unitId) / sizeOf(unitId)),
@@ -148,7 +163,7 @@ export function sumNeeds(all: Demand[], measures: Measures) {
   const demands = isFromTap(measures) ? all.filter(isGood) : all
   const staple = stapleStateOf(demands, measures)
   return new Map(
-    groupDemands(demands, measures).map((group) => [
+    groupDemands(demands, measures, staple).map((group) => [
       group.key,
       requirementOf(group, measures, staple),
     ])

@@ -10,6 +10,7 @@ import {
   atLeastZero,
   hasAmount,
   isEstimated,
+  isGood,
   required,
   revise,
   settled,
@@ -106,7 +107,7 @@ export const withUnit = (line: ListLine, unitId: string | null): ListLine =>
         unitId,
         requiredQty: 0,
         needs: line.needs.map((need) => ({ ...need, worth: 0 })),
-        againQty: 0,
+        additions: [],
         stockQty: 0,
         boughtQty: 0,
         lastTickQty: 0,
@@ -121,10 +122,17 @@ export function withOwnQuantity(line: ListLine, ownQty: number | null) {
   return revise(line, {
     ownQty,
     ownBaseQty: required(line),
-    againQty: 0,
+    additions: [],
     droppedQty: 0,
     isDeleted: false,
-    ...(isSomeAgain && { requiredQty: null, unitId: null }),
+    ...(isSomeAgain && {
+      requiredQty: null,
+      unitId: null,
+      needs: line.needs.map((need) => ({
+        ...need,
+        worth: Number(isGood(need)),
+      })),
+    }),
   })
 }
 

@@ -1,31 +1,27 @@
 // What becomes of the user's work on a line when the plan changes.
 import type { ListLine, Need, Requirement } from "@/types/plan"
-import { sumOf } from "@/utils/amounts/pour"
+import { traitsOf } from "@/utils/amounts/units"
 import {
-  atLeastZero,
-  chosen,
+  additionKey,
   hasAmount,
   isAnyAmount,
   isGood,
-  required,
+  isStillToBuy,
   revise,
-  settled,
-  toBuy,
-  wanted,
   withDeleted,
-  worthOf,
 } from "./line"
+import { withAllInStock } from "./own-amounts"
 
 const UNTOUCHED = {
   ownQty: null,
   ownBaseQty: 0,
-  againQty: 0,
   stockQty: 0,
   typedStockQty: 0,
   boughtQty: 0,
   lastTickQty: 0,
   boughtFor: {},
   droppedQty: 0,
+  lastDropQty: 0,
   status: "open",
   isDeleted: false,
   isCleared: false,
@@ -33,30 +29,20 @@ const UNTOUCHED = {
 } as const
 
 export const newLine = (id: string, planId: string, requirement: Requirement) =>
-  revise({ id, planId, ...UNTOUCHED, ...requirement }, {})
+  revise({ id, planId, ...UNTOUCHED, additions: [], ...requirement }, {})
 
-/** The last `typed` of what is required opens in full, whatever was left over before. */
-function opening(line: ListLine, typed: number) {
-  const before = required(line) - typed
-  const had = chosen(line, before)
-  const surplus = atLeastZero(settled(line) - had - line.againQty)
-  const undropped = Math.min(surplus, line.droppedQty)
+/** These goods open in full from now on. Goods that have left the line are forgotten. */
+export function withAdditions(line: ListLine, goods: Need[]) {
+  const present = new Set(line.needs.map(additionKey))
+  const added = new Set(goods.map(additionKey))
   return revise(line, {
-    ...(line.ownQty !== null &&
-      before < line.ownBaseQty && { ownQty: had, ownBaseQty: before }),
-    droppedQty: line.droppedQty - undropped,
-    againQty: line.againQty + surplus - undropped,
+    additions: [
+      ...line.additions.filter(
+        ({ key }) => present.has(key) && !added.has(key)
+      ),
+      ...[...added].map((key) => ({ key, metQty: 0 })),
+    ],
   })
-}
-
-/** For a good without an amount: a line that is done opens as it was before. */
-export function askedAgain(line: ListLine) {
-  if (toBuy(line) > 0) return line
-  const more =
-    settled(line) -
-    wanted(line) +
-    (line.lastTickQty || chosen(line) || required(line) || 1)
-  return revise(line, { againQty: line.againQty + more })
 }
 
 /** The line is in the requirement's unit. `earlier` are the needs of all the product's lines. */
@@ -65,50 +51,49 @@ export function withRequirement(
   requirement: Requirement,
   earlier: Need[]
 ) {
-  const isNew = ({ entryId, tripId }: Need) =>
-    tripId
-      ? !(tripId in line.boughtFor) &&
-        earlier.every((old) => old.tripId !== tripId)
-      : earlier.every((old) => old.entryId !== entryId)
-  // Another phone's share grows as a recipe does: its purchases are counted there.
-  const growth = (need: Need) =>
-    need.tripId || need.quantity === null
-      ? Number(isNew(need)) * need.worth
-      : atLeastZero(
-          need.worth -
-            worthOf(
-              line.needs.filter(({ entryId }) => entryId === need.entryId)
-            )
-        )
-
-  const goods = requirement.needs.filter(isGood)
-  const isTakenBack = goods.length < line.needs.filter(isGood).length
-  const next = revise(line, {
-    ...requirement,
-    ...(isTakenBack && withoutAgain(line, requirement)),
-  })
-  const typed = sumOf(goods.map(growth))
-  if (typed > 0) return opening(next, typed)
-  const fresh = requirement.needs.filter(isNew)
-  if (fresh.some(isAnyAmount)) return askedAgain(next)
+  const known = new Set(earlier.map(additionKey))
+  // A share that was bought for here is not new, even if one file left it out.
+  const fresh = requirement.needs.filter(
+    (need) =>
+      !known.has(additionKey(need)) &&
+      !(need.worth > 0 && `${need.tripId}` in line.boughtFor)
+  )
+  // An amount given on the Plan replaces one that the same good was given on the list.
+  const isRestated = line.needs.some(
+    (old) =>
+      isAnyAmount(old) &&
+      requirement.needs.some(
+        (need) => need.entryId === old.entryId && !isAnyAmount(need)
+      )
+  )
+  const next = withAdditions(
+    { ...line, ...requirement, ...(isRestated && { ownQty: null }) },
+    fresh.filter(isGood)
+  )
+  if (fresh.some(isGood)) return next
+  // Whoever has one pinch has two.
+  if (
+    traitsOf(next.unitId)?.kind === "trace" &&
+    !isStillToBuy(line) &&
+    line.stockQty + line.boughtQty > 0
+  )
+    return withAllInStock(next, true)
   return fresh.length > 0 && next.isDeleted && !hasAmount(next)
     ? withDeleted(next, false)
     : next
 }
 
-/** Taking the last typed good off the plan closes what typing it opened. */
-function withoutAgain(line: ListLine, { needs }: Requirement) {
-  const last = line.needs.findLast(isGood)
-  return needs.some(({ entryId }) => entryId === last?.entryId)
-    ? {}
-    : { againQty: 0 }
-}
-
 /** A line that is no longer needed stays while it remembers anything that the user did. */
-export function retired(line: ListLine) {
-  // Whoever removes a good from the plan means its raised quantity too.
+export function retired(line: ListLine, planned: Need[]) {
+  // Whoever removes or restates a good on the plan means its raised quantity too.
+  const isTakenOff = (need: Need) =>
+    isGood(need) &&
+    !planned.some(
+      ({ entryId, unitId }) =>
+        entryId === need.entryId && unitId === need.unitId
+    )
   const ownQty =
-    line.needs.length > 0 && line.needs.every(isGood) ? null : line.ownQty
+    line.needs.length > 0 && line.needs.every(isTakenOff) ? null : line.ownQty
   const { stockQty, boughtQty, droppedQty, isUnavailable } = line
   if (
     stockQty + boughtQty + droppedQty === 0 &&
@@ -121,7 +106,7 @@ export function retired(line: ListLine) {
       needs: [],
       requiredQty: hasAmount(line) ? 0 : null,
       ownQty,
-      againQty: 0,
+      additions: [],
     }),
   ]
 }

@@ -1,4 +1,5 @@
 import type { ListLine, NeedSource, Requirement } from "@/types/plan"
+import { traitsOf } from "@/utils/amounts/units"
 import { groupBy } from "@/utils/group-by"
 import { isAlike } from "@/utils/is-alike"
 import {
@@ -11,7 +12,7 @@ import {
 } from "./line"
 import { measuresOf, type Household, type Measures } from "./measures"
 import { demandOf, SOME, sumNeeds } from "./needs"
-import { askedAgain, newLine, retired, withRequirement } from "./plan-change"
+import { newLine, retired, withAdditions, withRequirement } from "./plan-change"
 import { regroupLines } from "./remeasure"
 
 type Context = {
@@ -59,7 +60,9 @@ function linesOfProduct(
   const lines = [...wanted].map(([key, requirement]) => {
     const line = old.get(key)
     if (line) return withRequirement(line, requirement, earlier)
-    if (key !== SOME || !isInHouse) return make(requirement)
+    const isTrace =
+      key === SOME || traitsOf(requirement.unitId)?.kind === "trace"
+    if (!isTrace || !isInHouse) return make(requirement)
     // The amount that it went with is off the plan, but was seen to.
     const covered = revise(make(requirement), {
       stockQty: required(requirement),
@@ -71,20 +74,22 @@ function linesOfProduct(
   const some = old.get(SOME)
   const [first] = lines
   if (some && first && !wanted.has(SOME) && isStillToBuy(some)) {
-    const marked = revise(first, {
-      isUnavailable: first.isUnavailable || some.isUnavailable,
-    })
-    lines[0] =
-      some.needs.some(isAnyAmount) && first.needs.some(isAnyAmount)
-        ? askedAgain(marked)
-        : marked
+    lines[0] = withAdditions(
+      { ...first, isUnavailable: first.isUnavailable || some.isUnavailable },
+      some.needs.some(isAnyAmount) ? first.needs.filter(isAnyAmount) : []
+    )
     context.heirs.set(some.id, first.id)
     old.delete(SOME)
   }
   return [
     ...lines,
     ...[...old].flatMap(([key, line]) =>
-      wanted.has(key) ? [] : retired(line)
+      wanted.has(key)
+        ? []
+        : retired(
+            line,
+            lines.flatMap(({ needs }) => needs)
+          )
     ),
   ]
 }

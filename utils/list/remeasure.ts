@@ -5,16 +5,17 @@ import { pour } from "@/utils/amounts/pour"
 import { EPSILON } from "@/utils/amounts/units"
 import {
   atLeastZero,
-  chosen,
   hasAmount,
   isStillToBuy,
   required,
   revise,
+  settled,
+  wanted,
   withDeleted,
   worthOf,
 } from "./line"
 import type { Measures } from "./measures"
-import { groupDemands, requirementOf, SOME } from "./needs"
+import { groupDemands, requirementOf, SOME, type Group } from "./needs"
 
 const mapValues = (
   numbers: Record<string, number>,
@@ -25,12 +26,12 @@ const mapValues = (
   )
 
 const ADDITIVE = [
-  "againQty",
   "stockQty",
   "typedStockQty",
   "boughtQty",
   "lastTickQty",
   "droppedQty",
+  "lastDropQty",
 ] as const
 type Additive = (typeof ADDITIVE)[number]
 
@@ -38,6 +39,16 @@ const additives = (valueOf: (field: Additive) => number) =>
   Object.fromEntries(
     ADDITIVE.map((field) => [field, valueOf(field)])
   ) as Record<Additive, number>
+
+const mapMet = ({ additions }: ListLine, change: (met: number) => number) =>
+  additions.map(({ key, metQty }) => ({ key, metQty: change(metQty) }))
+
+/** An own quantity, set anew so that it takes in whatever was added since. */
+const owning = (ownQty: number, ownBaseQty: number) => ({
+  ownQty,
+  ownBaseQty,
+  additions: [],
+})
 
 /** The line with every quantity multiplied by `factor`, now counted in `unitId`. */
 export function rescaleLine(
@@ -53,6 +64,7 @@ export function rescaleLine(
     requiredQty: line.requiredQty === null ? null : line.requiredQty * factor,
     ownQty: line.ownQty === null ? null : line.ownQty * factor,
     ownBaseQty: line.ownBaseQty * factor,
+    additions: mapMet(line, (met) => met * factor),
     boughtFor: mapValues(line.boughtFor, (bought) => bought * factor),
     needs: line.needs.map((need) => ({ ...need, worth: need.worth * factor })),
     buying: {
@@ -69,8 +81,11 @@ function joined(a: ListLine, b: ListLine) {
   return revise(a, {
     ...additives((field) => a[field] + b[field]),
     requiredQty: hasAmount(a) ? need : null,
-    ownQty: (a.ownQty ?? b.ownQty) === null ? null : chosen(a) + chosen(b),
-    ownBaseQty: need,
+    additions: [
+      ...mapMet(a, (met) => met + (b.additions[0]?.metQty ?? 0)),
+      ...b.additions,
+    ],
+    ...((a.ownQty ?? b.ownQty) !== null && owning(wanted(a) + wanted(b), need)),
     boughtFor: {
       ...b.boughtFor,
       ...mapValues(
@@ -89,8 +104,8 @@ function joined(a: ListLine, b: ListLine) {
 /** Shares a line out among parts of these sizes. What is settled covers the first parts first. */
 function split(line: ListLine, sizes: number[]): ListLine[] {
   if (sizes.length === 1) return [line]
-  const own = pour(chosen(line), sizes)
-  let rooms = pour(chosen(line) + line.againQty, own)
+  const own = pour(wanted(line), sizes)
+  let rooms = own
   function fill(quantity: number) {
     const parts = pour(quantity, rooms)
     rooms = rooms.map((room, at) => atLeastZero(room - (parts[at] ?? 0)))
@@ -105,7 +120,7 @@ function split(line: ListLine, sizes: number[]): ListLine[] {
     stockQty,
     boughtQty,
     droppedQty,
-    againQty: [line.againQty],
+    lastDropQty: pour(line.lastDropQty, droppedQty),
     typedStockQty: pour(line.typedStockQty, stockQty),
     lastTickQty: pour(line.lastTickQty, boughtQty),
   }
@@ -113,8 +128,7 @@ function split(line: ListLine, sizes: number[]): ListLine[] {
     ...line,
     ...additives((field) => parts[field][at] ?? 0),
     requiredQty: size,
-    ownQty: line.ownQty === null ? null : (own[at] ?? 0),
-    ownBaseQty: size,
+    ...(line.ownQty !== null && owning(own[at] ?? 0, size)),
     boughtFor: mapValues(
       line.boughtFor,
       (bought) => bought && (bought * (boughtQty[at] ?? 0)) / line.boughtQty
@@ -126,47 +140,51 @@ function split(line: ListLine, sizes: number[]): ListLine[] {
 function repriced(line: ListLine, requirement: Requirement) {
   const next = revise(line, requirement)
   if (Math.abs(required(next) - required(line)) < EPSILON) return next
-  const kept = revise(next, {
-    ownQty: line.ownQty === null ? null : chosen(line),
-    ownBaseQty: required(next),
-  })
+  const kept =
+    line.ownQty === null
+      ? next
+      : revise(next, owning(wanted(line), required(next)))
   return line.isDeleted ? withDeleted(kept, true) : kept
 }
 
-type Wanted = ReadonlyMap<string, Requirement>
+type Requirements = ReadonlyMap<string, Requirement>
 
 /** The line's own needs as they would be grouped now, each part in the unit that it will have. */
 function remeasured(
   line: ListLine,
   measures: Measures,
-  wanted: Wanted
+  requirements: Requirements
 ): [string, ListLine][] {
   if (!hasAmount(line)) return [[SOME, line]]
   const ownKey = measures.keyOf(line.buying.part, line.unitId)
   if (!line.requiredQty) return [[ownKey, line]]
-  const groups = groupDemands(line.needs, measures).sort(
-    (a, b) => Number(b.key === ownKey) - Number(a.key === ownKey)
-  )
-  const sizes = groups.map(({ readings }) =>
+  const sizeOf = ({ readings }: Group) =>
     worthOf(
       line.needs.filter((need) =>
         readings.some(({ demand }) => demand === need)
       )
     )
+  // What is settled goes to a part that is still needed, and first to one that it fits exactly.
+  const claimOf = (group: Group) =>
+    4 * Number(requirements.has(group.key)) +
+    2 * Number(Math.abs(sizeOf(group) - settled(line)) < EPSILON) +
+    Number(group.key === ownKey)
+  const groups = groupDemands(line.needs, measures, line.buying.staple).sort(
+    (a, b) => claimOf(b) - claimOf(a)
   )
-  const pieces = split(line, sizes)
+  const pieces = split(line, groups.map(sizeOf))
   return groups.map((group, at) => {
     const piece = pieces[at] ?? line
     const now = requirementOf(
       group,
       measures,
       line.buying.staple,
-      wanted.get(group.key)?.unitId
+      requirements.get(group.key)?.unitId
     )
     const exact =
       now.buying.part === line.buying.part &&
       measures.exact.factor(line.unitId, now.unitId)
-    const factor = exact || required(now) / required(piece)
+    const factor = exact || required(now) / (required(piece) || 1)
     return [group.key, repriced(rescaleLine(piece, now.unitId, factor), now)]
   })
 }
@@ -175,19 +193,19 @@ function remeasured(
 export function regroupLines(
   lines: ListLine[],
   measures: Measures,
-  wanted: Wanted,
+  requirements: Requirements,
   { newId, heirs }: { newId: () => string; heirs: Map<string, string> }
 ) {
-  const sizeOf = (unitId: string | null) => measures.all.place(unitId).factor
+  const { sizeOf } = measures
   const byKey = new Map<string, ListLine>()
   for (const line of lines) {
     for (const [at, [key, part]] of remeasured(
       line,
       measures,
-      wanted
+      requirements
     ).entries()) {
       const twin = byKey.get(key)
-      const { unitId } = wanted.get(key) ?? twin ?? part
+      const { unitId } = requirements.get(key) ?? twin ?? part
       const piece = rescaleLine(
         part,
         unitId,

@@ -1,6 +1,9 @@
 // A line by the trips that asked for it: this phone's own, and those of shared lists.
-import type { ListLine } from "@/types/plan"
+import type { Lookup, Unit } from "@/types/catalog"
+import type { Item } from "@/types/exchange"
+import type { Leftover, ListLine } from "@/types/plan"
 import { pour, sumOf } from "@/utils/amounts/pour"
+import { conversionFactor } from "@/utils/amounts/units"
 import {
   atHome,
   atLeastZero,
@@ -38,17 +41,21 @@ export function sharesOf(line: ListLine) {
   }))
 }
 
-/** The trips that asked for any amount of an open line, which its quantity does not say. */
-export const anyAmountTrips = (line: ListLine) =>
+export const NO_AMOUNT = { quantity: null, unitId: null, size: null }
+
+/** For each trip that asked for any amount of an open line, which its quantity does not say. */
+export const anyAmountGoods = (line: ListLine): Leftover[] =>
   hasAmount(line) &&
   isStillToBuy(line) &&
   line.ownQty === null &&
   line.boughtQty === 0
-    ? [...new Set(line.needs.filter(isAnyAmount).map(({ tripId }) => tripId))]
+    ? [
+        ...new Set(line.needs.filter(isAnyAmount).map(({ tripId }) => tripId)),
+      ].map((tripId) => ({ ...leftOn(line), ...NO_AMOUNT, tripId }))
     : []
 
 /** What is open, as goods. Another phone's share stays its own, so that its next file replaces it. */
-export function carriedGoods(line: ListLine) {
+export function carriedGoods(line: ListLine): Leftover[] {
   const shares = sharesOf(line).filter((share) =>
     atLeastZero(share.wanted - share.bought)
   )
@@ -64,14 +71,31 @@ export function carriedGoods(line: ListLine) {
         ? [{ ...good, ...sizedAmountOf(line, quantity), tripId }]
         : []
     }),
-    ...anyAmountTrips(line).map((tripId) => ({
-      ...good,
-      quantity: null,
-      unitId: null,
-      size: null,
-      tripId,
-    })),
+    ...anyAmountGoods(line),
   ]
+}
+
+/** What remains of `goods` once `gone` is taken from them, first to last. */
+export function lessGoods<T extends Item>(
+  goods: T[],
+  gone: Item[],
+  units: Lookup<Unit>
+) {
+  const unspent = gone.map((one) => ({ ...one, left: one.quantity ?? 1 }))
+  return goods.flatMap((good) => {
+    let left = good.quantity ?? 1
+    for (const other of unspent) {
+      const factor =
+        other.productId === good.productId &&
+        (other.quantity === null) === (good.quantity === null) &&
+        conversionFactor(other.unitId, good.unitId, units)
+      if (!factor) continue
+      const taken = Math.min(left, other.left * factor)
+      other.left -= taken / factor
+      left = atLeastZero(left - taken)
+    }
+    return left > 0 ? [{ ...good, quantity: good.quantity && left }] : []
+  })
 }
 
 /** Two phones may tell of one purchase, so the larger figure counts and not the sum. */

@@ -43,8 +43,8 @@ export function stapleStateOf(
     measures
   )
   if (isLikely) return isLarge ? null : "likely"
-  if (demands.some(isAnyAmount)) return "low"
-  return isLarge ? "large" : "kept"
+  if (isLarge) return "large"
+  return demands.some(isAnyAmount) ? "low" : "kept"
 }
 
 /** One that the user has changed by hand stays in sight as a row. */

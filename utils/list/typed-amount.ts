@@ -12,21 +12,8 @@ import { tokenise } from "@/utils/parser/tokens/tokens"
 import { fail, succeed } from "@/utils/result"
 import { tidyName } from "@/utils/text/names"
 import { hasAmount } from "./line"
-import { measuresOf, type Household } from "./measures"
+import { worthOn, type Household } from "./measures"
 import { meaning, withUnit, type AmountField } from "./own-amounts"
-
-/** How many of the line's unit one of this unit is, or null if that is not known. */
-export function worthOn(
-  line: ListLine,
-  unitId: string | null,
-  household: Household
-) {
-  const product = household.catalog.products.byId.get(line.productId)
-  if (line.buying.pack?.unitId === unitId) return line.buying.pack.worth
-  return product
-    ? measuresOf(product, line.needs, household).all.factor(unitId, line.unitId)
-    : null
-}
 
 /**
  * "50" in the field's unit, or "0.5 kg", as a quantity of the line. A line
@@ -53,7 +40,9 @@ export function readTypedAmount(
   if (quantity > LIMITS.quantity)
     return fail("Enter an amount of at most 1,000,000.")
   if (!hasAmount(line)) return succeed([withUnit(line, unit.unitId), quantity])
-  const worth = word ? worthOn(line, unit.unitId, household) : field.worth
+  const worth = word
+    ? worthOn(line, { unitId: unit.unitId, size: null }, household)
+    : field.worth
   const own =
     unitLabel({ quantity: 2, unitId: field.unitId }, catalog.units) || "a count"
   return worth
