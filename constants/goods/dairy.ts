@@ -32,11 +32,11 @@ export const MILKS = group({ ...dairy, sold: "volume", varieties: "hot", grams: 
 // prettier-ignore
 export const DAIRY = group({ ...dairy, sold: "weight" }, [
   { names: "egg, hens egg, chicken egg", varieties: "brown, white, fried, poached", sold: "piece", grams: { piece: 50, cup: 243, box: 300, carton: 600 }, parts: { yolk: { cup: 700, g: 2.9 }, white: { cup: 370, g: 1.5 } },
-    abroad: { de: "Ei, Eier", fr: "œuf", es: "huevo", it: "uovo, uova", nl: "eieren", sv: "ägg" } },
+    abroad: { de: "Eier, Ei", fr: "œufs", es: "huevos", it: "uova, uovo", nl: "eieren", sv: "ägg" } },
   { names: "egg yolk, yolk", sold: "piece", grams: { piece: 17, cup: 243 },
-    abroad: { de: "Eigelb, Eigelbe", fr: "jaune d'œuf", es: "yema, yema de huevo", it: "tuorlo, tuorli", nl: "eidooier", sv: "äggula, äggulor" } },
+    abroad: { de: "Eigelb, Eigelbe, Dotter, Eidotter", fr: "jaune d'œuf", es: "yema, yema de huevo", it: "tuorlo, tuorli", nl: "eidooier", sv: "äggula, äggulor" } },
   { names: "egg white, liquid egg white", sold: "piece", grams: { piece: 33, cup: 243, carton: 500 },
-    abroad: { de: "Eiweiß", fr: "blanc d'œuf", es: "clara de huevo", it: "albume, albumi", nl: "eiwit, eiwitten", sv: "äggvita, äggvitor" } },
+    abroad: { de: "Eiweiß, Eiklar", fr: "blanc d'œuf", es: "clara de huevo", it: "albume, albumi", nl: "eiwit, eiwitten", sv: "äggvita, äggvitor" } },
   { names: "butter", varieties: "sweet, sweet cream, european, european style, cultured", hasSticks: true, grams: { cup: 227, stick: 113.5, knob: 15, block: 250, package: 227, piece: 250, cube: 14, slice: 10 },
     abroad: { fr: "beurre, beurre doux", es: "mantequilla", it: "burro", nl: "boter, roomboter", sv: "smör" } },
   { names: "vegan butter, plant butter, plant based butter, dairy free butter", hasSticks: true, grams: { cup: 227, stick: 113.5 } },

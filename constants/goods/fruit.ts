@@ -5,9 +5,9 @@ const fruit = { shelf: "produce", when: DRIED_AS_FRUIT } as const
 // prettier-ignore
 export const CITRUS = group({ ...fruit, sold: "piece", varieties: "unwaxed, wheel, twist" }, [
   { names: "lemon", varieties: "meyer", grams: { piece: 85, wedge: 11, slice: 8, cup: 212 }, parts: { juice: { cup: 450, g: 1.85 }, zest: { cup: 1360, g: 14, strip: 14 } },
-    abroad: { de: "Zitrone, Zitronen", fr: "citron, citron jaune", es: "limón, limones", it: "limoni", nl: "citroen, citroenen", sv: "citroner" } },
+    abroad: { de: "Zitronen, Zitrone", fr: "citron, citron jaune", es: "limón, limones", it: "limoni", nl: "citroen, citroenen", sv: "citroner" } },
   { names: "lime", grams: { piece: 67, wedge: 9, slice: 7, cup: 212 }, parts: { juice: { cup: 535, g: 2.2 }, zest: { cup: 1600, g: 17, strip: 14 } },
-    abroad: { de: "Limette, Limetten", fr: "citron vert", nl: "limoen, limoenen" } },
+    abroad: { de: "Limetten, Limette", fr: "citron vert", nl: "limoen, limoenen" } },
   { names: "orange", varieties: "navel, valencia", grams: { piece: 140, wedge: 18, slice: 15, cup: 180 }, parts: { juice: { cup: 420, g: 1.7 }, zest: { cup: 1120, g: 12, strip: 18 } },
     abroad: { de: "Orangen, Apfelsine", es: "naranja", it: "arancia, arance", nl: "sinaasappel", sv: "apelsin, apelsiner" } },
   { names: "blood orange", grams: { piece: 130, slice: 15 }, parts: { juice: { cup: 450, g: 1.8 }, zest: { cup: 1120, g: 12 } } },

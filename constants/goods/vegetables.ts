@@ -15,7 +15,7 @@ export const ONIONS = group({ ...produce, sold: "piece", varieties: "baby" }, [
     abroad: { de: "Schalotte, Schalotten", fr: "échalote", es: "chalota", it: "scalogno, scalogni", nl: "sjalot, sjalotten, sjalotje", sv: "schalottenlök, schalottenlökar" } },
   { names: "pearl onion, baby onion, pickling onion, button onion", sold: "weight", grams: { piece: 12, cup: 140 } },
   { names: "leek", grams: { piece: 110, stalk: 110, cup: 89 },
-    abroad: { de: "Lauch, Porree", fr: "poireau", es: "puerro", it: "porro, porri", nl: "prei, preien", sv: "purjolök" } },
+    abroad: { de: "Lauch, Porree", fr: "poireau, poireaux", es: "puerro", it: "porro, porri", nl: "prei, preien", sv: "purjolök" } },
   { names: "garlic", idle: "clove, bulb", sold: "head", grams: { clove: 3.5, head: 40, bulb: 40, piece: 40, cup: 136 },
     abroad: { de: "Knoblauch", fr: "ail", es: "ajo", it: "aglio", nl: "knoflook", sv: "vitlök" } },
   { names: "ginger, ginger root, gingerroot, root ginger", varieties: "young", implied: GROUND_BY_SPOON, sold: "weight", grams: { piece: 30, knob: 30, inch: 12, cm: 5, slice: 2.5, cup: 96 },

@@ -1,20 +1,24 @@
 // Words around the name of a good. Lists are split at commas, and match
 // whatever the case, accents, number and hyphens.
 import type { StarterCategoryId } from "@/constants/starter-categories"
-import type { Part, SoldAs } from "@/types/goods"
+import type { Good, Part, SoldAs } from "@/types/goods"
 
-/** The first word of each is the one that the guide's names use. */
-export const STATE_WORDS: Record<SoldAs, string> = {
-  fresh: `fresh, frisch, frische, frischer, frisches, frais, fresco, fresca,
-    freschi, vers, verse, färsk, färska`,
-  dried: `dried, dry, dehydrated, getrocknet, getrocknete, getrockneter, séché,
-    séchée, seco, seca, secco, gedroogde, torkad, torkade`,
-  ground: `ground, powder, powdered, gemahlen, gemahlene, gemahlener, moulu,
-    moulue, molido, molida, macinato, gemalen, malen`,
-  tinned: `canned, tinned, jarred`,
-  frozen: `frozen, TK, tiefgekühlt, tiefgekühlte, surgelé, congelado, surgelati,
-    diepvries, fryst, frysta`,
+export type Language = keyof NonNullable<Good["abroad"]>
+
+/** The first word of each is the one that the app adds to a name. */
+// prettier-ignore
+export const STATE_WORDS: Record<"en" | Language, Record<SoldAs, string>> = {
+  en: { fresh: "fresh", dried: "dried, dry, dehydrated", ground: "ground, powder, powdered", tinned: "canned, tinned, jarred", frozen: "frozen" },
+  de: { fresh: "frisch, frischer", dried: "getrocknet, getrocknete, getrockneter", ground: "gemahlen, gemahlene, gemahlener", tinned: "Konserve, Dose, Dosen", frozen: "TK, tiefgekühlt, tiefgekühlte" },
+  fr: { fresh: "frais", dried: "séché, séchée", ground: "moulu, moulue", tinned: "boîte, bocal", frozen: "surgelé, surgelée" },
+  es: { fresh: "fresco, fresca", dried: "seco, seca", ground: "molido, molida", tinned: "conserva, lata, bote", frozen: "congelado, congelada" },
+  it: { fresh: "fresco, freschi", dried: "secco, secchi", ground: "macinato, macinata", tinned: "scatola, scatole, lattina, barattolo", frozen: "surgelati, surgelato" },
+  nl: { fresh: "vers, verse", dried: "gedroogd, gedroogde", ground: "gemalen", tinned: "blik, blikje, blikken", frozen: "diepvries" },
+  sv: { fresh: "färsk, färska", dried: "torkad, torkade", ground: "malen", tinned: "burk, burkar", frozen: "fryst, frysta" },
 }
+
+/** They tie a state to a name: "Tomaten aus der Dose". */
+export const STATE_LINKS = `aus der, en, in, uit, på`
 
 /** The states that go without saying on a shelf. */
 export const USUAL_STATES: Partial<Record<StarterCategoryId, SoldAs[]>> = {
@@ -51,10 +55,21 @@ export const CUES = {
 /** With preparations, steps that after a name do not make another good of it. */
 export const COOKING_STEPS = `roasted, baked, whipped, creamed, pureed, flaked, riced`
 
+/** A remark with one of these is a choice, advice or a step, and states nothing. */
+export const NO_STATEMENT = `
+  or, and, then, if, not, never, for, you, I, we, such, like, pat, patted, spun,
+  squeezed, well, oder, und, ou, et, o, oppure, eller`
+
+/** After one of these, "dried" is a step. */
+export const WASHING = `washed, rinsed, cleaned, scrubbed, drained, gewaschen`
+
+/** Juice with one of these is bought as its fruit. */
+export const SQUEEZED = `fresh, freshly, squeezed, frisch, gepresst, gepresster`
+
 /** Praise that tells the shopper nothing. */
 export const PRAISE = `
   good quality, best quality, top quality, high quality, quality, your favorite,
-  your favourite, favorite, favourite, of choice, ordinary, standard, organics`
+  your favourite, favorite, favourite, of choice, ordinary, standard`
 
 /** What a good comes in. Where one of these is idle, it leaves the name. */
 export const PIECES = `
@@ -101,11 +116,31 @@ export const SPECIAL_KINDS = `
   gluten free, dairy free, lactose free, sugar free, alcohol free, vegan, decaf,
   smoked, pickled`
 
-/** Names that differ by one of these are plainly two goods, so nobody is asked. */
+/** These do so too, unless they are among its `varieties`: "rice, black". */
+export const COLOURS = `
+  red, green, yellow, white, black, brown, purple, pink, blue, sour, rot, grün,
+  gelb, weiß, schwarz, braun, sauer, rouge, vert, verte, noir, roux, rojo, roja,
+  verde, negro, moreno, rosso, rossa, nero, rood, groen, bruin, röd, grön`
+
+/** What an adjective takes before its noun: "Zucker, braun" is brauner Zucker. */
+export const ADJECTIVE_ENDINGS = ["", "e", "er"]
+
+/** Another food in their note is what they are made from: "flour (chestnut)". */
+export const MADE_FROM = `
+  flour, oil, vinegar, milk, stock, broth, syrup, juice, jam, extract, tea`
+
+/** With those, names that differ by one of these are plainly two goods, so nobody is asked. */
 export const TELLING_WORDS = `
-  red, green, yellow, white, black, brown, purple, pink, blue, golden, dark,
-  light, sweet, sour, hot, spicy, wild, baby, mini, instant, whipped, candied,
-  preserved, fried, crispy, cooked, stuffed, flavored, flavoured, diet, free`
+  golden, dark, light, sweet, hot, spicy, wild, baby, mini, instant, whipped,
+  candied, preserved, fried, crispy, cooked, stuffed, flavored, flavoured, diet,
+  free, ${COLOURS}, ${SPECIAL_KINDS}`
+
+/** Endings of foreign plurals, and of their singulars: "Quitten", "carciofi". */
+export const PLURALS_ABROAD: [plural: RegExp, singular: string][] = [
+  [/(?<=...e[lr]?)n$|(?<=...[aeo][lnr])es$|(?<=eau)x$/, ""],
+  [/(?<=....)i$/, "o"],
+  [/(?<=....)or$/, "a"],
+]
 
 /** Words that name another good than their stem does, with a name for that good. */
 export const LOOKALIKES = new Map([
@@ -118,13 +153,37 @@ export const LOOKALIKES = new Map([
   ["pâtes", "pasta"],
 ])
 
+export const READY_COOKED = `cooked, precooked, steamed, gekocht, gekochte, gekochter`
+
 export const PART_WORDS: Record<Part, string> = {
   juice: `juice, juiced, Saft, jus, zumo, succo`,
   zest: `zest, zested, rind, peel, Abrieb, zeste, ralladura, scorza`,
   yolk: `yolk`,
   white: `white`,
-  cooked: `cooked, precooked, steamed, leftover, day old, gekocht, gekochter`,
+  cooked: `${READY_COOKED}, leftover, day old`,
 }
+
+/** A recipe that asks for these cooked sends the shopper for them so. */
+export const BOUGHT_COOKED = `
+  chicken, turkey, prawn, shrimp, lobster, mussel, beetroot, beet`
+
+/** A remark that reads well as part of the name: "lemon zest and juice". */
+export const BARE_PART =
+  /^(?:cooked|(?:juice|zest|rind|peel|yolks?|whites?| and )+)$/
+
+/** With preparations, sizes and loose qualities, what may stand beside a part. */
+export const BESIDE_A_PART = `and, only, of, the, fresh`
+
+/** Where a line is asked for both of two, it says so first. */
+export const OPPOSITES = [
+  ["salted", "unsalted"],
+  ["smoked", "unsmoked"],
+  ["sweetened", "unsweetened"],
+  ["bone-in", "boneless"],
+  ["skin-on", "skinless"],
+]
+
+export const OPTIONAL = `optional, facultatif, opcional, optioneel, facoltativo`
 
 /** A remark that starts so offers the shopper a choice. */
 export const AISLE_OPENERS = `

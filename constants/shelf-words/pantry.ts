@@ -66,6 +66,6 @@ isomalt, jaggery, jello, lecithin, malt, marshmallow cream, marshmallow creme,
 matzo meal, medjool, meringue, mincemeat, mixed seed, muffin mix,
 orange blossom water, orange flower water, pancake mix, panela,
 peanut butter chip, pectin, piloncillo, psyllium, pudding mix, rennet,
-rose petal, sourdough starter, splenda, starch, stem ginger, stevia, suet,
+rose petal, sourdough starter, splenda, starch, stem ginger, stevia, suet, tallow,
 sugar paste, sweetener, syrup, tapioca, toffee bit, waffle mix, wheat gluten,
 xylitol`

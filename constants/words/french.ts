@@ -1,6 +1,11 @@
 import type { Words } from "./english"
 
 export const FRENCH: Partial<Words> = {
+  measures: {
+    "c. à table, cuillère à table, cuil. soupe, c. soupe": [1, "tbsp"],
+    "cuillère à thé, cuil. café": [1, "tsp"],
+    livre: [500, "g"],
+  },
   counting: `un, deux, trois, quatre, cinq, six, sept, huit, neuf, dix`,
   numbers: { une: 1, douze: 12 },
   factors: { "demi, demie": 1 / 2, douzaine: 12, dizaine: 10 },
@@ -34,7 +39,7 @@ export const FRENCH: Partial<Words> = {
   keptNames: `
     petit pois, petits pois, petit beurre, petit suisse, gros sel`,
   varieties: `rouge, vert`,
-  noteOpeners: `ou, pour, selon, facultatif`,
+  noteOpeners: `ou, pour, selon, facultatif, bien`,
   linking: `en, et`,
   or: `ou`,
   and: `et`,
@@ -72,4 +77,5 @@ export const FRENCH: Partial<Words> = {
   fetching: `acheter, prendre, ramener, d', stp, s'il te plaît, merci`,
   replies: `répondre`,
   aisles: `légumes, viande, crèmerie, épicerie, surgelés`,
+  wanting: `acheter, prendre, faut`,
 }

@@ -6,6 +6,8 @@ export const GERMAN: Partial<Words> = {
     "eine, einer, einen": 1,
     "anderthalb, eineinhalb": 1.5,
     zwölf: 12,
+    zweieinhalb: 2.5,
+    dreiviertel: 0.75,
   },
   factors: {
     "halbe, halben, halber, halbes": 1 / 2,
@@ -56,7 +58,8 @@ export const GERMAN: Partial<Words> = {
   advice: `kalte, kaltes, kalter`,
   varieties: `rot, rote, grün, grüne, gelb, gelbe`,
   noteOpeners: `
-    ca, alternativ, evtl, oder, für, zum, zur, nach, z.B., bitte, danke`,
+    ca, alternativ, evtl, oder, für, zum, zur, nach, z.B., bitte, danke,
+    Größe, Gr. M, Gr. L`,
   linking: `und`,
   or: `oder`,
   and: `und`,
@@ -106,4 +109,6 @@ export const GERMAN: Partial<Words> = {
   replies: `antworten`,
   aisles: `Obst, Gemüse, Fleisch, Milchprodukte, Kühlregal, Getränke`,
   ago: `Tagen, Wochen, Monaten, Jahren`,
+  wanting: `brauche, brauchen, noch`,
+  countLabels: `Anzahl, Anzahl :`,
 }

@@ -2,8 +2,8 @@ import type { Words } from "./english"
 
 export const ITALIAN: Partial<Words> = {
   counting: `uno, due, tre, quattro, cinque, sei, sette, otto, nove, dieci`,
-  numbers: { dodici: 12 },
-  factors: { "mezzo, mezza": 1 / 2, dozzina: 12 },
+  numbers: { dodici: 12, "un'": 1 },
+  factors: { "mezzo, mezza": 1 / 2, dozzina: 12, "mezz'": 1 / 2, paio: 2 },
   measures: {
     "etto, etti, hg": [100, "g"],
     chilo: [1, "kg"],
@@ -11,13 +11,14 @@ export const ITALIAN: Partial<Words> = {
     "barattolo, barattoli, vasetto, vasetti": [1, "jar"],
     confezioni: [1, "package"],
   },
-  leadIns: `circa`,
+  leadIns: `circa, n.`,
   about: `circa`,
   vagueAmounts: `q.b.`,
   of: `di`,
   articles: `il`,
   hedges: `
-    + q.b., raso, rasi, colmo, colmi, abbondante, abbondanti, scarso, scarsi`,
+    + q.b., raso, rasi, colmo, colmi, abbondante, abbondanti, scarso, scarsi,
+    da tavola, da minestra, da caffè, da tè`,
   unitLike: `bicchiere`,
   namesLikeAmounts: `quattro formaggi`,
   numberLabels: `tipo`,
@@ -59,4 +60,5 @@ export const ITALIAN: Partial<Words> = {
   fetching: `comprare, prendere, grazie`,
   replies: `rispondi`,
   ago: `fa`,
+  wanting: `comprare`,
 }

@@ -15,7 +15,7 @@ export const NORDIC: Partial<Words> = {
     "paket, pakker": [1, "package"],
   },
   ranges: `til, till`,
-  countWords: `st`,
+  countWords: `st, styck, stycken`,
   of: `af, av`,
   perPerson: `pr person`,
   noteOpeners: `eller, efter, etter, til, till`,
@@ -52,4 +52,5 @@ export const NORDIC: Partial<Words> = {
   fetching: `köpa, handla, købe, kjøpe, tack`,
   replies: `svara, svar`,
   ago: `sedan, siden`,
+  leadIns: `et`,
 }

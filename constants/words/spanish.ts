@@ -4,6 +4,9 @@ export const SPANISH: Partial<Words> = {
   measures: {
     "cucharada de postre, cucharadas de postre": [2, "tsp"],
     "bote, tarro, frasco": [1, "jar"],
+    "cdita, cucharadita de postre, cucharilla": [1, "tsp"],
+    ud: [1, "piece"],
+    libra: [1, "lb"],
   },
   factors: { docena: 12, cuarto: 1 / 4 },
   counting: `uno, dos, tres, cuatro, cinco, seis, siete, ocho, nueve, diez`,
@@ -51,7 +54,9 @@ export const SPANISH: Partial<Words> = {
     precalienta, precalentar, mezclar, añade, añadir, agrega, cortar, hornea,
     hornear`,
   noteLineOpeners: `con`,
-  nutrients: `proteínas, carbohidratos, grasas`,
+  nutrients: `
+    proteínas, carbohidratos, grasas, proteína, de proteína, de proteínas,
+    de carbohidratos`,
   headingOpeners: `para`,
   dishParts: `relleno`,
   seasonings: `sal, pimienta`,
@@ -60,4 +65,7 @@ export const SPANISH: Partial<Words> = {
     compra, puedes, podrías, trae, necesitamos, necesito, hay que, por favor`,
   fetching: `comprar, traer, gracias`,
   replies: `responder`,
+  fillers: `de`,
+  wanting: `comprar`,
+  nutrientsAlsoGoods: `de grasa, de grasas`,
 }

@@ -2,15 +2,22 @@ import {
   AISLE_OPENERS,
   AISLE_WORDS,
   KITCHEN_WORDS,
+  OPPOSITES,
+  OPTIONAL,
   QUALITIES,
-  SPECIAL_KINDS,
   TELLING_WORDS,
 } from "@/constants/goods/words"
-import { listOf } from "@/constants/words"
 import type { Good } from "@/types/goods"
 import { stemKey } from "@/utils/text/names"
 import { identifyName } from "./identify-name"
-import { isIn, phrasesOf, remarksOf, textOfWords, wordsOf } from "./words"
+import {
+  isAmong,
+  isIn,
+  phrasesOf,
+  remarksOf,
+  textOfWords,
+  wordsOf,
+} from "./words"
 
 // A row of the list has room for a few words, and the line's sheet has the rest.
 const NOTE_START = 300
@@ -18,24 +25,23 @@ const MOST_REMARKS = 3
 const MOST_WORDS = 7
 const AMOUNT = /[\d¼-¾⅐-⅞](?![\d%])/
 
-const KITCHEN = [listOf("preparations"), KITCHEN_WORDS].join(",")
-const SIZES = listOf("sizes")
-const KINDS = [QUALITIES, SPECIAL_KINDS, TELLING_WORDS, AISLE_WORDS].join(",")
+const KINDS = [QUALITIES, TELLING_WORDS, AISLE_WORDS].join(",")
 
 /** A demand holds for a whole line. Any other remark is true of its own need alone. */
 type Remark = { text: string; isDemand: boolean }
 
 function roleOf(key: string, good?: Good) {
   if (isIn(AISLE_OPENERS, key)) return "opener"
-  if (isIn(KITCHEN, key)) return "kitchen"
-  if (isIn(SIZES, key)) return "size"
-  const isKind = isIn(KINDS, key) || isIn(good?.varieties, key)
-  return isKind || /^\d+%$/.test(key) ? "kind" : undefined
+  if (isAmong("preparations", key) || isIn(KITCHEN_WORDS, key)) return "kitchen"
+  if (isAmong("sizes", key)) return "wish"
+  if (isIn(KINDS, key) || /^\d+%$/.test(key)) return "kind"
+  // One salt does for all, whichever a recipe names.
+  if (isIn(good?.varieties, key)) return good?.kept ? "wish" : "kind"
 }
 
 function forTheAisle(remark: string, good?: Good): Remark[] {
   const words = wordsOf(remark)
-  if (words.some(({ key }) => key === "optional"))
+  if (words.some(({ key }) => isIn(OPTIONAL, key)))
     return [{ text: "optional", isDemand: false }]
   if (words.length > MOST_WORDS || AMOUNT.test(remark)) return []
   const phrases = phrasesOf(words, (key) => roleOf(key, good))
@@ -55,7 +61,7 @@ function forTheAisle(remark: string, good?: Good): Remark[] {
   const read = phrases.map((one) => ({ ...one, text: textOfWords(one.words) }))
   return read.every(({ role, text }) => role ?? text.endsWith("ly"))
     ? read
-        .filter(({ role }) => role === "size" || role === "kind")
+        .filter(({ role }) => role === "wish" || role === "kind")
         .map(({ text, role }) => ({ text, isDemand: role === "kind" }))
     : []
 }
@@ -77,5 +83,12 @@ export function buyingNotes(notes: string[], good?: Good) {
     .filter(holds)
     .map(({ text }) => text)
   const spellings = new Map(texts.map((text) => [stemKey(text), text]))
-  return [...spellings.values()].slice(0, MOST_REMARKS)
+  const both = OPPOSITES.filter((pair) =>
+    pair.every((word) => spellings.has(stemKey(word)))
+  ).flat()
+  for (const word of both) spellings.delete(stemKey(word))
+  return [...both.map((word) => `some ${word}`), ...spellings.values()].slice(
+    0,
+    MOST_REMARKS
+  )
 }

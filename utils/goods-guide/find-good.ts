@@ -1,14 +1,15 @@
+import { READY_COOKED } from "@/constants/goods/words"
 import type { Catalog, Lookup, Product, ProductSynonym } from "@/types/catalog"
 import type { Good, SoldAs } from "@/types/goods"
+import { rowsOf } from "@/utils/catalog/lookup"
+import { groupBy } from "@/utils/group-by"
+import { rememberingFor } from "@/utils/text/remember"
 import { identifyCounted, identifyName, type Identity } from "./identify-name"
-import { stateOf, wordFor, wordsOf } from "./words"
+import { hasWordOf, stateOf, stateWordOf, wordFor } from "./words"
 
 const USUAL_CAN = 400
 
-const stateIn = (name: string) =>
-  wordsOf(name)
-    .map(({ key }) => stateOf(key))
-    .find(Boolean)
+const stateIn = (name: string) => stateOf(stateWordOf(name)?.key ?? "")
 
 /** A product's shelf tells what its name leaves open: "thyme" under Spices is dried. */
 export function identifyProduct({ name, categoryId }: Product) {
@@ -23,52 +24,33 @@ export function identifyProduct({ name, categoryId }: Product) {
 }
 
 /** The figures that still hold for a variety of a good, or for another state of it. */
-function borrow(good: Good, state: SoldAs | undefined): Good | undefined {
-  const lent = { ...good, kept: undefined }
-  if (!state) return lent
+const figuresOfKind = rememberingFor((identity: Identity): Good | undefined => {
+  const kind = identity.good ?? identity.kind
+  if (!kind || !("names" in kind)) return undefined
+  const parts = hasWordOf(READY_COOKED, identity.name) ? {} : kind.parts
+  const lent = { ...kind, parts, kept: undefined }
+  const state = identity.state ?? stateIn(identity.name)
+  if (!state || state === stateIn(kind.names)) return lent
   if (state === "frozen") return { ...lent, sold: "weight" }
   return state === "tinned"
     ? { ...lent, sold: "can", grams: { can: USUAL_CAN, cup: 240 }, parts: {} }
     : undefined
-}
-
-const borrowed = new WeakMap<Identity, Good | undefined>()
-
-function figuresOfKind(identity: Identity) {
-  if (!borrowed.has(identity)) {
-    const kind = identity.good ?? identity.kind
-    const state = identity.state ?? stateIn(identity.name)
-    const isGood = kind && "names" in kind
-    const isItsOwn = isGood && state === stateIn(kind.names)
-    borrowed.set(
-      identity,
-      isGood ? borrow(kind, isItsOwn ? undefined : state) : undefined
-    )
-  }
-  return borrowed.get(identity)
-}
+})
 
 const listed = ({ good, state }: Identity) => (state ? undefined : good)
 
-const synonymTexts = new WeakMap<object, Map<string, string[]>>()
-
-function synonymsOf({ id }: Product, synonyms: Lookup<ProductSynonym>) {
-  let texts = synonymTexts.get(synonyms)
-  if (!texts) {
-    synonymTexts.set(synonyms, (texts = new Map<string, string[]>()))
-    for (const { productId, text } of synonyms.byId.values())
-      texts.set(productId, [...(texts.get(productId) ?? []), text])
-  }
-  return texts.get(id) ?? []
-}
+const byProduct = rememberingFor((synonyms: Lookup<ProductSynonym>) =>
+  groupBy(rowsOf(synonyms), ({ productId }) => productId)
+)
 
 /** The entry whose figures apply to a product: by its name, its synonyms or its kind. */
 export function goodOfProduct(product: Product, catalog: Catalog) {
   const identity = identifyProduct(product)
   return (
     listed(identity) ??
-    synonymsOf(product, catalog.productSynonyms)
-      .map((text) => listed(identifyName(text)))
+    byProduct(catalog.productSynonyms)
+      .get(product.id)
+      ?.map(({ text }) => listed(identifyName(text)))
       // A product that "water" stands for is still bought.
       .find((good) => good && good.kept !== Infinity) ??
     figuresOfKind(identity)

@@ -2,16 +2,15 @@
 import {
   BITS,
   BRANDS,
-  LOOSE_QUALITIES,
   PIECES,
   PRAISE,
   QUALITIES,
+  READY_COOKED,
   SHAPES,
-  SPECIAL_KINDS,
+  STATE_LINKS,
   TELLING_WORDS,
   USUAL_STATES,
 } from "@/constants/goods/words"
-import { listOf } from "@/constants/words"
 import type { Good, Shelving, SoldAs } from "@/types/goods"
 import { headGroup } from "@/utils/shelf-guide/head-word"
 import { groupOfPhrase, type Listing } from "@/utils/shelf-guide/word-index"
@@ -23,9 +22,10 @@ import {
   tidyName,
 } from "@/utils/text/names"
 import { remembering } from "@/utils/text/remember"
-import { goodNamed } from "./guide-index"
+import { goodNamed, goodSpelt } from "./guide-index"
 import {
   isIn,
+  isLoose,
   keyOfName,
   LONGEST_PHRASE,
   phrasesOf,
@@ -57,21 +57,16 @@ type Role = "stays" | "noted" | "dropped"
 
 const MOST_WORDS = 12
 const SHARE = /^\d[\d_]*%$|^\d\d_\d\d?$/
-const LOOSE_WORDS = [
-  listOf("preparations", "manners", "sizes"),
-  LOOSE_QUALITIES,
-  SHAPES,
-  BRANDS,
-].join(",")
+
+const isAside = (key: string) =>
+  isLoose(key) || isIn(SHAPES, key) || isIn(BRANDS, key)
 
 const isUsual = (state: SoldAs, { shelf, when }: Shelving) =>
   (when?.[state] ?? shelf) === shelf && USUAL_STATES[shelf]?.includes(state)
 
 /** Whether a word plainly makes another good: "walnut" bread, "green" curry. */
 export const isTelling = (stem: string) =>
-  isIn(TELLING_WORDS, stem) ||
-  isIn(SPECIAL_KINDS, stem) ||
-  !!(stateOf(stem) ?? groupOfPhrase([stem]))
+  isIn(TELLING_WORDS, stem) || !!(stateOf(stem) ?? groupOfPhrase([stem]))
 
 function roleBesideAnything(key: string, place?: Shelving): Role | undefined {
   const state = stateOf(key)
@@ -85,11 +80,9 @@ function roleBeside(good: Good, key: string): Role | undefined {
   if (isIn(good.idle, key)) return isIn(PIECES, key) ? "dropped" : "stays"
   if (isIn(good.varieties, key) || SHARE.test(key)) return "noted"
   // Cooked rice is a part of rice, which a row can be but a product cannot.
-  if (key === "cooked") return undefined
-  return (
-    roleBesideAnything(key, good) ??
-    (isIn(LOOSE_WORDS, key) ? "noted" : undefined)
-  )
+  if (isIn(READY_COOKED, key)) return undefined
+  if (isIn(STATE_LINKS, key)) return "stays"
+  return roleBesideAnything(key, good) ?? (isAside(key) ? "noted" : undefined)
 }
 
 const englishKeys = remembering((names) => stemKeys(names.split(",")))
@@ -97,7 +90,7 @@ const englishKeys = remembering((names) => stemKeys(names.split(",")))
 /** The other good that a word makes of this one: "tinned" and Tomaten. */
 function goodWith({ key }: Word, good: Good) {
   const state = stateOf(key)
-  if (!state && isIn(LOOSE_WORDS, key)) return undefined
+  if (!state && isAside(key)) return undefined
   const prefix = state ? stemKey(wordFor(state)) : key
   return englishKeys(good.names)
     .map((name) => goodNamed(prefix + name))
@@ -153,11 +146,13 @@ function wording(name: string, words: Word[], phrases: Phrase<Role>[]) {
   }
 }
 
+const keyOfGood = ({ names }: Good, state = "") => `${state}=${names}`
+
 function identifyListed(name: string, words: Word[]): Identity | undefined {
   const reading = words.length <= MOST_WORDS && readAsGood(words)
   if (!reading) return undefined
   const { good, state, phrases } = reading
-  const key = `${state ?? ""}=${good.names}`
+  const key = keyOfGood(good, state)
   return { key, good, state, ...wording(name, words, phrases) }
 }
 
@@ -182,9 +177,9 @@ function identifyInverted(name: string) {
     : undefined
 }
 
-// A brand that is not listed still shows: Acme®, Acme Organic, AcmeFarm.
+// A brand that is not listed still shows: Acme®, Acme Organics, AcmeFarm.
 const BRAND =
-  /(?:[A-Z]\S{0,20} ){0,3}(?:[A-Z]\S{0,20}[®™]|[A-Z]\S{0,20}(?= Organics? )|[A-Z][a-z]+[A-Z][a-z]+\b)/
+  /(?:[A-Z]\S{0,20} ){0,3}(?:[A-Z]\S{0,20}[®™]|[A-Z]\S{0,20} Organics|[A-Z][a-z]+[A-Z][a-z]+\b)/
 
 function identifyBranded(name: string) {
   const [brand] = BRAND.exec(name) ?? []
@@ -195,6 +190,8 @@ function identifyBranded(name: string) {
 }
 
 export const identifyName = remembering((name): Identity => {
+  const good = goodSpelt(name)
+  if (good) return { key: keyOfGood(good), good, name, remarks: [] }
   const words = wordsOf(name)
   // The shelf words know that potato wedges are not potatoes.
   const phrase = words.length > 1 && groupOfPhrase(words.map(({ key }) => key))
@@ -215,7 +212,7 @@ function withoutCount(good: Good): Good {
 /** Seven "basil leaves" are not seven basil, so a name that counts bits is a good of its own. */
 export const identifyCounted = remembering((name): Identity => {
   const whole = identifyName(name)
-  const last = wordsOf(name).at(-1)
+  const last = whole.name !== name && wordsOf(name).at(-1)
   if (!last || !isIn(BITS, last.key) || whole.name.includes(last.text))
     return whole
   return {

@@ -1,21 +1,25 @@
 // Says which good a row stands for, since its unit and note may tell more than its name.
 import {
-  COOKING_STEPS,
   CUES,
-  SPECIAL_KINDS,
+  NO_STATEMENT,
   STATE_BY_UNIT,
+  STATE_WORDS,
+  WASHING,
 } from "@/constants/goods/words"
-import { listOf } from "@/constants/words"
 import type { RowFacts } from "@/types/goods"
 import { stemKey } from "@/utils/text/names"
+import { languageOf } from "./guide-index"
 import { identifyCounted, identifyName, type Identity } from "./identify-name"
+import { kindNoted } from "./noted-kind"
 import { identifyPart, withCookingAsStep } from "./parts"
 import {
+  hasWordOf,
   isIn,
-  keyOfWords,
   listWith,
   remarksOf,
   stateOf,
+  stateWordOf,
+  wordFor,
   wordsOf,
 } from "./words"
 
@@ -30,37 +34,16 @@ export type RowIdentity = Identity & {
 
 // What tells one good from another is short, and comes early in a note.
 const NOTE_START = 120
-const MOST_KIND_WORDS = 2
-const PREPARATIONS = listOf("preparations")
-const NO_STATEMENT =
-  /\b(?:or|and|then|if|not|never|for|you|I|we|such|like|pat\w*|spun|squeezed|well)\b/i
-const WASHED = /\b(?:wash|rins|clean|scrubb|drain)ed\b/i
-
-/** Whether a remark makes another good of a name: "sugar, brown". */
-function isKindOf(name: string, remark: string, source = "") {
-  const words = wordsOf(remark)
-  const key = keyOfWords(words)
-  if (words.length > MOST_KIND_WORDS || words.some((w) => stateOf(w.key)))
-    return false
-  const other = identifyName(`${remark} ${name}`)
-  if (other.key === identifyName(name).key) return false
-  if (!other.good) return isIn(SPECIAL_KINDS, key)
-  // "Chopped tomatoes" come in a can, and "tomatoes, chopped" do not.
-  const isStep = isIn(PREPARATIONS, key) || isIn(COOKING_STEPS, key)
-  return !isStep || stemKey(source).includes(key + stemKey(name))
-}
 
 /** The state that a remark ends on, "from a jar", unless it is a choice or a step. */
 function stateWordIn(remarks: string[]) {
-  const washing = remarks.findIndex((remark) => WASHED.test(remark))
+  const washing = remarks.findIndex((remark) => hasWordOf(WASHING, remark))
   return remarks
     .slice(0, washing < 0 ? undefined : washing + 1)
-    .filter((remark) => !NO_STATEMENT.test(remark))
+    .filter((remark) => !hasWordOf(NO_STATEMENT, remark))
     .flatMap((remark) => wordsOf(remark).slice(-1))
     .map(({ key, text }) =>
-      stateOf(key)
-        ? text.toLowerCase()
-        : STATE_BY_UNIT[listWith(CUES, key) ?? ""]
+      stateOf(key) ? text : STATE_BY_UNIT[listWith(CUES, key) ?? ""]
     )
     .find(Boolean)
 }
@@ -68,6 +51,18 @@ function stateWordIn(remarks: string[]) {
 /** The guide's "piece" is a bare count: one chicken, but not one piece of it. */
 const unitOf = ({ quantity, unitId }: RowFacts) =>
   unitId === "piece" ? "" : (unitId ?? (quantity ? "piece" : ""))
+
+/** A foreign word for a pack, before the name: "1 boîte de tomates". */
+function packAbroad(name: string, { source = "" }: RowFacts) {
+  const word = stateWordOf(
+    source.slice(0, Math.max(source.indexOf(name), 0)).slice(0, NOTE_START)
+  )
+  return word &&
+    stateOf(word.key) === "tinned" &&
+    !isIn(STATE_WORDS.en.tinned, word.key)
+    ? word.text
+    : undefined
+}
 
 function cueOf(name: string, remarks: string[], row: RowFacts) {
   const implied = identifyName(name).good?.implied ?? {}
@@ -94,6 +89,18 @@ function leadsElsewhere(word: string, name: string) {
   return !!state && !!(plain.good ?? plain.kind)?.when?.[state]
 }
 
+/** "Canned tomatoes", or in a foreign name's own language "Tomaten (Dose)". */
+function withCue(name: string, cue: string) {
+  const { good } = identifyName(name)
+  const state = stateOf(stemKey(cue))
+  if (state && !isIn(STATE_WORDS.en[state], stemKey(cue)))
+    return `${name} (${cue})`
+  const language = good && languageOf(name, good)
+  return state && language
+    ? `${name} (${wordFor(state, language)})`
+    : `${cue.toLowerCase()} ${name}`
+}
+
 const withoutRemarks = (note: string, taken: string[]) =>
   taken.length
     ? note
@@ -103,10 +110,10 @@ const withoutRemarks = (note: string, taken: string[]) =>
     : note
 
 /** Pages write "Red Onion", which would stand out on the list. German keeps its capitals. */
-function withoutTitleCase({ name, good }: Identity) {
-  const isTitle = / [A-Z][a-z]+$/.test(name)
-  const isGerman = good?.abroad?.de?.includes(name.split(" ").at(-1) ?? "")
-  return good && isTitle && !isGerman
+function withoutTitleCase({ name, good, kind }: Identity) {
+  const known = good ?? kind
+  const isTitle = known && / [A-Z][a-z]+$/.test(name)
+  return isTitle && !("names" in known && languageOf(name, known) === "de")
     ? name.replace(/[ -][A-Z](?=[a-z])/g, (start) => start.toLowerCase())
     : name
 }
@@ -115,18 +122,21 @@ export function identifyRow(name: string, row: RowFacts): RowIdentity {
   const remarks = remarksOf(row.note?.slice(0, NOTE_START) ?? "")
   const taken: string[] = []
   let text = name
-  const take = (word: string) => {
-    taken.push(word.toLowerCase())
-    text = `${word.toLowerCase()} ${text}`
-  }
   for (const remark of remarks) {
-    if (NO_STATEMENT.test(remark)) break
-    if (isKindOf(text, remark, row.source)) take(remark)
+    if (hasWordOf(NO_STATEMENT, remark)) break
+    const kind = kindNoted(text, remark, row)
+    if (kind) taken.push(remark.toLowerCase())
+    text = kind ?? text
   }
 
-  const stated = wordsOf(text).find(({ key }) => stateOf(key))
-  const cue = stated ? undefined : cueOf(text, remarks, row)
-  if (cue && leadsElsewhere(cue, text)) take(cue)
+  const stated = stateWordOf(text)
+  const cue = stated
+    ? undefined
+    : (packAbroad(name, row) ?? cueOf(text, remarks, row))
+  if (cue && leadsElsewhere(cue, text)) {
+    taken.push(cue.toLowerCase())
+    text = withCue(text, cue)
+  }
 
   const isWhole = row.isTyped || row.unitId === "bottle"
   const found =

@@ -1,7 +1,13 @@
-import { LOOKALIKES, STATE_WORDS } from "@/constants/goods/words"
+import {
+  LOOKALIKES,
+  LOOSE_QUALITIES,
+  STATE_WORDS,
+  type Language,
+} from "@/constants/goods/words"
+import { listOf, type ListName } from "@/constants/words"
 import type { SoldAs } from "@/types/goods"
 import { stemKey, stemKeys } from "@/utils/text/names"
-import { remembering } from "@/utils/text/remember"
+import { remembering, rememberingFor } from "@/utils/text/remember"
 
 /** A word as written, and its `stemKey`. "Sun-dried" is one word. */
 export type Word = { text: string; key: string }
@@ -10,11 +16,12 @@ export const LONGEST_PHRASE = 5
 
 const keyOfWord = remembering(stemKey)
 
-export const wordsOf = (text: string): Word[] =>
+export const wordsOf = remembering((text): Word[] =>
   text
     .split(/[\s()[\]]+|,(?!\d)/)
     .map((word) => ({ text: word, key: keyOfWord(word) }))
     .filter(({ key }) => key)
+)
 
 export const textOfWords = (words: Word[]) =>
   words.map(({ text }) => text).join(" ")
@@ -37,26 +44,51 @@ const keysOfList = remembering((list) => new Set(stemKeys(list.split(","))))
 export const isIn = (list: string | undefined, key: string) =>
   !!list && keysOfList(list).has(key)
 
-const tables = new WeakMap<object, Map<string, string>>()
+export const hasWordOf = (list: string, text: string) =>
+  wordsOf(text).some(({ key }) => isIn(list, key))
+
+const parserList = remembering((name) => listOf(name as ListName))
+
+/** `isIn`, for one of the parser's lists. */
+export const isAmong = (name: ListName, key: string) =>
+  isIn(parserList(name), key)
+
+/** A preparation, size or quality, which makes no other good of a listed one. */
+export const isLoose = (key: string) =>
+  isIn(LOOSE_QUALITIES, key) ||
+  isAmong("sizes", key) ||
+  isAmong("manners", key) ||
+  isAmong("preparations", key)
+
+const listsByKey = rememberingFor((table: Record<string, string>) => {
+  const names = new Map<string, string>()
+  for (const [name, list] of Object.entries(table))
+    for (const key of keysOfList(list)) names.set(key, name)
+  return names
+})
 
 /** The name of the list in a table that has this key. */
-export function listWith<Name extends string>(
+export const listWith = <Name extends string>(
   table: Record<Name, string>,
   key: string
-) {
-  let names = tables.get(table)
-  if (!names) {
-    tables.set(table, (names = new Map<string, string>()))
-    for (const name in table)
-      for (const one of keysOfList(table[name])) names.set(one, name)
-  }
-  return names.get(key) as Name | undefined
-}
+) => listsByKey(table).get(key) as Name | undefined
 
-export const stateOf = (key: string) => listWith(STATE_WORDS, key)
+const states = { ...STATE_WORDS.en }
+for (const state of Object.keys(states) as SoldAs[])
+  states[state] = Object.values(STATE_WORDS)
+    .map((words) => words[state])
+    .join()
 
-export const wordFor = (state: SoldAs) =>
-  STATE_WORDS[state].slice(0, STATE_WORDS[state].indexOf(","))
+export const stateOf = (key: string) => listWith(states, key)
+
+/** The first word of a text that gives a state. */
+export const stateWordOf = (text: string) =>
+  wordsOf(text).find(({ key }) => stateOf(key))
+
+export const firstOf = (list: string) => list.split(",", 1)[0] ?? ""
+
+export const wordFor = (state: SoldAs, language?: Language) =>
+  firstOf(STATE_WORDS[language ?? "en"][state])
 
 export type Phrase<T> = { words: Word[]; role: T | undefined }
 

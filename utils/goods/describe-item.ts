@@ -1,4 +1,5 @@
 // The texts of a row for an ingredient or a planned good.
+import { BARE_PART, PART_WORDS } from "@/constants/goods/words"
 import type { Catalog, Lookup, SizedAmount, Unit } from "@/types/catalog"
 import type { Ingredient } from "@/types/recipe"
 import { sizedTexts } from "@/utils/amounts/format"
@@ -6,6 +7,7 @@ import { inHandyUnit } from "@/utils/amounts/units"
 import { capitalised } from "@/utils/catalog/wording"
 import { goodOfProduct } from "@/utils/goods-guide/find-good"
 import { partsIn } from "@/utils/goods-guide/parts"
+import { hasWordOf } from "@/utils/goods-guide/words"
 
 /** "2 cans" beside the name, and "400 g each · drained" under it, where there is room. */
 export function amountTexts(
@@ -16,8 +18,6 @@ export function amountTexts(
   return { value, subtitle: [size, item.note].filter(Boolean).join(" · ") }
 }
 
-const BARE_PART = /^(?:cooked|(?:juice|zest|rind|peel|yolks?|whites?| and )+)$/i
-
 /** A part moves from the note to the name: "lemon juice", "egg yolks", "cooked rice". */
 function withPartNamed(
   { productId, quantity, unitId, note }: Ingredient,
@@ -26,16 +26,19 @@ function withPartNamed(
   const product = catalog.products.byId.get(productId)
   const name = product?.name ?? ""
   const [first = "", ...others] = note.split(", ")
-  if (!product || !BARE_PART.test(first)) return { name, note }
+  const [kind] = partsIn(first)
+  if (!product || !kind) return { name, note }
   const part = first.toLowerCase()
   const named = (name: string) => ({ name, note: others.join(", ") })
-  if (part === "cooked") return named(`cooked ${name}`)
+  const isOwnPart = goodOfProduct(product, catalog)?.parts?.[kind]
+  // "Eigelb" says it all.
+  if (isOwnPart && !hasWordOf(PART_WORDS[kind], part)) return named(first)
+  if (!BARE_PART.test(part)) return { name, note }
+  if (kind === "cooked") return named(`${part} ${name}`)
 
   // White onions, and 2 white eggs, are whole.
-  const [kind] = partsIn(part)
   const isColour = part === "white" && unitId === null && quantity !== 1
-  if (!kind || isColour || !goodOfProduct(product, catalog)?.parts?.[kind])
-    return { name, note }
+  if (isColour || !isOwnPart) return { name, note }
   // Yolks are counted themselves, but juice by the fruit that gives it.
   const countsFruit = unitId === null && (kind === "juice" || kind === "zest")
   return named(

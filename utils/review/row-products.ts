@@ -1,12 +1,11 @@
 // How a row stands to its product, and to the text that it was read from.
-import { singular } from "pluralize"
 import type { Catalog, ProductChoice } from "@/types/catalog"
 import type { ReviewRow } from "@/types/review"
 import { findByName, productName } from "@/utils/catalog/lookup"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
 import { productKey } from "@/utils/catalog/product-key"
 import { parseLine } from "@/utils/parser/parse-line"
-import { nameKey } from "@/utils/text/names"
+import { stemKey } from "@/utils/text/names"
 
 export type NewProduct = Extract<ProductChoice, { kind: "new" }>
 
@@ -18,11 +17,8 @@ export const nameOfChoice = (choice: ProductChoice, catalog: Catalog) =>
   choice.kind === "new" ? choice.name : productName(catalog, choice.productId)
 
 /** Whether the product's name is more than the singular or plural of the row's text. */
-export function isRenamed({ match, product }: ReviewRow, catalog: Catalog) {
-  const name = nameKey(nameOfChoice(product, catalog))
-  const text = nameKey(match.text)
-  return name !== text && singular(name) !== singular(text)
-}
+export const isRenamed = ({ match, product }: ReviewRow, catalog: Catalog) =>
+  stemKey(nameOfChoice(product, catalog)) !== stemKey(match.text)
 
 /** The saved synonym that the row's text is. */
 export const synonymOf = ({ match }: ReviewRow, catalog: Catalog) =>

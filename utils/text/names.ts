@@ -1,13 +1,17 @@
 // Three keys compare names, each ignoring more than the one before:
 // nameKey case, searchKey accents too, and stemKey number, spacing and spelling.
 
+const UNTIDY = /[^ -~]|^ | $| {2}/
+
 /** A name as it is stored: one line, single spaces, nothing invisible. */
 export const tidyName = (text: string) =>
-  text
-    .normalize("NFC")
-    .replace(/[\u00ad\u200b\u2060]/g, "")
-    .replace(/[\s\p{Cc}]+/gu, " ")
-    .trim()
+  !UNTIDY.test(text)
+    ? text
+    : text
+        .normalize("NFC")
+        .replace(/[\u00ad\u200b\u2060]/g, "")
+        .replace(/[\s\0-\x1f\x7f-\x9f]+/g, " ")
+        .trim()
 
 /** Names are unique by this key, which is stored: Äpfel is äpfel, but pâte is not pâté. */
 export const nameKey = (text: string) => tidyName(text).toLowerCase()

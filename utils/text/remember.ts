@@ -14,3 +14,14 @@ export function remembering<T extends object | string>(
     return result
   }
 }
+
+/** The same for an object that never changes, for as long as it lives. */
+export function rememberingFor<Key extends object, T>(
+  workOut: (key: Key) => T
+) {
+  const results = new WeakMap<Key, T>()
+  return (key: Key) => {
+    if (!results.has(key)) results.set(key, workOut(key))
+    return results.get(key) as T
+  }
+}

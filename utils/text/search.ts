@@ -1,13 +1,7 @@
 import { searchKey } from "./names"
+import { rememberingFor } from "./remember"
 
-// Rows are immutable, so a row's key is worked out once.
-const keys = new WeakMap<object, string>()
-
-function keyOf(row: { name: string }) {
-  const key = keys.get(row) ?? searchKey(row.name)
-  keys.set(row, key)
-  return key
-}
+const keyOf = rememberingFor((row: { name: string }) => searchKey(row.name))
 
 /** The rows whose name holds every typed word; those that start with the text come first. */
 export function filterByName<T extends { name: string }>(

@@ -27,6 +27,10 @@ export const AMOUNT_WORDS = {
   /** So much of a starter unit, unless the catalog has the word. */
   measures: {
     "dessertspoon, dessertspoonful, dessert spoon, dsp": [2, "tsp"],
+    // As a scanner reads them.
+    "Ib, 1b": [1, "lb"],
+    "0z": [1, "oz"],
+    m1: [1, "ml"],
     tspn: [1, "tsp"],
     "tblspn, tbspn": [1, "tbsp"],
   } as Table<[quantity: number, unitId: string]>,
@@ -53,13 +57,14 @@ export const AMOUNT_WORDS = {
     about, approx, approximately, around, roughly, up to, at least, just over,
     just under, ~, ±, scant, a scant, generous, a generous, a good, heaping,
     heaped, optional, optionally, another, additional, an additional, extra,
-    an extra, a further, qty, buy, get, plus, and, serve with, garnish with,
+    an extra, a further, buy, get, plus, and, serve with, garnish with,
     top with, grab, need, you need, just, only`,
   /** They follow a number or its unit and do not change it. */
   hedges: `or more, or less, or so, more or less, ish, weight`,
   /** They follow a count and only say that it is one: "12 ct eggs". */
   countWords: `ct, count, ea, nos, pk, unit, units, ish`,
-  countLabels: `x, qty`,
+  /** They come before a count, also after the name. */
+  countLabels: `qty, qty :, quantity, quantity :`,
   /** An amount that is no number. */
   vagueAmounts: `
     a few, few, several, some, a little, a little bit, a bit, a touch,

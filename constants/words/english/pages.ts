@@ -89,7 +89,8 @@ export const PAGE_WORDS = {
     advertisement, ad, ads, sponsored, skip, continue, close, substitutions,
     swap, swaps, info, instacart, walmart, amazon, page, tap, day, part,
     option, enjoy, vote, star, photos, shares, checklist, ml, waiting, chill,
-    additional, no, nr`,
+    additional, no, nr, likes, views, followers, subscribers, k, days, weeks,
+    ago`,
   /** A line that opens so is the page talking. */
   chatter: `
     original recipe, this recipe, oops, something went wrong,
@@ -117,7 +118,11 @@ export const PAGE_WORDS = {
   /** They belong to a request, before its goods or after them, only with one of those. */
   fetching: `
     bring, grab, get, buy, fetch, add, getting, buying, picking up, to, me,
-    us, just, maybe`,
+    us, just, maybe, x, xx`,
+  /** Before an amount, they end talk that names no good: "if you pass by, get". */
+  wanting: `
+    get, buy, grab, bring, fetch, need, needs, want, I'd like, would like,
+    pick up, me up, us up, get me, get us, oh and`,
   /** A sentence that opens so is a step of the method. */
   cookingVerbs: `
     preheat, heat, mix, stir, whisk, beat, combine, add, pour, bake, cook,
@@ -133,6 +138,10 @@ export const PAGE_WORDS = {
     serve with, season with, season salt, stir fry, line caught, boil in`,
   /** In lower case, they go on from the line above: "in thin strips". */
   noteLineOpeners: `in, with`,
+  /** Alone on a line, they may end the name above. */
+  nameEndings: `
+    powder, extract, essence, sauce, paste, purée, syrup, vinegar, stock,
+    broth, soda, flakes, seeds, juice, zest, leaves, breasts, thighs, fillets`,
   /** Beside a number, they make a nutrition figure. */
   nutrients: `
     total fat, saturated fat, saturates, protein, carbs, carbohydrate,
@@ -172,7 +181,7 @@ export const PAGE_WORDS = {
   dishes: `
     pancake, waffle, cookie, scone, lasagne, lasagna, risotto, bolognese,
     carbonara, casserole, omelette, frittata, smoothie, bake, gratin, taco,
-    recipe`,
+    recipe, con carne, stir fry, mac and cheese`,
   /** Bought ready-made, though a part of the dish follows: "soy sauce". */
   readyMade: `
     soy, soya, hot, fish, worcestershire, tabasco, oyster, hoisin, chili,

@@ -10,6 +10,7 @@ test.each([
   ["unwaxed, zested, juiced", ["zest", "juice"]],
   ["juice only, plus wedges to serve", ["juice"]],
   ["yolks, beaten", ["yolk"]],
+  ["Eigelb, verquirlt", ["yolk"]],
   ["cold cooked", ["cooked"]],
   ["cooked according to the packet", []],
   ["cooked and drained", []],
@@ -54,6 +55,20 @@ test("only a demand outlasts a need that does not share it", () => {
 test("a line shows three remarks at most, each in one spelling", () => {
   const notes = ["Yukon-Gold", "yukon gold, waxy", "organic, red"]
   expect(buyingNotes(notes, potato)).toEqual(["yukon gold", "waxy", "organic"])
+})
+
+test("a line that needs two opposites says so first", () => {
+  expect(buyingNotes(["organic, grass-fed, unsalted", "Salted"])).toEqual([
+    "some salted",
+    "some unsalted",
+    "organic",
+  ])
+})
+
+test("a staple shows a variety only if every need names it", () => {
+  const salt = goodNamed("salt")
+  expect(buyingNotes(["kosher", "sea"], salt)).toEqual([])
+  expect(buyingNotes(["kosher"], salt)).toEqual(["kosher"])
 })
 
 test("a note of any length is read by its start", () => {

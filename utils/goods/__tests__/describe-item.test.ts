@@ -6,6 +6,7 @@ test.each([
   [2, null, "lemons", "Zest and juice", "Lemons, zest and juice | 2 | "],
   [1, null, "lime", "juiced", "Lime | 1 | juiced"],
   [3, null, "eggs", "yolks, large", "Egg yolks | 3 | large"],
+  [3, null, "Eier", "Eigelb", "Eigelb | 3 | "],
   [2, "cup", "rice", "cooked", "Cooked rice | 2 cups | "],
   [2, "cup", "rice", "cooked until soft", "Rice | 2 cups | cooked until soft"],
   [2, null, "onions", "white", "Onions | 2 | white"],

@@ -44,6 +44,13 @@ const SAME = [
   ["1 l vegetable stock", "500 ml hot vegetable bouillon"],
   ["1 broccoli", "200 g broccoli florets"],
   ["2 ripe quinces", "1 quince"],
+  ["4 Eier", "1 Eigelb"],
+  ["4 eggs", "1 yolk"],
+  ["1 citron", "3 cl de jus de citron"],
+  ["1 Mispel", "3 Mispeln"],
+  ["1 Dose Tomaten", "400 g Tomaten aus der Dose"],
+  ["1 can tomatoes", "1 boîte de tomates"],
+  ["500 g chicken", "200 g chicken, cooked and shredded"],
 ]
 
 it.each(bothWays(SAME))("takes the product of “%s” for “%s”", (one, other) => {
@@ -73,6 +80,12 @@ const APART = [
   ["1 broccoli", "6 broccoli florets"],
   ["1 chicken", "8 chicken pieces"],
   ["1 cup water", "1 bottle water"],
+  ["100 g Zucker", "20 g Zucker, braun"],
+  ["100 g de sucre", "20 g de sucre (roux)"],
+  ["100 g rice", "100 g rice, black"],
+  ["100 g flour", "100 g flour (chestnut)"],
+  ["300 g Tomaten", "400 g Tomaten (Dose)"],
+  ["300 g prawns", "200 g peeled cooked prawns"],
   ["red lentils", "green lentils"],
   ["1% milk", "2% milk"],
   ["pepper", "peppers"],
@@ -117,6 +130,10 @@ it.each([
   ["1 Red Onion", "Red onion", "", "produce"],
   ["1 Rote Zwiebel", "Rote Zwiebel", "", "produce"],
   ["2 soft drinks", "soft drinks", "", "drinks"],
+  ["1 Dose Tomaten", "Tomaten (Dose)", "", "tins"],
+  ["1 TL Thymian", "Thymian (getrocknet)", "", "spices"],
+  ["3 Zwiebeln, rot", "rote Zwiebeln", "", "produce"],
+  ["3 Eigelb", "Eier", "Eigelb", "dairy"],
   ["1 zzyzx", "zzyzx", "", null],
 ])("makes “%s” a new product %s", (line, name, note, categoryId) => {
   const [row] = parseLine(line, catalogWith())
@@ -195,12 +212,14 @@ it.each([
   })
 })
 
-it("takes a typed part as a good of its own", () => {
-  const match = matchLine("lemon juice", catalogWith(["lemons"]), {
-    isTyped: true,
-  })
-  expect(match).toMatchObject({ kind: "unknown", name: "lemon juice" })
-})
+it.each(["lemon juice", "cooked rice", "cooked chicken", "Eigelb"])(
+  "takes a typed “%s” as a good of its own",
+  (name) => {
+    const catalog = catalogWith(["lemons", "rice", "chicken", "eggs"])
+    const match = matchLine(name, catalog, { isTyped: true })
+    expect(match).toMatchObject({ kind: "unknown", name, note: "" })
+  }
+)
 
 it("preselects a near spelling, but only offers it for a typed good", () => {
   const catalog = catalogWith(["turmeric"])

@@ -48,7 +48,8 @@ function readWords(tokens: Token[], start: number): Count | null {
   if (factorWords.has(key)) return plain(1, start)
   const value = numberWords.get(key)
   const next = tokens[start + 1]
-  if (value === undefined || next?.gap === "") return null
+  if (value === undefined || (next?.gap === "" && next.kind !== "word"))
+    return null
   const ones = value >= 20 ? numberWords.get(next?.key ?? "") : undefined
   return ones && ones < 10
     ? plain(value + ones, start + 2)

@@ -1,7 +1,7 @@
 // A pack size or a second measure must scale with the recipe, so it becomes a ratio.
 import { SEALED_PACKS } from "@/constants/words/unit-kinds"
 import type { Catalog, Equivalent, SizedAmount } from "@/types/catalog"
-import { rootOf } from "@/utils/amounts/units"
+import { rootOf, traitsOf } from "@/utils/amounts/units"
 import { stemsOf } from "@/utils/text/names"
 import { readOpening } from "../name/asides"
 import { joinNotes, noteOf, type Token } from "../tokens/tokens"
@@ -29,7 +29,8 @@ function ratioOf(
   const { unitId } = row
   const pack =
     stated.size ??
-    (isEach && unitId
+    // Nothing is bought in pieces of a spoonful.
+    (isEach && unitId && traitsOf(stated.unitId)?.kind !== "spoon"
       ? { unitId: null, quantity: stated.quantity, inUnitId: stated.unitId }
       : null)
   const each =

@@ -73,7 +73,8 @@ function readAfterName(tokens: Token[], at: number, catalog: Catalog) {
   if (token?.kind === "bracket") return readBracketed(tokens, at, catalog)
   const isSetOff =
     isBreak(before) ||
-    (WORDS.countLabels.has(token?.key) && tokens[at + 1]?.kind === "number")
+    WORDS.countLabels.end(tokens, at) > 0 ||
+    (isOneOf(token, "x") && tokens[at + 1]?.kind === "number")
   if (WORDS.fillers.has(token?.key) && !isSetOff) {
     // "Parsley a handful"
     const amount = readAmount(tokens, at, catalog)

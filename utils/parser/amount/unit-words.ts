@@ -5,6 +5,7 @@ import { PACK_UNITS } from "@/constants/words/unit-kinds"
 import type { Catalog } from "@/types/catalog"
 import { traitsOf } from "@/utils/amounts/units"
 import { rowsOf } from "@/utils/catalog/lookup"
+import { rememberingFor } from "@/utils/text/remember"
 import { addPhrase, findPhrase, type PhraseTable } from "../tokens/phrases"
 import { foldWords, tokenise, type Token } from "../tokens/tokens"
 
@@ -16,9 +17,6 @@ type UnitWord = Worth & {
   /** Of a pack that the user has made a synonym, such as a can of 400 g. */
   worth?: Worth
 }
-
-type Built = { units: Catalog["units"]; table: PhraseTable<UnitWord> }
-const tables = new WeakMap<Catalog["unitSynonyms"], Built>()
 
 // A name such as "m2" is several tokens, so it is listed as they will come.
 const asPhrase = (text: string) =>
@@ -39,7 +37,7 @@ const pluralsOf = (phrase: string) =>
       ]
 
 /** The words of starter packs that the catalog no longer has, with their ids. */
-const formerPacks = ({ units }: Catalog) =>
+const formerPacks = (units: Catalog["units"]) =>
   new Map(
     STARTER_UNITS.filter(
       ({ name }) => PACK_UNITS.has(name) && !units.byId.has(name)
@@ -48,13 +46,16 @@ const formerPacks = ({ units }: Catalog) =>
     )
   )
 
-function buildTable(catalog: Catalog) {
+function buildTable(
+  known: Catalog["units"],
+  synonyms: Catalog["unitSynonyms"]
+) {
   const table: PhraseTable<UnitWord> = new Map()
-  const units = rowsOf(catalog.units)
-  const packs = formerPacks(catalog)
+  const units = rowsOf(known)
+  const packs = formerPacks(known)
   const words = [
     ...units.map(({ id, name }) => ({ text: name, unitId: id, factor: 1 })),
-    ...rowsOf(catalog.unitSynonyms),
+    ...rowsOf(synonyms),
     // Recipes go on saying "cup", whatever the user now calls it.
     ...units
       .filter(({ id, name }) => id !== name && traitsOf(id))
@@ -63,7 +64,7 @@ function buildTable(catalog: Catalog) {
       splitList(list).map((text) => ({ text, unitId, factor }))
     ),
   ]
-    .filter(({ unitId }) => catalog.units.byId.has(unitId))
+    .filter(({ unitId }) => known.byId.has(unitId))
     .map(({ text, unitId, factor }) => {
       const phrase = asPhrase(text)
       // It is still read as a pack, so that a stated weight can win over its worth.
@@ -85,14 +86,14 @@ function buildTable(catalog: Catalog) {
   return table
 }
 
-function tableOf(catalog: Catalog) {
-  let built = tables.get(catalog.unitSynonyms)
-  if (built?.units !== catalog.units) {
-    built = { units: catalog.units, table: buildTable(catalog) }
-    tables.set(catalog.unitSynonyms, built)
-  }
-  return built.table
-}
+const tables = rememberingFor((units: Catalog["units"]) =>
+  rememberingFor((synonyms: Catalog["unitSynonyms"]) =>
+    buildTable(units, synonyms)
+  )
+)
+
+const tableOf = ({ units, unitSynonyms }: Catalog) =>
+  tables(units)(unitSynonyms)
 
 /** T and t mean whatever the catalog now makes of tbsp and tsp. */
 function spoonLetter(token: Token | undefined, catalog: Catalog) {

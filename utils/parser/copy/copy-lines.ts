@@ -21,12 +21,12 @@ const OPENS_WITH_EMOJI = new RegExp(`^${EMOJI}`)
 const MARKED_HEADING =
   /^(#{1,6}) +(.+)|^([*_=~-]{1,8}) ?([^\d*_=~ -][^*_=~]{0,80}?) ?\3:?$/
 const LIST_AFTER_HEADING =
-  /(^|[\n.!\u2600-\u27bf\udc00-\udfff]) ?([A-Za-zÀ-ž][^\n.!:]{4,40}?(?= ?:| [-–] )|[A-Za-zÀ-ž'’ ]{5,20}?(?= \d\S* \D))(?: ?:| [-–])? ?(?=[^\s:])/g
+  /(^|[\n.!\u2600-\u27bf\udc00-\udfff]) ?([A-Za-zÀ-ž][^\n.!:\u2600-\uffff]{4,40}?(?= ?[:\u2600-\u27bf\ud83c-\ud83e]| [-–] )|[A-Za-zÀ-ž'’ ]{5,20}?(?= \d\S* \D))(?: ?:| [-–])? ?(?=[^\s:])/g
 const LONGEST_CAPTION = 3000
 
-/** A phone that is asked for HTML gives plain text as it is, or escaped. */
+/** Plain text may come escaped, from a page or from a phone that is asked for HTML. */
 function unescaped(html: string) {
-  if (!html.includes("&")) return html
+  if (!/&#?\w{1,10};/.test(html)) return html
   let text = ""
   new Parser({ ontext: (piece) => void (text += piece) }).end(
     html.replace(/&(?!#?\w{1,10};)/g, "&amp;").replaceAll("<", "&lt;")
@@ -95,5 +95,5 @@ export function copyLines({ text, html = "" }: Copy): CopyLine[] | null {
   if (marked?.length) return marked.flatMap(readMarks)
   if (!text && isMarkup) return marked
   if ((text || html).length > LIMITS.copyLength) return null
-  return textLines(text || unescaped(html)).flatMap(readMarks)
+  return textLines(unescaped(text || html)).flatMap(readMarks)
 }

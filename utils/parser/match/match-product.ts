@@ -1,3 +1,4 @@
+import { PLURALS_ABROAD } from "@/constants/goods/words"
 import type { Catalog, Product, SizedAmount } from "@/types/catalog"
 import type { ProductMatch, RowFacts } from "@/types/goods"
 import type { ItemDraft } from "@/types/recipe"
@@ -22,6 +23,21 @@ function findInflected(text: string, catalog: Catalog) {
   )?.product
 }
 
+const singularAbroad = (text: string) =>
+  PLURALS_ABROAD.reduce(
+    (word, endings) => word.replace(...endings),
+    text.toLowerCase()
+  )
+
+/** The same for a foreign good that the guide does not list: "Quitten". */
+function findInflectedAbroad({ text, good }: RowIdentity, catalog: Catalog) {
+  if (good) return undefined
+  const singular = singularAbroad(text)
+  return namesWith(`\n${stemKey(singular).slice(0, -1)}`, catalog).find(
+    (other) => singularAbroad(other.text) === singular
+  )?.product
+}
+
 /** Sprigs of thyme need their "fresh" where the user's "thyme" stands under Spices. */
 function clearOfNamesakes(row: RowIdentity, catalog: Catalog): RowIdentity {
   const namesake = findByName(catalog.products, row.name)
@@ -32,9 +48,7 @@ function clearOfNamesakes(row: RowIdentity, catalog: Catalog): RowIdentity {
   return { ...row, text, name: text }
 }
 
-function findKnown(row: RowIdentity, catalog: Catalog, { isTyped }: RowFacts) {
-  // A bracket may be a kind or a mere remark, so Review shows how it was read.
-  const isSure = isTyped || !row.text.includes("(")
+function findKnown(row: RowIdentity, catalog: Catalog, isSure: boolean) {
   const found = (
     kind: Exclude<ProductMatch["kind"], "unknown">,
     product: Product | undefined
@@ -42,7 +56,8 @@ function findKnown(row: RowIdentity, catalog: Catalog, { isTyped }: RowFacts) {
   return (
     found("exact", findProduct(catalog, row.text)) ??
     found("inflected", findInflected(row.text, catalog)) ??
-    found(isSure ? "same" : "near", findSameGood(row, catalog))
+    found(isSure ? "same" : "near", findSameGood(row, catalog)) ??
+    found("inflected", findInflectedAbroad(row, catalog))
   )
 }
 
@@ -57,7 +72,8 @@ export function matchProduct(
     identifyRow(bits?.name ?? name, { ...facts, ...bits }),
     catalog
   )
-  const known = findKnown(row, catalog, facts)
+  // A bracket may be a kind or a mere remark, so Review shows how it was read.
+  const known = findKnown(row, catalog, facts.isTyped || !name.includes("("))
   const match = {
     text: row.text,
     name: row.name,

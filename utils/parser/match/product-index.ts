@@ -1,5 +1,6 @@
 import type { Catalog, Lookup, Product } from "@/types/catalog"
 import { stemKeys } from "@/utils/text/names"
+import { rememberingFor } from "@/utils/text/remember"
 
 /** A product's name or one of its synonyms, and the `stemKey` of that text. */
 export type KnownName = { text: string; key: string; product: Product }
@@ -8,25 +9,16 @@ type NameRow = { id: string; productId?: string }
 
 // Reading thousands of names is slow, so one search through all their keys,
 // each on a line of its own, narrows the field first.
-type NameIndex = { lines: string; textsByKey: Map<string, string[]> }
-
-const indexes = new WeakMap<Lookup<NameRow>, NameIndex>()
-
-function indexOf(lookup: Lookup<NameRow>) {
-  let index = indexes.get(lookup)
-  if (!index) {
-    const texts = [...lookup.byKey.keys()]
-    const keys = stemKeys(texts)
-    const textsByKey = new Map<string, string[]>()
-    texts.forEach((text, at) => {
-      const key = keys[at] ?? ""
-      textsByKey.set(key, textsByKey.get(key)?.concat(text) ?? [text])
-    })
-    index = { lines: `\n${[...textsByKey.keys()].join("\n")}\n`, textsByKey }
-    indexes.set(lookup, index)
-  }
-  return index
-}
+const indexOf = rememberingFor((lookup: Lookup<NameRow>) => {
+  const texts = [...lookup.byKey.keys()]
+  const keys = stemKeys(texts)
+  const textsByKey = new Map<string, string[]>()
+  texts.forEach((text, at) => {
+    const key = keys[at] ?? ""
+    textsByKey.set(key, textsByKey.get(key)?.concat(text) ?? [text])
+  })
+  return { lines: `\n${[...textsByKey.keys()].join("\n")}\n`, textsByKey }
+})
 
 /** The names whose key holds these letters and passes the test. "\n" is a key's start. */
 export function namesWith(

@@ -1,11 +1,12 @@
 import { LOOKALIKES } from "@/constants/goods/words"
 import type { Catalog, Product } from "@/types/catalog"
+import type { Good } from "@/types/goods"
 import { identifyProduct } from "@/utils/goods-guide/find-good"
-import { namesOf } from "@/utils/goods-guide/guide-index"
+import { goodNamed, goodSpelt, namesOf } from "@/utils/goods-guide/guide-index"
 import { identifyName, type Identity } from "@/utils/goods-guide/identify-name"
-import { stateOf } from "@/utils/goods-guide/words"
+import { firstOf, stateOf } from "@/utils/goods-guide/words"
 import { stemKey, stemsOf } from "@/utils/text/names"
-import { remembering } from "@/utils/text/remember"
+import { remembering, rememberingFor } from "@/utils/text/remember"
 import { namesWith } from "./product-index"
 
 /** The stems that any wording of a name must hold, longest first. */
@@ -21,16 +22,22 @@ function namesHolding([longest = "", ...others]: string[], catalog: Catalog) {
   )
 }
 
+const wordingsOf = rememberingFor((good: Good) => {
+  // Canned tomatoes may go by any name of tomatoes: "Tomaten (Dose)".
+  const bare = stemsOf(firstOf(good.names)).filter((stem) => !stateOf(stem))
+  const names = [good, goodNamed(bare.join("")) ?? good].flatMap(namesOf)
+  for (const [word, meaning] of LOOKALIKES)
+    if (goodSpelt(meaning) === good) names.push(word)
+  return new Set(names)
+})
+
 /** The known names that hold the letters of any name of a good. */
 export function namesLike({ key, name, good }: Identity, catalog: Catalog) {
   if (!good) {
     const stems = neededStems(name).filter((stem) => key.includes(stem))
     return namesHolding(stems, catalog)
   }
-  const lookalikes = [...LOOKALIKES.keys()].filter(
-    (word) => identifyName(word).good === good
-  )
-  return [name, ...namesOf(good), ...lookalikes].flatMap((one) =>
+  return [name, ...wordingsOf(good)].flatMap((one) =>
     namesHolding(neededStems(one), catalog)
   )
 }

@@ -19,6 +19,9 @@ import { WORDS } from "../tokens/vocabulary"
 import { isRemark } from "./asides"
 import { readName } from "./product-name"
 
+/** An emoji may be a whole name. */
+const PICTURE = /[\u2600-\u27bf\ud83c-\ud83e]/
+
 export const nameAlone = (name: string): RowReading => ({
   quantity: null,
   otherQuantity: null,
@@ -66,7 +69,7 @@ function fitName(tokens: Token[]): [name: string, overflow: string] {
     /[.,]$/,
     ""
   )
-  if (!hasLetter(text) && !/\p{So}/u.test(text)) return ["", text]
+  if (!hasLetter(text) && !PICTURE.test(text)) return ["", text]
   if (text.length <= LIMITS.nameLength) return [text, ""]
   const space = text.lastIndexOf(" ", LIMITS.nameLength)
   const cut = space > 0 ? space : LIMITS.nameLength

@@ -1,6 +1,9 @@
+import { PACK_UNITS } from "@/constants/words/unit-kinds"
 import type { Catalog } from "@/types/catalog"
 import { plainDigits } from "@/utils/amounts/read-number"
 import { tidyName } from "@/utils/text/names"
+import { isUnitWord } from "../amount/unit-words"
+import { namesGoods } from "../match/known-goods"
 import { keysOf } from "../recipe/skim"
 import { LETTERS } from "../tokens/letters"
 import { isBreak, isOneOf, textOf, tokenise } from "../tokens/tokens"
@@ -11,10 +14,10 @@ import { orderCells, spaceUnit } from "./cells"
 const INVISIBLE = /[\u200e\u200f\u202a-\u202e\u2061-\u2069\ufeff\ufffc]/g
 const TICK_BOX = /^(?:[-*] )?\[[ xX]?\]/
 const NUMBERING =
-  /^(?:\d{1,3}[.)](?:\s+|(?=[A-Za-zÀ-ž]{3}))|[a-z]\) |\d\ufe0f?\u20e3\s*)(?=\S)/
+  /^(?:\d{1,3}[.)](?:\s+|(?=[A-Za-zÀ-ž]{3}))|[a-z]\) |\d\ufe0f?\u20e3\s*(?=\d))(?=\S)/
 const CHAT_STAMP =
-  /^\[?(?=[\d/., -]{0,16}:\d\d)[\d/.,:\s-]{10,22}(?:[ap]m)?(?:\]| -) [^:]{1,40}: /i
-const MARKDOWN_LINK = /\[([^[\]]*)\](?=\(http)/g
+  /^\[?(?=[\d/., -]{0,16}:\d\d)[\d/.,:\s-]{4,22}(?:[ap]m)?(?:\]| -) [^:]{1,40}: /i
+const MARKDOWN_LINK = /\[\[?([^[\]]*)\](?:\]|(?=\(http))/g
 const ADDRESS_OR_TAGS = /\(?https?:\/\/[^\s)]*\)?|(?:#[a-z]\w* ?){2,}|^```\w*$/g
 const FRACTION_ENDING = /(?<=\/\d)(?:rd|th)s?\b/g
 const STYLED_LETTERS = /[\ufb00-\ufb06]|\ud835[\udc00-\udfff]/g
@@ -31,8 +34,9 @@ const PRICE = /\(? ?(?:[$€£] ?\d[\d.,]{0,8}|\b\d{1,4}[.,]\d\d ?€)\*{0,3} ?\
 const PLURAL_ENDING = /(?<=[a-zA-ZÀ-ž])(?:\((?:e?[snr]?|x|nen)\)|\/e?n\b)/g
 const FOOTNOTE = /[*†‡]+(?!\d)|[¹²³]/g
 const TIMES = /(?<=\d) ?[×*] ?|×/g
-const CELL_EDGE = /\||\.{3,}|…/g
+const CELL_EDGE = /\ufe0f?\u20e3|\||\.{3,}|…/g
 
+const BEFORE_NUMBER = /^[^\d(]{3,60}(?=\d)/
 const LONGEST_REQUEST = 16
 
 type CleanLine = {
@@ -56,8 +60,13 @@ const withoutPrice = (price: string) =>
     : price.replace(/[^()]/g, "")
 
 /** "Hi Sam, could you pick up 2 lemons?" */
-function withoutRequest(text: string) {
-  if (!WORDS.askings.end(keysOf(text.slice(0, LONGEST_REQUEST)), 0)) return text
+function withoutRequest(line: string, catalog: Catalog) {
+  const [talk = ""] = BEFORE_NUMBER.exec(line) ?? []
+  const isAsked =
+    WORDS.wanting.closes(keysOf(talk)) && !namesGoods(talk, catalog)
+  const text = isAsked ? line.slice(talk.length) : line
+  if (!isAsked && !WORDS.askings.end(keysOf(text.slice(0, LONGEST_REQUEST)), 0))
+    return text
   const tokens = tokenise(text).filter((token) => !isOneOf(token, "?", "!"))
   const greeting = WORDS.greetings.end(tokens, 0)
   const isNamed = greeting && isBreak(tokens[greeting + 1])
@@ -74,7 +83,7 @@ function withoutRequest(text: string) {
       WORDS.inRequests.skip(tokens, at) === tokens.length
   )
   // "Hello Panda" asks for nothing.
-  return start > greeting
+  return isAsked || start > greeting
     ? textOf(tokens.slice(start, end < 0 ? undefined : end))
     : text
 }
@@ -92,9 +101,12 @@ export function cleanLine(source: string, catalog: Catalog): CleanLine {
   const said = tidyName(orderCells(text, catalog))
   return {
     bullet,
-    text: withoutRequest(spaceUnit(said, catalog))
+    text: withoutRequest(spaceUnit(said, catalog), catalog)
       .replace(BOXED_AMOUNT, "$1 ")
       .replace(SCANNED_ONE, "1")
+      .replace(/^I(?= (\w+) )/, (letter, word: string) =>
+        isUnitWord(word, catalog) && !PACK_UNITS.has(word) ? "1" : letter
+      )
       .replace(SCANNED_ZEROS, (letters) => "0".repeat(letters.length))
       .replace(/^(\d) ,(?=\d)/, "$1,")
       .replace(FRACTION_ENDING, "")

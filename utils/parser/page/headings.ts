@@ -188,7 +188,15 @@ export function isHeading(at: number, page: Page) {
   const leadsAmounts =
     style.givesAmounts && (next.hasAmount || second?.hasAmount)
   if (!leadsAmounts) return false
+  // Several words on top, with a gap below, are a title even if they name food.
+  const standsAbove =
+    at === 0 &&
+    next.followsBlank &&
+    !style.usesBlankLines &&
+    line.tokens.length > 1 &&
+    !WORDS.staples.isIn(line.tokens)
   return (
+    standsAbove ||
     (isInCapitals(line) && !style.usesCapitals) ||
     (line.role !== "item" && isUnmarkedHeading(at, next, page))
   )

@@ -43,10 +43,13 @@ function joinedText(
     above.source.length >= Math.max(width * FULL_SHARE, NARROWEST_COLUMN)
   // Salt under "garlic" is no garlic salt.
   const endsName =
-    isFull &&
+    (isFull ||
+      (above.tokens.length > 2 && WORDS.nameEndings.end(line.tokens, 0))) &&
     !WORDS.seasonings.has(start.key) &&
     (isListedGood(`${end.text} ${start.text}`, catalog) || isKindOf(end, start))
-  return endsName || (isFull && WORDS.unfinished.has(end.key))
+  return endsName ||
+    WORDS.of.has(end.key) ||
+    (isFull && WORDS.unfinished.has(end.key))
     ? `${first} ${second}`
     : null
 }

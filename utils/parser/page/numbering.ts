@@ -1,5 +1,5 @@
 // "1: rice" may count rice, but not above "2: beans".
-const MARKED = /^#?(\d+)(?:[.):](?!\d)|(?<=#\d+) ) ?/
+const MARKED = /^#?(\d+)(?:[.):](?!\d)|\ufe0f?\u20e3|(?<=#\d+) ) ?/
 // These may as well be amounts, unless the rows have others.
 const SET_OFF = /^[(|]? ?(\d+)(?:\t|\) | ?\||[,;](?=[^\d ]))/
 const OWN_AMOUNT = /(?:^|[\t|,;]) ?\d/

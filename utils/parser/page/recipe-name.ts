@@ -1,11 +1,13 @@
 import { LIMITS } from "@/constants/limits"
 import { hostOf, isWebAddress, pathOf } from "@/utils/browser/address"
 import { searchKey, tidyName } from "@/utils/text/names"
+import { hasLetter, LETTERS } from "../tokens/letters"
 
+const SIGNS = new RegExp(`[^${LETTERS}\\d]`, "gu")
 const SEPARATOR = /( ?[|•·»｜] ?| (?:[-–—]|::) )/
 
 const lettersOf = (text: string) =>
-  searchKey(text.replace(/&/g, "and")).replace(/[^\p{L}\p{N}]/gu, "")
+  searchKey(text.replace(/&/g, "and")).replace(SIGNS, "")
 
 /** "The Soup Pot" names www.souppot.example, and so does "SoupPot.example". */
 function namesSite(part: string, host: string) {
@@ -46,8 +48,7 @@ function fromPath(path: string) {
         .join(" ")
     )
     .findLast(
-      (part) =>
-        /\p{L}/u.test(part) && !/^(?:index|print|amp|recipes?)$/i.test(part)
+      (part) => hasLetter(part) && !/^(?:index|print|amp|recipes?)$/i.test(part)
     )
   return words ? words.charAt(0).toUpperCase() + words.slice(1) : ""
 }

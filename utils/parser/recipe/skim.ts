@@ -40,7 +40,7 @@ const NUMBERING = /^\d{1,3}[.)]\s/
 // "5-minute meals", "4th of July", "3 May 2024".
 const NO_COUNT = /^\d+(?:-\D|\+|th|st|nd|rd)|\b20\d\d\b/
 // A chapter of a video.
-const TIMESTAMP = /^\W?\d\d?:\d\d|\d:\d\d\W?$/
+const TIMESTAMP = /^\W?\d\d?:\d\d(?!.{0,20}\] .{1,40}: )|\d:\d\d\W?$/
 const DATE = new RegExp(`\\b20(?!00)\\d\\d\\b| ${patternOf("ago")}$`)
 const SENTENCE_END = /[.!?。…]["”)*]? ?\W{0,4}$|[a-z]{3}[.!?] [A-Z]/
 const SHORTEST_SENTENCE = 70

@@ -16,7 +16,7 @@ export type Token = {
 }
 
 const WORD = new RegExp(
-  `[dlDL]['’](?=[${LETTERS}\\d])|[${LETTERS}][${LETTERS}®™]{0,60}(?:(?:['’-]|\\.-)[${LETTERS}®™]{1,60}){0,6}['’.]?`,
+  `(?:[dlDL]|[uU]n|[mM]ezz)['’](?=[${LETTERS}\\d])|[${LETTERS}][${LETTERS}®™]{0,60}(?:(?:['’-]|\\.-)[${LETTERS}®™]{1,60}){0,6}['’.]?`,
   "uy"
 )
 const NUMBER_START = /\d|(?<![\wÀ-ž])[.,]\d/y

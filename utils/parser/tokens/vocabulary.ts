@@ -24,7 +24,7 @@ export const WORDS = {
   dishes: inAnyNumber("dishParts", "dishes"),
   descriptors: anyOf("qualities", "varieties"),
   noteOpeners: anyOf("noteOpeners", "perPerson"),
-  leadIns: anyOf("leadIns", "between", "perPerson"),
+  leadIns: anyOf("leadIns", "between", "countLabels", "perPerson"),
   hedges: anyOf("hedges", "perPerson"),
   beforeUnit: anyOf(
     "measureWords",
