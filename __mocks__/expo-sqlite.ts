@@ -18,11 +18,9 @@ async function connect(sql: string) {
 
 const connection = {
   execAsync: async (sql: string) => void (await connect(sql)).exec(sql),
-  runAsync: async (sql: string, params: SqlValue[]) =>
-    void (await connect(sql)).run(sql, params),
   prepareAsync: async (sql: string) => ({
-    executeAsync: (params: SqlValue[]): Promise<void> =>
-      connection.runAsync(sql, params),
+    executeAsync: async (params: SqlValue[]) =>
+      void (await connect(sql)).run(sql, params),
     finalizeAsync: async () => undefined,
   }),
   async getAllAsync(sql: string, params: SqlValue[]) {

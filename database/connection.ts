@@ -41,20 +41,12 @@ function enqueue<T>(job: (db: SQLiteDatabase) => Promise<T>): Promise<T> {
   return turn
 }
 
-// Every call into SQLite leaves JavaScript, so the usual statements stay prepared.
-const MOST_PREPARED = 100
-const LONGEST_PREPARED = 1500
+// Every call into SQLite leaves JavaScript, so the two statements of each table stay prepared.
 const prepared = new Map<string, SQLiteStatement>()
 
 async function write(db: SQLiteDatabase, sql: string, params: SqlValue[]) {
-  if (
-    !prepared.has(sql) &&
-    sql.length < LONGEST_PREPARED &&
-    prepared.size < MOST_PREPARED
-  )
-    prepared.set(sql, await db.prepareAsync(sql))
-  const statement = prepared.get(sql)
-  if (!statement) return db.runAsync(sql, params)
+  const statement = prepared.get(sql) ?? (await db.prepareAsync(sql))
+  prepared.set(sql, statement)
   return statement.executeAsync(params).catch(async (error: unknown) => {
     // SQLite would report this error again at the statement's next use.
     prepared.delete(sql)

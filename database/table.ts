@@ -31,16 +31,11 @@ type Layout<T> = {
 
 export type RowChanges<T> = { saved: T[]; removedIds: string[] }
 
-// Many rows to a statement are some forty times faster than one.
-const BATCH = 500
+const IN_LIST = "IN (SELECT value FROM json_each(?))"
 
-function batches<T>(items: readonly T[]) {
-  return Array.from({ length: Math.ceil(items.length / BATCH) }, (_, n) =>
-    items.slice(n * BATCH, (n + 1) * BATCH)
-  )
-}
-
-const marks = (count: number) => `(${Array(count).fill("?").join()})`
+// Only `quote` writes all the digits of a fraction.
+const asJson = (column: string) =>
+  `iif(typeof(${column}) = 'real', quote(${column}), json_quote(${column}))`
 
 /** Reads the rows' JSON columns, in place. */
 export function decode<T>(rows: T[], json: Column<T>[]) {
@@ -63,18 +58,28 @@ export function defineTable<T extends { id: string }>(
     .filter((column) => column !== "id")
     .map((column) => `${column} = excluded.${column}`)
 
+  // Rows cross between SQLite and JavaScript as one JSON text, which is several times
+  // faster than value by value, and lets one prepared statement serve any number of them.
+  const asObject = columns.map(
+    (column) =>
+      `'${column}', json(${json.includes(column) ? column : asJson(column)})`
+  )
+  const upsert = `INSERT INTO ${name} (${stored.join()})
+    SELECT ${stored.map((column, at) => `value ${json.includes(column as Column<T>) ? "->" : "->>"} ${at}`).join()} FROM json_each(?) WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${updates.join()}`
+
   function encode(row: T) {
-    const values = columns.map((column) =>
-      json.includes(column)
-        ? JSON.stringify(row[column] ?? null)
-        : (row[column] ?? null)
-    ) as SqlValue[]
+    const values = columns.map((column) => row[column])
     return keyed ? [...values, nameKey(labelOf(row as T & Named))] : values
   }
 
   async function select(db: Reader, clause = "", params: SqlValue[] = []) {
-    const sql = `SELECT ${columns.join()} FROM ${name} ${clause}`
-    return decode(await db.all<T>(sql, params), json)
+    const [found] = await db.all<{ rows: string }>(
+      `SELECT json_group_array(json_object(${asObject.join()})) AS rows
+       FROM (SELECT * FROM ${name} ${clause})`,
+      params
+    )
+    return JSON.parse(found?.rows ?? "[]") as T[]
   }
 
   function record(tx: Transaction, id: string, row: T | null) {
@@ -83,19 +88,13 @@ export function defineTable<T extends { id: string }>(
   }
 
   /** The rows whose `column` holds one of `values`. */
-  async function having(db: Reader, column: Column<T>, values: SqlValue[]) {
-    const found: T[][] = []
-    for (const batch of batches(values)) {
-      const clause = `WHERE ${column} IN ${marks(batch.length)}`
-      found.push(await select(db, clause, batch))
-    }
-    return found.flat()
-  }
+  const having = (db: Reader, column: Column<T>, values: readonly SqlValue[]) =>
+    select(db, `WHERE ${column} ${IN_LIST}`, [JSON.stringify(values)])
 
   /** Notes how to put these rows back, if the transaction can be undone. */
   async function keepForUndo(tx: Transaction, ids: readonly string[]) {
     if (!tx.undoSteps || ids.length === 0) return
-    const before = await having(tx, "id", [...ids])
+    const before = await having(tx, "id", ids)
     const existed = new Set(before.map(({ id }) => id))
     tx.undoSteps.unshift(async (later) => {
       await save(later, before)
@@ -112,23 +111,14 @@ export function defineTable<T extends { id: string }>(
       tx,
       rows.map(({ id }) => id)
     )
-    for (const batch of batches(rows)) {
-      tx.run(
-        `INSERT INTO ${name} (${stored.join()})
-           VALUES ${Array(batch.length).fill(marks(stored.length)).join()}
-           ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
-        batch.flatMap(encode)
-      )
-    }
+    if (rows.length > 0) tx.run(upsert, [JSON.stringify(rows.map(encode))])
     for (const row of rows) record(tx, row.id, row)
   }
 
   async function remove(tx: Transaction, ids: readonly string[]) {
     await keepForUndo(tx, ids)
-    for (const batch of batches(ids)) {
-      const sql = `DELETE FROM ${name} WHERE id IN ${marks(batch.length)}`
-      tx.run(sql, batch)
-    }
+    if (ids.length > 0)
+      tx.run(`DELETE FROM ${name} WHERE id ${IN_LIST}`, [JSON.stringify(ids)])
     for (const id of ids) record(tx, id, null)
   }
 

@@ -125,3 +125,16 @@ test("a database of release 1.0 opens whole", async () => {
     "unavailable",
   ])
 })
+
+test("numbers and text come back from the database exactly as they were saved", async () => {
+  await install()
+  const goods = [1 / 3, 0.1 + 0.2, 1e-7, 1e6].map((quantity, n) => ({
+    ...item(quantity, "g", "rice"),
+    note: ['["a"]', "null", `'"\\ 🍚`, "12"][n],
+  }))
+  await seedGoods(...goods)
+  await restart()
+  expect(
+    (await ok(plan.loadPlan())).items.sort((a, b) => a.position - b.position)
+  ).toMatchObject(goods.map(({ quantity, note }) => ({ quantity, note })))
+})
