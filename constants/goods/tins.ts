@@ -30,7 +30,7 @@ export const CANS = group({ ...can, grams: { can: 400, cup: 245 } }, [
     abroad: { de: "Dosentomaten, gehackte Tomaten, stückige Tomaten", fr: "tomates concassées", es: "tomate troceado", it: "polpa di pomodoro", nl: "tomatenblokjes" } },
   { names: "crushed tomato", varieties: "fire roasted, italian, san marzano", abroad: { es: "tomate triturado", sv: "krossade tomater" } },
   { names: "peeled tomato, peeled plum tomato, canned plum tomato, whole tomato, san marzano tomato, pelati", varieties: "italian, san marzano", implied: { piece: "fresh" },
-    abroad: { de: "geschälte Tomaten", fr: "tomates pelées", it: "pomodori pelati", nl: "gepelde tomaten" } },
+    abroad: { de: "geschälte Tomaten", fr: "tomates pelées", es: "tomate pelado", it: "pomodori pelati", nl: "gepelde tomaten" } },
   { names: "tomato sauce", grams: { can: 425 } },
   { names: "passata, tomato passata, strained tomato, sieved tomato", sold: "jar", grams: { jar: 680, bottle: 680, carton: 500 },
     abroad: { de: "passierte Tomaten", fr: "coulis de tomate", it: "passata di pomodoro", nl: "gezeefde tomaten", sv: "passerade tomater" } },

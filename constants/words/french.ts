@@ -39,7 +39,8 @@ export const FRENCH: Partial<Words> = {
   keptNames: `
     petit pois, petits pois, petit beurre, petit suisse, gros sel`,
   varieties: `rouge, vert`,
-  noteOpeners: `ou, pour, selon, facultatif, bien`,
+  noteOpeners: `
+    ou, pour, selon, facultatif, bien mûr, bien mûre, bien mûrs, bien mûres`,
   linking: `en, et`,
   or: `ou`,
   and: `et`,
@@ -78,4 +79,5 @@ export const FRENCH: Partial<Words> = {
   replies: `répondre`,
   aisles: `légumes, viande, crèmerie, épicerie, surgelés`,
   wanting: `acheter, prendre, faut`,
+  mincings: `haché, hachée, hachés, hachées`,
 }

@@ -1,8 +1,8 @@
 import type { Words } from "./english"
 
 export const ITALIAN: Partial<Words> = {
-  counting: `uno, due, tre, quattro, cinque, sei, sette, otto, nove, dieci`,
-  numbers: { dodici: 12, "un'": 1 },
+  counting: `uno, due, tre, quattro, cinque`,
+  numbers: { otto: 8, dieci: 10, dodici: 12, "un'": 1 },
   factors: { "mezzo, mezza": 1 / 2, dozzina: 12, "mezz'": 1 / 2, paio: 2 },
   measures: {
     "etto, etti, hg": [100, "g"],
@@ -61,4 +61,5 @@ export const ITALIAN: Partial<Words> = {
   replies: `rispondi`,
   ago: `fa`,
   wanting: `comprare`,
+  mincings: `tritato, tritata`,
 }

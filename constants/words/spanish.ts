@@ -68,4 +68,5 @@ export const SPANISH: Partial<Words> = {
   fillers: `de`,
   wanting: `comprar`,
   nutrientsAlsoGoods: `de grasa, de grasas`,
+  mincings: `picado, picada`,
 }

@@ -24,6 +24,7 @@ import {
 import { remembering } from "@/utils/text/remember"
 import { goodNamed, goodSpelt } from "./guide-index"
 import {
+  isAmong,
   isIn,
   isLoose,
   keyOfName,
@@ -66,7 +67,9 @@ const isUsual = (state: SoldAs, { shelf, when }: Shelving) =>
 
 /** Whether a word plainly makes another good: "walnut" bread, "green" curry. */
 export const isTelling = (stem: string) =>
-  isIn(TELLING_WORDS, stem) || !!(stateOf(stem) ?? groupOfPhrase([stem]))
+  isIn(TELLING_WORDS, stem) ||
+  isAmong("mincings", stem) ||
+  !!(stateOf(stem) ?? groupOfPhrase([stem]))
 
 function roleBesideAnything(key: string, place?: Shelving): Role | undefined {
   const state = stateOf(key)
@@ -81,6 +84,7 @@ function roleBeside(good: Good, key: string): Role | undefined {
   if (isIn(good.varieties, key) || SHARE.test(key)) return "noted"
   // Cooked rice is a part of rice, which a row can be but a product cannot.
   if (isIn(READY_COOKED, key)) return undefined
+  if (good.shelf === "meat" && isAmong("mincings", key)) return undefined
   if (isIn(STATE_LINKS, key)) return "stays"
   return roleBesideAnything(key, good) ?? (isAside(key) ? "noted" : undefined)
 }

@@ -10,7 +10,7 @@ import type { RowFacts } from "@/types/goods"
 import { stemKey } from "@/utils/text/names"
 import { languageOf } from "./guide-index"
 import { identifyCounted, identifyName, type Identity } from "./identify-name"
-import { kindNoted } from "./noted-kind"
+import { kindNoted, textBefore } from "./noted-kind"
 import { identifyPart, withCookingAsStep } from "./parts"
 import {
   hasWordOf,
@@ -53,10 +53,8 @@ const unitOf = ({ quantity, unitId }: RowFacts) =>
   unitId === "piece" ? "" : (unitId ?? (quantity ? "piece" : ""))
 
 /** A foreign word for a pack, before the name: "1 boîte de tomates". */
-function packAbroad(name: string, { source = "" }: RowFacts) {
-  const word = stateWordOf(
-    source.slice(0, Math.max(source.indexOf(name), 0)).slice(0, NOTE_START)
-  )
+function packAbroad(name: string, row: RowFacts) {
+  const word = stateWordOf(textBefore(name, row))
   return word &&
     stateOf(word.key) === "tinned" &&
     !isIn(STATE_WORDS.en.tinned, word.key)

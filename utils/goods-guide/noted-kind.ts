@@ -23,11 +23,9 @@ import {
 
 const MOST_WORDS = 2
 
-/** Whether the row has these words before the name. After it, they are the cook's work. */
-function comesFirst(key: string, name: string, { source = "" }: RowFacts) {
-  const line = stemKey(source)
-  return line.includes(key) && line.indexOf(key) < line.indexOf(stemKey(name))
-}
+/** What the row says before the name. After it, a preparation is the cook's work. */
+export const textBefore = (name: string, { source = "" }: RowFacts) =>
+  source.slice(0, Math.max(source.indexOf(name), 0))
 
 function isMadeFrom(name: string, remark: string) {
   const food =
@@ -43,14 +41,15 @@ export function kindNoted(name: string, remark: string, row: RowFacts) {
   if (cooked) {
     const isBought =
       row.isTyped ||
-      (hasWordOf(BOUGHT_COOKED, name) && comesFirst(cooked.key, name, row))
+      (hasWordOf(BOUGHT_COOKED, name) &&
+        stemKey(textBefore(name, row)).includes(cooked.key))
     return isBought ? `${cooked.text} ${name}` : undefined
   }
   if (words.length > MOST_WORDS || stateWordOf(kind)) return undefined
   const key = keyOfWords(words)
   // "Chopped tomatoes" come in a can, and "tomatoes, chopped" do not.
   const isStep = isAmong("preparations", key) || isIn(COOKING_STEPS, key)
-  if (isStep && !comesFirst(key, name, row)) return undefined
+  if (isStep && !stemKey(textBefore(name, row)).endsWith(key)) return undefined
   const plain = identifyName(name)
   if (identifyName(`${kind} ${name}`).key === plain.key) return undefined
 

@@ -4,6 +4,7 @@ import type { Catalog, Unit } from "@/types/catalog"
 import type { Result } from "@/types/result"
 import type { PlacedRow, Review, ReviewRow } from "@/types/review"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
+import { times } from "@/utils/parser/amount/packs"
 import { fail, succeed } from "@/utils/result"
 import { changeRows } from "./answer-rows"
 import { withUnitWords } from "./draft-catalog"
@@ -96,12 +97,11 @@ export function withUnitMeaning(
       row.size?.unitId === unit.id
         ? { factor: row.size.quantity, unitId: row.size.inUnitId }
         : means
-    const scaled = (value: number | null) => value && value * factor
     return {
       ...row,
       unitId,
-      quantity: scaled(row.quantity),
-      otherQuantity: scaled(row.otherQuantity),
+      quantity: times(row.quantity, factor),
+      otherQuantity: times(row.otherQuantity, factor),
       size: null,
       possibleUnit: null,
     }

@@ -18,6 +18,8 @@ export const NAME_WORDS = {
     fresh ground, finely ground, coarsely ground, freshly cracked,
     fresh cracked, coarsely cracked, fresh squeezed, fresh grated,
     freshly milled, freshly brewed, freshly made`,
+  /** After the name of a meat, these make another good of it. */
+  mincings: `minced`,
   /** How it is done. They go with the preparation or size that follows. */
   manners: `
     finely, thinly, thickly, roughly, coarsely, freshly, lightly, loosely,

@@ -89,7 +89,8 @@ export const PAGE_WORDS = {
     advertisement, ad, ads, sponsored, skip, continue, close, substitutions,
     swap, swaps, info, instacart, walmart, amazon, page, tap, day, part,
     option, enjoy, vote, star, photos, shares, checklist, ml, waiting, chill,
-    additional, no, nr, likes, views, followers, subscribers, k, days, weeks,
+    additional, no, nr, likes, views, followers, subscribers,
+    k likes, k views, m views, k followers, k subscribers, days, weeks,
     ago`,
   /** A line that opens so is the page talking. */
   chatter: `

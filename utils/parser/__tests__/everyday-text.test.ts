@@ -54,6 +54,7 @@ it.each([
   ["1️⃣ figs\n2️⃣ plums", "figs; plums"],
   ["1 tsp onion\npowder\n2 figs", "1 tsp onion powder; 2 figs"],
   ["rice pudding\n\n90 g rice\n2 figs", "90 g rice; 2 figs"],
+  ["Lamb\n1 kg\nLamb neck\n2\nQuinces", "1 kg Lamb neck; 2 Quinces"],
   ["Hello Panda", "Hello Panda"],
   ["1: tea\n2: jam", "tea; jam"],
   ["(1) lime\n(2) leeks", "1 lime; 2 leeks"],

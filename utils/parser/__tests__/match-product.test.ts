@@ -86,6 +86,7 @@ const APART = [
   ["100 g flour", "100 g flour (chestnut)"],
   ["300 g Tomaten", "400 g Tomaten (Dose)"],
   ["300 g prawns", "200 g peeled cooked prawns"],
+  ["300 g de poulet", "300 g de poulet haché"],
   ["red lentils", "green lentils"],
   ["1% milk", "2% milk"],
   ["pepper", "peppers"],
@@ -134,6 +135,7 @@ it.each([
   ["1 TL Thymian", "Thymian (getrocknet)", "", "spices"],
   ["3 Zwiebeln, rot", "rote Zwiebeln", "", "produce"],
   ["3 Eigelb", "Eier", "Eigelb", "dairy"],
+  ["1 cup cored and diced tomato", "tomato", "cored and diced", "produce"],
   ["1 zzyzx", "zzyzx", "", null],
 ])("makes “%s” a new product %s", (line, name, note, categoryId) => {
   const [row] = parseLine(line, catalogWith())

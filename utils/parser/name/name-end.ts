@@ -1,6 +1,7 @@
 // Finds where a name ends, since many pages put no comma before the note.
 import { PARTICIPLE_OR_ADVERB } from "@/constants/words/english"
 import type { Catalog } from "@/types/catalog"
+import { headGroup } from "@/utils/shelf-guide/head-word"
 import { lengthEnd, readMeasure } from "../amount/measures"
 import { isListedGood, namesGoods } from "../match/known-goods"
 import { isBreak, isOneOf, textOf, type Token } from "../tokens/tokens"
@@ -85,10 +86,12 @@ function endsName(tokens: Token[], at: number, catalog: Catalog) {
   // "Half and half" and "Head and Shoulders" go on, "peeled and diced" does not.
   if (WORDS.and.has(token.key))
     return isBoundary(tokens, end) || preparationEnd(tokens, end) > 0
-  // "Carne picada" and "pan rallado" are bought that way.
-  return (
-    !goodsFollow(tokens, end, catalog) &&
-    !isListedGood(textOf(tokens.slice(0, end)), catalog)
+  // "Pan rallado" and "steak haché" are bought that way.
+  const name = textOf(tokens.slice(Math.max(at - LOOK_AHEAD, 0), end))
+  return !(
+    goodsFollow(tokens, end, catalog) ||
+    isListedGood(name, catalog) ||
+    (WORDS.mincings.has(token.key) && headGroup(name)?.shelf === "meat")
   )
 }
 

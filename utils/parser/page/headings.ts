@@ -70,12 +70,9 @@ const isButton = (line: ReadLine, catalog: Catalog) =>
   !hasKnownGoods(line, catalog)
 
 /** "Chicken", above "2 chicken breasts". */
-function isNamedBelow(line: ReadLine, next: ReadLine) {
-  const below = stemsOf(next.readings[0]?.name ?? "")
-  return (
-    next.hasAmount &&
-    stemsOf(textOf(line.tokens)).every((stem) => below.includes(stem))
-  )
+export function isNamedIn({ tokens }: PageLine, below: string) {
+  const stems = stemsOf(below)
+  return stemsOf(textOf(tokens)).every((stem) => stems.includes(stem))
 }
 
 const standsOut = (line: ReadLine, { style }: Page) =>
@@ -136,7 +133,7 @@ function isUnmarkedHeading(at: number, next: ReadLine, page: Page) {
       (WORDS.dishes.closes(line.tokens) || !isListedGood(text, catalog))) ||
     (WORDS.articles.has(line.tokens[0]?.key) &&
       hasLowerCase(line.tokens[1]?.text[0])) ||
-    isNamedBelow(line, next) ||
+    (next.hasAmount && isNamedIn(line, next.readings[0]?.name ?? "")) ||
     isHomeMade(line, page) ||
     (next.hasAmount && isNamedLikeDish(line, page)) ||
     (at === 0 && isTitle(line, page))

@@ -7,7 +7,7 @@ import { isListedGood, namesGoods } from "../match/known-goods"
 import { textOf } from "../tokens/tokens"
 import { WORDS } from "../tokens/vocabulary"
 import { mayBeAmount } from "./cells"
-import { isDishPart } from "./headings"
+import { isDishPart, isNamedIn } from "./headings"
 import { joinLines, type PageLine } from "./page-lines"
 import { isMarkedHeading, startsLow } from "./page-style"
 
@@ -124,10 +124,8 @@ function amountsComeLast(lines: PageLine[], catalog: Catalog) {
     }).length
   const lead = fits(-1) - fits(1)
   const last = lines.findLastIndex(isLoneAmount)
-  const [top, below] = [
-    lines[lines.findIndex(isLoneAmount) - 1],
-    lines[last + 1],
-  ]
+  const first = lines.findIndex(isLoneAmount)
+  const [top, below] = [lines[first - 1], lines[last + 1]]
   if (lead || !top || !below) return lead > 0
   // A line is left over either way: a heading or salt on top, or salt or a button below.
   const isTopGood =
@@ -135,6 +133,7 @@ function amountsComeLast(lines: PageLine[], catalog: Catalog) {
     startsLow(top) === startsLow(below) &&
     top.shape === below.shape &&
     !isDishPart(top) &&
+    !isNamedIn(top, inOrder(lines[first + 1] ?? below)) &&
     !WORDS.seasonings.closes(top.tokens)
   if (isTopGood) return true
   return WORDS.seasonings.end(below.tokens, 0) &&

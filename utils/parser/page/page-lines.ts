@@ -3,9 +3,9 @@ import type { Catalog } from "@/types/catalog"
 import { findProduct } from "@/utils/catalog/lookup"
 import {
   areControls,
+  buttonKeysOf,
   isNumber,
   isPageHeading,
-  keysOf,
   type SkimmedLine,
 } from "../recipe/skim"
 import { tokenise, type Token } from "../tokens/tokens"
@@ -30,7 +30,6 @@ export type PageLine = SkimmedLine & {
 }
 
 const LONGEST_HEADING = 8
-const GLANCE = 200
 
 /** "Dry ingredients" or "Ingredienti per la crema", with none after a colon. */
 export const headsIngredients = (tokens: Token[]) =>
@@ -50,10 +49,7 @@ function kindOf(
   if (line.sort === "figure" || line.sort === "step" || isPageHeading(line))
     return "noise"
   if (line.sort === "measured" && tokens[0]?.numeral) return "text"
-  // Buttons side by side are copied as one word: "CustomaryMetric".
-  const keys = keysOf(
-    text.slice(0, GLANCE).replace(/([a-z]|US)([A-Z])/g, "$1 $2")
-  )
+  const keys = buttonKeysOf(text)
   const isDuration =
     text.includes(":") && WORDS.times.closes(keys) && isNumber(keys.at(-2))
   const isNoise =

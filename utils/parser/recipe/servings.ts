@@ -5,14 +5,12 @@ import type { Keyed } from "../tokens/phrases"
 import { WORDS } from "../tokens/vocabulary"
 import {
   areControls,
+  buttonKeysOf,
   isAmount,
   isNumber,
-  keysOf,
   type SkimmedLine,
 } from "./skim"
 
-const MOST_WORDS = 60
-const GLANCE = 200
 const REACH = 40
 
 /** The count of "4", or of "4 to 6", which never leaves a family short, and the index after it. */
@@ -25,15 +23,9 @@ function countAt(keys: Keyed[], at: number) {
     : null
 }
 
-const wordsOf = (text: string) =>
-  keysOf(text.slice(0, GLANCE).replace(/([a-z])([A-Z])/g, "$1 $2")).slice(
-    0,
-    MOST_WORDS
-  )
-
 /** The number in "Serves 4" or "für 4 Portionen", but not calories or a scale. */
 export function servingsIn(text: string) {
-  const keys = wordsOf(text)
+  const keys = buttonKeysOf(text)
   for (const at of keys.keys()) {
     const count = countAt(keys, at)
     if (!count) continue
@@ -56,7 +48,7 @@ export function servingsIn(text: string) {
 
 /** The number in "Makes 12", but not in "Makes 1 loaf" or "Makes 2 cups". */
 function piecesIn(text: string) {
-  const keys = wordsOf(text)
+  const keys = buttonKeysOf(text)
   const label = keys.findIndex(({ key }) => WORDS.makes.has(key))
   const count =
     label < 0 ? null : countAt(keys, WORDS.about.skip(keys, label + 1))
@@ -68,7 +60,7 @@ function piecesIn(text: string) {
 }
 
 export const tellsServings = ({ source }: CopyLine) =>
-  !source.endsWith(".") && WORDS.yields.isIn(wordsOf(source))
+  !source.endsWith(".") && WORDS.yields.isIn(buttonKeysOf(source))
 
 const SHORT_COUNT = /^\W{0,3}\d\d?\b[^.:]{0,12}$/
 
@@ -77,7 +69,7 @@ function servingsText(lines: SkimmedLine[], at: number) {
   const [before = "", source = "", after = ""] = [-1, 0, 1].map(
     (step) => lines[at + step]?.source
   )
-  const keys = wordsOf(source)
+  const keys = buttonKeysOf(source)
   if (!WORDS.yields.isIn(keys) || WORDS.closingHeadings.end(keys, 0)) return []
   if (
     /\d/.test(source) ||
@@ -106,7 +98,10 @@ export function findServings(lines: SkimmedLine[], first: number) {
   ) {
     if (
       lines[at]?.sort === "closing" ||
-      WORDS.endings.end(wordsOf(lines[at]?.source.slice(0, REACH) ?? ""), 0)
+      WORDS.endings.end(
+        buttonKeysOf(lines[at]?.source.slice(0, REACH) ?? ""),
+        0
+      )
     )
       break
     places.push(at)

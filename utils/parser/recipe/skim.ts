@@ -48,11 +48,16 @@ const LONGEST_NAME = 160
 const LONGEST_ROW = 400
 const LONGEST_HEADING = 12
 const FIRST_STEP_REACH = 15
+const LONGEST_BUTTONS = 200
 const GLANCE = 80
 
 /** A text's folded words and numbers, without the work of `tokenise`. */
 export const keysOf = (text: string): Keyed[] =>
   (foldLetters(text).match(KEY) ?? []).map((key) => ({ key }))
+
+/** The same for a line's start, where buttons side by side are one word: "CustomaryMetric". */
+export const buttonKeysOf = (text: string) =>
+  keysOf(text.slice(0, LONGEST_BUTTONS).replace(/([a-z]|US)([A-Z])/g, "$1 $2"))
 
 export const isNumber = (word?: Keyed) =>
   !!word && (word.key < "a" || !hasLetter(word.key))
