@@ -1,6 +1,6 @@
 import { READY_COOKED } from "@/constants/goods/words"
 import type { Catalog, Lookup, Product, ProductSynonym } from "@/types/catalog"
-import type { Good, SoldAs } from "@/types/goods"
+import type { Good } from "@/types/goods"
 import { rowsOf } from "@/utils/catalog/lookup"
 import { groupBy } from "@/utils/group-by"
 import { rememberingFor } from "@/utils/text/remember"

@@ -39,8 +39,9 @@ export function kindNoted(name: string, remark: string, row: RowFacts) {
   const words = wordsOf(kind)
   const cooked = words.find(({ key }) => isIn(READY_COOKED, key))
   if (cooked) {
+    // A received list's row has no source, and its "cooked" is a recipe's.
     const isBought =
-      row.isTyped ||
+      (row.isTyped && row.source) ||
       (hasWordOf(BOUGHT_COOKED, name) &&
         stemKey(textBefore(name, row)).includes(cooked.key))
     return isBought ? `${cooked.text} ${name}` : undefined
