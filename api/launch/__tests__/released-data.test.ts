@@ -25,11 +25,11 @@ const reminders = () =>
 
 beforeAll(() => jest.spyOn(Date, "now").mockReturnValue(Date.UTC(2027, 0, 5)))
 
-describe.each([1])("a household of version %d", (version) => {
+describe.each([1, 2])("a household of version %d", (version) => {
   const fixture = (name) =>
     readFileSync(`testing/fixtures/household-v${version}/${name}`)
   const seen = JSON.parse(`${fixture("seen.json")}`)
-  // Its "salt, to taste" now shares the line of 1 tsp salt.
+  // Version 1 had "salt, to taste" apart from the line of 1 tsp salt.
   const joined = amounts(seen.toBuy).filter((line) => line !== "salt some")
 
   test("opens whole, with the same amounts left to buy", async () => {

@@ -14,7 +14,13 @@ import * as plan from "@/api/trip/plan-service"
 import { setRunningLow, setStaples } from "@/api/trip/staple-service"
 import { getTrip } from "@/api/trip/trip-state"
 import { transact } from "@/database/connection"
-import { dumpDatabase, failWrite, install, ok } from "@/testing/install"
+import {
+  dumpDatabase,
+  failWrite,
+  install,
+  ok,
+  restart,
+} from "@/testing/install"
 import {
   item,
   lineOf,
