@@ -5,7 +5,7 @@ import { findByName, productName } from "@/utils/catalog/lookup"
 import { clashInCatalog } from "@/utils/catalog/name-rules"
 import { productKey } from "@/utils/catalog/product-key"
 import { parseLine } from "@/utils/parser/parse-line"
-import { stemKey } from "@/utils/text/names"
+import { nameKey, stemKey } from "@/utils/text/names"
 
 export type NewProduct = Extract<ProductChoice, { kind: "new" }>
 
@@ -17,8 +17,13 @@ export const nameOfChoice = (choice: ProductChoice, catalog: Catalog) =>
   choice.kind === "new" ? choice.name : productName(catalog, choice.productId)
 
 /** Whether the product's name is more than the singular or plural of the row's text. */
-export const isRenamed = ({ match, product }: ReviewRow, catalog: Catalog) =>
-  stemKey(nameOfChoice(product, catalog)) !== stemKey(match.text)
+export function isRenamed({ match, product }: ReviewRow, catalog: Catalog) {
+  const name = nameKey(nameOfChoice(product, catalog))
+  const text = nameKey(match.text)
+  // Stems hide another spelling too, which shows before the ending.
+  const start = name.slice(0, Math.min(name.length, text.length) - 2)
+  return !text.startsWith(start) || stemKey(name) !== stemKey(text)
+}
 
 /** The saved synonym that the row's text is. */
 export const synonymOf = ({ match }: ReviewRow, catalog: Catalog) =>
