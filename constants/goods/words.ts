@@ -201,3 +201,7 @@ export const KITCHEN_WORDS = `
   leaf, stem, stalk, leaves and stems, leaves and tender stems, top, seed,
   shaving, crumble, wheel, twist, brewed, well shaken, cooking, all purpose,
   cooked, whipped, crispy, heaped, heaping, level, scant, generous, rounded`
+
+/** Counted, yet written the same for one and for many. */
+export const WITHOUT_PLURAL = `
+  fennel, corn, choy, choi, celeriac, kohlrabi, daikon, jicama, zucchini, naan, pastry`

@@ -28,9 +28,7 @@ function unitAmong(readings: Reading[], measures: Measures): UnitId {
     measures.isMetric ? isMetric(unitId) : traitsOf(unitId)?.kind === "measure"
   )
   const unitId = most(local.length > 0 ? local : family, sizeOf)
-  return unitId === "piece" && measures.exact.factor(unitId, null)
-    ? null
-    : unitId
+  return measures.exact.factor(unitId, null) === 1 ? null : unitId
 }
 
 /** What the guide says to buy it in, unless the needs are in something buyable already. */
@@ -124,11 +122,15 @@ export function choosePack(
   measures: Measures
 ): Buying["pack"] {
   const { all, exact, catalog } = measures
-  const typed = readings.filter((one) => isTyped(one.demand) && !isPacked(one))
+  const loose = readings.filter((one) => !isPacked(one))
+  const typed = loose.filter(({ demand }) => isTyped(demand))
   const held = ({ worth }: { worth: number }) => roundUp(total, worth)
   const [stated] = measures.packs
+    // One weighed piece of ginger says nothing of how the rest is sold.
     .filter((pack) =>
-      typed.every((one) => exact.factor(one.unitId, pack.unitId))
+      (exact.factor(pack.unitId, null) ? loose : typed).every((one) =>
+        exact.factor(one.unitId, pack.unitId)
+      )
     )
     .map((pack) => ({
       ...pack,

@@ -1,12 +1,6 @@
 // What the amounts of one product are worth in each other.
-import type {
-  Amount,
-  Catalog,
-  Equivalent,
-  Product,
-  SizedAmount,
-} from "@/types/catalog"
-import type { Good, Part, Weights } from "@/types/goods"
+import type { Amount, Catalog, Product, SizedAmount } from "@/types/catalog"
+import type { Part } from "@/types/goods"
 import type { Demand, ListLine } from "@/types/plan"
 import {
   converterOf,
@@ -17,6 +11,13 @@ import {
 import { isBoughtWhole } from "@/utils/amounts/units"
 import { goodOfProduct } from "@/utils/goods-guide/find-good"
 import { partsIn } from "@/utils/goods-guide/parts"
+import {
+  equivalentsOf,
+  exactFigures,
+  guideFigures,
+  isMixedPieces,
+  statedSizes,
+} from "./equivalents"
 import { isTyped } from "./line"
 
 /** All that a list depends on beside its plan. */
@@ -24,58 +25,6 @@ export type Household = {
   catalog: Catalog
   isCombining: boolean
   isMetric: boolean
-}
-
-const STICK: Equivalent[] = [
-  { unitId: "stick", quantity: 8, inUnitId: "tbsp" },
-  { unitId: "stick", quantity: 4, inUnitId: "oz" },
-]
-
-/** The guide's cup is 240 ml, whatever the user's is. */
-const equivalentsOf = (grams: Weights = {}) =>
-  Object.entries(grams).map(([unit, quantity = 0]): Equivalent => ({
-    unitId: unit === "piece" ? null : unit === "cup" ? "ml" : unit,
-    quantity: unit === "cup" ? quantity / 240 : quantity,
-    inUnitId: "g",
-  }))
-
-const TRACES: Equivalent[] = Object.entries({
-  pinch: 0.3,
-  dash: 0.6,
-  drop: 0.05,
-  splash: 15,
-}).map(([unitId, quantity]) => ({ unitId, quantity, inUnitId: "ml" }))
-
-export const guideFigures = (good: Good | undefined) =>
-  good ? [...equivalentsOf(good.grams), ...TRACES] : []
-
-/** Smallest first. A pack under about half of the largest would be bought by the dozen. */
-function statedSizes(demands: SizedAmount[], units: Catalog["units"]) {
-  const { place } = unitConverter(units)
-  const contentsOf = (size: Equivalent) =>
-    size.quantity * place(size.inUnitId).factor
-  const sizes = demands.flatMap(({ size }) => size ?? [])
-  const isDwarfed = (size: Equivalent) =>
-    sizes.some(
-      (other) =>
-        other.unitId === size.unitId &&
-        contentsOf(size) < 0.45 * contentsOf(other)
-    )
-  return sizes
-    .filter((size) => !isDwarfed(size))
-    .sort((a, b) => contentsOf(a) - contentsOf(b))
-}
-
-/** A large and a small onion are two onions, whatever each weighs. */
-function isMixedPieces(demands: SizedAmount[], good: Good | undefined) {
-  const pieces = demands.filter(
-    (demand) =>
-      demand.quantity !== null && (demand.size ?? demand).unitId === null
-  )
-  return (
-    good?.sold === "piece" &&
-    new Set(pieces.map(({ size }) => size?.quantity)).size > 1
-  )
 }
 
 /** The sizes that `demands` state count too, so that 1 can joins 2 cans of 400 g. */
@@ -87,20 +36,17 @@ export function measuresOf(
   const { units } = household.catalog
   const good = goodOfProduct(product, household.catalog)
   const guide = household.isCombining ? good : undefined
-  const sticks =
-    good?.hasSticks && demands.some(({ unitId }) => unitId === "stick")
-      ? STICK
-      : []
+  const certain = exactFigures(product, good, demands)
   const sizes = statedSizes(demands, units)
   const countsPieces = isMixedPieces(demands, good)
   const packs = sizes.filter(
     (size) => isPack(size) && !(countsPieces && size.unitId === null)
   )
   const exact =
-    sticks.length > 0 ? converterOf(units, sticks) : unitConverter(units)
+    certain.length > 0 ? converterOf(units, certain) : unitConverter(units)
   const known = [
     ...product.equivalents,
-    ...sticks,
+    ...certain,
     ...sizes,
     ...guideFigures(guide),
   ]

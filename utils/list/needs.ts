@@ -1,11 +1,13 @@
 // From one product's demands to the lines that they make.
 import { plural } from "pluralize"
+import { WITHOUT_PLURAL } from "@/constants/goods/words"
 import type { Part } from "@/types/goods"
 import type { Demand, NeedSource, Requirement } from "@/types/plan"
 import { sumOf } from "@/utils/amounts/pour"
 import { rootOf, traitsOf } from "@/utils/amounts/units"
 import { buyingNotes } from "@/utils/goods-guide/buying-notes"
 import { partsIn } from "@/utils/goods-guide/parts"
+import { hasWordOf } from "@/utils/goods-guide/words"
 import { groupBy } from "@/utils/group-by"
 import { nameKey } from "@/utils/text/names"
 import { isGood, isTyped } from "./line"
@@ -88,6 +90,7 @@ function shareWholes(priced: { reading: Reading; worth: number }[]) {
 
 /** A typed note is shown whole. A part is left out once it is converted. */
 function noteOf(demands: Demand[], part: string, { good }: Measures) {
+  if (demands.every(({ note }) => !note)) return ""
   const isPart = (remark: string) =>
     !!good?.parts && partsIn(remark).some((one) => good.parts?.[one])
   const remarksOf = (goods: Demand[]) =>
@@ -111,12 +114,13 @@ function noteOf(demands: Demand[], part: string, { good }: Measures) {
 }
 
 function pluralOf({ good, product: { name } }: Measures) {
-  const noun = nameKey(name).split(" ").at(-1)
+  if (good?.sold !== "piece" || name.endsWith("s")) return undefined
+  const noun = nameKey(name).split(" ").at(-1) ?? ""
   const isCountNoun =
-    good?.sold === "piece" &&
     good.shelf !== "household" &&
-    good.names.split(/[, ]+/).includes(noun ?? "")
-  return isCountNoun && !name.endsWith("s") && { plural: plural(name) }
+    good.names.split(/[, ]+/).includes(noun) &&
+    !hasWordOf(WITHOUT_PLURAL, noun)
+  return isCountNoun && { plural: plural(name) }
 }
 
 export function requirementOf(

@@ -108,6 +108,9 @@ describe.each(
     cook 1 pinch saffron; tick saffron; serve 8 →
     cook 1 tsp salt; cook 1 pinch salt; have salt; unplan 1 →
     cook 1 tsp salt; cook 1 pinch salt; define pinch: 0.4; combine; tick salt →
+    cook 1 cinnamon stick; cook 2 sticks cinnamon → Cinnamon stick, 3
+    cook 1 piece (10 g) ginger; cook 40 g ginger → Ginger, 50 g
+    cook 2 fennel → Fennel, 2
     good 0.5 g saffron → Saffron, 0.5 g
     cook 1 stick butter; cook 4 tbsp butter; tick butter; cook 2 tbsp butter →
     cook 1 onion (300 g); cook 1 onion (80 g); cook 2 onions → Onions, 4
