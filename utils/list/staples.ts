@@ -2,8 +2,9 @@ import type { Buying, Demand, ListLine } from "@/types/plan"
 import { converterOf } from "@/utils/amounts/converter"
 import { sumOf } from "@/utils/amounts/pour"
 import { EPSILON, isBoughtWhole } from "@/utils/amounts/units"
+import { guideFigures } from "./equivalents"
 import { isAnyAmount, isGood, settled } from "./line"
-import { guideFigures, type Measures } from "./measures"
+import type { Measures } from "./measures"
 
 /** Grams or millilitres, for a staple of which the guide has no figure. */
 const USUALLY_KEPT = 500
