@@ -6,6 +6,7 @@ import { AppText } from "@/components/AppText"
 import { Band } from "@/components/Band"
 import { Button } from "@/components/Button"
 import { Chip } from "@/components/Chip"
+import { ChipRow } from "@/components/ChipRow"
 import { Icon } from "@/components/Icon"
 import { Row } from "@/components/Row"
 import { SIZES } from "@/constants/theme"
@@ -16,7 +17,7 @@ import type { Product } from "@/types/catalog"
 import type { ListLine } from "@/types/plan"
 import { rowsOf } from "@/utils/catalog/lookup"
 import { capitalised } from "@/utils/catalog/wording"
-import { isStillToBuy } from "@/utils/list/line"
+import { isAnyAmount, isStillToBuy } from "@/utils/list/line"
 import { isCoveredStaple, isLikelyStaple } from "@/utils/list/staples"
 import { byName, countOf } from "@/utils/text/names"
 
@@ -48,7 +49,7 @@ function ProductChips({
       <AppText size="caption" tone="muted">
         {hint}
       </AppText>
-      <View style={styles.chips}>
+      <ChipRow>
         {products.map(({ id, name }) => (
           <Chip
             key={id}
@@ -60,7 +61,7 @@ function ProductChips({
             onPress={() => onPress(id)}
           />
         ))}
-      </View>
+      </ChipRow>
       {children}
     </View>
   )
@@ -127,7 +128,7 @@ export function KeptStaples() {
   )
   const covered = useTrip(productsOn(isCoveredStaple))
   const low = useTrip(
-    productsOn((line) => line.buying.staple === "low" && isStillToBuy(line))
+    productsOn((line) => line.needs.some(isAnyAmount) && isStillToBuy(line))
   )
   const [isOpen, setIsOpen] = useState(false)
   if (staples.length === 0) return null
@@ -167,5 +168,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SIZES.gutter,
     paddingVertical: SIZES.gap,
   },
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
 })

@@ -182,7 +182,7 @@ test.each([
   await openApp()
   await tap(first)
   const before = [await dumpDatabase(), namesOf("button"), ticked()]
-  failWrite(2)
+  failWrite()
   await tap(action)
   await see(/Couldn't save/)
   expect([await dumpDatabase(), namesOf("button"), ticked()]).toEqual(before)

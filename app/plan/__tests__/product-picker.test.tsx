@@ -43,7 +43,7 @@ test("a good that is refused or not saved stays in the field, with the reason", 
   const before = await dumpDatabase()
   await enter("Type a good", "-2 l milk")
   await see("The amount must be above 0.")
-  failWrite(2)
+  failWrite()
   await fill("Type a good", "2 l milk")
   await tap("Add and close")
   await see(/Couldn't save/)

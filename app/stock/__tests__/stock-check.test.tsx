@@ -6,6 +6,7 @@ import { planRecipe } from "@/api/trip/plan-service"
 import { getTrip } from "@/api/trip/trip-state"
 import { dumpDatabase, install, ok } from "@/testing/install"
 import {
+  control,
   enter,
   fill,
   goTo,
@@ -88,13 +89,20 @@ test("staples are proposed, kept from then on, and listed when low or much is ne
   await tap("Staples at home, Flour, Salt")
   await tap("Running low on salt")
   await tap("Confirm and shop")
-  await tap("Salt, at least 1 tsp")
+  await tap("Salt")
 
   await perform(() => finishShopping(getTrip().plan.id, []))
   await perform(() => planRecipe(recipeId, 40))
   await openTab("Plan")
   await tap("Build list")
   expect(await see("More than a home usually keeps")).toBeTruthy()
+  expect(await onTheList()).toEqual(["Cumin, 6¾ tbsp", "Flour, 2 kg"])
+
+  await tap(/^Staples at home/)
+  await tap("Running low on flour")
+  expect(await control("Running low on flour")).toBeChecked()
+  await tap("Running low on flour")
+  expect(await control("Running low on flour")).not.toBeChecked()
   expect(await onTheList()).toEqual(["Cumin, 6¾ tbsp", "Flour, 2 kg"])
 })
 
