@@ -1,5 +1,5 @@
-import { StyleSheet, View } from "react-native"
 import { Chip } from "./Chip"
+import { ChipRow } from "./ChipRow"
 
 type Props<T> = {
   label: string
@@ -11,7 +11,7 @@ type Props<T> = {
 /** One of a few choices, all in sight. */
 export function Segmented<T>({ label, options, value, onChange }: Props<T>) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <ChipRow role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -22,10 +22,6 @@ export function Segmented<T>({ label, options, value, onChange }: Props<T>) {
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </ChipRow>
   )
 }
-
-const styles = StyleSheet.create({
-  group: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
-})

@@ -4,16 +4,15 @@ import {
   removeSite,
   setAutoRecognise,
 } from "@/api/recipes/site-service"
-import { AppText } from "@/components/AppText"
 import { ChoiceRow } from "@/components/ChoiceRow"
 import { EmptyState } from "@/components/EmptyState"
 import { Fab } from "@/components/Fab"
 import { IconButton } from "@/components/IconButton"
+import { Intro } from "@/components/Intro"
 import { Loaded } from "@/components/Loaded"
 import { RowList } from "@/components/RowList"
 import { Screen } from "@/components/Screen"
 import { askText } from "@/components/sheets/ask-text"
-import { Stack } from "@/components/Stack"
 import { report, reportWithUndo } from "@/hooks/useToast"
 import type { Site } from "@/types/site"
 import { ADDRESS_KEYPAD } from "./address-keypad"
@@ -41,12 +40,10 @@ export function SitesScreen() {
             underFab
             data={sites}
             ListHeaderComponent={
-              <Stack padded>
-                <AppText tone="muted">
-                  On a phone, the browser reads recipes on these sites
-                  automatically. Switch one off to copy from it yourself.
-                </AppText>
-              </Stack>
+              <Intro>
+                On a phone, the browser reads recipes on these sites
+                automatically. Switch one off to copy from it yourself.
+              </Intro>
             }
             ListEmptyComponent={
               <EmptyState

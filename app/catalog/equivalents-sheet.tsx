@@ -1,12 +1,11 @@
 import { removeEquivalent, saveEquivalent } from "@/api/catalog/product-service"
-import { AppText } from "@/components/AppText"
 import { AMOUNT_KEYPAD } from "@/components/forms/Field"
 import { FormField } from "@/components/forms/FormField"
+import { Intro } from "@/components/Intro"
 import { Row } from "@/components/Row"
 import { MenuRow } from "@/components/sheets/menu"
 import { pickUnit } from "@/components/sheets/pick"
 import { SheetBody } from "@/components/sheets/SheetBody"
-import { Stack } from "@/components/Stack"
 import { useCatalog } from "@/hooks/useCatalog"
 import { openSheet } from "@/hooks/useSheets"
 import { useTrip } from "@/hooks/useTrip"
@@ -83,11 +82,9 @@ function Equivalents({
     : "Typical, and unused while Combine is off"
   return (
     <SheetBody>
-      <Stack padded>
-        <AppText tone="muted">
-          An equivalent lets a count, a weight and a volume share one line.
-        </AppText>
-      </Stack>
+      <Intro>
+        An equivalent lets a count, a weight and a volume share one line.
+      </Intro>
       {all.map((one) => (
         <Row
           key={one.unitId}

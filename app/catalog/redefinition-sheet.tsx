@@ -1,9 +1,9 @@
 import { useState } from "react"
 import { getCatalog } from "@/api/catalog/catalog-state"
 import { findUnitUses, saveUnit } from "@/api/catalog/unit-service"
-import { AppText } from "@/components/AppText"
 import { Button } from "@/components/Button"
 import { ChoiceRow } from "@/components/ChoiceRow"
+import { Intro } from "@/components/Intro"
 import { SheetBody } from "@/components/sheets/SheetBody"
 import { Stack } from "@/components/Stack"
 import { openSheet } from "@/hooks/useSheets"
@@ -33,9 +33,7 @@ function KeepingForm({ name, factor, uses, onSave }: Props) {
   )
   return (
     <SheetBody>
-      <Stack padded>
-        <AppText>{`“${name}” is used by ${inSeries(uses)}.`}</AppText>
-      </Stack>
+      <Intro>{`“${name}” is used by ${inSeries(uses)}.`}</Intro>
       {choice(
         "worth",
         `1 ${name} becomes ${Number(factor.toPrecision(3))} ${name}, and you buy the same.`

@@ -1,13 +1,12 @@
 // The pickers behind the rows of Cookbook Import.
 import { useState } from "react"
 import { getCatalog } from "@/api/catalog/catalog-state"
-import { AppText } from "@/components/AppText"
 import { ChoiceRow } from "@/components/ChoiceRow"
+import { Intro } from "@/components/Intro"
 import { askName } from "@/components/sheets/ask-text"
 import { MenuRow } from "@/components/sheets/menu"
 import { pickOne, pickProduct } from "@/components/sheets/pick"
 import { SheetBody } from "@/components/sheets/SheetBody"
-import { Stack } from "@/components/Stack"
 import { openSheet } from "@/hooks/useSheets"
 import type { ProductChoice } from "@/types/catalog"
 import type {
@@ -93,9 +92,7 @@ function ProductChoices({
   }
   return (
     <SheetBody>
-      <Stack padded>
-        <AppText tone="muted">{describeQuestion(question, catalog)}</AppText>
-      </Stack>
+      <Intro>{describeQuestion(question, catalog)}</Intro>
       {!clashInCatalog(catalog, "productSynonyms", theirs.name) && (
         <ChoiceRow
           role="switch"

@@ -7,11 +7,9 @@ import {
   unheldLineIds,
 } from "@/api/trip/list-service"
 import { getTrip } from "@/api/trip/trip-state"
-import { AppText } from "@/components/AppText"
-import { Button } from "@/components/Button"
 import { ChoiceRow } from "@/components/ChoiceRow"
-import { RowList } from "@/components/RowList"
-import { Stack } from "@/components/Stack"
+import { Intro } from "@/components/Intro"
+import { Checklist } from "@/components/sheets/Checklist"
 import { openSheet } from "@/hooks/useSheets"
 import { hideToast, report } from "@/hooks/useToast"
 import type { ListLine } from "@/types/plan"
@@ -19,76 +17,47 @@ import { productName } from "@/utils/catalog/lookup"
 import { describeLine, titleOf } from "@/utils/list/describe-line"
 import { goToTab } from "../navigation/navigation-ref"
 
+const reminderText = (isCarried: boolean) =>
+  isCarried ? "In place of its reminder" : "Has a reminder"
+
 type Props = { planId: string; lines: ListLine[]; onFinished: () => void }
 
 function FinishForm({ planId, lines, onFinished }: Props) {
   const catalog = getCatalog()
-  const ids = lines.map(({ id }) => id)
   const [unheld] = useState(() => new Set(unheldLineIds(getTrip())))
-  const [carried, setCarried] = useState(unheld)
 
-  function toggle(id: string) {
-    const next = new Set(carried)
-    if (!next.delete(id)) next.add(id)
-    setCarried(next)
+  async function finish(carried: ListLine[]) {
+    const ids = carried.map(({ id }) => id)
+    if (await report(finishShopping(planId, ids))) onFinished()
   }
-
-  async function finish() {
-    if (
-      await report(
-        finishShopping(
-          planId,
-          ids.filter((id) => carried.has(id))
-        )
-      )
-    )
-      onFinished()
-  }
-
-  const reminderText = (id: string) =>
-    carried.has(id) ? "In place of its reminder" : "Has a reminder"
 
   return (
-    <>
-      <Stack padded>
-        <AppText>
+    <Checklist
+      header={
+        <Intro>
           {lines.length > 0
             ? "These are still to buy. The selected ones go on your new plan."
             : "This closes the list and opens a new plan."}
-        </AppText>
-      </Stack>
-      <RowList
-        data={lines}
-        extraData={carried}
-        renderItem={({ item }) => (
-          <ChoiceRow
-            role="checkbox"
-            title={titleOf(item, productName(catalog, item.productId))}
-            value={describeLine(item, catalog.units).amount}
-            subtitle={unheld.has(item.id) ? undefined : reminderText(item.id)}
-            isChecked={carried.has(item.id)}
-            onPress={() => toggle(item.id)}
-          />
-        )}
-      />
-      <Stack padded>
-        {lines.length > 1 && (
-          <Button
-            kind="plain"
-            label={carried.size > 0 ? "Select none" : "Select all"}
-            onPress={() => setCarried(new Set(carried.size > 0 ? [] : ids))}
-          />
-        )}
-        <Button
-          label={
-            carried.size > 0
-              ? `Finish and carry over ${carried.size}`
-              : "Finish"
+        </Intro>
+      }
+      items={lines}
+      initial={unheld}
+      renderRow={(line, choice) => (
+        <ChoiceRow
+          title={titleOf(line, productName(catalog, line.productId))}
+          value={describeLine(line, catalog.units).amount}
+          subtitle={
+            unheld.has(line.id) ? undefined : reminderText(choice.isChecked)
           }
-          onPress={finish}
+          {...choice}
         />
-      </Stack>
-    </>
+      )}
+      submitLabel={(count) =>
+        count > 0 ? `Finish and carry over ${count}` : "Finish"
+      }
+      allowsNone
+      onSubmit={finish}
+    />
   )
 }
 

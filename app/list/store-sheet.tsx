@@ -1,10 +1,9 @@
 import { chooseStore, createStore } from "@/api/trip/store-service"
-import { AppText } from "@/components/AppText"
 import { ChoiceRow } from "@/components/ChoiceRow"
+import { Intro } from "@/components/Intro"
 import { askName } from "@/components/sheets/ask-text"
 import { MenuRow } from "@/components/sheets/menu"
 import { SheetBody } from "@/components/sheets/SheetBody"
-import { Stack } from "@/components/Stack"
 import { openSheet } from "@/hooks/useSheets"
 import { report } from "@/hooks/useToast"
 import { useActiveStore, useStores } from "@/hooks/useTrip"
@@ -28,11 +27,9 @@ function StoreChoices({ close }: { close: () => void }) {
   return (
     <SheetBody>
       {stores.length === 0 && (
-        <Stack padded>
-          <AppText tone="muted">
-            Add your store, and put its shelves in the order you walk past them.
-          </AppText>
-        </Stack>
+        <Intro>
+          Add your store, and put its shelves in the order you walk past them.
+        </Intro>
       )}
       {stores.map((store) => (
         <ChoiceRow

@@ -1,10 +1,8 @@
 import { useEffect, useState } from "react"
 import { getCatalog } from "@/api/catalog/catalog-state"
 import { saveSettings } from "@/api/common/settings"
-import { Button } from "@/components/Button"
 import { ChoiceRow } from "@/components/ChoiceRow"
-import { SheetBody } from "@/components/sheets/SheetBody"
-import { Stack } from "@/components/Stack"
+import { Checklist } from "@/components/sheets/Checklist"
 import { openSheet } from "@/hooks/useSheets"
 import { report } from "@/hooks/useToast"
 import { useSettings } from "@/hooks/useTrip"
@@ -19,43 +17,27 @@ const namesOf = (products: Product[]) =>
   inSeries(products.map(({ name }) => name))
 const markSeen = () => saveSettings({ hasSeenDoubles: true })
 
-function DoublesForm({
-  groups,
-  onDone,
-}: {
-  groups: Product[][]
-  onDone: () => void
-}) {
-  const [chosen, setChosen] = useState(groups)
-  const toggle = (group: Product[]) =>
-    setChosen(groups.filter((one) => chosen.includes(one) !== (one === group)))
-  async function merge() {
-    const ids = chosen.map((group) => group.map(({ id }) => id))
+type Props = { groups: Product[][]; onDone: () => void }
+
+function DoublesForm({ groups, onDone }: Props) {
+  async function merge(chosen: { group: Product[] }[]) {
+    const ids = chosen.map(({ group }) => group.map(({ id }) => id))
     if (await mergeWithUndo(ids, `Merged ${countOf(ids.length, "good")}`))
       onDone()
   }
   return (
-    <>
-      <SheetBody>
-        {groups.map((group) => (
-          <ChoiceRow
-            key={namesOf(group)}
-            role="checkbox"
-            title={capitalised(namesOf(group.slice(0, 1)))}
-            subtitle={`Takes in ${namesOf(group.slice(1))}`}
-            isChecked={chosen.includes(group)}
-            onPress={() => toggle(group)}
-          />
-        ))}
-      </SheetBody>
-      <Stack padded>
-        <Button
-          label={`Merge ${chosen.length}`}
-          disabled={chosen.length === 0}
-          onPress={merge}
+    <Checklist
+      items={groups.map((group) => ({ id: namesOf(group), group }))}
+      renderRow={({ group }, choice) => (
+        <ChoiceRow
+          title={capitalised(namesOf(group.slice(0, 1)))}
+          subtitle={`Takes in ${namesOf(group.slice(1))}`}
+          {...choice}
         />
-      </Stack>
-    </>
+      )}
+      submitLabel={(count) => `Merge ${count}`}
+      onSubmit={merge}
+    />
   )
 }
 

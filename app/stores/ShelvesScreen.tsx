@@ -1,9 +1,8 @@
 import { chooseStore } from "@/api/trip/store-service"
-import { AppText } from "@/components/AppText"
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
+import { Intro } from "@/components/Intro"
 import { Screen } from "@/components/Screen"
-import { Stack } from "@/components/Stack"
 import { report, showToast } from "@/hooks/useToast"
 import { useActiveStore, useTrip } from "@/hooks/useTrip"
 import type { ScreenProps } from "@/types/navigation"
@@ -37,12 +36,10 @@ export function ShelvesScreen({ route }: ScreenProps<"Shelves">) {
         )
       }
     >
-      <Stack padded>
-        <AppText size="caption" tone="muted">
-          Drag the shelves into the order you walk past them, from the entrance
-          to the till.
-        </AppText>
-      </Stack>
+      <Intro>
+        Drag the shelves into the order you walk past them, from the entrance to
+        the till.
+      </Intro>
       <ShelfOrder store={store} />
     </Screen>
   )

@@ -1,11 +1,11 @@
 import { AppText } from "@/components/AppText"
 import { Chip } from "@/components/Chip"
+import { ChipRow } from "@/components/ChipRow"
 import { PickerField } from "@/components/forms/PickerField"
 import { pickCategory, pickOne } from "@/components/sheets/pick"
 import type { Catalog, Product, ProductChoice } from "@/types/catalog"
 import { productOptions } from "@/utils/catalog/product-options"
 import type { NewProduct } from "@/utils/review/row-products"
-import { ChipRow } from "./ChipRow"
 import { shelfOf } from "./row-wording"
 
 type Props = {
