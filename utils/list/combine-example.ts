@@ -17,6 +17,7 @@ export function combineExample(lines: ListLine[], combining: Household) {
   const groups = [
     ...groupBy(lines.filter(isStillToBuy), ({ productId }) => productId),
   ]
+  let lastResort: string | undefined
   for (const [id, apart] of groups.sort(
     ([, a], [, b]) => b.length - a.length
   )) {
@@ -28,8 +29,11 @@ export function combineExample(lines: ListLine[], combining: Household) {
     const after = amountsOf(
       [...sumNeeds(needs, measures).values()].map((one) => newLine("", "", one))
     )
-    if (after !== before)
-      return `${capitalised(measures.product.name)}: ${before} ${apart.length > 1 ? "become" : "becomes"} ${after}`
+    if (after === before) continue
+    const example = `${capitalised(measures.product.name)}: ${before} ${apart.length > 1 ? "become" : "becomes"} ${after}`
+    // One lemon gives both zest and juice, so its sum looks wrong.
+    if (!measures.good?.parts) return example
+    lastResort ??= example
   }
-  return undefined
+  return lastResort
 }

@@ -141,6 +141,16 @@ test("Combine is offered once with an example, takes the user's figure, and can 
   expect(await onTheList()).toEqual(["Onions, 250 g", "Onions, 1"])
 })
 
+test("Combine's example avoids a good whose parts overlap", async () => {
+  await checkStockFor(
+    item(1, null, "lemons"),
+    { ...item(2, "tbsp", "lemons"), note: "juice" },
+    item(1, null, "onions"),
+    item(250, "g", "onions")
+  )
+  expect(await see(/^Onions: /)).toBeTruthy()
+})
+
 test("Same as… merges two products with their stock, saves the synonym, and can be undone", async () => {
   await checkStockFor(item(2, null, "leeks"), item(3, null, "long greens"))
   await tap(/^Have all long greens/)

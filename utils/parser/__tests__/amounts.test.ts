@@ -21,6 +21,12 @@ const KINDS = {
     ["1:1 baking blend", null, null, "1:1 baking blend"],
     ["aspirin 300 mg x2", 2, null, "aspirin"],
   ],
+  "slips in a unit": [
+    ["2 tablespons tahini", 2, "tbsp", "tahini"],
+    ["1 teasopon sumac", 1, "tsp", "sumac"],
+    ["2 packaged salads", 2, null, "packaged salads"],
+    ["3 teacakes", 3, null, "teacakes"],
+  ],
   "amounts that are easy to misread": [
     ["three hundred and twenty grams spelt", 320, "g", "spelt"],
     ["half a 300 g jar of tahini", 150, "g", "tahini"],

@@ -3,10 +3,11 @@ import { STARTER_UNITS } from "@/constants/starter-units"
 import { entriesOf, splitList } from "@/constants/words"
 import { PACK_UNITS } from "@/constants/words/unit-kinds"
 import type { Catalog } from "@/types/catalog"
-import { traitsOf } from "@/utils/amounts/units"
+import { isBoughtWhole, traitsOf } from "@/utils/amounts/units"
 import { rowsOf } from "@/utils/catalog/lookup"
 import { rememberingFor } from "@/utils/text/remember"
 import { addPhrase, findPhrase, type PhraseTable } from "../tokens/phrases"
+import { isSlip } from "../tokens/slips"
 import { foldWords, tokenise, type Token } from "../tokens/tokens"
 
 /** A value in the written word times `factor` is the value in the unit. */
@@ -101,6 +102,20 @@ function spoonLetter(token: Token | undefined, catalog: Catalog) {
   return tableOf(catalog).get(token.text.startsWith("T") ? "tbsp" : "tsp")
 }
 
+// A shorter word, or a pack's, is too often a letter away from another: "packaged".
+const LONG_WORD = /^[a-z]{8,}$/
+
+const longMeasuresOf = rememberingFor((table: PhraseTable<UnitWord>) =>
+  [...table].filter(
+    ([key, word]) => word && LONG_WORD.test(key) && !isBoughtWhole(word.unitId)
+  )
+)
+
+/** "Tablespon" would otherwise become part of the product's name. */
+const misspeltMeasure = (token: Token | undefined, catalog: Catalog) =>
+  token &&
+  longMeasuresOf(tableOf(catalog)).find(([key]) => isSlip(token.key, key))?.[1]
+
 /** The catalog's unit or unit synonym that starts at a token. */
 export function readUnit(
   tokens: Token[],
@@ -109,8 +124,9 @@ export function readUnit(
 ): (UnitWord & { end: number }) | null {
   const found = findPhrase(tableOf(catalog), tokens, start)
   if (found) return { ...found.value, end: found.end }
-  const spoon = spoonLetter(tokens[start], catalog)
-  return spoon ? { ...spoon, end: start + 1 } : null
+  const token = tokens[start]
+  const word = spoonLetter(token, catalog) ?? misspeltMeasure(token, catalog)
+  return word ? { ...word, end: start + 1 } : null
 }
 
 /** Whether a folded word is a unit, or opens one. */
