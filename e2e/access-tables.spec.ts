@@ -69,8 +69,7 @@ function cookbookFile(
 
 async function fillPlan(page: Page) {
   await openFile(page, listFile(MINE, 300))
-  await tap(page, "Add to plan")
-  await expect(control(page, "Build list")).toBeVisible()
+  await control(page, "Finish shopping").waitFor()
 }
 
 const starting = (text: string) => new RegExp(`^${text}`)
@@ -149,11 +148,7 @@ inspect("lists and reminders", async ({ page, check, visit }) => {
   const when = field(page, "Date and time")
   await page.clock.setSystemTime(new Date("2030-03-04T09:00"))
   await fillPlan(page)
-  await openFile(page, listFile(MINE, 250))
-  await check("List Import")
-  await tap(page, "Add to plan")
-  await tap(page, "Build list")
-  await tap(page, "Confirm and shop")
+  await check("Received list")
   await visit("Share")
   await tap(page, "Close")
 
@@ -164,11 +159,12 @@ inspect("lists and reminders", async ({ page, check, visit }) => {
   await tap(page, /^Finish( and carry over \d+)?$/)
   await visit("1 upcoming reminder")
   await tap(page, "Close")
-  await fillPlan(page)
-  await visit("Build list", "Needed sooner")
+  await openFile(page, listFile(MINE, 250))
+  await when.waitFor()
+  await check("Needed sooner")
   await when.fill("2030-03-04T12:00")
   await tap(page, "Set earlier reminder")
-  await tap(page, "Confirm and shop")
+  await control(page, "Finish shopping").waitFor()
   await page.clock.setSystemTime(new Date("2030-03-04T12:00"))
   await page.evaluate('document.dispatchEvent(new Event("visibilitychange"))')
   await expect(control(page, "Dismiss").first()).toBeVisible()
