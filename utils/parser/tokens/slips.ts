@@ -11,13 +11,15 @@ const isRealWord = (stem: string) =>
 const sortedLetters = (word: string) => [...word].sort().join("")
 
 /** One letter left out, added or wrong, or two swapped, inside a long word. */
-export function isSlip(a: string, b: string) {
+function isOneEditAway(a: string, b: string) {
   const shortest = Math.min(a.length, b.length)
   if (shortest < SHORTEST_SLIP || a.at(-1) !== b.at(-1)) return false
   if (a[0] !== b[0] || /\d/.test(a + b)) return false
-  if (isRealWord(a) && isRealWord(b)) return false
   if (a.length !== b.length) return distance(a, b) === 1
   return distance(a, b) === 1
     ? shortest >= SHORTEST_WRONG_LETTER
     : distance(a, b) === 2 && sortedLetters(a) === sortedLetters(b)
 }
+
+export const isSlip = (a: string, b: string) =>
+  isOneEditAway(a, b) && !(isRealWord(a) && isRealWord(b))
