@@ -12,7 +12,7 @@ import { report, reportWithUndo } from "@/hooks/useToast"
 import type { ListLine } from "@/types/plan"
 import { capitalised } from "@/utils/catalog/wording"
 import { withUnitOf } from "@/utils/list/describe-line"
-import { hasAmount, isStillToBuy, wanted } from "@/utils/list/line"
+import { hasAmount, isStillToBuy } from "@/utils/list/line"
 import {
   fieldText,
   listField,

@@ -7,7 +7,6 @@ import type {
   FileReview,
   UnitMatch,
 } from "@/types/file-review"
-import { formatAmount } from "@/utils/amounts/format"
 import { LIST_TITLE } from "@/utils/share/list-sections"
 import { countOf, nameKey } from "@/utils/text/names"
 import { itemsToSave, recipesToSave } from "./answers"

@@ -29,28 +29,16 @@ export const servingsField = typedNumber(SERVINGS)
   .min(LIMITS.minServings, SERVINGS)
   .max(LIMITS.maxServings, SERVINGS)
 
-const amountField = (message: string) =>
-  typedNumber(message).max(
-    LIMITS.quantity,
-    "Enter an amount of at most 1,000,000."
-  )
-
 const ABOVE_ZERO = "Enter an amount above 0, such as 2, 0.5 or 1 ½."
-const ZERO_OR_MORE = "Enter 0 or more, such as 2, 0.5 or 1 ½."
 
 /** Blank is null: "some". */
-export const quantityField = amountField(ABOVE_ZERO)
+export const quantityField = typedNumber(ABOVE_ZERO)
+  .max(LIMITS.quantity, "Enter an amount of at most 1,000,000.")
   .moreThan(0, ABOVE_ZERO)
   .nullable()
   .default(null)
 
 export const factorField = quantityField.required(ABOVE_ZERO)
-
-/** Blank is null: nothing entered. */
-export const stockField = amountField(ZERO_OR_MORE)
-  .min(0, ZERO_OR_MORE)
-  .nullable()
-  .default(null)
 
 /** An amount's rule once its unit is known: "1,200" grams are 1200, and kilograms 1.2. */
 export const typedIn = <

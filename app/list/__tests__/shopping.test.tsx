@@ -18,7 +18,7 @@ import {
   see,
   tap,
 } from "@/testing/screens"
-import { item, lineOf, seedGoods, seedRecipe } from "@/testing/seed"
+import { item, seedGoods, seedRecipe } from "@/testing/seed"
 
 beforeEach(() => install())
 afterEach(() => jest.restoreAllMocks())

@@ -1,5 +1,5 @@
 import { catalogWith } from "@/testing/catalogs"
-import { rebuild, rowText, sized, TYPED, units } from "@/testing/lines"
+import { rebuild, rowText, sized, TYPED } from "@/testing/lines"
 import { tick, untick, withDeleted } from "../line"
 import {
   withAllInStock,
