@@ -1,10 +1,10 @@
 import { setMealsDismissed } from "@/api/trip/history-service"
-import { ActionBand } from "@/components/ActionBand"
 import { IconButton } from "@/components/IconButton"
 import { Row } from "@/components/Row"
 import { reportWithUndo } from "@/hooks/useToast"
 import type { PlannedRecipe } from "@/types/recipe"
 import { countOf } from "@/utils/text/names"
+import { ActionBand } from "./ActionBand"
 import { openPlannedRecipe } from "./entry-actions"
 import { useEntryRow } from "./useEntryRow"
 

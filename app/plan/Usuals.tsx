@@ -1,6 +1,5 @@
 import { memo } from "react"
 import { planUsuals } from "@/api/trip/plan-service"
-import { ActionBand } from "@/components/ActionBand"
 import { ChoiceRow } from "@/components/ChoiceRow"
 import { useCatalog } from "@/hooks/useCatalog"
 import type { Catalog } from "@/types/catalog"
@@ -10,6 +9,7 @@ import { capitalised } from "@/utils/catalog/wording"
 import { amountTexts } from "@/utils/goods/describe-item"
 import type { Usual } from "@/utils/goods/usuals"
 import { byName } from "@/utils/text/names"
+import { ActionBand } from "./ActionBand"
 import { removeEntries, reportAdding } from "./entry-actions"
 
 type Props = { title: string; usuals: Usual[]; planned: GoodEntry[] }

@@ -20,6 +20,7 @@ import { capitalised } from "@/utils/catalog/wording"
 import { isAnyAmount, isStillToBuy } from "@/utils/list/line"
 import { isCoveredStaple, isLikelyStaple } from "@/utils/list/staples"
 import { byName, countOf } from "@/utils/text/names"
+import { toggled } from "@/utils/toggled"
 
 const productsOn =
   (test: (line: ListLine) => boolean) =>
@@ -80,12 +81,6 @@ export function LikelyStaples({ leftOut, onChange }: LikelyProps) {
     .sort(byName)
   if (likely.length === 0) return null
 
-  function toggle(id: string) {
-    const next = new Set(leftOut)
-    if (!next.delete(id)) next.add(id)
-    onChange(next)
-  }
-
   const count = likely.filter(({ id }) => !leftOut.has(id)).length
   const accept = () =>
     reportWithUndo(
@@ -101,7 +96,7 @@ export function LikelyStaples({ leftOut, onChange }: LikelyProps) {
         products={likely}
         meaning="Always have"
         isChosen={(id) => !leftOut.has(id)}
-        onPress={toggle}
+        onPress={(id) => onChange(toggled(leftOut, id))}
       >
         <Button
           kind="outline"

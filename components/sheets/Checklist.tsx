@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
+import { toggled } from "@/utils/toggled"
 import { Button } from "../Button"
 import { RowList } from "../RowList"
 import { Stack } from "../Stack"
@@ -30,12 +31,6 @@ export function Checklist<T extends { id: string }>(props: Props<T>) {
   const chosen = items.filter(({ id }) => ticked.has(id))
   const hasAny = chosen.length > 0
 
-  const toggle = (id: string) =>
-    setTicked((ids) => {
-      const next = new Set(ids)
-      return next.delete(id) ? next : next.add(id)
-    })
-
   return (
     <>
       <RowList
@@ -46,7 +41,7 @@ export function Checklist<T extends { id: string }>(props: Props<T>) {
           renderRow(item, {
             role: "checkbox",
             isChecked: ticked.has(item.id),
-            onPress: () => toggle(item.id),
+            onPress: () => setTicked((ids) => toggled(ids, item.id)),
           })
         }
       />
