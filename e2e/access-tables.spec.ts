@@ -169,4 +169,9 @@ inspect("lists and reminders", async ({ page, check, visit }) => {
   await page.evaluate('document.dispatchEvent(new Event("visibilitychange"))')
   await expect(control(page, "Dismiss").first()).toBeVisible()
   await check("Due reminder")
+
+  // A product of an earlier file raises no conflict, so this one has a new id.
+  await openFile(page, listFile({ Cream: SHELF }, 250))
+  await control(page, "Add to list").waitFor()
+  await check("List Import")
 })

@@ -174,15 +174,16 @@ describe("the last trip's meals", () => {
   })
 })
 
+// A change of one statement has no second write.
 test.each([
-  ["Add good", "Add all usuals"],
-  ["Repeat last plan", "Add 5 to plan"],
-  ["Plan", "Dismiss all"],
-])("%s: %s says so when it is not saved", async (first, action) => {
+  ["Add good", "Add all usuals", 1],
+  ["Repeat last plan", "Add 5 to plan", 2],
+  ["Plan", "Dismiss all", 1],
+])("%s: %s says so when write %i fails", async (first, action, nth) => {
   await openApp()
   await tap(first)
   const before = [await dumpDatabase(), namesOf("button"), ticked()]
-  failWrite()
+  failWrite(nth)
   await tap(action)
   await see(/Couldn't save/)
   expect([await dumpDatabase(), namesOf("button"), ticked()]).toEqual(before)
