@@ -36,7 +36,7 @@ export const SHOPPING_HELP = {
       "Combine, Keep exact":
         "Asked once. Combine joins counts, weights and volumes by typical weights, and shows them as bunches, cans and jars. More has the switch.",
       "Review, Merge, Keep apart":
-        "Asked once, if several of your products are one good. Review lets you choose which to merge.",
+        "Asked once, if several of your products are one good. Review lets you choose which to merge, singly or with Select none and Select all.",
       Options:
         "The ⋮ shows which recipes need how much, and the actions below.",
       "Change quantity":
